@@ -1,0 +1,49 @@
+import { existsSync, readdirSync } from "node:fs";
+import path from "node:path";
+
+const POSTGRES_ROOT = "/usr/lib/postgresql";
+
+export const SHARED_DIR = path.resolve(
+  process.env.SHARED_DIR ??
+    path.join(import.meta.dirname, "../../../../shared"),
+);
+export const sharedFile = (name) => path.join(SHARED_DIR, name);
+
+/** A program's full path, or undefined. Debian keeps PostgreSQL's off the PATH. */
+export function findProgram(name) {
+  const postgres = existsSync(POSTGRES_ROOT) ? readdirSync(POSTGRES_ROOT) : [];
+  return [
+    ...postgres.map((version) => path.join(POSTGRES_ROOT, version, "bin")),
+    ...process.env.PATH.split(path.delimiter),
+  ]
+    .map((folder) => path.join(folder, name))
+    .find(existsSync);
+}
+
+export const findBrowser = () =>
+  process.env.CHROMIUM ??
+  ["chromium", "chromium-browser", "google-chrome"]
+    .map(findProgram)
+    .find(Boolean);
+
+const NEEDS = {
+  browser: [findBrowser, "Chromium on the PATH or in CHROMIUM"],
+  postgres: [() => findProgram("initdb"), "PostgreSQL's server programs"],
+  gpsbabel: [() => findProgram("gpsbabel"), "gpsbabel on the PATH"],
+  shared: [
+    () => existsSync(sharedFile("data/osm")),
+    "the map extracts and cases in SHARED_DIR",
+  ],
+};
+
+/** `describe`, or one that skips and says what is missing. In CI a lack fails. */
+export function needs(...names) {
+  const missing = names.filter((name) => !NEEDS[name][0]());
+  if (missing.length === 0) return describe;
+  const reason = `needs ${missing.map((name) => NEEDS[name][1]).join(" and ")}`;
+  if (process.env.CI) throw new Error(`This test ${reason}.`);
+  return (title, body) => {
+    process.stderr.write(`Skipped "${title}": ${reason}.\n`);
+    describe.skip(title, body);
+  };
+}

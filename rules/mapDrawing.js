@@ -1,0 +1,72 @@
+import { bearingBetween, boundsOf, distancesAlong, pointAlong } from "./geo.js";
+import { PALETTE } from "./palette.js";
+import { decodePolyline } from "./polyline.js";
+import { isSamePlace } from "./ridePoints.js";
+
+const ARROWS = 9;
+const MARKER_COLORS = {
+  start: PALETTE.success,
+  loop: PALETTE.success,
+  stop: PALETTE.deep,
+  finish: PALETTE.slate,
+  shaping: PALETTE.primary,
+};
+
+function markersOf(points, faultyIndex) {
+  const last = points.length - 1;
+  const isLoop = last > 1 && isSamePlace(points[0], points[last]);
+  let stops = 0;
+  const describe = (point, index) => {
+    if (index === 0) return [isLoop ? "loop" : "start", "A"];
+    if (point.shaping) return ["shaping", ""];
+    return index === last ? ["finish", "B"] : ["stop", String(++stops)];
+  };
+  return (isLoop ? points.slice(0, -1) : points).map((point, index) => {
+    const [kind, label] = describe(point, index);
+    const faulty =
+      index === faultyIndex || (kind === "loop" && faultyIndex === last);
+    const color = faulty ? PALETTE.danger : MARKER_COLORS[kind];
+    const { lat, lng, name } = point;
+    return { index, kind, label, color, faulty, lat, lng, name };
+  });
+}
+
+function arrowsOf(line) {
+  if (line.length < 2) return [];
+  const along = distancesAlong(line);
+  const total = along[along.length - 1];
+  // The heading is taken over a stretch, so that it matches the line as seen from afar.
+  const reach = total / 300;
+  return Array.from({ length: ARROWS }, (_, i) => {
+    const meters = (total * (i + 0.4)) / ARROWS;
+    const { lat, lng } = pointAlong(line, meters, along);
+    const bearing = bearingBetween(
+      pointAlong(line, meters - reach, along),
+      pointAlong(line, meters + reach, along),
+    );
+    return { lat, lng, bearing };
+  });
+}
+
+/**
+ * Everything a map shows of a route, as plain data. `points` are ordered as for
+ * `POST /route`, and a marker's `index` is its place among them. A loop's start
+ * and finish share one marker.
+ */
+export function drawingOf({ points, polyline, warnings = [], faultyIndex }) {
+  const line = polyline ? decodePolyline(polyline) : [];
+  const everything = [...line, ...points];
+  return {
+    line,
+    lineColor: PALETTE.primary,
+    casingColor: PALETTE.ground,
+    stretches: warnings.map(({ kind, fromIndex, toIndex }) => ({
+      kind,
+      color: kind === "closed" ? PALETTE.danger : PALETTE.caution,
+      line: line.slice(fromIndex, toIndex + 1),
+    })),
+    arrows: arrowsOf(line),
+    markers: markersOf(points, faultyIndex),
+    bounds: everything.length > 0 ? boundsOf(everything) : null,
+  };
+}

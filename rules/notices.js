@@ -1,0 +1,1 @@
+export const REMINDER_KINDS = ["remind24h", "remind1h"];

@@ -1,0 +1,21 @@
+/** The colours of the app, the public page and its pictures. */
+export const PALETTE = {
+  ground: "#ffffff",
+  field: "#f1f3f5",
+  tint: "#eff6ff",
+  border: "#dbe3ee",
+  primary: "#2563eb",
+  deep: "#1d4ed8",
+  bright: "#3b82f6",
+  slate: "#1e293b",
+  text: "#212529",
+  muted: "#5b6573",
+  danger: "#e63946",
+  dangerText: "#b4232f",
+  dangerTint: "#fdecee",
+  caution: "#d97706",
+  cautionText: "#854d0e",
+  cautionTint: "#fef6e4",
+  success: "#15803d",
+  successTint: "#e9f8ee",
+};

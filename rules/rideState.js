@@ -1,0 +1,50 @@
+import { DAY, HOUR, LIMITS, MINUTE } from "./limits.js";
+import { MESSAGES } from "./messages.js";
+import { toMillis } from "./zone.js";
+
+// Each `whyNot…` returns null when the action is allowed, and otherwise the
+// refusal as the API gives it: `{status, code, message}`.
+
+const refusal = (status, code) => ({ status, code, message: MESSAGES[code] });
+
+export function rideStatus(ride, now) {
+  if (ride.canceledAt) return "canceled";
+  const over = toMillis(ride.kickoffAt) + ride.durationSeconds * 1000;
+  return now >= over + 2 * HOUR ? "completed" : "scheduled";
+}
+
+export const isUpcoming = (ride, now) =>
+  !ride.canceledAt && toMillis(ride.kickoffAt) > now;
+
+function whyNotUpcoming(ride, now) {
+  if (ride.canceledAt) return refusal(409, "rideCanceled");
+  return isUpcoming(ride, now) ? null : refusal(409, "rideStarted");
+}
+
+export const whyNotRsvp = (ride, userId, now) =>
+  ride.organizerId === userId
+    ? refusal(403, "organizerRsvp")
+    : whyNotUpcoming(ride, now);
+
+export const whyNotEdit = (ride, userId, now) =>
+  ride.organizerId === userId
+    ? whyNotUpcoming(ride, now)
+    : refusal(403, "organizerOnly");
+
+/** A ride can be called off after kickoff too, until it completes. */
+export const whyNotCancel = (ride, userId, now) =>
+  ride.organizerId === userId && rideStatus(ride, now) === "scheduled"
+    ? null
+    : whyNotEdit(ride, userId, now);
+
+/** For a kickoff being set or changed. `kickoff` is null in a skipped clock hour. */
+export function whyNotKickoff(kickoff, now) {
+  if (kickoff === null) return refusal(400, "kickoffSkipped");
+  const ahead = toMillis(kickoff) - now;
+  if (ahead < LIMITS.kickoffMinMinutes * MINUTE) {
+    return refusal(400, "kickoffTooSoon");
+  }
+  return ahead > LIMITS.kickoffMaxDays * DAY
+    ? refusal(400, "kickoffTooFar")
+    : null;
+}

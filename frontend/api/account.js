@@ -1,0 +1,23 @@
+import http, { bodyOf } from "./http";
+
+export const fetchSignInMethods = () => bodyOf(http.get("/auth/methods"));
+
+export const requestCode = (email) => http.post("/auth/code", { email });
+
+export const verifyCode = (email, code) =>
+  bodyOf(http.post("/auth/verify", { email, code }));
+
+export const verifyApple = (identityToken) =>
+  bodyOf(http.post("/auth/apple", { identityToken }));
+
+export const revokeToken = () => http.post("/auth/sign-out");
+
+export const fetchMe = () => bodyOf(http.get("/me"));
+
+export const patchMe = (changes) => bodyOf(http.patch("/me", changes));
+
+export const deleteMe = () => http.delete("/me");
+
+export const fetchMyRides = () => bodyOf(http.get("/me/rides"));
+
+export const fetchMyStats = () => bodyOf(http.get("/me/stats"));

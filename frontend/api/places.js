@@ -1,0 +1,6 @@
+import http, { bodyOf } from "./http";
+
+export const fetchRegion = () => bodyOf(http.get("/region"));
+
+export const searchPlaces = (q, near, signal) =>
+  bodyOf(http.get("/geocode", { params: { q, ...near }, signal }));

@@ -1,0 +1,26 @@
+import http, { bodyOf } from "./http";
+
+const ridePath = (id) => `/rides/${encodeURIComponent(id)}`;
+
+export const fetchNearbyRides = ({ lat, lng, radiusKm, cursor }) =>
+  bodyOf(http.get("/rides", { params: { lat, lng, radiusKm, cursor } }));
+
+export const fetchRide = (id) => bodyOf(http.get(ridePath(id)));
+
+export const fetchRideBySlug = (slug) =>
+  bodyOf(http.get(`/rides/by-slug/${encodeURIComponent(slug)}`));
+
+export const postRide = (body) => bodyOf(http.post("/rides", body));
+
+export const patchRide = (id, body) => bodyOf(http.patch(ridePath(id), body));
+
+export const postCancel = (id, reason) =>
+  bodyOf(http.post(`${ridePath(id)}/cancel`, { reason }));
+
+export const putRsvp = (id, going) =>
+  bodyOf(
+    http.put(`${ridePath(id)}/rsvp`, { state: going ? "going" : "canceled" }),
+  );
+
+export const fetchGpx = (slug) =>
+  bodyOf(http.get(`/r/${slug}/route.gpx`, { responseType: "text" }));

@@ -1,0 +1,76 @@
+import { StyleSheet, Text, View } from "react-native";
+import {
+  drawingOf,
+  formatClockAfter,
+  formatDistance,
+  formatDuration,
+  placesOfRide,
+  timetableOf,
+} from "#rules";
+import { UNITS } from "@/config/units";
+import { colors, radius, space, type } from "@/constants/theme";
+
+const MARKER = 24;
+
+const legText = ({ distanceMeters, durationSeconds }) =>
+  `${formatDistance(distanceMeters, UNITS)} · ${formatDuration(durationSeconds)}`;
+
+/** The start, each stop and the finish, lettered as on the map. It needs a kickoff. */
+export default function Timetable({ ride }) {
+  const rows = timetableOf(ride);
+  const { markers } = drawingOf({ points: placesOfRide(ride) });
+  const clock = (time) => formatClockAfter(time, ride.kickoffAt, ride.zone);
+  return (
+    <View role="list">
+      {rows.map(({ place, arriveAt, leaveAt }, index) => {
+        const marker = markers[index] ?? markers[0];
+        const onward = rows[index + 1]?.leg;
+        return (
+          <View key={index} role="listitem" style={styles.row}>
+            <View aria-hidden style={styles.rail}>
+              <View style={[styles.marker, { backgroundColor: marker.color }]}>
+                <Text allowFontScaling={false} style={styles.markerLabel}>
+                  {marker.label}
+                </Text>
+              </View>
+              {onward && <View style={styles.line} />}
+            </View>
+            <View style={styles.words}>
+              <View style={styles.headline}>
+                <Text style={styles.name}>{place.name}</Text>
+                <Text style={styles.time}>{clock(arriveAt ?? leaveAt)}</Text>
+              </View>
+              {place.pauseMinutes > 0 && (
+                <Text style={styles.pause}>
+                  {formatDuration(place.pauseMinutes * 60)} pause, leave{" "}
+                  {clock(leaveAt)}
+                </Text>
+              )}
+              {onward && <Text style={styles.leg}>{legText(onward)}</Text>}
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: space.md },
+  rail: { alignItems: "center" },
+  marker: {
+    width: MARKER,
+    height: MARKER,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+  },
+  markerLabel: { ...type.caption, color: colors.ground },
+  line: { flex: 1, width: 2, backgroundColor: colors.border },
+  words: { flex: 1 },
+  headline: { flexDirection: "row", gap: space.md },
+  name: { ...type.strong, flex: 1 },
+  time: { ...type.strong, color: colors.deep, fontVariant: ["tabular-nums"] },
+  pause: { ...type.detail, color: colors.text },
+  leg: { ...type.detail, paddingTop: space.xs, paddingBottom: space.md },
+});

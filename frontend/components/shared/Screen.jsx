@@ -1,0 +1,90 @@
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, column, size, space, type } from "@/constants/theme";
+import IconButton from "./IconButton";
+
+/**
+ * A centred title over a scrolling column, with `footer` pinned above the
+ * keyboard. With `scroll` off, the children fill the screen themselves.
+ */
+export default function Screen({
+  title,
+  subtitle,
+  action,
+  footer,
+  scroll = true,
+  onBack,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>
+        <View style={styles.side}>
+          {onBack ? (
+            <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+          ) : null}
+        </View>
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            aria-level={1}
+            style={[type.title, styles.centered]}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text style={[type.detail, styles.centered]}>{subtitle}</Text>
+          ) : null}
+        </View>
+        <View style={styles.side}>{action}</View>
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: Math.max(insets.bottom, space.md) },
+          ]}
+        >
+          <View style={styles.footerColumn}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  header: { flexDirection: "row", alignItems: "center", padding: space.sm },
+  side: { width: size.touch, minHeight: size.touch },
+  titles: { flex: 1 },
+  centered: { textAlign: "center" },
+  body: {
+    ...column,
+    gap: space.md,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+  },
+  footer: {
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  footerColumn: { ...column, gap: space.sm },
+});

@@ -1,0 +1,13 @@
+import { encode } from "uqr";
+import { markup } from "../markup.js";
+
+/** A QR code as SVG, with one stroke for each run of dark modules. */
+export default function qrCode(url) {
+  const { data, size } = encode(url, { ecc: "M", border: 4 });
+  const runs = data.flatMap((row, y) =>
+    [...row.map(Number).join("").matchAll(/1+/g)].map(
+      (run) => `M${run.index} ${y}h${run[0].length}`,
+    ),
+  );
+  return markup`<svg class="qr" viewBox="0 -.5 ${size} ${size}" role="img" aria-label="QR code of this page's address"><path d="${runs.join("")}"/></svg>`;
+}

@@ -1,0 +1,45 @@
+import sharp from "sharp";
+import { PICTURES } from "./kinds.js";
+import previewPanel from "./previewPanel.js";
+import stillMap from "./stillMap.js";
+
+// Each picture is drawn once, so libvips' cache would only hold memory, and one
+// thread leaves the other cores to answer requests.
+sharp.cache(false);
+sharp.concurrency(1);
+
+const ENCODINGS = {
+  webp: [80, 60, 40, 20, 5].map((quality) => ({ quality, effort: 2 })),
+  jpeg: [88, 75, 55, 30].map((quality) => ({
+    quality,
+    chromaSubsampling: "4:4:4",
+  })),
+};
+
+async function svgOf(job) {
+  const { width, height, panelWidth = 0, scale } = PICTURES[job.kind];
+  const map = await stillMap(job);
+  const panel = job.words
+    ? await previewPanel(job.words, { width: panelWidth, height })
+    : "";
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width * scale}" height="${height * scale}" viewBox="0 0 ${width} ${height}"><g transform="translate(${panelWidth})">${map.svg}</g>${panel}</svg>`;
+}
+
+/** A picture's bytes, at the best quality that keeps within its weight. */
+export default async function drawPicture(job) {
+  const { format, maxBytes } = PICTURES[job.kind];
+  const svg = Buffer.from(await svgOf(job));
+  // The SVG is our own, and a city's streets can pass librsvg's size limit.
+  const { data, info } = await sharp(svg, { unlimited: true })
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  let bytes;
+  for (const options of ENCODINGS[format]) {
+    bytes = await sharp(data, { raw: info })
+      .toFormat(format, options)
+      .toBuffer();
+    if (bytes.length <= maxBytes) break;
+  }
+  return bytes;
+}

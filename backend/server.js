@@ -1,0 +1,81 @@
+import { HOUR } from "#rules";
+import createApp from "./src/app.js";
+import { httpUrlOf } from "./src/config/settings.js";
+import { openDatabase } from "./src/lib/database/index.js";
+import { drain, listen } from "./src/lib/httpServer.js";
+import createLogger from "./src/lib/logger.js";
+import createMailer from "./src/lib/mailer.js";
+import { openCurrentRegion } from "./src/lib/region.js";
+import repeat from "./src/lib/repeat.js";
+import createRings from "./src/lib/socket.js";
+import createGuards from "./src/middleware/guards.js";
+import { closeServices, createServices } from "./src/services.js";
+
+const jobsOf = ({ auth, notices }) => [
+  { name: "Mailing notices", everyMs: 5000, run: notices.deliverDue },
+  { name: "Mailing codes", everyMs: 5000, run: auth.deliverDue },
+  { name: "Pruning notices", everyMs: HOUR, run: notices.prune },
+  { name: "Pruning sessions", everyMs: HOUR, run: auth.prune },
+];
+
+/** Opens each part in turn, and tells `onClose` how to close it. */
+async function start(options, onClose) {
+  const { clock = { now: Date.now }, overrides } = options;
+  const logger = options.logger ?? createLogger(options.config);
+
+  const db = await openDatabase(options.config);
+  onClose(() => db.destroy());
+
+  const region =
+    options.region ?? (await openCurrentRegion(options.config.dataDir));
+  if (!options.region) onClose(() => region?.close());
+
+  // Nothing is awaited from here on, so no request arrives before the app.
+  const server = await listen(options.config);
+  onClose(() => server.close());
+
+  // With PORT=0 the system has only now chosen the port.
+  const { port } = server.address();
+  const publicUrl = options.config.publicUrl.replace(/:0$/, `:${port}`);
+  const config = { ...options.config, port, publicUrl };
+
+  const rings = createRings({ db, config });
+  onClose(rings.close);
+
+  const mailer = options.mailer ?? createMailer(config);
+  const deps = { db, region, rings, mailer, config, clock, logger };
+  const services = createServices(deps, overrides);
+  const stops = jobsOf(services).map((job) => repeat(job, logger));
+  onClose(() =>
+    Promise.all([...stops.map((stop) => stop()), closeServices(services)]),
+  );
+
+  const guards = createGuards({ auth: services.auth, config });
+  onClose(guards.close);
+
+  server.on("request", createApp({ services, guards, config, clock, logger }));
+  rings.attach(server, services.auth);
+  onClose(() => Promise.all([drain(server), rings.hangUp()]));
+
+  return { url: httpUrlOf(config.host, port), config, services, db };
+}
+
+/**
+ * Builds the real dependencies and listens. `clock`, `region`, `mailer`,
+ * `logger` and `overrides` (services by name) replace the real ones, and a
+ * region passed in is the caller's to close. `close()` drains first.
+ */
+export async function startServer(options) {
+  const closers = [];
+  let closing;
+  async function closeInReverse() {
+    while (closers.length > 0) await closers.pop()();
+  }
+  const close = () => (closing ??= closeInReverse());
+  try {
+    return { ...(await start(options, (step) => closers.push(step))), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

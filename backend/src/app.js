@@ -1,0 +1,50 @@
+import express from "express";
+import errorHandler from "./middleware/errorHandler.js";
+import headers from "./middleware/headers.js";
+import logRequests from "./middleware/logging.js";
+import tuneReplies from "./middleware/replies.js";
+import authRoutes from "./modules/auth/routes.js";
+import docsRoutes from "./modules/docs/routes.js";
+import healthRoutes from "./modules/health/routes.js";
+import mapRoutes from "./modules/map/routes.js";
+import noticeRoutes from "./modules/notices/routes.js";
+import placeRoutes from "./modules/places/routes.js";
+import rideRoutes from "./modules/rides/routes.js";
+import routingRoutes from "./modules/routing/routes.js";
+import shareRoutes from "./modules/share/routes.js";
+import userRoutes from "./modules/users/routes.js";
+import webAppRoutes from "./modules/webApp/routes.js";
+import { NOT_FOUND, refuse } from "./utils/refusals.js";
+
+const API = [
+  healthRoutes,
+  shareRoutes,
+  routingRoutes,
+  placeRoutes,
+  mapRoutes,
+  rideRoutes,
+  authRoutes,
+  userRoutes,
+  noticeRoutes,
+];
+
+export default function createApp(deps) {
+  const { config, logger } = deps;
+  const app = express();
+  app.disable("x-powered-by").disable("etag");
+  app.set("trust proxy", config.trustProxy);
+  tuneReplies(app);
+
+  if (config.logLevel === "http") app.use(logRequests(logger));
+  app.use(headers(config));
+
+  // One flat list: Express spends a turn of the event loop on each nested
+  // router that a request passes through unanswered.
+  const layers = API.flatMap((routes) => routes(deps).stack);
+  app.router.stack.push(...layers);
+  app.use(webAppRoutes(deps), docsRoutes({ ...deps, layers }));
+
+  app.use(() => refuse(NOT_FOUND));
+  app.use(errorHandler(logger));
+  return app;
+}

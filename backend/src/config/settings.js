@@ -1,0 +1,127 @@
+import { BlockList, isIP } from "node:net";
+import path from "node:path";
+import { PRODUCT_NAME } from "#rules";
+
+const DEFAULT_WEB_APP = path.join(
+  import.meta.dirname,
+  "../../../frontend/dist",
+);
+const LOG_LEVELS = ["error", "warn", "info", "http"];
+const PROXY_NAMES = ["loopback", "linklocal", "uniquelocal"];
+
+/** A test of whether a host is one of some names or lies in one of some subnets. */
+function hostTest(names, subnets) {
+  const list = new BlockList();
+  for (const subnet of subnets) {
+    const [address, bits] = subnet.split("/");
+    list.addSubnet(address, Number(bits), `ipv${isIP(address)}`);
+  }
+  return (host) => {
+    const bare = host.replace(/^\[|\]$/g, "");
+    return isIP(bare) ? list.check(bare, `ipv${isIP(bare)}`) : names.test(bare);
+  };
+}
+
+const isLoopback = hostTest(/^localhost$/i, ["127.0.0.0/8", "::1/128"]);
+const isOnLan = hostTest(/\.local$/i, [
+  "10.0.0.0/8",
+  "172.16.0.0/12",
+  "192.168.0.0/16",
+  "fc00::/7",
+]);
+
+export const httpUrlOf = (host, port) =>
+  `http://${isIP(host) === 6 ? `[${host}]` : host}:${port}`;
+
+function readPort({ PORT }) {
+  if (!PORT) return 4000;
+  if (/^\d+$/.test(PORT) && Number(PORT) <= 65535) return Number(PORT);
+  throw new Error(`Set PORT to a number up to 65535, not "${PORT}".`);
+}
+
+function readChoice(env, name, choices, fallback) {
+  if (!env[name] || choices.includes(env[name])) return env[name] || fallback;
+  throw new Error(`Set ${name} to one of ${choices.join(", ")}.`);
+}
+
+// The value may hold a password, so the message never repeats it.
+function readUrl(env, name, schemes) {
+  if (!env[name]) return null;
+  const scheme = URL.canParse(env[name]) && new URL(env[name]).protocol;
+  if (schemes.some((each) => `${each}:` === scheme)) return env[name];
+  const starts = schemes.map((each) => `${each}://`).join(" or ");
+  throw new Error(`Set ${name} to an address that starts with ${starts}`);
+}
+
+function readPublicUrl(env, host, port) {
+  if (!readUrl(env, "PUBLIC_URL", ["https", "http"])) {
+    if (isLoopback(host)) return httpUrlOf(host, port);
+    throw new Error(
+      `HOST is ${host}, so set PUBLIC_URL to the address that riders will open, like http://192.168.1.20:${port} or https://rides.example.org.`,
+    );
+  }
+  const url = new URL(env.PUBLIC_URL);
+  if (url.href !== `${url.origin}/`) {
+    throw new Error(`Set PUBLIC_URL to an origin alone, like ${url.origin}.`);
+  }
+  if (isLoopback(url.hostname) || isOnLan(url.hostname)) return url.origin;
+  const cures = [
+    url.protocol !== "https:" && "set PUBLIC_URL to an https:// address",
+    !env.SMTP_URL && "set SMTP_URL so that sign-in codes reach riders",
+  ].filter(Boolean);
+  if (cures.length === 0) return url.origin;
+  throw new Error(
+    `${url.host} is a public address, so ${cures.join(", and ")}.`,
+  );
+}
+
+function isSubnet(text) {
+  const [, address = "", bits = 1] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  const widest = { 4: 32, 6: 128 }[isIP(address)];
+  return PROXY_NAMES.includes(text) || (bits >= 1 && bits <= widest);
+}
+
+function readTrustProxy({ TRUST_PROXY }) {
+  if (!TRUST_PROXY || TRUST_PROXY === "off") return false;
+  if (/^\d+$/.test(TRUST_PROXY)) return Number(TRUST_PROXY);
+  const subnets = TRUST_PROXY.split(",").map((each) => each.trim());
+  if (subnets.every(isSubnet)) return subnets;
+  throw new Error(
+    "Set TRUST_PROXY to a hop count like 1, or a subnet like 10.0.0.0/8.",
+  );
+}
+
+function readDataDir(env, workDir) {
+  const dataDir = path.resolve(workDir, env.DATA_DIR || "data");
+  if (!dataDir.split(path.sep).includes("node_modules")) return dataDir;
+  throw new Error(
+    `An install would erase ${dataDir}. Set DATA_DIR to a folder outside node_modules.`,
+  );
+}
+
+/** The settings in `env`. Throws, saying what to set, when one is wrong or unsafe. */
+export function loadConfig(env) {
+  const workDir = env.INIT_CWD ?? process.cwd();
+  const host = env.HOST || "127.0.0.1";
+  const port = readPort(env);
+  const publicUrl = readPublicUrl(env, host, port);
+  const { hostname } = new URL(publicUrl);
+  const mailDomain = /^[\d.]+$|:/.test(hostname) ? "localhost" : hostname;
+  return {
+    host,
+    port,
+    publicUrl,
+    workDir,
+    dataDir: readDataDir(env, workDir),
+    webAppDir: path.resolve(workDir, env.WEB_APP_DIR || DEFAULT_WEB_APP),
+    databaseUrl: readUrl(env, "DATABASE_URL", ["postgres", "postgresql"]),
+    smtpUrl: readUrl(env, "SMTP_URL", ["smtps", "smtp"]),
+    mailFrom: env.MAIL_FROM || `${PRODUCT_NAME} <rides@${mailDomain}>`,
+    appleClientId: env.APPLE_CLIENT_ID || null,
+    appleAppId: env.APPLE_APP_ID || null,
+    appleKeysUrl: "https://appleid.apple.com/auth/keys",
+    trustProxy: readTrustProxy(env),
+    rateLimits: readChoice(env, "RATE_LIMITS", ["on", "off"], "on") === "on",
+    logLevel: readChoice(env, "LOG_LEVEL", LOG_LEVELS, "info"),
+  };
+}

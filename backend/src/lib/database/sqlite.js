@@ -1,0 +1,62 @@
+import { mkdirSync } from "node:fs";
+import path from "node:path";
+import Database from "better-sqlite3";
+import KnexClient from "knex/lib/dialects/better-sqlite3/index.js";
+import KnexTransaction from "knex/lib/dialects/sqlite3/execution/sqlite-transaction.js";
+import { markingFaults, rethrowAsFault } from "./faults.js";
+
+export const sqliteFileIn = (dataDir) => path.join(dataDir, "rides.sqlite");
+
+// An operator command may write while the server does. A transaction that
+// starts as a reader would then fail, where one that starts as a writer waits.
+class WriteTransaction extends KnexTransaction {
+  begin(connection) {
+    return this.query(connection, "BEGIN IMMEDIATE;");
+  }
+}
+
+class SqliteClient extends markingFaults(KnexClient) {
+  async acquireRawConnection() {
+    const connection = new Database(this.connectionSettings.filename);
+    connection.pragma("journal_mode = WAL");
+    // A commit reaches the disk before it is acknowledged.
+    connection.pragma("synchronous = FULL");
+    // A deleted account's address is overwritten, not just unlinked.
+    connection.pragma("secure_delete = ON");
+    return connection;
+  }
+
+  transaction(...args) {
+    return new WriteTransaction(this, ...args);
+  }
+
+  // Its own connection, so it never waits behind a write or sees half of one.
+  prepareRead(sql) {
+    if (!this.reader) {
+      const { filename } = this.connectionSettings;
+      this.reader = new Database(filename, { readonly: true });
+    }
+    const statement = this.reader.prepare(sql);
+    return async (bindings) => {
+      try {
+        return statement.all(bindings);
+      } catch (error) {
+        return rethrowAsFault(error);
+      }
+    };
+  }
+
+  destroy(callback) {
+    this.reader?.close();
+    return super.destroy(callback);
+  }
+}
+
+export function sqliteSettings(dataDir) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return {
+    client: SqliteClient,
+    connection: { filename: sqliteFileIn(dataDir) },
+    useNullAsDefault: true,
+  };
+}

@@ -1,0 +1,95 @@
+import pLimit from "p-limit";
+import { MINUTE } from "#rules";
+
+const AT_ONCE = 4;
+const BATCH = 40;
+// Longer than a send can take, and how long a killed sender's mail waits.
+const CLAIM_MS = 2 * MINUTE;
+
+export const retryDelay = (tries) => Math.min(15_000 * 2 ** tries, 15 * MINUTE);
+
+const isAddressRefused = (error) =>
+  error.command === "RCPT TO" && error.responseCode >= 550;
+
+/**
+ * Mails the rows of a table with `id`, `mailAt` and `mailTries` columns, each at
+ * least once, whichever server gets there first. `compose(row)` gives the mail,
+ * or null when none is wanted any more.
+ */
+export default function createOutbox({
+  table,
+  compose,
+  db,
+  mailer,
+  clock,
+  logger,
+}) {
+  const slots = pLimit(AT_ONCE);
+  const passes = pLimit(1);
+  const running = new Set();
+  let closed = false;
+
+  async function trySending(mail) {
+    try {
+      await mailer.send(mail);
+      return true;
+    } catch (error) {
+      // A mail server's own words tend to quote the address.
+      const { code, command, responseCode } = error;
+      logger.warn("A mail was not sent", { code, command, responseCode });
+      return isAddressRefused(error);
+    }
+  }
+
+  async function claimAndSend({ id, mailAt, mailTries }) {
+    if (closed) return false;
+    const claim = { id, mailTries: mailTries + 1 };
+    const [row] = await db(table)
+      .where({ id, mailAt, mailTries })
+      .update({ mailTries: claim.mailTries, mailAt: clock.now() + CLAIM_MS })
+      .returning("*");
+    if (!row) return true;
+    const mail = await compose(row);
+    const done = !mail || (await trySending(mail));
+    await db(table)
+      .where(claim)
+      .update({ mailAt: done ? null : clock.now() + retryDelay(mailTries) });
+    return done;
+  }
+
+  /** Resolves to whether the row is dealt with, and never rejects. */
+  function send(row) {
+    const sending = slots(claimAndSend, row)
+      .catch((error) => {
+        logger.warn("A mail was put off", { error: error.message });
+        return false;
+      })
+      .finally(() => running.delete(sending));
+    running.add(sending);
+    return sending;
+  }
+
+  async function sendBatches() {
+    while (!closed) {
+      const due = await db(table)
+        .select("id", "mailAt", "mailTries")
+        .where("mailAt", "<=", clock.now())
+        .orderBy("mailAt")
+        .limit(BATCH);
+      const done = await Promise.all(due.map(send));
+      if (due.length < BATCH || !done.some(Boolean)) return;
+    }
+  }
+
+  return {
+    /** Sends a row ahead of its time, unless there is a backlog. */
+    async sendNow(row) {
+      if (slots.pendingCount < BATCH) await send(row);
+    },
+    sendDue: () => passes(sendBatches),
+    async close() {
+      closed = true;
+      await Promise.all(running);
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { Server } from "socket.io";
+import { isId } from "../utils/ids.js";
+import createSocketAdapter from "./database/socketAdapter.js";
+
+const MAX_SOCKETS = 10_000;
+const MAX_ROOMS = 32;
+
+function followRides(socket) {
+  socket.on("watch", (id) => {
+    if (isId(id) && socket.rooms.size < MAX_ROOMS) socket.join(`ride:${id}`);
+  });
+  socket.on("unwatch", (id) => {
+    if (isId(id)) socket.leave(`ride:${id}`);
+  });
+}
+
+/** Rings open apps. A ring carries no data: the app asks over HTTP what changed. */
+export default function createRings({ db, config }) {
+  const shared =
+    config.databaseUrl && createSocketAdapter(db, config.databaseUrl);
+  const io = new Server({
+    ...(shared && { adapter: shared.adapter }),
+    serveClient: false,
+    transports: ["websocket"],
+    maxHttpBufferSize: 2048,
+    allowRequest: (_req, answer) =>
+      answer(null, io.engine.clientsCount < MAX_SOCKETS),
+  });
+
+  return {
+    user: (id) => io.to(`user:${id}`).emit("sync"),
+    ride: (id) => io.to(`ride:${id}`).emit("ride", id),
+
+    attach(server, auth) {
+      io.use(async (socket, next) => {
+        // A token that can't be checked makes a guest, who may still watch rides.
+        socket.data.user = await auth
+          .userOfToken(socket.handshake.auth.token)
+          .catch(() => null);
+        next();
+      });
+      io.on("connection", (socket) => {
+        if (socket.data.user) socket.join(`user:${socket.data.user.id}`);
+        followRides(socket);
+      });
+      io.attach(server);
+    },
+
+    /** Drops every socket in a way that makes its app reconnect. */
+    hangUp: () => io.engine.close(),
+
+    async close() {
+      await io.of("/").adapter.close();
+      if (shared) await shared.close();
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import * as first from "./001-first.js";
+
+const MIGRATIONS = { "001-first": first };
+
+/** Every table that holds an installation's data, parents before children. */
+export const TABLES = [
+  "secrets",
+  "users",
+  "signInCodes",
+  "sessions",
+  "devices",
+  "rides",
+  "rideDetails",
+  "rsvps",
+  "notices",
+];
+
+export default {
+  getMigrations: async () => Object.keys(MIGRATIONS),
+  getMigrationName: (name) => name,
+  getMigration: async (name) => MIGRATIONS[name],
+};

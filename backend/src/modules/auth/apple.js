@@ -1,0 +1,51 @@
+import { createRemoteJWKSet, errors, jwtVerify } from "jose";
+import { FIELDS, check } from "#rules";
+import { refuse } from "../../utils/refusals.js";
+
+const OFF = {
+  status: 404,
+  code: "appleOff",
+  message: "This server doesn't offer Apple sign-in",
+};
+const REJECTED = {
+  status: 401,
+  code: "appleRejected",
+  message: "Apple didn't confirm this sign-in. Try again",
+};
+const UNREACHABLE = {
+  status: 503,
+  code: "appleUnreachable",
+  message: "Can't reach Apple just now. Try again, or use your e-mail address",
+};
+
+const isTokensFault = (error) =>
+  error instanceof errors.JWKSNoMatchingKey ||
+  error instanceof errors.JWKSMultipleMatchingKeys;
+
+function verifiedEmailOf({ email, email_verified: verified }) {
+  const { value, message } = check(FIELDS.email.required(), email);
+  return String(verified) === "true" && !message ? value : null;
+}
+
+/** Gives a function from Apple's identity token to `{appleSubject, email}`. */
+export default function createAppleCheck({ config, clock }) {
+  const keys = createRemoteJWKSet(new URL(config.appleKeysUrl));
+
+  return async (identityToken) => {
+    if (!config.appleClientId) refuse(OFF);
+    let refusal = REJECTED;
+    const keyOf = (header, token) =>
+      keys(header, token).catch((error) => {
+        if (!isTokensFault(error)) refusal = UNREACHABLE;
+        throw error;
+      });
+    const { payload } = await jwtVerify(identityToken, keyOf, {
+      algorithms: ["RS256"],
+      issuer: "https://appleid.apple.com",
+      audience: config.appleClientId,
+      requiredClaims: ["sub", "exp"],
+      currentDate: new Date(clock.now()),
+    }).catch(() => refuse(refusal));
+    return { appleSubject: payload.sub, email: verifiedEmailOf(payload) };
+  };
+}

@@ -1,0 +1,51 @@
+import { transact } from "../../lib/database/index.js";
+import { refuse } from "../../utils/refusals.js";
+import createAppleCheck from "./apple.js";
+import createCodes from "./codes.js";
+import createSessions from "./sessions.js";
+
+const WRONG_CODE = {
+  status: 400,
+  code: "wrongCode",
+  message: "That code is wrong or has expired. Check it, or ask for a new one",
+};
+
+export default function createAuthService(deps) {
+  const { db, users, config } = deps;
+  const codes = createCodes(deps);
+  const sessions = createSessions(deps);
+  const checkAppleToken = createAppleCheck(deps);
+
+  async function signIn(trx, identity) {
+    const user = await users.admit(trx, identity);
+    return { token: await sessions.open(trx, user.id), user };
+  }
+
+  return {
+    methods: () => ({ apple: Boolean(config.appleClientId) }),
+    requestCode: codes.request,
+
+    async signInWithCode({ email, code }) {
+      // Refused outside the transaction, which must commit to count the try.
+      const session = await transact(db, async (trx) =>
+        (await codes.redeem(trx, email, code)) ? signIn(trx, { email }) : null,
+      );
+      return session ?? refuse(WRONG_CODE);
+    },
+
+    async signInWithApple(identityToken) {
+      const identity = await checkAppleToken(identityToken);
+      return transact(db, (trx) => signIn(trx, identity));
+    },
+
+    userOfToken: sessions.userOfToken,
+    signOut: (user) => sessions.revoke(user.sessionId),
+
+    deliverDue: codes.deliverDue,
+    async prune() {
+      await codes.prune();
+      await sessions.prune();
+    },
+    close: codes.close,
+  };
+}

@@ -1,0 +1,5 @@
+import { prepareRead } from "../../lib/database/index.js";
+
+export default function createHealthService({ db }) {
+  return { check: prepareRead(db, () => db("secrets").select("name")) };
+}

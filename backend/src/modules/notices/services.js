@@ -1,0 +1,75 @@
+import { REMINDER_KINDS, TOGGLE_OF_KIND, reminderIdOf, toIso } from "#rules";
+import { locking, transact } from "../../lib/database/index.js";
+import { SIGN_IN_NEEDED, refuse } from "../../utils/refusals.js";
+import { saveDevice } from "./devices.js";
+import createNoticeMail from "./mail.js";
+import createWriter from "./writer.js";
+
+export const MAX_LISTED = 200;
+
+const isReminder = ({ kind }) => REMINDER_KINDS.includes(kind);
+
+const viewOf = (row) => ({
+  id: isReminder(row) ? reminderIdOf(row) : row.id,
+  kind: row.kind,
+  rideId: row.rideId,
+  sendAt: toIso(row.sendAt),
+  title: row.title,
+  body: row.body,
+});
+
+export default function createNoticesService(deps) {
+  const { db, clock } = deps;
+  const mail = createNoticeMail(deps);
+
+  const updateDevice = (user, token, fields) =>
+    transact(db, async (trx) => {
+      const session = trx("sessions").where({ id: user.sessionId });
+      if (!(await locking(session).first("id"))) refuse(SIGN_IN_NEEDED);
+      await saveDevice(trx, user, token, { ...fields, updatedAt: clock.now() });
+    });
+
+  return {
+    ...createWriter(deps),
+
+    /** What no device has acknowledged and what is still to come, oldest first. */
+    async listFor(userId) {
+      const now = clock.now();
+      const user = await db("users").where({ id: userId }).first();
+      const rows = await db("notices")
+        .where({ userId, acknowledged: false })
+        .where("expiresAt", ">", now)
+        .orderBy(["sendAt", "id"]);
+      const wanted = rows.filter((row) => user[TOGGLE_OF_KIND[row.kind]]);
+      const list = (test) =>
+        wanted.filter(test).slice(0, MAX_LISTED).map(viewOf);
+      return {
+        notices: list((row) => !isReminder(row)),
+        reminders: list((row) => isReminder(row) && row.sendAt > now),
+      };
+    },
+
+    registerDevice: (user, { token, platform }) =>
+      updateDevice(user, token, { platform }),
+
+    async acknowledge(user, { deviceToken, noticeIds, reminderIds }) {
+      if (noticeIds?.length > 0) {
+        await db("notices")
+          .where({ userId: user.id })
+          .whereIn("id", noticeIds)
+          .update({ acknowledged: true });
+      }
+      if (!reminderIds) return;
+      // A caller that names no device is taken to be one: its session.
+      await updateDevice(user, deviceToken ?? user.sessionId, {
+        reminderIds: JSON.stringify(reminderIds),
+      });
+    },
+
+    deliverDue: mail.sendDue,
+    async prune() {
+      await db("notices").where("expiresAt", "<", clock.now()).delete();
+    },
+    close: mail.close,
+  };
+}

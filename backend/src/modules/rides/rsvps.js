@@ -1,0 +1,49 @@
+import { isJoinNews, whyNotRsvp } from "#rules";
+import { newId } from "../../utils/ids.js";
+import withLockedRide from "./locked.js";
+import { recount, selectAttendees } from "./store.js";
+import { riderOf } from "./views.js";
+
+/** Gives the function that sets a rider's RSVP. A repeat changes and sends nothing. */
+export default function createRsvps(deps) {
+  const { clock, notices, viewOf, ringRide } = deps;
+
+  async function setState(trx, ride, user, state) {
+    const now = clock.now();
+    const key = { rideId: ride.id, userId: user.id };
+    const before = await trx("rsvps").where(key).first();
+    if ((before?.state ?? "canceled") === state) return;
+
+    const isNews = state === "going" && isJoinNews(before?.notifiedAt, now);
+    const fields = {
+      state,
+      updatedAt: now,
+      ...(isNews && { notifiedAt: now }),
+    };
+    await (before
+      ? trx("rsvps").where(key).update(fields)
+      : trx("rsvps").insert({
+          id: newId(),
+          ...key,
+          ...fields,
+          createdAt: now,
+        }));
+
+    const card = viewOf({ ...ride, goingCount: await recount(trx, ride.id) });
+    await (state === "going"
+      ? notices.riderJoined(trx, card, riderOf(user), { isNews })
+      : notices.riderLeft(trx, ride.id, user.id));
+    ringRide(trx, ride.id);
+  }
+
+  return (id, userId, state) =>
+    withLockedRide(
+      deps,
+      { id, userId, whyNot: whyNotRsvp },
+      async (trx, ride, user) => {
+        await setState(trx, ride, user, state);
+        const attendees = (await selectAttendees(trx, id)).map(riderOf);
+        return { goingCount: attendees.length, attendees };
+      },
+    );
+}

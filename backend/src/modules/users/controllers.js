@@ -1,0 +1,14 @@
+export default ({ users }) => ({
+  async show(req, res) {
+    res.json(await users.find(req.user.id));
+  },
+
+  async update(req, res) {
+    res.json(await users.update(req.user.id, req.valid.body));
+  },
+
+  async remove(req, res) {
+    await users.remove(req.user.id);
+    res.json({ success: true });
+  },
+});

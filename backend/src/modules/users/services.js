@@ -1,0 +1,94 @@
+import { MESSAGES, NOTICE_TOGGLES, toIso } from "#rules";
+import lockActiveUser from "../../lib/database/activeUser.js";
+import { locking, transact } from "../../lib/database/index.js";
+import { newId } from "../../utils/ids.js";
+import { refuse } from "../../utils/refusals.js";
+
+const BLOCKED = {
+  status: 403,
+  code: "blocked",
+  message: "This account is blocked. Ask whoever runs this server",
+};
+
+const userOf = (row) => ({
+  id: row.id,
+  displayName: row.displayName,
+  pushEnabled: Object.fromEntries(
+    NOTICE_TOGGLES.map((toggle) => [toggle, Boolean(row[toggle])]),
+  ),
+  createdAt: toIso(row.createdAt),
+});
+
+export default function createUsersService({ db, clock, rides, notices }) {
+  async function findByIdentity(trx, { email, appleSubject }) {
+    const find = (where) => locking(trx("users").where(where)).first();
+    return (
+      (appleSubject && (await find({ appleSubject }))) ||
+      (email && (await find({ email })))
+    );
+  }
+
+  async function findOrCreate(trx, identity) {
+    const found = await findByIdentity(trx, identity);
+    if (found) return found;
+    await trx("users")
+      .insert({ id: newId(), ...identity, createdAt: clock.now() })
+      .onConflict()
+      .ignore();
+    return findByIdentity(trx, identity);
+  }
+
+  return {
+    /** The user with a proven address or Apple id, new if need be. */
+    async admit(trx, identity) {
+      const row = await findOrCreate(trx, identity);
+      if (row.blockedAt) refuse(BLOCKED);
+      const { appleSubject } = identity;
+      if (appleSubject && !row.appleSubject) {
+        await trx("users").where({ id: row.id }).update({ appleSubject });
+      }
+      return userOf(row);
+    },
+
+    find: async (id) => userOf(await db("users").where({ id }).first()),
+
+    idOfEmail: async (email) =>
+      (await db("users").where({ email }).first("id"))?.id,
+
+    update: (id, { displayName, pushEnabled }) =>
+      transact(db, async (trx) => {
+        const row = await lockActiveUser(trx, id);
+        const changed = {
+          displayName: displayName ?? row.displayName,
+          ...pushEnabled,
+        };
+        await trx("users").where({ id }).update(changed);
+        notices.ring(trx, [id]);
+        return userOf({ ...row, ...changed });
+      }),
+
+    remove: (id) =>
+      transact(db, async (trx) => {
+        const { email } = await lockActiveUser(trx, id);
+        await rides.withdrawUser(trx, id);
+        await notices.forgetUser(trx, id);
+        await trx("sessions").where({ userId: id }).delete();
+        if (email) await trx("signInCodes").where({ email }).delete();
+        await trx("users").where({ id }).update({
+          email: null,
+          appleSubject: null,
+          displayName: MESSAGES.formerRider,
+          deletedAt: clock.now(),
+        });
+      }),
+
+    /** Signs a user out everywhere, and refuses their sign-ins until unblocked. */
+    block: (id) =>
+      transact(db, async (trx) => {
+        await trx("users").where({ id }).update({ blockedAt: clock.now() });
+        await trx("sessions").where({ userId: id }).delete();
+      }),
+
+    unblock: (id) => db("users").where({ id }).update({ blockedAt: null }),
+  };
+}

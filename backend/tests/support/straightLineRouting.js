@@ -1,0 +1,53 @@
+import { MESSAGES, distancesAlong, encodePolyline, isSamePlace } from "#rules";
+import { timezoneAt } from "../../src/lib/timeZones.js";
+import HttpError from "../../src/utils/HttpError.js";
+
+const METERS_A_SECOND = 15;
+
+/** The one point that the straight-line router can't reach. */
+export const AT_SEA = { name: "At sea", lat: 54, lng: -4 };
+
+const unroutable = (code, details) =>
+  new HttpError({ status: 422, code, message: MESSAGES[code], ...details });
+
+function legsOf(points) {
+  const along = distancesAlong(points);
+  const stops = [...along].filter((_, i) => !points[i].shaping);
+  return stops.slice(1).map((meters, i) => ({
+    distanceMeters: Math.round(meters - stops[i]),
+    durationSeconds: Math.round((meters - stops[i]) / METERS_A_SECOND),
+  }));
+}
+
+/** The routing service's shapes, with straight lines for roads. */
+export const createStraightLineRouting = () => ({
+  async plan({ points }) {
+    const pointIndex = points.findIndex((point) => isSamePlace(point, AT_SEA));
+    if (pointIndex >= 0) {
+      throw unroutable("noRoute", { pointIndex, reason: "noRoadNear" });
+    }
+    if (points.every((point) => isSamePlace(point, points[0]))) {
+      throw unroutable("loopNeedsStop");
+    }
+    const legs = legsOf(points);
+    const total = (field) => legs.reduce((sum, leg) => sum + leg[field], 0);
+    return {
+      polyline: encodePolyline(points),
+      distanceMeters: total("distanceMeters"),
+      durationSeconds: total("durationSeconds"),
+      legs,
+      points: points.map((point, lineIndex) => ({
+        ...point,
+        ...(!point.shaping && { name: point.name || "Dropped pin" }),
+        lineIndex,
+      })),
+      warnings: [],
+      closures: [],
+      bendShare: 0,
+      fuelGaps: [],
+      timezone: timezoneAt(points[0]),
+    };
+  },
+
+  warningsOn: async ({ warnings }) => warnings,
+});

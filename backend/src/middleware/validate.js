@@ -7,7 +7,7 @@ const MAX_MESSAGE = 200;
  * Checks a request against joi schemas for `params`, `query` and `body`, and
  * leaves the tidied values in `req.valid`. /api-docs reads `schemas` off it.
  */
-export function validate(schemas) {
+export default function validate(schemas) {
   const parts = Object.entries(schemas).map(([part, schema]) => [
     part,
     schema.label(`The ${part}`),

@@ -1,5 +1,5 @@
 import { Router } from "express";
-import { validate } from "../../middleware/validate.js";
+import validate from "../../middleware/validate.js";
 import createControllers from "./controllers.js";
 import { cancellation, nearby, newRide, rideEdit, rsvp } from "./validators.js";
 

@@ -1,8 +1,6 @@
 const { FIREBASE_FILE, hasFirebase } = require("./config/firebase");
 
-const { API_URL, IOS_BUNDLE_ID, WEB_BASE_PATH } = process.env;
-
-const server = API_URL ? new URL(API_URL) : null;
+const server = process.env.API_URL ? new URL(process.env.API_URL) : null;
 
 const firebasePlugins = [
   ["@react-native-firebase/app", { ios: { disableSPM: true } }],
@@ -16,10 +14,11 @@ module.exports = {
   scheme: "rideorganizer",
   version: require("./package.json").version,
   platforms: ["ios", "web"],
+  icon: "./assets/icon.png",
   orientation: "portrait",
   userInterfaceStyle: "light",
   ios: {
-    bundleIdentifier: IOS_BUNDLE_ID ?? "org.example.rideorganizer",
+    bundleIdentifier: process.env.IOS_BUNDLE_ID ?? "org.example.rideorganizer",
     usesAppleSignIn: true,
     associatedDomains:
       server?.protocol === "https:" ? [`applinks:${server.host}`] : undefined,
@@ -27,7 +26,7 @@ module.exports = {
   },
   web: { output: "single" },
   // A base path also moves native asset paths, so only the web export sets it.
-  experiments: { baseUrl: WEB_BASE_PATH },
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
   extra: { apiUrl: server?.origin, crashReports: hasFirebase },
   plugins: [
     "expo-apple-authentication",

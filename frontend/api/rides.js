@@ -22,5 +22,11 @@ export const putRsvp = (id, going) =>
     http.put(`${ridePath(id)}/rsvp`, { state: going ? "going" : "canceled" }),
   );
 
-export const fetchGpx = (slug) =>
-  bodyOf(http.get(`/r/${slug}/route.gpx`, { responseType: "text" }));
+/** `{name, text}` of the ride's GPX file. */
+export async function fetchGpx(slug) {
+  const { data, headers } = await http.get(`/r/${slug}/route.gpx`, {
+    responseType: "text",
+  });
+  const name = /filename="?([\w.-]+)/.exec(headers["content-disposition"])?.[1];
+  return { name: name ?? "route.gpx", text: data };
+}

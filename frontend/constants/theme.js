@@ -4,6 +4,14 @@ export const colors = { ...PALETTE, scrim: "rgba(15, 23, 42, 0.45)" };
 
 export const gradient = [colors.bright, colors.deep];
 
+/** Text on a tint, for banners and tags. */
+export const tones = {
+  info: { color: colors.deep, backgroundColor: colors.tint },
+  success: { color: colors.success, backgroundColor: colors.successTint },
+  caution: { color: colors.cautionText, backgroundColor: colors.cautionTint },
+  danger: { color: colors.dangerText, backgroundColor: colors.dangerTint },
+};
+
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { control: 8, card: 12, sheet: 20, round: 999 };

@@ -1,6 +1,8 @@
 import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import { create } from "zustand";
+import { MESSAGES } from "#rules";
 import { httpHooks } from "@/api/http";
+import { showFailure } from "./toast";
 
 export const useNetworkStore = create(() => ({ online: true }));
 
@@ -18,3 +20,7 @@ export async function watchNetwork() {
   addNetworkStateListener(follow);
   follow(await getNetworkStateAsync());
 }
+
+/** Runs `action`, or says that the device is offline. */
+export const ifOnline = (action) =>
+  isOnline() ? action() : showFailure({ message: MESSAGES.offline });

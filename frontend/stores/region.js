@@ -22,10 +22,21 @@ export async function restoreRegion() {
   useRegionStore.setState({ region: await readStored(KEY, regionSchema) });
 }
 
-export async function loadRegion() {
+let loading = null;
+
+async function fetchAndKeep() {
   const region = await fetchRegion();
   const known = useRegionStore.getState().region;
   if (JSON.stringify(region) === JSON.stringify(known)) return;
   useRegionStore.setState({ region });
   writeStored(KEY, region);
+}
+
+/** Asks the server once a launch, and again only after a failure. */
+export function loadRegion() {
+  loading ??= fetchAndKeep().catch((error) => {
+    loading = null;
+    throw error;
+  });
+  return loading;
 }

@@ -1,12 +1,13 @@
 import { create } from "zustand";
 import * as api from "@/api/rides";
 
-/** Every ride the app has seen, whole or as a list's card. Lists hold only ids. */
-export const useRidesStore = create(() => ({ byId: {} }));
+/**
+ * Every ride the app has seen, whole or as a list's card; lists hold only ids.
+ * `writes` counts the changes that this app has saved.
+ */
+export const useRidesStore = create(() => ({ byId: {}, writes: 0 }));
 
 export const isWholeRide = (ride) => Boolean(ride?.routePolyline);
-
-let writes = 0;
 
 /** A card adds to the whole ride only at the same revision, so an edit never starts from a mix. */
 function merged(known, ride) {
@@ -20,22 +21,17 @@ export function keepRides(rides) {
   useRidesStore.setState({ byId });
 }
 
-export function forgetRide(id) {
-  const { [id]: _gone, ...byId } = useRidesStore.getState().byId;
-  useRidesStore.setState({ byId });
-}
-
 export function keepWritten(ride) {
-  writes++;
   keepRides([ride]);
+  useRidesStore.setState(({ writes }) => ({ writes: writes + 1 }));
   return ride;
 }
 
 /** Reads again when a write of ours finished meanwhile, as the answer may predate it. */
 export async function readFresh(read) {
-  const before = writes;
+  const { writes } = useRidesStore.getState();
   const answer = await read();
-  return writes === before ? answer : readFresh(read);
+  return writes === useRidesStore.getState().writes ? answer : readFresh(read);
 }
 
 export async function loadRide({ id, slug }) {

@@ -63,7 +63,9 @@ export const signInWithCode = async (email, code) =>
 export const signInWithApple = async (identityToken) =>
   keep(await account.verifyApple(identityToken));
 
-export const refreshUser = () => keepUser(account.fetchMe());
+export async function refreshUser() {
+  if (getState().token) await keepUser(account.fetchMe());
+}
 
 export const updateUser = (changes) => keepUser(account.patchMe(changes));
 

@@ -1,22 +1,22 @@
 import { create } from "zustand";
 
-const SHOWN_MS = 6000;
+/** A queue of `{id, text, title?, tone?, rideId?}`, shown over whichever screen is open. */
+export const useToastStore = create(() => ({ toasts: [] }));
 
-/** `toast` is `{text, title?, tone?, rideId?}`, shown over whichever screen is open. */
-export const useToastStore = create(() => ({ toast: null }));
+let lastId = 0;
 
-let timer;
+const keepToasts = (keep, ...added) =>
+  useToastStore.setState(({ toasts }) => ({
+    toasts: [...toasts.filter(keep), ...added],
+  }));
 
-export function hideToast() {
-  clearTimeout(timer);
-  useToastStore.setState({ toast: null });
-}
+export const hideToast = (id) => keepToasts((toast) => toast.id !== id);
 
-export function showToast(toast) {
-  clearTimeout(timer);
-  useToastStore.setState({ toast });
-  timer = setTimeout(hideToast, SHOWN_MS);
-}
+export const showToast = (toast) =>
+  keepToasts(
+    ({ title, text }) => title !== toast.title || text !== toast.text,
+    { ...toast, id: ++lastId },
+  );
 
 export const showFailure = ({ message }) =>
   showToast({ text: message, tone: "danger" });

@@ -1,13 +1,13 @@
 import { StyleSheet, Text, View } from "react-native";
-import { colors, radius, size, space, type } from "@/constants/theme";
+import { radius, size, space, tones, type } from "@/constants/theme";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-const TONES = {
-  info: [colors.deep, colors.tint, "information-circle-outline"],
-  success: [colors.success, colors.successTint, "checkmark-circle-outline"],
-  caution: [colors.cautionText, colors.cautionTint, "warning-outline"],
-  danger: [colors.dangerText, colors.dangerTint, "alert-circle-outline"],
+const ICONS = {
+  info: "information-circle-outline",
+  success: "checkmark-circle-outline",
+  caution: "warning-outline",
+  danger: "alert-circle-outline",
 };
 
 export default function Banner({
@@ -19,13 +19,13 @@ export default function Banner({
   onAction,
   style,
 }) {
-  const [color, backgroundColor, toneIcon] = TONES[tone];
+  const { color, backgroundColor } = tones[tone];
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}
       style={[styles.banner, { backgroundColor }, style]}
     >
-      <Icon name={icon ?? toneIcon} color={color} />
+      <Icon name={icon ?? ICONS[tone]} color={color} />
       <View style={styles.words}>
         {title ? <Text style={[type.label, { color }]}>{title}</Text> : null}
         {text ? <Text style={[type.detail, { color }]}>{text}</Text> : null}

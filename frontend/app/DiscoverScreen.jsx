@@ -1,0 +1,146 @@
+import {
+  MESSAGES,
+  RADII_KM,
+  formatDistance,
+  isUpcoming,
+  metersBetween,
+} from "#rules";
+import OriginBanner from "@/components/discover/OriginBanner";
+import TownSearch from "@/components/discover/TownSearch";
+import RideList from "@/components/ride/RideList";
+import Button from "@/components/shared/Button";
+import EmptyState from "@/components/shared/EmptyState";
+import IconButton from "@/components/shared/IconButton";
+import LoadState from "@/components/shared/LoadState";
+import SavedBanner from "@/components/shared/SavedBanner";
+import Screen from "@/components/shared/Screen";
+import Segments from "@/components/shared/Segments";
+import { UNITS } from "@/config/units";
+import useOpenPlanner from "@/hooks/planner/useOpenPlanner";
+import useLiveLoad from "@/hooks/useLiveLoad";
+import useNow from "@/hooks/useNow";
+import useRides from "@/hooks/useRides";
+import {
+  choosePlace,
+  chooseRadius,
+  loadDiscover,
+  loadMoreRides,
+  locate,
+  useDiscoverStore,
+} from "@/stores/discover";
+import { ifOnline, useNetworkStore } from "@/stores/network";
+import { useRegionStore } from "@/stores/region";
+import { showFailure } from "@/stores/toast";
+
+const RADII = RADII_KM.map((value) => ({ value, label: `${value} km` }));
+
+function subtitleOf(origin) {
+  if (!origin) return "Upcoming group rides";
+  return `Upcoming rides ${origin.kind === "region" ? "in" : "near"} ${origin.name}`;
+}
+
+function awayText(origin, ride) {
+  if (origin.kind === "region") return null;
+  const meters = metersBetween(origin, ride.startPoint);
+  // The reader's position is rounded to about a kilometre.
+  if (meters < 1000) return origin.kind === "device" ? "close by" : null;
+  return `${formatDistance(meters, UNITS)} ${origin.kind === "device" ? "away" : `from ${origin.name}`}`;
+}
+
+async function askForLocation() {
+  if (await locate()) return;
+  showFailure({
+    message:
+      "Couldn't get your location. Allow it in Settings, or enter a town",
+  });
+}
+
+const loadMore = () => loadMoreRides().catch(showFailure);
+
+export default function DiscoverScreen({ navigation }) {
+  const { place, device, radiusKm, results } = useDiscoverStore();
+  const region = useRegionStore((state) => state.region);
+  const online = useNetworkStore((state) => state.online);
+  const { planNew } = useOpenPlanner();
+  const now = useNow();
+  const rides = useRides(results?.ids).filter((ride) => isUpcoming(ride, now));
+  const status = useLiveLoad(loadDiscover, {
+    rideIds: results?.ids,
+    trigger: JSON.stringify([place ?? device, radiusKm]),
+  });
+  const post = () => ifOnline(planNew);
+
+  const header = (
+    <>
+      <TownSearch
+        place={place}
+        near={results?.origin}
+        onChoose={choosePlace}
+        onLocate={askForLocation}
+      />
+      <Segments
+        label="Search radius"
+        options={RADII}
+        value={radiusKm}
+        onChange={chooseRadius}
+      />
+      {results && (
+        <SavedBanner
+          online={online}
+          error={status.error}
+          onRetry={status.refresh}
+        />
+      )}
+      {results && region && <OriginBanner results={results} region={region} />}
+    </>
+  );
+
+  const empty = results ? (
+    <EmptyState
+      icon="compass-outline"
+      title={MESSAGES.noRidesNearby}
+      text={`Nothing is planned within ${results.radiusKm} km. Start one, and share its link with your club.`}
+      actionLabel="Post a ride"
+      onAction={post}
+    />
+  ) : (
+    <LoadState {...status} />
+  );
+
+  return (
+    <Screen
+      title="Discover"
+      subtitle={subtitleOf(results?.origin)}
+      action={
+        <IconButton
+          icon="refresh-outline"
+          label="Refresh"
+          onPress={status.refresh}
+        />
+      }
+      scroll={false}
+    >
+      <RideList
+        rides={rides}
+        now={now}
+        header={header}
+        empty={empty}
+        footer={
+          results?.next ? (
+            <Button
+              label="Show more rides"
+              variant="quiet"
+              onPress={loadMore}
+            />
+          ) : null
+        }
+        refreshing={status.refreshing}
+        awayText={(ride) => awayText(results.origin, ride)}
+        onRefresh={status.refresh}
+        onEndReached={online ? loadMore : undefined}
+        onOpen={({ id }) => navigation.navigate("RideDetail", { id })}
+        onPost={post}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from "react";
+import RideList from "@/components/ride/RideList";
+import EmptyState from "@/components/shared/EmptyState";
+import LoadState from "@/components/shared/LoadState";
+import SavedBanner from "@/components/shared/SavedBanner";
+import Screen from "@/components/shared/Screen";
+import Segments from "@/components/shared/Segments";
+import SignInInvitation from "@/components/signIn/SignInInvitation";
+import useOpenPlanner from "@/hooks/planner/useOpenPlanner";
+import useLiveLoad from "@/hooks/useLiveLoad";
+import useNow from "@/hooks/useNow";
+import useRides from "@/hooks/useRides";
+import { loadMyRides, useMyRidesStore } from "@/stores/myRides";
+import { ifOnline, useNetworkStore } from "@/stores/network";
+import { promptSignIn, selectRider, useSessionStore } from "@/stores/session";
+
+const LISTS = [
+  { value: "posted", label: "Your rides" },
+  { value: "going", label: "Going to" },
+];
+
+export default function MyRidesScreen({ navigation }) {
+  const [shown, setShown] = useState("posted");
+  const rider = useSessionStore(selectRider);
+  const online = useNetworkStore((state) => state.online);
+  const ids = useMyRidesStore((state) => state.lists?.[shown]);
+  const rides = useRides(ids);
+  const status = useLiveLoad(loadMyRides, { rideIds: ids, trigger: rider?.id });
+  const { planNew } = useOpenPlanner();
+  const now = useNow();
+  const post = () => ifOnline(planNew);
+
+  if (!rider) {
+    return (
+      <SignInInvitation
+        screenTitle="My rides"
+        icon="calendar-outline"
+        title="Keep your rides in one place"
+        text="Sign in to see the rides you've posted and the ones you're going to."
+        onSignIn={promptSignIn}
+      />
+    );
+  }
+
+  const emptyStates = {
+    posted: {
+      icon: "map-outline",
+      title: "You haven't posted a ride yet",
+      text: "Plan a route on the map, pick a time, and share one link with the group.",
+      actionLabel: "Plan a ride",
+      onAction: post,
+    },
+    going: {
+      icon: "people-outline",
+      title: "You're not going to any rides yet",
+      text: "Find one near you and join with a tap.",
+      actionLabel: "Discover rides",
+      onAction: () => navigation.navigate("Discover"),
+    },
+  };
+
+  return (
+    <Screen title="My rides" subtitle="Posted by you, or joined" scroll={false}>
+      <RideList
+        rides={rides}
+        now={now}
+        header={
+          <>
+            <Segments
+              label="Which rides"
+              options={LISTS}
+              value={shown}
+              onChange={setShown}
+            />
+            {ids && (
+              <SavedBanner
+                online={online}
+                error={status.error}
+                onRetry={status.refresh}
+              />
+            )}
+          </>
+        }
+        empty={
+          ids ? (
+            <EmptyState {...emptyStates[shown]} />
+          ) : (
+            <LoadState {...status} />
+          )
+        }
+        refreshing={status.refreshing}
+        onRefresh={status.refresh}
+        onOpen={({ id }) => navigation.navigate("RideDetail", { id })}
+        onPost={post}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  createNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Suspense, lazy, useEffect, useState } from "react";
+import { PRODUCT_NAME } from "#rules";
+import CrashGuard from "@/components/shared/CrashGuard";
+import Loading from "@/components/shared/Loading";
+import { colors } from "@/constants/theme";
+import { useNoticesStore } from "@/stores/notices";
+import { useSessionStore } from "@/stores/session";
+import linking from "./linking";
+import RideDetailScreen from "./RideDetailScreen";
+import SignInScreen from "./SignInScreen";
+import Tabs from "./Tabs";
+
+// The planner brings the gesture and animation libraries, which a first visit does not need.
+const PlanRouteScreen = lazy(() => import("./PlanRouteScreen"));
+const PlanDetailsScreen = lazy(() => import("./PlanDetailsScreen"));
+
+const Stack = createNativeStackNavigator();
+
+const navigationRef = createNavigationContainerRef();
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.ground,
+    border: colors.border,
+  },
+};
+
+const documentTitle = {
+  formatter: (options) =>
+    [options?.title, PRODUCT_NAME].filter(Boolean).join(" · "),
+};
+
+const screenLayout = ({ children, navigation, route }) => (
+  <CrashGuard onBack={route.name === "Tabs" ? undefined : navigation.goBack}>
+    <Suspense fallback={<Loading />}>{children}</Suspense>
+  </CrashGuard>
+);
+
+export default function Navigation() {
+  const [ready, setReady] = useState(false);
+  const prompt = useSessionStore((state) => state.prompt);
+  const opened = useNoticesStore((state) => state.opened);
+
+  useEffect(() => {
+    if (ready && prompt) navigationRef.navigate("SignIn");
+  }, [ready, prompt]);
+
+  useEffect(() => {
+    if (ready && opened)
+      navigationRef.navigate("RideDetail", { id: opened.rideId });
+  }, [ready, opened]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={documentTitle}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={screenLayout}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen
+          name="RideDetail"
+          component={RideDetailScreen}
+          getId={({ params }) => params.id ?? params.slug}
+        />
+        <Stack.Screen
+          name="PlanRoute"
+          component={PlanRouteScreen}
+          options={{ title: "Plan ride" }}
+        />
+        <Stack.Screen
+          name="PlanDetails"
+          component={PlanDetailsScreen}
+          options={{ title: "Plan ride" }}
+        />
+        <Stack.Screen
+          name="SignIn"
+          component={SignInScreen}
+          options={{ title: "Sign in", animation: "slide_from_bottom" }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,157 @@
+import { useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import NotificationSettings from "@/components/profile/NotificationSettings";
+import Avatar from "@/components/shared/Avatar";
+import Banner from "@/components/shared/Banner";
+import Card from "@/components/shared/Card";
+import Figures from "@/components/shared/Figures";
+import Row from "@/components/shared/Row";
+import Screen from "@/components/shared/Screen";
+import Sheet from "@/components/shared/Sheet";
+import NameForm from "@/components/signIn/NameForm";
+import SignInInvitation from "@/components/signIn/SignInInvitation";
+import { space, type } from "@/constants/theme";
+import useLiveLoad from "@/hooks/useLiveLoad";
+import { confirm } from "@/platform/confirm";
+import { loadMyStats, useMyRidesStore } from "@/stores/myRides";
+import { ifOnline } from "@/stores/network";
+import {
+  offerNotifications,
+  openNotificationSettings,
+  useNoticesStore,
+} from "@/stores/notices";
+import {
+  deleteAccount,
+  promptSignIn,
+  refreshUser,
+  selectRider,
+  signOut,
+  updateUser,
+  useSessionStore,
+} from "@/stores/session";
+import { showFailure, showToast } from "@/stores/toast";
+
+const STATS = {
+  joined: "Rides joined",
+  upcoming: "Upcoming",
+  posted: "Rides posted",
+};
+
+const loadProfile = () => Promise.all([loadMyStats(), refreshUser()]);
+
+async function askToSignOut() {
+  const sure = await confirm({
+    title: "Sign out?",
+    message: "Your rides and RSVPs stay as they are.",
+    confirmLabel: "Sign out",
+  });
+  if (sure) await signOut();
+}
+
+async function askToDelete() {
+  const sure = await confirm({
+    title: "Delete your account?",
+    message:
+      "Your upcoming rides are canceled, their riders are told, and your RSVPs are removed. This can't be undone.",
+    confirmLabel: "Delete account",
+  });
+  if (!sure) return;
+  await deleteAccount().then(
+    () => showToast({ text: "Your account is deleted", tone: "success" }),
+    showFailure,
+  );
+}
+
+export default function ProfileScreen() {
+  const [naming, setNaming] = useState(false);
+  const rider = useSessionStore(selectRider);
+  const stats = useMyRidesStore((state) => state.stats);
+  const permission = useNoticesStore((state) => state.permission);
+  const { error, refresh } = useLiveLoad(loadProfile, { trigger: rider?.id });
+  if (naming && !rider) setNaming(false);
+
+  if (!rider) {
+    return (
+      <SignInInvitation
+        screenTitle="Profile"
+        icon="person-outline"
+        title="You're browsing as a guest"
+        text="Sign in to join rides, post your own and get reminders."
+        onSignIn={promptSignIn}
+      />
+    );
+  }
+
+  async function rename(displayName) {
+    await updateUser({ displayName });
+    setNaming(false);
+  }
+
+  return (
+    <Screen title="Profile">
+      <View style={styles.identity}>
+        <Avatar name={rider.displayName} size={64} />
+        <Text style={styles.name}>{rider.displayName}</Text>
+      </View>
+      {error && (
+        <Banner
+          tone="caution"
+          icon="cloud-offline-outline"
+          text={error.message}
+          actionLabel="Retry"
+          onAction={refresh}
+        />
+      )}
+      <Card>
+        <Figures
+          figures={Object.entries(STATS).map(([key, label]) => ({
+            label,
+            value: stats?.[key] ?? "–",
+          }))}
+        />
+      </Card>
+      <NotificationSettings
+        enabled={rider.pushEnabled}
+        permission={permission}
+        onChange={(pushEnabled) =>
+          updateUser({ pushEnabled }).catch(showFailure)
+        }
+        onAllow={offerNotifications}
+        onOpenSettings={openNotificationSettings}
+      />
+      <Card title="Account">
+        <View>
+          <Row
+            icon="pencil-outline"
+            label="Edit name"
+            onPress={() => setNaming(true)}
+          />
+          <Row
+            icon="log-out-outline"
+            label="Sign out"
+            danger
+            onPress={askToSignOut}
+          />
+          <Row
+            icon="trash-outline"
+            label="Delete account"
+            danger
+            onPress={() => ifOnline(askToDelete)}
+          />
+        </View>
+      </Card>
+      <Sheet
+        visible={naming}
+        title="Edit name"
+        onClose={() => setNaming(false)}
+      >
+        <NameForm name={rider.displayName} onSubmit={rename} />
+      </Sheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: "center", gap: space.sm, paddingBottom: space.xs },
+  name: { ...type.heading, textAlign: "center" },
+});

@@ -1,0 +1,71 @@
+import { useMemo, useState } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { drawingOf, placesOfRide } from "#rules";
+import RouteCanvas from "@/components/map/RouteCanvas";
+import IconButton from "@/components/shared/IconButton";
+import Screen from "@/components/shared/Screen";
+import { colors, radius, space } from "@/constants/theme";
+
+/** The route on a still map that scrolls with the page, and opens to one that can be explored. */
+export default function RouteOverview({ ride, region }) {
+  const [exploring, setExploring] = useState(false);
+  // An RSVP replaces the ride but not its route, and must not move the camera.
+  const route = JSON.stringify({
+    points: placesOfRide(ride),
+    polyline: ride.routePolyline,
+    warnings: ride.warnings,
+  });
+  const drawing = useMemo(() => drawingOf(JSON.parse(route)), [route]);
+  const close = () => setExploring(false);
+  return (
+    <View style={styles.frame}>
+      <RouteCanvas
+        drawing={drawing}
+        region={region}
+        interactive={false}
+        style={styles.map}
+      />
+      <IconButton
+        icon="expand-outline"
+        label="Explore the map"
+        raised
+        onPress={() => setExploring(true)}
+        style={styles.expand}
+      />
+      {exploring && (
+        <Modal
+          animationType="fade"
+          aria-label="Route map"
+          onRequestClose={close}
+        >
+          <Screen
+            title="Route"
+            subtitle={ride.title}
+            scroll={false}
+            onBack={close}
+          >
+            <RouteCanvas
+              drawing={drawing}
+              region={region}
+              interactive
+              style={styles.map}
+            />
+          </Screen>
+        </Modal>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    height: 280,
+    overflow: "hidden",
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.field,
+  },
+  map: { flex: 1 },
+  expand: { position: "absolute", top: space.sm, right: space.sm },
+});

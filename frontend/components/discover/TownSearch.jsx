@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { Keyboard, StyleSheet, TextInput, View } from "react-native";
+import Icon from "@/components/shared/Icon";
+import IconButton from "@/components/shared/IconButton";
+import PlaceSuggestions from "@/components/shared/PlaceSuggestions";
+import { colors, radius, size, space, type } from "@/constants/theme";
+import usePlaceSearch from "@/hooks/usePlaceSearch";
+
+const LABEL = "Town or postal code";
+
+/** Where to look for rides. `onChoose` gets a place, or null when the box is cleared. */
+export default function TownSearch({ place, near, onChoose, onLocate }) {
+  const [typed, setTyped] = useState(null);
+  const search = usePlaceSearch(typed ?? "", near);
+  const text = typed ?? place?.name ?? "";
+
+  function choose(chosen) {
+    setTyped(null);
+    Keyboard.dismiss();
+    onChoose(chosen);
+  }
+
+  return (
+    <>
+      <View style={styles.box}>
+        <Icon name="location-outline" style={styles.pin} />
+        <TextInput
+          aria-label={LABEL}
+          placeholder={LABEL}
+          placeholderTextColor={colors.muted}
+          value={text}
+          autoCorrect={false}
+          enterKeyHint="search"
+          selectTextOnFocus
+          onChangeText={setTyped}
+          onSubmitEditing={() =>
+            !search.loading && search.results?.[0] && choose(search.results[0])
+          }
+          style={styles.input}
+        />
+        {text || place ? (
+          <IconButton
+            icon="close-circle"
+            label="Clear the place"
+            color={colors.muted}
+            onPress={() => choose(null)}
+          />
+        ) : (
+          <IconButton
+            icon="locate-outline"
+            label="Use my location"
+            onPress={onLocate}
+          />
+        )}
+      </View>
+      <PlaceSuggestions {...search} onPick={choose} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: radius.control,
+    backgroundColor: colors.field,
+  },
+  pin: { position: "absolute", left: space.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control,
+    paddingLeft: size.touch,
+    borderRadius: radius.control,
+    outlineColor: colors.primary,
+    color: colors.text,
+    fontSize: type.body.fontSize,
+  },
+});

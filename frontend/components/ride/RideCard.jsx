@@ -1,0 +1,74 @@
+import { StyleSheet, Text, View } from "react-native";
+import {
+  formatDistance,
+  formatDuration,
+  formatKickoff,
+  isUpcoming,
+  rideStatus,
+} from "#rules";
+import Card from "@/components/shared/Card";
+import Fact from "@/components/shared/Fact";
+import Tag from "@/components/shared/Tag";
+import Touchable from "@/components/shared/Touchable";
+import { UNITS } from "@/config/units";
+import { colors, space, type } from "@/constants/theme";
+import DateTile from "./DateTile";
+
+const NOT_UPCOMING = {
+  canceled: { label: "Canceled", tone: "danger" },
+  completed: { label: "Completed", tone: "success" },
+  scheduled: { label: "Started", tone: "success" },
+};
+
+/** `away` says how far off the start is, such as "12 km away". */
+export default function RideCard({ ride, now, away, onPress }) {
+  const upcoming = isUpcoming(ride, now);
+  return (
+    <Touchable onPress={onPress}>
+      <Card>
+        <View style={styles.top}>
+          <DateTile ride={ride} faded={!upcoming} />
+          <View style={styles.words}>
+            <Text style={type.heading}>{ride.title}</Text>
+            <Text style={styles.kickoff}>
+              {formatKickoff(ride.kickoffAt, ride.zone)}
+            </Text>
+            <Text style={type.detail}>
+              {[`From ${ride.startPoint.name}`, away]
+                .filter(Boolean)
+                .join(" · ")}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.facts}>
+          <Fact
+            icon="git-branch-outline"
+            text={formatDistance(ride.distanceMeters, UNITS)}
+          />
+          <Fact
+            icon="time-outline"
+            text={formatDuration(ride.durationSeconds)}
+          />
+          <Fact icon="people-outline" text={`${ride.goingCount} going`} />
+          {!upcoming && <Tag {...NOT_UPCOMING[rideStatus(ride, now)]} />}
+          {ride.sample && <Tag label="Sample" tone="caution" />}
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: "row", gap: space.md },
+  words: { flex: 1, gap: space.xxs },
+  kickoff: { ...type.label, color: colors.deep },
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.md,
+    rowGap: space.sm,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.field,
+  },
+});

@@ -1,0 +1,47 @@
+import Joi from "joi";
+import { StyleSheet } from "react-native";
+import Banner from "@/components/shared/Banner";
+import Button from "@/components/shared/Button";
+import TextField from "@/components/shared/TextField";
+import { type } from "@/constants/theme";
+import useFieldForm from "@/hooks/useFieldForm";
+
+const codeSchema = Joi.string()
+  .replace(/\s/g, "")
+  .messages({ "string.empty": "Enter the code from the e-mail" });
+
+/** `mailed` is false on a server with no mail set up, which prints the code instead. */
+export default function CodeStep({ email, mailed, onSubmit, onResend }) {
+  const { field, busy, submit } = useFieldForm(codeSchema, onSubmit);
+  return (
+    <>
+      {!mailed && (
+        <Banner
+          icon="terminal-outline"
+          text="This server sends no mail yet. Your code is in the terminal where it runs."
+        />
+      )}
+      <TextField
+        {...field}
+        label="Code"
+        hint={`For ${email}. It works for 10 minutes.`}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="done"
+        autoFocus
+        style={styles.code}
+      />
+      <Button label="Continue" loading={busy} onPress={submit} />
+      <Button label="Send a new code" variant="quiet" onPress={onResend} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: {
+    fontSize: type.figure.fontSize,
+    fontWeight: "600",
+    letterSpacing: 4,
+    textAlign: "center",
+  },
+});

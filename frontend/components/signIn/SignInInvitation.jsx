@@ -1,0 +1,15 @@
+import EmptyState from "@/components/shared/EmptyState";
+import Screen from "@/components/shared/Screen";
+
+/** What a guest sees in place of a tab that needs an account. */
+export default function SignInInvitation({
+  screenTitle,
+  onSignIn,
+  ...invitation
+}) {
+  return (
+    <Screen title={screenTitle}>
+      <EmptyState {...invitation} actionLabel="Sign in" onAction={onSignIn} />
+    </Screen>
+  );
+}

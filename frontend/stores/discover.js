@@ -1,0 +1,108 @@
+import { create } from "zustand";
+import { DEFAULT_RADIUS_KM, isInBounds } from "#rules";
+import { fetchNearbyRides } from "@/api/rides";
+import { currentPosition } from "@/platform/location";
+import { readDiscoverCache, writeDiscoverCache } from "./discoverCache";
+import { loadRegion, useRegionStore } from "./region";
+import { keepRides, readFresh } from "./rides";
+
+/** How long a first search waits on the permission prompt before it shows the region's rides. */
+const LOCATION_WAIT_MS = 1500;
+
+/**
+ * A search starts from an origin, `{kind, name, lat, lng}`: the typed `place`,
+ * or else the `device`, or else the middle of the region. `results` is the last
+ * answer: `{origin, radiusKm, ids, next, outside}`.
+ */
+export const useDiscoverStore = create(() => ({
+  place: null,
+  device: null,
+  radiusKm: DEFAULT_RADIUS_KM,
+  results: null,
+}));
+
+const { getState, setState } = useDiscoverStore;
+
+let firstFix = null;
+
+const originOf = (kind, name, { lat, lng }) => ({ kind, name, lat, lng });
+
+function showResults({ rides, ...results }) {
+  keepRides(rides);
+  setState({ results: { ...results, ids: rides.map(({ id }) => id) } });
+}
+
+export async function restoreDiscover() {
+  const cache = await readDiscoverCache();
+  if (!cache) return;
+  const { origin, radiusKm, rides } = cache;
+  setState({
+    radiusKm,
+    place: origin.kind === "place" ? origin : null,
+    device: origin.kind === "device" ? origin : null,
+  });
+  showResults({ origin, radiusKm, rides });
+}
+
+/** Resolves to whether the device gave its position. */
+export async function locate() {
+  const position = await currentPosition();
+  const device = position && originOf("device", "you", position);
+  if (!isSameOrigin(device, getState().device)) setState({ device });
+  return Boolean(device);
+}
+
+export const choosePlace = (place) =>
+  setState({ place: place && originOf("place", place.name, place) });
+
+export const chooseRadius = (radiusKm) => setState({ radiusKm });
+
+const isSameOrigin = (a, b) => a?.lat === b?.lat && a?.lng === b?.lng;
+
+/** Pages from the first, until as many rides are held as the reader had scrolled through. */
+async function search(origin, radiusKm) {
+  const { results } = getState();
+  const wanted = isSameOrigin(origin, results?.origin) ? results.ids.length : 0;
+  const rides = [];
+  let cursor;
+  do {
+    const page = await fetchNearbyRides({ ...origin, radiusKm, cursor });
+    rides.push(...page.rides);
+    cursor = page.next;
+  } while (cursor && rides.length < wanted);
+  return { origin, radiusKm, rides, next: cursor };
+}
+
+async function searchFromReader() {
+  const { place, device, radiusKm } = getState();
+  const { region } = useRegionStore.getState();
+  const searchRegion = () =>
+    search(originOf("region", region.name, region.center), radiusKm);
+  if (!place && !device) return searchRegion();
+  const found = await search(place ?? device, radiusKm);
+  const outside =
+    !place && found.rides.length === 0 && !isInBounds(device, region.bounds);
+  return outside ? { ...(await searchRegion()), outside } : found;
+}
+
+export async function loadDiscover() {
+  firstFix ??= Promise.race([
+    locate(),
+    new Promise((resolve) => setTimeout(resolve, LOCATION_WAIT_MS)),
+  ]);
+  await Promise.all([loadRegion(), getState().results ? null : firstFix]);
+  const found = await readFresh(searchFromReader);
+  showResults(found);
+  writeDiscoverCache(found);
+}
+
+export async function loadMoreRides() {
+  const { results } = getState();
+  if (!results?.next) return;
+  const { origin, radiusKm, next, ids } = results;
+  const page = await fetchNearbyRides({ ...origin, radiusKm, cursor: next });
+  if (results !== getState().results) return;
+  keepRides(page.rides);
+  const all = new Set([...ids, ...page.rides.map(({ id }) => id)]);
+  setState({ results: { ...results, ids: [...all], next: page.next } });
+}

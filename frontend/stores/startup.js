@@ -1,0 +1,50 @@
+import { create } from "zustand";
+import { disconnect, onSyncRing, reconnect } from "@/api/socket";
+import { runInBackground } from "@/platform/backgroundTask";
+import { onForeground } from "@/platform/foreground";
+import { restoreDiscover } from "./discover";
+import { isOnline, useNetworkStore, watchNetwork } from "./network";
+import { listenForNotices, syncNotices, syncQuietly } from "./notices";
+import { loadRegion, restoreRegion } from "./region";
+import { useRidesStore } from "./rides";
+import { restoreSession, useSessionStore } from "./session";
+
+/** `ready` once what the device remembers has been read. */
+export const useStartupStore = create(() => ({ ready: false }));
+
+function goLive() {
+  if (isOnline()) reconnect();
+  else disconnect();
+  syncQuietly();
+}
+
+function followChanges() {
+  onSyncRing(syncQuietly);
+  onForeground(goLive);
+  useNetworkStore.subscribe(goLive);
+  useSessionStore.subscribe(({ token, user }, before) => {
+    if (token !== before.token) goLive();
+    else if (user !== before.user) syncQuietly();
+  });
+  useRidesStore.subscribe(
+    (now, before) => now.writes > before.writes && syncQuietly(),
+  );
+}
+
+/** Runs as the bundle loads, since a background launch draws no screen. */
+export async function startApp() {
+  const restored = Promise.all([
+    restoreSession(),
+    restoreRegion(),
+    restoreDiscover(),
+    watchNetwork(),
+  ]);
+  runInBackground(() => restored.then(syncNotices));
+  listenForNotices();
+  await restored;
+  useStartupStore.setState({ ready: true });
+  followChanges();
+  goLive();
+  // The screens that need the region say so when it is missing.
+  loadRegion().catch(() => {});
+}

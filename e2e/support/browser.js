@@ -1,0 +1,50 @@
+import { chromium } from "playwright-core";
+import { findBrowser } from "../../backend/tests/support/needs.js";
+
+const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+  locale: "en-IE",
+  timezoneId: "UTC",
+};
+
+export const DESKTOP = {
+  viewport: { width: 1280, height: 800 },
+  hasTouch: false,
+  isMobile: false,
+};
+
+const WAIT_MS = 30_000;
+
+export const launchBrowser = () =>
+  chromium.launch({ executablePath: findBrowser() });
+
+/**
+ * A fresh browser profile, a phone unless `options` says otherwise. Console
+ * errors, uncaught errors and requests to any host but `origin` go to `report`.
+ */
+export async function openProfile(browser, { origin, report, ...options }) {
+  const context = await browser.newContext({
+    ...PHONE,
+    baseURL: origin,
+    ...options,
+  });
+  context.setDefaultTimeout(WAIT_MS);
+  const checkHost = (address) => {
+    const { protocol, host } = new URL(address);
+    if (/^(http|ws)/.test(protocol) && host !== new URL(origin).host) {
+      report(`Request to another host: ${address}`);
+    }
+  };
+  context.on("request", (request) => checkHost(request.url()));
+  context.on("page", (page) =>
+    page.on("websocket", (socket) => checkHost(socket.url())),
+  );
+  context.on("weberror", (error) => report(`Uncaught: ${error.error().stack}`));
+  context.on("console", (message) => {
+    if (message.type() === "error")
+      report(`Console: ${message.text()} ${message.location().url}`);
+  });
+  return context;
+}

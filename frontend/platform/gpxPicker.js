@@ -1,0 +1,11 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File } from "expo-file-system";
+
+/**
+ * The file that the rider chooses, with `size` and `arrayBuffer()`, or null.
+ * Any file is offered, since iOS greys out a type that no installed app declares.
+ */
+export async function pickGpxFile() {
+  const { canceled, assets } = await getDocumentAsync({ type: "*/*" });
+  return canceled ? null : new File(assets[0].uri);
+}

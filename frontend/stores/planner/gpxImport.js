@@ -1,0 +1,25 @@
+import { LIMITS, MESSAGES, clipText } from "#rules";
+import { postGpx } from "@/api/routes";
+import { withPlan } from "./draft";
+import { currentDraft, updateDraft } from "./drafts";
+import { pointsFrom } from "./points";
+
+/**
+ * Replaces the plan with a file's, as one undoable step, and resolves to
+ * `{matchedShare, departures, notes}`. A failure leaves the draft alone.
+ */
+export async function importGpx(file, signal) {
+  if (file.size > LIMITS.gpxBytes) throw new Error(MESSAGES.gpxTooLarge);
+  const { requestId } = currentDraft();
+  const bytes = await file.arrayBuffer().catch(() => {
+    throw new Error("Couldn't open that file");
+  });
+  const { points, style, title, ...report } = await postGpx(bytes, signal);
+  const plan = { points: pointsFrom(points), style, avoid: [] };
+  const fileTitle = title ? clipText(title, LIMITS.title.max) : null;
+  updateDraft(
+    (draft) => ({ ...withPlan(draft, plan), title: draft.title ?? fileTitle }),
+    requestId,
+  );
+  return report;
+}

@@ -1,0 +1,97 @@
+import { create } from "zustand";
+import { fetchPlacesAlong, fetchRoute } from "@/api/routes";
+import { useNetworkStore } from "@/stores/network";
+import { currentRider, useSessionStore } from "@/stores/session";
+import { currentDraft, useDraftStore } from "./drafts";
+import { giveName, lookUpNames } from "./pinNames";
+import { lacksLoopStop } from "./points";
+import { lineBodyOf, requestOf } from "./routeRequest";
+
+/**
+ * What came back: the last `answer` (`{requestId, key, lineKey, route}`) and
+ * the last `failure` (`{key, error}`), each keyed to the request it is for.
+ */
+export const useRouteStore = create(() => ({ answer: null, failure: null }));
+
+const { getState, setState } = useRouteStore;
+
+/**
+ * Where a draft's route stands. `status` is "incomplete", "needsStop", "guest",
+ * "loading", "failed" or "ready", and only when ready is `route` the line of
+ * these points; before that it is the last one. A ready route can still be
+ * waiting for its date's closures, or have failed to get them (`error`).
+ */
+export function routingOf(draft, { answer, failure }, isSignedIn) {
+  const route = answer?.requestId === draft.requestId ? answer.route : null;
+  const request = requestOf(draft, route?.zone);
+  if (!request) {
+    const status = lacksLoopStop(draft.plan.points)
+      ? "needsStop"
+      : "incomplete";
+    return { status, request, route: null, error: null, isAnswered: false };
+  }
+  const isAnswered = answer?.key === request.key;
+  const error = failure?.key === request.key ? failure.error : null;
+  let status = error ? "failed" : "loading";
+  if (!isSignedIn) status = "guest";
+  if (answer?.lineKey === request.lineKey) status = "ready";
+  return { status, request, route, error, isAnswered };
+}
+
+export const currentRouting = () =>
+  routingOf(currentDraft(), getState(), Boolean(currentRider()));
+
+let pending = null;
+
+async function ask({ body, key, lineKey }) {
+  const { requestId } = currentDraft();
+  const mine = { key, control: new AbortController() };
+  pending = mine;
+  const outcome = await fetchRoute(body, mine.control.signal).then(
+    (route) => ({ answer: { requestId, key, lineKey, route }, failure: null }),
+    (error) => ({ failure: { key, error } }),
+  );
+  if (pending !== mine) return;
+  if (outcome.answer) nameFrom(outcome.answer.route, requestId);
+  pending = null;
+  setState(outcome);
+  syncRoute();
+}
+
+/** The server names what has no name, so a ready plan never lacks one. */
+function nameFrom({ points }, requestId) {
+  for (const point of points) if (!point.shaping) giveName(point, requestId);
+}
+
+/** Asks for whatever the open draft lacks, and drops a request it has outgrown. */
+function syncRoute() {
+  lookUpNames();
+  const { request, error, isAnswered } = currentRouting();
+  if (pending && pending.key === request?.key) return;
+  pending?.control.abort();
+  pending = null;
+  if (!request) {
+    if (getState().answer) setState({ answer: null });
+  } else if (!isAnswered && !error && currentRider()) ask(request);
+}
+
+export function retryRoute() {
+  setState({ failure: null });
+  syncRoute();
+}
+
+/** Keeps the route in step with the draft, until the returned function is called. */
+export function watchRoute() {
+  const sync = () => syncRoute();
+  const retry = () => retryRoute();
+  const stops = [
+    useDraftStore.subscribe(sync),
+    useSessionStore.subscribe(retry),
+    useNetworkStore.subscribe(({ online }) => online && retry()),
+  ];
+  retry();
+  return () => stops.forEach((stop) => stop());
+}
+
+export const findPlacesAlong = (signal) =>
+  fetchPlacesAlong(lineBodyOf(currentDraft().plan), signal);

@@ -38,7 +38,7 @@ export default function createShareService({
     memoMethod: (_key, _stale, { context: make }) => pack(make()),
   });
   const document = (ride, variant, make) =>
-    documents.memo(`${ride.key} ${variant}`, { context: make });
+    documents.memo(`${ride.edition} ${variant}`, { context: make });
 
   return {
     /** `reader` is `{units, platform}`. */

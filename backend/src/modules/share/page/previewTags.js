@@ -1,4 +1,4 @@
-import { PRODUCT_NAME } from "#rules";
+import { PRODUCT_NAME, updateUrlOf } from "#rules";
 import { markup } from "../markup.js";
 import { PICTURES } from "../pictures/kinds.js";
 import { cancelText, kickoffText, marked, summaryText } from "../wording.js";
@@ -10,13 +10,13 @@ export const headlineOf = (view) =>
 export function previewTags({ view, pictures }) {
   const { width, height, scale, format } = PICTURES.preview;
   const description = view.canceledAt ? cancelText(view) : summaryText(view);
-  // No og:url: a chat would take it as canonical, and answer "Share update"
-  // with the preview that it already holds.
   const tags = {
     type: "website",
     site_name: PRODUCT_NAME,
     title: headlineOf(view),
     description,
+    // A chat keeps one preview for each og:url, whatever link was pasted.
+    url: view.revision > 1 ? updateUrlOf(view) : view.shareUrl,
     image: `${view.shareUrl}/${pictures.preview.file}`,
     "image:type": `image/${format}`,
     "image:width": width * scale,

@@ -41,7 +41,8 @@ export default function createStudio({ map }) {
     const tiles = [];
     for (const tile of tilesOf(frame, MAX_TILE_ZOOM)) {
       await nextTurn();
-      tiles.push({ ...tile, bytes: map.tile(tile.z, tile.x, tile.y) });
+      const bytes = map.tile(tile.z, tile.x, tile.y);
+      if (bytes) tiles.push({ ...tile, bytes });
     }
     workers ??= new Piscina({
       filename: new URL("worker.js", import.meta.url).href,

@@ -22,10 +22,22 @@
     max-width: none;
   }
   .ride {
-    grid-template-columns: minmax(0, 1fr) minmax(0, 1fr);
-    grid-template-rows: auto auto auto auto 1fr;
-    gap: 0 5mm;
     position: relative;
+    grid-template-columns: minmax(0, 1fr) minmax(0, 1fr);
+    grid-template-rows: auto auto auto 1fr auto;
+    gap: 0 5mm;
+  }
+  .print-large {
+    zoom: 1.15;
+  }
+  .print-small {
+    zoom: 0.87;
+  }
+  .print-tiny {
+    zoom: 0.75;
+  }
+  .print-run-on .place b {
+    -webkit-line-clamp: 1;
   }
   .details {
     display: contents;
@@ -39,7 +51,7 @@
   header {
     grid-area: 1 / 1 / 2 / 3;
     min-height: 36mm;
-    padding: 0 42mm 2mm 0;
+    padding: 0 35mm 2mm 0;
     text-align: left;
   }
   h1 {
@@ -53,18 +65,18 @@
     top: 0;
     right: 0;
     display: block;
-    width: 38mm;
+    width: 32mm;
     padding: 0;
     font-size: 7.5pt;
     line-height: 1.2;
     text-align: center;
   }
   .scan small {
-    font-size: 6pt;
+    display: none;
   }
   .qr {
     display: block;
-    width: 26mm;
+    width: 30mm;
     margin: 0 auto;
   }
   .summary {
@@ -123,7 +135,7 @@
   .notes {
     grid-area: 5 / 1 / 6 / 3;
   }
-  .notes.tall p {
+  .print-run-on .notes p {
     white-space: normal;
   }
   footer {

@@ -7,13 +7,11 @@ import layout from "./layout.js";
 import mapCard from "./mapCard.js";
 import { mapsLink } from "./mapsLinks.js";
 import { headlineOf, previewTags } from "./previewTags.js";
+import printFitOf from "./printFit.js";
 import { progressOf } from "./progress.js";
 import qrCode from "./qrCode.js";
 import roadCard from "./roadCard.js";
 import timetableCard from "./timetableCard.js";
-
-// More lines than this would push the printed sheet onto a second page.
-const PRINTED_NOTE_LINES = 12;
 
 function actions({ view, platform, progress }) {
   const navigate = (place, name, look) =>
@@ -31,16 +29,12 @@ function actions({ view, platform, progress }) {
   }</p>`;
 }
 
-function notesCard({ view: { notes } }) {
-  const tall = notes.split("\n").length > PRINTED_NOTE_LINES;
-  return (
-    notes &&
-    markup`<section class="card notes${tall && " tall"}">
-      <h2>From the organizer</h2>
-      <p dir="auto">${notes}</p>
-      </section>`
-  );
-}
+const notesCard = ({ view: { notes } }) =>
+  notes &&
+  markup`<section class="card notes">
+    <h2>From the organizer</h2>
+    <p dir="auto">${notes}</p>
+    </section>`;
 
 function takeAwayCard({ view, path }) {
   const row = (iconName, title, detail) =>
@@ -82,7 +76,7 @@ export default function ridePage(input) {
     title: headlineOf(page.view),
     head: markup`${previewTags(page)}
       <script type="module" src="${SCRIPT_URL}"></script>`,
-    body: markup`<main class="ride ${page.progress.phase}">
+    body: markup`<main class="ride ${page.progress.phase} ${printFitOf(page.view)}">
       ${heading(page)}
       <div class="summary">${notices(page)}${figures(page)}</div>
       ${mapCard(page)}

@@ -45,11 +45,7 @@ function warningItems(view, units) {
   return [
     onRoad.length > 0
       ? onRoad
-      : item(
-          "clear",
-          "check",
-          "No unpaved road, motorway, toll or ferry on the map",
-        ),
+      : item("clear", "check", "No gravel, motorway, toll or ferry mapped"),
     onDay.map((text) => item("day", "warning", text)),
   ];
 }

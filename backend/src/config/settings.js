@@ -1,10 +1,10 @@
 import { BlockList, isIP } from "node:net";
 import path from "node:path";
+import { fileURLToPath } from "node:url";
 import { PRODUCT_NAME } from "#rules";
 
-const DEFAULT_WEB_APP = path.join(
-  import.meta.dirname,
-  "../../../frontend/dist",
+const DEFAULT_WEB_APP = fileURLToPath(
+  new URL("../../../frontend/dist", import.meta.url),
 );
 const LOG_LEVELS = ["error", "warn", "info", "http"];
 const PROXY_NAMES = ["loopback", "linklocal", "uniquelocal"];

@@ -13,7 +13,7 @@ function mailColumns(db, table) {
 const createAccounts = (db) =>
   db.schema
     .createTable("secrets", (table) => {
-      table.text("name").primary();
+      table.text("id").primary();
       table.text("value").notNullable();
     })
     .createTable("users", (table) => {

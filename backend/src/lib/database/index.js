@@ -18,8 +18,8 @@ const migrate = (db) =>
     }
     await trx.migrate.latest({ migrationSource });
     await trx("secrets")
-      .insert({ name: "signInCodes", value: randomBytes(32).toString("hex") })
-      .onConflict("name")
+      .insert({ id: "signInCodes", value: randomBytes(32).toString("hex") })
+      .onConflict("id")
       .ignore();
   });
 

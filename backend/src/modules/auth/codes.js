@@ -50,7 +50,7 @@ export default function createCodes(deps) {
     locking(trx("signInCodes").where({ email })).first();
 
   async function hashOf(trx, email, code) {
-    const key = await trx("secrets").where({ name: "signInCodes" }).first();
+    const key = await trx("secrets").where({ id: "signInCodes" }).first();
     return createHmac("sha256", key.value)
       .update(`${email} ${code}`)
       .digest("hex");

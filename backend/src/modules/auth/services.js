@@ -22,7 +22,10 @@ export default function createAuthService(deps) {
   }
 
   return {
-    methods: () => ({ apple: Boolean(config.appleClientId) }),
+    methods: () => ({
+      apple: Boolean(config.appleClientId),
+      mail: Boolean(config.smtpUrl),
+    }),
     requestCode: codes.request,
 
     async signInWithCode({ email, code }) {

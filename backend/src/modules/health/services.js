@@ -1,5 +1,5 @@
 import { prepareRead } from "../../lib/database/index.js";
 
 export default function createHealthService({ db }) {
-  return { check: prepareRead(db, () => db("secrets").select("name")) };
+  return { check: prepareRead(db, () => db("secrets").select("id")) };
 }

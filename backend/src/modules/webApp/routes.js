@@ -4,8 +4,8 @@ import { NOT_FOUND, refuse } from "../../utils/refusals.js";
 import { findBuiltFile } from "./builtFiles.js";
 
 const SELF = "'self'";
-// Expo puts a hash of the content in the name of every script and asset.
-const HASHED = /[.-][0-9a-f]{32}[.@]/;
+// Expo puts a hash of the content in the name of every file in these folders.
+const HASHED = /^(_expo|assets)\//;
 
 const NOT_BUILT = {
   status: 503,
@@ -33,7 +33,7 @@ export default ({ config }) => {
     const find = (parts) => findBuiltFile(config.webAppDir, parts, accepts);
     const parts = req.params.path ?? [];
     let file = await find(parts);
-    if (!file && HASHED.test(parts.at(-1))) refuse(NOT_FOUND);
+    if (!file && HASHED.test(parts.join("/"))) refuse(NOT_FOUND);
     file ??= (await find(["index.html"])) ?? refuse(NOT_BUILT);
 
     res.type(file.type).vary("Accept-Encoding");

@@ -5,7 +5,7 @@ const path = require("node:path");
 const FIREBASE_FILE = path.resolve(
   module.path,
   "..",
-  process.env.FIREBASE_FILE ?? "GoogleService-Info.plist",
+  "GoogleService-Info.plist",
 );
 
 module.exports = { FIREBASE_FILE, hasFirebase: existsSync(FIREBASE_FILE) };

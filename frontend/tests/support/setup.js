@@ -1,0 +1,29 @@
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@notifee/react-native", () => require("./notifeeMock"));
+jest.mock("expo-constants", () => ({
+  __esModule: true,
+  default: {
+    expoConfig: {
+      scheme: "rideorganizer",
+      extra: { apiUrl: "https://rides.example.test" },
+    },
+    executionEnvironment: "bare",
+  },
+  ExecutionEnvironment: {
+    Bare: "bare",
+    Standalone: "standalone",
+    StoreClient: "storeClient",
+  },
+}));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-IE" }],
+}));
+jest.mock("expo-crypto", () => ({
+  getRandomBytes: require("node:crypto").randomBytes,
+}));

@@ -4,7 +4,9 @@ const path = require("node:path");
 const { promisify } = require("node:util");
 const zlib = require("node:zlib");
 const { APP_DIR, expo } = require("./expo");
+const { subsetIcons } = require("./subsetIcons");
 
+const ICON_DIR = path.join(APP_DIR, "build");
 const COMPRESSIBLE = /\.(html|js|css|json|ttf|svg|ico)$/;
 const ENCODERS = {
   br: promisify(zlib.brotliCompress),
@@ -32,8 +34,9 @@ async function precompress(folder) {
 async function buildWeb(outDir) {
   const draft = `${outDir}.${process.pid}`;
   try {
+    await subsetIcons(ICON_DIR);
     expo(["export", "--platform", "web", "--output-dir", draft], {
-      env: { WEB_BASE_PATH: "/app", NODE_ENV: "production" },
+      env: { WEB_BASE_PATH: "/app", NODE_ENV: "production", ICON_DIR },
     });
     await precompress(draft);
     await fs.rm(outDir, { recursive: true, force: true });

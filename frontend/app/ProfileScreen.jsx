@@ -20,6 +20,7 @@ import {
   openNotificationSettings,
   useNoticesStore,
 } from "@/stores/notices";
+import { forgetDrafts } from "@/stores/planner/drafts";
 import {
   deleteAccount,
   promptSignIn,
@@ -45,7 +46,9 @@ async function askToSignOut() {
     message: "Your rides and RSVPs stay as they are.",
     confirmLabel: "Sign out",
   });
-  if (sure) await signOut();
+  if (!sure) return;
+  await signOut();
+  forgetDrafts();
 }
 
 async function askToDelete() {
@@ -56,10 +59,13 @@ async function askToDelete() {
     confirmLabel: "Delete account",
   });
   if (!sure) return;
-  await deleteAccount().then(
-    () => showToast({ text: "Your account is deleted", tone: "success" }),
-    showFailure,
-  );
+  try {
+    await deleteAccount();
+    forgetDrafts();
+    showToast({ text: "Your account is deleted", tone: "success" });
+  } catch (error) {
+    showFailure(error);
+  }
 }
 
 export default function ProfileScreen() {

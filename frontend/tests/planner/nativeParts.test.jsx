@@ -1,0 +1,149 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import MapView, { Marker, Polyline } from "react-native-maps";
+import { MAP_CREDIT, PALETTE, drawingOf, encodePolyline } from "#rules";
+import RouteCanvas from "@/components/map/RouteCanvas";
+import KickoffPicker from "@/components/planner/KickoffPicker";
+import { DOUGLAS, LAXEY, PEEL, RAMSEY } from "./fixtures";
+
+const mockFit = jest.fn();
+
+jest.mock("react-native-maps", () => {
+  const { useImperativeHandle } = require("react");
+  function Map({ ref, children }) {
+    useImperativeHandle(ref, () => ({ fitToCoordinates: mockFit }));
+    return children;
+  }
+  return {
+    __esModule: true,
+    default: Map,
+    Marker: ({ children }) => children,
+    Polyline: () => null,
+  };
+});
+jest.mock("@react-native-community/datetimepicker", () => () => null);
+jest.mock("expo-haptics");
+
+const POINTS = [DOUGLAS, PEEL, RAMSEY];
+const DRAWING = drawingOf({
+  points: POINTS,
+  polyline: encodePolyline(POINTS),
+  warnings: [{ kind: "unpaved", fromIndex: 1, toIndex: 2 }],
+});
+
+const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+const eventAt = (place) => ({
+  nativeEvent: { coordinate: coordinateOf(place) },
+});
+const propsOfAll = (type) =>
+  screen.UNSAFE_queryAllByType(type).map(({ props }) => props);
+const map = () => propsOfAll(MapView)[0];
+const markers = () => propsOfAll(Marker).filter((m) => m.accessibilityLabel);
+
+/** A map 800 points high on which a point is about 50 m. */
+function show(props) {
+  const canvas = (more) => (
+    <RouteCanvas interactive drawing={DRAWING} {...props} {...more} />
+  );
+  render(canvas());
+  const layout = { width: 390, height: 800 };
+  fireEvent(screen.getByTestId("route-map"), "layout", {
+    nativeEvent: { layout },
+  });
+  act(() => {
+    map().onMapReady();
+    map().onRegionChangeComplete({
+      ...coordinateOf(PEEL),
+      latitudeDelta: 0.36,
+    });
+  });
+  return (more) => screen.rerender(canvas(more));
+}
+
+beforeEach(() => mockFit.mockClear());
+
+describe("the phone's map", () => {
+  test("draws the line, its warning, arrows, lettered markers and the credit", () => {
+    show();
+    expect(propsOfAll(Polyline)).toMatchObject([
+      { strokeColor: PALETTE.ground },
+      { strokeColor: PALETTE.primary, coordinates: POINTS.map(coordinateOf) },
+      {
+        strokeColor: PALETTE.caution,
+        coordinates: [PEEL, RAMSEY].map(coordinateOf),
+      },
+    ]);
+    expect(markers()).toMatchObject([
+      { accessibilityLabel: "Start: Douglas", draggable: false },
+      { accessibilityLabel: "Stop 1: Peel" },
+      { accessibilityLabel: "Destination: Ramsey" },
+    ]);
+    expect(propsOfAll(Marker)).toHaveLength(3 + DRAWING.arrows.length);
+    expect(screen.getByText(MAP_CREDIT)).toBeTruthy();
+  });
+
+  test("dims an old line and drops its arrows", () => {
+    show({ dimmed: true });
+    expect(propsOfAll(Polyline)[1].strokeColor).toBe(`${PALETTE.primary}59`);
+    expect(propsOfAll(Marker)).toHaveLength(3);
+  });
+
+  test("fits the route clear of what covers it, and stays put with no frame", () => {
+    const update = show({ insets: { top: 140, bottom: 200 } });
+    expect(mockFit.mock.calls).toEqual([
+      [
+        [
+          { latitude: DOUGLAS.lat, longitude: PEEL.lng },
+          { latitude: RAMSEY.lat, longitude: RAMSEY.lng },
+        ],
+        {
+          edgePadding: { top: 172, bottom: 232, left: 32, right: 32 },
+          animated: false,
+        },
+      ],
+    ]);
+    update({ frame: null, drawing: drawingOf({ points: [DOUGLAS, LAXEY] }) });
+    expect(mockFit).toHaveBeenCalledTimes(1);
+  });
+
+  test("tells a tap on the line, on a marker and on nothing apart", () => {
+    const handlers = {
+      onLinePress: jest.fn(),
+      onMarkerPress: jest.fn(),
+      onPress: jest.fn(),
+    };
+    show(handlers);
+    const besideLine = { lat: 54.19, lng: -4.586 };
+    for (const place of [besideLine, PEEL, LAXEY])
+      map().onPress(eventAt(place));
+    expect(handlers.onLinePress.mock.calls).toEqual([[besideLine]]);
+    expect(handlers.onMarkerPress.mock.calls).toEqual([[1]]);
+    expect(handlers.onPress).toHaveBeenCalledTimes(1);
+  });
+
+  test("drops a pin on a hold, but not on the hold that starts a drag", () => {
+    const [onLongPress, onMarkerMove] = [jest.fn(), jest.fn()];
+    show({ onLongPress, onMarkerMove });
+    const laxey = { lat: LAXEY.lat, lng: LAXEY.lng };
+    map().onLongPress(eventAt(PEEL));
+    markers()[1].onDragEnd(eventAt(LAXEY));
+    map().onLongPress(eventAt(LAXEY));
+    expect(onMarkerMove.mock.calls).toEqual([[1, laxey]]);
+    expect(onLongPress.mock.calls).toEqual([[laxey]]);
+  });
+});
+
+describe("the phone's kickoff picker", () => {
+  const picker = () => propsOfAll(DateTimePicker)[0];
+
+  test("shows and returns the wall clock, whatever the phone's zone", () => {
+    const onChange = jest.fn();
+    render(<KickoffPicker value="2027-03-28T01:30" onChange={onChange} />);
+    expect(picker()).toMatchObject({
+      timeZoneName: "UTC",
+      value: new Date("2027-03-28T01:30:00Z"),
+    });
+    picker().onValueChange({}, new Date("2027-04-04T10:15:00Z"));
+    expect(onChange).toHaveBeenCalledWith("2027-04-04T10:15");
+  });
+});

@@ -1,0 +1,393 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { LIMITS, MESSAGES, encodePolyline } from "#rules";
+import { useNetworkStore } from "@/stores/network";
+import { undo } from "@/stores/planner/draft";
+import {
+  currentDraft,
+  editPlan,
+  editPoints,
+  forgetDrafts,
+  openEdit,
+  openFresh,
+  pauseAt,
+  renameAt,
+  restoreDrafts,
+  setFields,
+  startOver,
+  updateDraft,
+  useDraftStore,
+} from "@/stores/planner/drafts";
+import { importGpx } from "@/stores/planner/gpxImport";
+import { faultOf } from "@/stores/planner/planView";
+import {
+  addStop,
+  dropPin,
+  movePoint,
+  pointsFrom,
+} from "@/stores/planner/points";
+import { saveDraft } from "@/stores/planner/posting";
+import {
+  currentRouting,
+  retryRoute,
+  watchRoute,
+} from "@/stores/planner/routing";
+import { useSessionStore } from "@/stores/session";
+import { useToastStore } from "@/stores/toast";
+import { DOUGLAS, LAXEY, PEEL, RAMSEY, RIDE } from "./fixtures";
+import { holdServer, settle } from "./heldServer";
+
+const ROUTE = "POST /route";
+const POST = "POST /rides";
+const PATCH = `PATCH /rides/${RIDE.id}`;
+
+let callsTo, stopWatching;
+
+const signIn = () =>
+  useSessionStore.setState({
+    token: "token",
+    user: { id: "rider-a", displayName: "Rider A" },
+  });
+const plan = (...places) => editPlan({ points: pointsFrom(places) });
+const names = () => currentDraft().plan.points.map((point) => point?.name);
+const lastCall = async (name) => (await callsTo(name)).at(-1);
+const answerRoute = async (fields) =>
+  (await lastCall(ROUTE)).answerRoute(fields);
+const positionOf = ({ lat, lng }) => ({ lat, lng });
+
+beforeEach(() => {
+  callsTo = holdServer();
+  forgetDrafts();
+  signIn();
+  useNetworkStore.setState({ online: true });
+  stopWatching = watchRoute();
+});
+
+afterEach(() => stopWatching());
+
+describe("the route", () => {
+  test("keeps the old line while the new one loads, and is ready only when it matches", async () => {
+    plan(DOUGLAS, RAMSEY);
+    expect(currentRouting()).toMatchObject({ status: "loading", route: null });
+    await answerRoute();
+    const first = currentRouting().route;
+    expect(currentRouting().status).toBe("ready");
+
+    editPoints(addStop, PEEL);
+    expect(currentRouting()).toMatchObject({ status: "loading", route: first });
+    await answerRoute();
+    expect(currentRouting().route.points).toHaveLength(3);
+  });
+
+  test("is never replaced by a late answer or a late failure", async () => {
+    for (const place of [RAMSEY, PEEL, LAXEY]) {
+      plan(DOUGLAS, place);
+      await settle();
+    }
+    const [toRamsey, toPeel, toLaxey] = await callsTo(ROUTE);
+    expect(toRamsey.config.signal.aborted).toBe(true);
+    await toLaxey.answerRoute();
+    await toRamsey.answerRoute();
+    await toPeel.timeOut();
+    expect(currentRouting()).toMatchObject({
+      status: "ready",
+      error: null,
+      route: { polyline: encodePolyline([DOUGLAS, LAXEY]) },
+    });
+  });
+
+  test("gives up after 10 seconds, and Retry asks again", async () => {
+    plan(DOUGLAS, RAMSEY);
+    const call = await lastCall(ROUTE);
+    expect(call.config.timeout).toBe(10_000);
+    await call.timeOut();
+    expect(currentRouting()).toMatchObject({
+      status: "failed",
+      error: { timedOut: true },
+    });
+    expect(await callsTo(ROUTE)).toHaveLength(1);
+
+    retryRoute();
+    await answerRoute();
+    expect(currentRouting().status).toBe("ready");
+  });
+
+  test("names the point that can't be reached, until it is undone", async () => {
+    plan(DOUGLAS, RAMSEY);
+    await answerRoute();
+    editPoints(addStop, { name: "Irish Sea", lat: 54.2, lng: -4 });
+    const call = await lastCall(ROUTE);
+    await call.refuse(422, {
+      message: MESSAGES.noRoute,
+      pointIndex: 1,
+      reason: "noRoadNear",
+    });
+    expect(faultOf(currentDraft().plan.points, currentRouting())).toEqual({
+      index: 1,
+      name: "Irish Sea",
+      reason: "No road within 1 km",
+    });
+
+    updateDraft(undo);
+    expect(currentRouting().status).toBe("ready");
+    expect(await callsTo(ROUTE)).toHaveLength(2);
+  });
+
+  test("is not asked for by a rename, a pause or a loop with no stop", async () => {
+    plan(DOUGLAS, PEEL, RAMSEY);
+    await answerRoute();
+    renameAt(1, "Lunch");
+    pauseAt(1, 45);
+    expect(currentRouting().status).toBe("ready");
+    plan(DOUGLAS, DOUGLAS);
+    expect(currentRouting().status).toBe("needsStop");
+    expect(await callsTo(ROUTE)).toHaveLength(1);
+  });
+
+  test("is checked for closures whenever the kickoff or a pause moves", async () => {
+    plan(DOUGLAS, PEEL, RAMSEY);
+    await answerRoute();
+    setFields({ kickoffLocal: "2027-03-28T09:00" });
+    expect(currentRouting().status).toBe("ready");
+    expect((await lastCall(ROUTE)).body.kickoffAt).toBe(
+      "2027-03-28T08:00:00.000Z",
+    );
+    await answerRoute({ warnings: [{ kind: "closed" }] });
+    expect(currentRouting().route.warnings).toEqual([{ kind: "closed" }]);
+
+    pauseAt(1, 90);
+    expect((await lastCall(ROUTE)).body.points[1].pauseMinutes).toBe(90);
+  });
+
+  test("waits through a 401 and carries on after sign-in", async () => {
+    plan(DOUGLAS, RAMSEY);
+    await (await lastCall(ROUTE)).refuse(401, { message: "Sign in" });
+    expect(currentRouting().status).toBe("guest");
+    expect(names()).toEqual(["Douglas", "Ramsey"]);
+
+    signIn();
+    await answerRoute();
+    expect(currentRouting().status).toBe("ready");
+  });
+
+  test("says when the rider is offline, and comes by itself when they are back", async () => {
+    useNetworkStore.setState({ online: false });
+    plan(DOUGLAS, RAMSEY);
+    await settle();
+    expect(currentRouting().error.message).toBe(MESSAGES.offline);
+    useNetworkStore.setState({ online: true });
+    await answerRoute();
+    expect(currentRouting().status).toBe("ready");
+  });
+});
+
+describe("a dropped pin", () => {
+  const REVERSE = "GET /geocode/reverse";
+
+  test("takes the name of where it is now, not where it was", async () => {
+    editPoints(dropPin, positionOf(PEEL));
+    editPoints(movePoint, 0, LAXEY);
+    const [atPeel, atLaxey] = await callsTo(REVERSE);
+    await atLaxey.answer(LAXEY);
+    await atPeel.answer(PEEL);
+    expect(names()[0]).toBe("Laxey");
+  });
+
+  test("is named by the route when the look-up fails", async () => {
+    plan(DOUGLAS, positionOf(PEEL));
+    await (await lastCall(REVERSE)).timeOut();
+    await answerRoute();
+    expect(names()).toEqual(["Douglas", "Named by the route"]);
+  });
+
+  test("is refused as a ninth stop, with the reason", () => {
+    plan(DOUGLAS, ...Array(LIMITS.stops).fill(PEEL), RAMSEY);
+    editPoints(dropPin, LAXEY);
+    expect(names()).not.toContain("Laxey");
+    expect(useToastStore.getState().toasts.at(-1).text).toBe(
+      MESSAGES.tooManyStops,
+    );
+  });
+});
+
+describe("posting", () => {
+  beforeEach(async () => {
+    plan(DOUGLAS, RAMSEY);
+    setFields({ kickoffLocal: "2027-03-28T09:00" });
+    await answerRoute();
+  });
+
+  const failedTry = async (fail) => {
+    const outcome = saveDraft().catch((error) => error);
+    await fail(await lastCall(POST));
+    return outcome;
+  };
+
+  test("makes one ride of a double tap, and then starts a new draft", async () => {
+    const { requestId } = currentDraft();
+    const taps = Promise.all([saveDraft(), saveDraft()]);
+    const calls = await callsTo(POST);
+    expect(calls).toHaveLength(1);
+    await calls[0].answer(RIDE);
+    expect(await taps).toEqual([RIDE, RIDE]);
+    expect(names()).toEqual([undefined, undefined]);
+    expect(currentDraft().requestId).not.toBe(requestId);
+  });
+
+  test("repeats the same request after a timeout", async () => {
+    await failedTry((call) => call.timeOut());
+    const saved = saveDraft();
+    const [first, second] = await callsTo(POST);
+    expect(second.body).toEqual(first.body);
+    await second.answer(RIDE);
+    expect(await saved).toEqual(RIDE);
+  });
+
+  test("sends what changed after an unanswered try as an edit of that ride", async () => {
+    await failedTry((call) => call.timeOut());
+    setFields({ title: "Second thoughts" });
+    const saved = saveDraft();
+    await (await lastCall(POST)).answer(RIDE);
+    const patch = await lastCall(PATCH);
+    expect(patch.body).toMatchObject({ title: "Second thoughts", revision: 3 });
+    await patch.answer({ ...RIDE, revision: 4 });
+    expect((await saved).revision).toBe(4);
+  });
+
+  test("needs no edit after a try that the server refused", async () => {
+    await failedTry((call) => call.refuse(400, { message: "Too soon" }));
+    setFields({ kickoffLocal: "2027-03-28T10:00" });
+    const saved = saveDraft();
+    await (await lastCall(POST)).answer(RIDE);
+    await saved;
+    expect(await callsTo(PATCH)).toEqual([]);
+  });
+});
+
+describe("an edit", () => {
+  test("leaves the new ride's draft alone, and never shows its line", async () => {
+    plan(DOUGLAS, LAXEY);
+    await answerRoute();
+    openEdit(RIDE);
+    expect(currentRouting()).toMatchObject({ status: "loading", route: null });
+    await answerRoute();
+    const saved = saveDraft();
+    await (await lastCall(PATCH)).answer({ ...RIDE, revision: 4 });
+    await saved;
+    expect(names()).toEqual(["Douglas", "Laxey"]);
+  });
+
+  test("resumes unsaved changes only while the ride is the same", () => {
+    expect(openEdit(RIDE)).toBe(false);
+    setFields({ notes: "Bring waterproofs" });
+    openFresh();
+    expect(openEdit(RIDE)).toBe(true);
+    expect(currentDraft().notes).toBe("Bring waterproofs");
+    expect(openEdit({ ...RIDE, revision: 4 })).toBe(false);
+    expect(currentDraft().notes).toBe(RIDE.notes);
+  });
+
+  test("from stale data is refused and kept, until the ride is reloaded", async () => {
+    openEdit(RIDE);
+    await answerRoute();
+    setFields({ title: "Mine" });
+    const refusal = saveDraft().catch((error) => error);
+    const patch = await lastCall(PATCH);
+    expect(patch.body.revision).toBe(3);
+    await patch.refuse(409, { code: "staleEdit", message: MESSAGES.staleEdit });
+    expect((await refusal).code).toBe("staleEdit");
+    expect(currentDraft().title).toBe("Mine");
+
+    const reloaded = startOver();
+    const read = await lastCall(`GET /rides/${RIDE.id}`);
+    await read.answer({ ...RIDE, revision: 9, title: "Theirs" });
+    await reloaded;
+    expect(currentDraft()).toMatchObject({
+      title: "Theirs",
+      original: { revision: 9 },
+    });
+  });
+});
+
+describe("after a restart", () => {
+  async function restart(tamper = (stored) => stored) {
+    await settle();
+    const stored = await AsyncStorage.getItem("drafts");
+    forgetDrafts();
+    await AsyncStorage.setItem("drafts", tamper(stored));
+    useDraftStore.setState({ isRestored: false });
+    await restoreDrafts();
+  }
+
+  test("both drafts are back, with the request id and half-typed text", async () => {
+    plan(DOUGLAS, PEEL, RAMSEY);
+    setFields({ title: "S", kickoffLocal: "T09:00" });
+    const fresh = currentDraft();
+    openEdit(RIDE);
+    await restart();
+    expect(currentDraft().original.id).toBe(RIDE.id);
+    openFresh();
+    expect(currentDraft()).toEqual({ ...fresh, past: [] });
+  });
+
+  const withPoints = (change) => (text) => {
+    const stored = JSON.parse(text);
+    change(stored.fresh.plan.points);
+    return JSON.stringify(stored);
+  };
+
+  test.each([
+    ["cut off", (text) => text.slice(0, 40)],
+    ["of another shape", () => '{"fresh":[]}'],
+    ["with an unknown style", (text) => text.replace("fastest", "scenic")],
+    ["off the globe", withPoints((points) => (points[0].lat = 91))],
+    ["with a gap", withPoints((points) => (points[1] = null))],
+    ["with a repeated id", withPoints((points) => (points[1].id = 1))],
+    ["starting at a shaping point", withPoints((p) => (p[0].shaping = true))],
+  ])("a stored draft %s is ignored", async (_, tamper) => {
+    plan(DOUGLAS, PEEL, RAMSEY);
+    await restart(tamper);
+    expect(useDraftStore.getState().isRestored).toBe(true);
+    expect(currentDraft().plan.points).toEqual([null, null]);
+  });
+});
+
+describe("a GPX import", () => {
+  const GPX = "POST /route/gpx";
+  const fileOf = (size) => ({
+    size,
+    arrayBuffer: async () => new ArrayBuffer(8),
+  });
+
+  beforeEach(() => plan(DOUGLAS, LAXEY));
+
+  test("replaces the plan in one step that can be undone", async () => {
+    const report = importGpx(fileOf(8));
+    const call = await lastCall(GPX);
+    await call.answer({
+      points: [PEEL, RAMSEY],
+      style: "twisty",
+      title: "Coast road",
+      matchedShare: 1,
+    });
+    expect(await report).toEqual({ matchedShare: 1 });
+    expect(currentDraft()).toMatchObject({
+      title: "Coast road",
+      plan: { style: "twisty", points: [PEEL, RAMSEY] },
+    });
+    updateDraft(undo);
+    expect(names()).toEqual(["Douglas", "Laxey"]);
+  });
+
+  test("that fails, or is too large to send, leaves the draft alone", async () => {
+    const before = currentDraft();
+    await expect(importGpx(fileOf(LIMITS.gpxBytes + 1))).rejects.toThrow(
+      MESSAGES.gpxTooLarge,
+    );
+    expect(await callsTo(GPX)).toEqual([]);
+
+    const failure = importGpx(fileOf(8)).catch((error) => error);
+    await (await lastCall(GPX)).refuse(400, { message: "This is not GPX" });
+    expect((await failure).message).toBe("This is not GPX");
+    expect(currentDraft()).toBe(before);
+  });
+});

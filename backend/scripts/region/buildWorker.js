@@ -1,0 +1,10 @@
+import { parentPort, workerData } from "node:worker_threads";
+import buildMap from "./map/buildMap.js";
+import buildPlaces from "./places/buildPlaces.js";
+import extractRoads from "./roads/extractRoads.js";
+
+const BUILDERS = { roads: extractRoads, places: buildPlaces, map: buildMap };
+
+const { part, ...job } = workerData;
+const progress = (share) => parentPort.postMessage({ share });
+parentPort.postMessage({ result: await BUILDERS[part]({ ...job, progress }) });

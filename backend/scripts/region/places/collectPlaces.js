@@ -1,0 +1,130 @@
+import {
+  boundsOf,
+  distancesAlong,
+  encodePolyline,
+  pointAlong,
+  simplifyLine,
+} from "#rules";
+import { foldWords } from "../../../src/modules/places/folding.js";
+import { KINDS, isSettlement } from "../../../src/modules/places/kinds.js";
+import Settlements from "../../../src/modules/places/Settlements.js";
+import { NodeStore } from "../osm/NodeStore.js";
+import readOsm from "../osm/readOsm.js";
+import { roadClassOf } from "../roads/roadTags.js";
+import {
+  addressOf,
+  isPlaceOfInterest,
+  namedPlaceOf,
+  otherNamesOf,
+  postcodeOf,
+  tidyName,
+} from "./placeTags.js";
+
+// Copies of one name are merged within a cell of this many degrees. A street's
+// pieces are merged throughout its town.
+const SAME_PLACE_DEGREES = 0.003;
+const SAME_SETTLEMENT_DEGREES = 0.1;
+
+function middleOf(line) {
+  const [west, south, east, north] = boundsOf(line);
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
+/** Fills the `found` and `streets` tables with every place as the extract has it. */
+export default async function collectPlaces(db, { file, found, progress }) {
+  const nodes = new NodeStore(found.nodes);
+  const settlements = new Settlements(found.settlements);
+  const settlementNames = new Set(found.settlements.map(({ name }) => name));
+  const insertPlace = db.prepare(
+    "INSERT INTO found VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+  );
+  const insertStreet = db.prepare(
+    "INSERT INTO streets VALUES (NULL, ?, ?, ?, ?, ?, ?)",
+  );
+  const areaTags = new Map(
+    found.areas.map(({ tags, ways }) => [
+      ways.find((way) => way.role !== "inner")?.ref,
+      tags,
+    ]),
+  );
+
+  function add({ kind, name: rawName, point, tags, aliases = [], weight = 0 }) {
+    const name = tidyName(rawName);
+    if (!name) return;
+    const settlement = isSettlement(kind);
+    const isTown = kind === "city" || kind === "town";
+    const nearest = isTown
+      ? null
+      : settlements.around(point, settlement && name)?.name;
+    const town = tidyName((!settlement && tags["addr:city"]) || nearest || "");
+    const degrees = settlement ? SAME_SETTLEMENT_DEGREES : SAME_PLACE_DEGREES;
+    const cell = `${Math.round(point.lat / degrees)} ${Math.round(point.lng / degrees)}`;
+    const sameAs =
+      {
+        postcode: () => foldWords(name).join(""),
+        street: () => `${name}|${town}`,
+      }[kind]?.() ?? `${name}|${cell}`;
+    const context =
+      settlement || kind === "postcode"
+        ? []
+        : [tags["addr:street"], postcodeOf(tags)];
+    insertPlace.run(
+      `${kind}|${sameAs}`,
+      weight,
+      KINDS[kind].importance +
+        Math.log10(1 + (parseInt(tags.population) || 0)) / 10 || 0,
+      kind,
+      name,
+      aliases.join("\n"),
+      town,
+      [...context, nearest].join(" "),
+      point.lat,
+      point.lng,
+    );
+  }
+
+  function addPlaces(tags, point, weight) {
+    const named = namedPlaceOf(tags);
+    if (named)
+      add({ ...named, point, tags, aliases: otherNamesOf(tags), weight });
+    const address = addressOf(tags);
+    if (address) add({ kind: "address", name: address, point, tags });
+    for (const postcode of postcodeOf(tags)?.split(";") ?? []) {
+      add({ kind: "postcode", name: postcode.toUpperCase(), point, tags });
+    }
+  }
+
+  function addStreet(tags, line) {
+    const name = tidyName(tags.name ?? tags.ref);
+    const along = distancesAlong(line);
+    const meters = along.at(-1);
+    const aliases = [...otherNamesOf(tags), ...(tags.ref?.split(";") ?? [])];
+    const point = pointAlong(line, meters / 2, along);
+    add({ kind: "street", name, point, tags, aliases, weight: meters });
+    const [west, south, east, north] = boundsOf(line);
+    const shape = simplifyLine(line, 8);
+    if (name)
+      insertStreet.run(west, east, south, north, name, encodePolyline(shape));
+  }
+
+  await readOsm(file, {
+    progress,
+    taggedNode: (node) => addPlaces(node.tags, node, 1),
+    way({ id, tags, refs }) {
+      const isStreet = (tags.name || tags.ref) && roadClassOf(tags);
+      const described = [tags, areaTags.get(id)].filter(
+        (some) => some && isPlaceOfInterest(some),
+      );
+      if (!isStreet && described.length === 0) return;
+      const lines = nodes.linesOf(refs);
+      if (lines.length === 0) return;
+      if (isStreet) for (const line of lines) addStreet(tags, line);
+      for (const some of described) {
+        // A town's outline has no telling centre; its own node does.
+        const outline =
+          isSettlement(some.place) && settlementNames.has(some.name);
+        if (!outline) addPlaces(some, middleOf(lines[0]), 0);
+      }
+    },
+  });
+}

@@ -1,0 +1,155 @@
+import { createReadStream, createWriteStream } from "node:fs";
+import { copyFile, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { pipeline } from "node:stream/promises";
+import { boundsOf, distancesAlong } from "#rules";
+import { GRAPHS, REGION_FILES } from "../../../src/lib/regionFiles.js";
+import { ROAD_FLAGS } from "../../../src/modules/routing/roadTable.js";
+import { paceOf } from "../../../src/modules/routing/ridingTime.js";
+import ImportError from "../ImportError.js";
+import { NodeStore } from "../osm/NodeStore.js";
+import OsmWriter from "../osm/OsmWriter.js";
+import readOsm from "../osm/readOsm.js";
+import { drivingSideAt } from "./drivingSide.js";
+import { engineTagsOf } from "./engineTags.js";
+import { ferrySpeedOf, roadOf } from "./roadTags.js";
+
+const PROOF_ROADS = 5;
+
+export const graphSourceOf = (dir, graph) => path.join(dir, `${graph}.osm.pbf`);
+
+const flagsOf = (road) =>
+  (road.unpaved && ROAD_FLAGS.unpaved) |
+  (road.ferry && ROAD_FLAGS.ferry) |
+  (road.toll && ROAD_FLAGS.toll) |
+  (/^(service|track)$/.test(road.roadClass) && ROAD_FLAGS.minor) |
+  (road.roadClass === "motorway" && ROAD_FLAGS.motorway);
+
+function writeNodes(file, nodes, used, roadNodeTags) {
+  const writer = new OsmWriter(file);
+  used.forEach((isUsed, index) => {
+    if (!isUsed) return;
+    const { lat, lng } = nodes.pointAt(index);
+    const tags = roadNodeTags.get(nodes.ids[index]);
+    writer.node({ id: index + 1, lat, lng, tags });
+  });
+  writer.close();
+}
+
+function renumberRestrictions(restrictions, nodes, wayNumbers) {
+  const renumber = ({ type, ref }) =>
+    type === "way" ? wayNumbers.get(ref) : nodes.indexOf(ref) + 1;
+  return restrictions
+    .map(({ restriction, members }, i) => ({
+      id: i + 1,
+      tags: { type: "restriction", restriction },
+      members: members
+        .filter(({ role }) => /^(from|via|to)$/.test(role))
+        .map((member) => ({ ...member, ref: renumber(member) })),
+    }))
+    .filter(({ members }) => members.every(({ ref }) => ref > 0));
+}
+
+/**
+ * Writes the roads that a motorcycle may use as one sorted PBF for each graph,
+ * with ways numbered from 1, and the road table that those numbers index.
+ */
+export default async function extractRoads({ file, dir, found, progress }) {
+  const nodes = new NodeStore(found.nodes);
+  const used = new Uint8Array(nodes.ids.length);
+  const waysFile = (graph) => path.join(dir, `${graph}.ways`);
+  const writers = GRAPHS.map(
+    (graph) => new OsmWriter(waysFile(graph), { header: false }),
+  );
+  const wayNumbers = new Map(
+    found.restrictions.flatMap(({ members }) => members.map((m) => [m.ref, 0])),
+  );
+  const tollBooths = new Set(
+    [...found.roadNodeTags].flatMap(([id, tags]) =>
+      tags.barrier === "toll_booth" ? [id] : [],
+    ),
+  );
+  const table = [0, 0];
+  const closures = {};
+  let corners = [];
+  let longest = [];
+  let drivingSide;
+
+  function noteExtent(line, meters) {
+    const [west, south, east, north] = boundsOf([...corners, ...line]);
+    corners = [
+      { lat: south, lng: west },
+      { lat: north, lng: east },
+    ];
+    if (longest.length === PROOF_ROADS && meters <= longest.at(-1).meters)
+      return;
+    longest = [...longest, { meters, line }]
+      .sort((a, b) => b.meters - a.meters)
+      .slice(0, PROOF_ROADS);
+  }
+
+  function addRoad(way, road, run) {
+    const line = nodes.lineOf(run);
+    const along = distancesAlong(line);
+    const meters = along.at(-1);
+    const speed = road.ferry ? ferrySpeedOf(way.tags, meters) : road.speed;
+    const id =
+      table.push(Math.max(3, Math.round(speed)), flagsOf(road)) / 2 - 1;
+    if (road.closure) closures[id] = road.closure;
+    if (wayNumbers.has(way.id)) wayNumbers.set(way.id, id);
+    if (!road.ferry) noteExtent(line, meters);
+    for (const index of run) used[index] = 1;
+
+    drivingSide ??= drivingSideAt(line[0]);
+    const tags = engineTagsOf(road, way.tags, {
+      ...(road.ferry ? { pace: speed } : paceOf(line, along, speed)),
+      drivingSide,
+    });
+    const refs = run.map((index) => index + 1);
+    GRAPHS.forEach((graph, i) =>
+      writers[i].way({ id, refs, tags: tags[graph] }),
+    );
+  }
+
+  await readOsm(file, {
+    progress,
+    way(way) {
+      const road = roadOf(way.tags);
+      if (!road) return;
+      road.toll ||=
+        way.tags.toll !== "no" && way.refs.some((ref) => tollBooths.has(ref));
+      for (const run of nodes.runsOf(way.refs)) addRoad(way, road, run);
+    },
+  });
+  const relations = renumberRestrictions(found.restrictions, nodes, wayNumbers);
+  for (const writer of writers) {
+    for (const relation of relations) writer.relation(relation);
+    writer.close();
+  }
+  if (longest.length === 0) {
+    throw new ImportError(
+      "The extract has no roads that a motorcycle may use.",
+    );
+  }
+
+  const nodesFile = path.join(dir, "roads.nodes");
+  writeNodes(nodesFile, nodes, used, found.roadNodeTags);
+  for (const graph of GRAPHS) {
+    await copyFile(nodesFile, graphSourceOf(dir, graph));
+    await pipeline(
+      createReadStream(waysFile(graph)),
+      createWriteStream(graphSourceOf(dir, graph), { flags: "a" }),
+    );
+    await rm(waysFile(graph));
+  }
+  await rm(nodesFile);
+  await writeFile(path.join(dir, REGION_FILES.roads), Uint8Array.from(table));
+  await writeFile(
+    path.join(dir, REGION_FILES.closures),
+    JSON.stringify(closures),
+  );
+  return {
+    bounds: boundsOf(corners),
+    proofLines: longest.map((road) => road.line),
+  };
+}

@@ -1,0 +1,79 @@
+import { MESSAGES, boundsAround, isSamePlace } from "#rules";
+import HttpError from "../../utils/HttpError.js";
+import assemble from "./assembly.js";
+import createSegments from "./segments.js";
+import createSnapping from "./snapping.js";
+import withoutSpurs from "./spurs.js";
+
+const SHORTEST_RIDE_METERS = 50;
+const REGION_MARGIN_METERS = 5000;
+
+const noRoute = (details) =>
+  new HttpError({
+    status: 422,
+    code: "noRoute",
+    message: MESSAGES.noRoute,
+    ...details,
+  });
+
+export function isNearRegion(point, [west, south, east, north]) {
+  const near = boundsAround(point, REGION_MARGIN_METERS);
+  return (
+    near[0] <= east && near[2] >= west && near[1] <= north && near[3] >= south
+  );
+}
+
+/** The point to blame for the first break: the start, if the rest holds together. */
+function strandedIndex(segments) {
+  const broken = segments.indexOf(null);
+  return broken === 0 && segments[1] ? 0 : broken + 1;
+}
+
+/** Turns points into a line on the region's roads. It knows nothing of places or dates. */
+export default function createPlanner(region) {
+  const snap = createSnapping(region);
+  const segmentBetween = createSegments(region);
+
+  async function snapAll(points) {
+    const spots = await Promise.all(points.map(snap));
+    const pointIndex = spots.indexOf(null);
+    if (pointIndex < 0) return spots;
+    const inside = isNearRegion(points[pointIndex], region.info.bounds);
+    throw noRoute({
+      pointIndex,
+      reason: inside ? "noRoadNear" : "outsideRegion",
+    });
+  }
+
+  async function trace({ points, style = "fastest", avoid = [] }) {
+    const options = { style, avoid };
+    const between = (from, to) => segmentBetween(from, to, options);
+    const spots = await snapAll(points);
+    const segments = await Promise.all(
+      spots.slice(1).map((to, i) => between(spots[i], to)),
+    );
+    if (segments.includes(null)) {
+      throw noRoute({
+        pointIndex: strandedIndex(segments),
+        reason: "notConnected",
+      });
+    }
+    const hops = segments.map((segment, i) => ({
+      from: spots[i],
+      to: spots[i + 1],
+      segment,
+    }));
+    const pieces = await withoutSpurs(hops, points, between);
+    const route = assemble(pieces, points);
+    if (route.distanceMeters >= SHORTEST_RIDE_METERS) return route;
+    throw isSamePlace(points[0], points.at(-1))
+      ? new HttpError({
+          status: 422,
+          code: "loopNeedsStop",
+          message: MESSAGES.loopNeedsStop,
+        })
+      : noRoute();
+  }
+
+  return { snap, segmentBetween, trace };
+}

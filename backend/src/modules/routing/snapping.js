@@ -1,0 +1,74 @@
+import { LRUCache } from "lru-cache";
+import { metersBetween } from "#rules";
+import { ROAD_FLAGS, flagsOfWay } from "./roadTable.js";
+
+const REACH_METERS = 1000;
+/** A pin this close to a road was put on it on purpose. */
+const ON_ROAD_METERS = 3;
+const BESIDE_ROAD_METERS = 25;
+/** How much farther a proper road may be than a track or motorway, and still be meant. */
+const PREFER_METERS = 150;
+
+// Nobody stops at sea or underground: a pin on a pass means the pass, not its tunnel.
+const IN_THE_OPEN = { exclude_ferry: true, exclude_tunnel: true };
+const PROPER_ROAD = {
+  ...IN_THE_OPEN,
+  min_road_class: "residential",
+  max_road_class: "trunk",
+};
+
+export const keyOfPoint = ({ lat, lng }) => `${lat} ${lng}`;
+
+/** Returns `snap(point)`: the spot on a road that a pin means, with `offMeters`, or null. */
+export default function createSnapping({ graphs, roads }) {
+  async function nearest(point, searches) {
+    const { lat, lng } = point;
+    const found = await graphs.direct.locate(
+      searches.map((search) => ({ lat, lng, ...search })),
+    );
+    return found.map(
+      (spots) =>
+        spots
+          .map((spot) => ({ ...spot, offMeters: metersBetween(point, spot) }))
+          .filter((spot) => spot.offMeters <= REACH_METERS)
+          .sort((a, b) => a.offMeters - b.offMeters)[0],
+    );
+  }
+
+  async function choose(point) {
+    const [any, covered] = await nearest(point, [
+      { search_filter: IN_THE_OPEN },
+      ...(point.shaping ? [{ search_cutoff: BESIDE_ROAD_METERS }] : []),
+    ]);
+    // A shaping point may ride the line through a tunnel or onto a ferry.
+    const coveredOff = covered?.offMeters ?? Infinity;
+    if (coveredOff < Math.min(BESIDE_ROAD_METERS, any?.offMeters ?? Infinity))
+      return covered;
+    if (!any || any.offMeters <= ON_ROAD_METERS) return any ?? null;
+
+    const flags = flagsOfWay(roads, any.way);
+    const awkward = flags & (ROAD_FLAGS.unpaved | ROAD_FLAGS.motorway);
+    if (!awkward && !(flags & ROAD_FLAGS.minor)) return any;
+    if (flags & ROAD_FLAGS.motorway && point.shaping) return any;
+    const leeway =
+      awkward && any.offMeters > BESIDE_ROAD_METERS
+        ? PREFER_METERS
+        : BESIDE_ROAD_METERS;
+    const [proper] = await nearest(point, [{ search_filter: PROPER_ROAD }]);
+    return proper?.offMeters <= any.offMeters + leeway ? proper : any;
+  }
+
+  const cache = new LRUCache({
+    max: 20_000,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context }) => ({
+      spot: await choose(context),
+    }),
+  });
+  return async (point) =>
+    (
+      await cache.fetch(`${keyOfPoint(point)} ${Boolean(point.shaping)}`, {
+        context: point,
+      })
+    ).spot;
+}

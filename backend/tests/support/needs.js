@@ -1,11 +1,12 @@
 import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
+import { fileURLToPath } from "node:url";
 
 const POSTGRES_ROOT = "/usr/lib/postgresql";
 
 export const SHARED_DIR = path.resolve(
   process.env.SHARED_DIR ??
-    path.join(import.meta.dirname, "../../../../shared"),
+    fileURLToPath(new URL("../../../../shared", import.meta.url)),
 );
 export const sharedFile = (name) => path.join(SHARED_DIR, name);
 

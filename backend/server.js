@@ -30,7 +30,7 @@ async function start(options, onClose) {
     options.region ?? (await openCurrentRegion(options.config.dataDir));
   if (!options.region) onClose(() => region?.close());
 
-  // Nothing is awaited from here on, so no request arrives before the app.
+  // Nothing is awaited between this and the request handler, so none is missed.
   const server = await listen(options.config);
   onClose(() => server.close());
 
@@ -53,17 +53,26 @@ async function start(options, onClose) {
   const guards = createGuards({ auth: services.auth, config });
   onClose(guards.close);
 
-  server.on("request", createApp({ services, guards, config, clock, logger }));
+  const app = createApp({ services, guards, config, clock, logger });
+  const prepared = Promise.resolve(options.prepare?.(services));
+  server.on("request", (req, res) =>
+    prepared.then(
+      () => app(req, res),
+      () => res.destroy(),
+    ),
+  );
   rings.attach(server, services.auth);
   onClose(() => Promise.all([drain(server), rings.hangUp()]));
 
+  await prepared;
   return { url: httpUrlOf(config.host, port), config, services, db };
 }
 
 /**
  * Builds the real dependencies and listens. `clock`, `region`, `mailer`,
  * `logger` and `overrides` (services by name) replace the real ones, and a
- * region passed in is the caller's to close. `close()` drains first.
+ * region passed in is the caller's to close. Requests wait for
+ * `prepare(services)`, if given. `close()` drains first.
  */
 export async function startServer(options) {
   const closers = [];

@@ -1,5 +1,11 @@
-import { MESSAGES, distancesAlong, encodePolyline, isSamePlace } from "#rules";
-import { timezoneAt } from "../../src/lib/timeZones.js";
+import {
+  DAY,
+  MESSAGES,
+  distancesAlong,
+  encodePolyline,
+  isSamePlace,
+} from "#rules";
+import { timezoneAt, zoneOf } from "../../src/lib/timeZones.js";
 import HttpError from "../../src/utils/HttpError.js";
 
 const METERS_A_SECOND = 15;
@@ -19,35 +25,43 @@ function legsOf(points) {
   }));
 }
 
+async function plan({ points }) {
+  const pointIndex = points.findIndex((point) => isSamePlace(point, AT_SEA));
+  if (pointIndex >= 0) {
+    throw unroutable("noRoute", { pointIndex, reason: "noRoadNear" });
+  }
+  if (points.every((point) => isSamePlace(point, points[0]))) {
+    throw unroutable("loopNeedsStop");
+  }
+  const legs = legsOf(points);
+  const total = (field) => legs.reduce((sum, leg) => sum + leg[field], 0);
+  return {
+    polyline: encodePolyline(points),
+    distanceMeters: total("distanceMeters"),
+    durationSeconds: total("durationSeconds"),
+    legs,
+    points: points.map((point, lineIndex) => ({
+      ...point,
+      ...(!point.shaping && { name: point.name || "Dropped pin" }),
+      lineIndex,
+    })),
+    warnings: [],
+    closures: [],
+    bendShare: 0,
+    fuelGaps: [],
+    timezone: timezoneAt(points[0]),
+  };
+}
+
+async function preview(request) {
+  const { closures, ...route } = await plan(request);
+  const now = Date.now();
+  return { ...route, zone: zoneOf(route.timezone, now, now + 200 * DAY) };
+}
+
 /** The routing service's shapes, with straight lines for roads. */
 export const createStraightLineRouting = () => ({
-  async plan({ points }) {
-    const pointIndex = points.findIndex((point) => isSamePlace(point, AT_SEA));
-    if (pointIndex >= 0) {
-      throw unroutable("noRoute", { pointIndex, reason: "noRoadNear" });
-    }
-    if (points.every((point) => isSamePlace(point, points[0]))) {
-      throw unroutable("loopNeedsStop");
-    }
-    const legs = legsOf(points);
-    const total = (field) => legs.reduce((sum, leg) => sum + leg[field], 0);
-    return {
-      polyline: encodePolyline(points),
-      distanceMeters: total("distanceMeters"),
-      durationSeconds: total("durationSeconds"),
-      legs,
-      points: points.map((point, lineIndex) => ({
-        ...point,
-        ...(!point.shaping && { name: point.name || "Dropped pin" }),
-        lineIndex,
-      })),
-      warnings: [],
-      closures: [],
-      bendShare: 0,
-      fuelGaps: [],
-      timezone: timezoneAt(points[0]),
-    };
-  },
-
+  plan,
+  preview,
   warningsOn: async ({ warnings }) => warnings,
 });

@@ -85,6 +85,6 @@ export function rideOf({ places, pointsPerLeg = 200, ...fields } = {}) {
 /** A map service whose region holds nothing. */
 export const emptyMap = () => ({
   info: { id: "empty", sample: false },
-  libraryUrl: "/map/lib",
+  libraryUrl: "/map/lib/",
   tile: () => gzipSync(""),
 });

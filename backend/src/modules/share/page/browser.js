@@ -43,7 +43,7 @@ function addMarkers({ Marker }, map, { arrows, markers }) {
 }
 
 async function openMap(container) {
-  const library = card.dataset.library.replace(/\/?$/, "/");
+  const { library } = card.dataset;
   const [maplibre, style, drawing] = await Promise.all([
     import(`${library}maplibre-gl.mjs`),
     fetchJson("/map/style.json"),

@@ -4,7 +4,7 @@ import pLimit from "p-limit";
 import { Piscina } from "piscina";
 import { MINUTE, decodePolyline } from "#rules";
 import HttpError from "../../../utils/HttpError.js";
-import { BASE_LAYERS, MAX_TILE_ZOOM } from "../../map/layers.js";
+import { BASE_LAYERS, MAX_TILE_ZOOM } from "../../map/services.js";
 import { fingerprintOf } from "../packed.js";
 import { frameAround, tilesOf } from "./frame.js";
 import { PICTURES } from "./kinds.js";

@@ -1,0 +1,304 @@
+import sharp from "sharp";
+import { DAY, HOUR, toIso } from "#rules";
+import { RATE_LIMITS } from "../../src/config/limits.js";
+import { PLACES, bodyOf } from "../support/client.js";
+import { createTestClock } from "../support/clock.js";
+import {
+  makeTempDir,
+  removeDir,
+  startTestServer,
+} from "../support/testServer.js";
+import { AWKWARD } from "./fixtures.js";
+
+const UNKNOWN = "AbCdEfGh23";
+
+let server;
+let organizer;
+
+beforeAll(async () => {
+  server = await startTestServer({
+    clock: createTestClock("2027-06-03T08:15:00Z"),
+    env: { APPLE_APP_ID: "ABCDE12345.test.example.rides" },
+  });
+  organizer = await server.signIn("Planted Organizer");
+});
+afterAll(() => server.close());
+
+const pathOf = (ride) => `/r/${ride.shareSlug}`;
+const pageOf = (ride, from = server) => bodyOf(from.guest.get(pathOf(ride)));
+const previewUrlIn = (html) => /"og:image" content="([^"]+)"/.exec(html)[1];
+const pictureUrlsIn = (html) => [
+  previewUrlIn(html),
+  ...[...html.matchAll(/src(?:set)?="([^"]+\.webp)"/g)].map(
+    (match) => server.url + match[1],
+  ),
+];
+const bytesOf = async (reply) => Buffer.from(await reply.arrayBuffer());
+
+describe("the page", () => {
+  it("is kept from search engines, and may run only the server's own script", async () => {
+    const { headers, body } = await server.guest.get(
+      pathOf(await organizer.postRide()),
+    );
+    expect(headers.get("content-type")).toBe("text/html; charset=utf-8");
+    expect(headers.get("x-robots-tag")).toContain("noindex");
+    expect(body).toContain('<meta name="robots" content="noindex');
+    const policy = headers.get("content-security-policy");
+    expect(policy).toContain("default-src 'none'; script-src 'self';");
+    expect(policy).not.toMatch(/unsafe|\*|https?:/);
+  });
+
+  it.each([
+    ["en-GB,en;q=0.9", " mi"],
+    ["de-DE,en-US;q=0.8", " km"],
+    ["", " km"],
+  ])("takes its units from Accept-Language %j", async (language, unit) => {
+    const { shareUrl } = await organizer.postRide();
+    const reply = await fetch(shareUrl, {
+      headers: { "accept-language": language },
+    });
+    expect(await reply.text()).toContain(`${unit}</b> distance`);
+    expect(reply.headers.get("vary")).toContain("Accept-Language");
+  });
+
+  it("shows a join, an edit and a cancel on the very next request", async () => {
+    const ride = await organizer.postRide();
+    const rider = await server.signIn();
+    expect(await pageOf(ride)).toContain("<b>0</b> going");
+    await rider.join(ride);
+    expect(await pageOf(ride)).toContain("<b>1</b> going");
+    await rider.leave(ride);
+    expect(await pageOf(ride)).toContain("<b>0</b> going");
+
+    const kickoffAt = toIso(Date.parse(ride.kickoffAt) + HOUR);
+    await bodyOf(
+      organizer.patch(`/rides/${ride.id}`, { kickoffAt, stops: [PLACES.peel] }),
+    );
+    expect(await pageOf(ride)).toContain(
+      "Updated Thu 09:15: leaves 10:15, was 09:15; the route changed, download the GPX again",
+    );
+    await bodyOf(organizer.post(`/rides/${ride.id}/cancel`, { reason: "Fog" }));
+    expect(await pageOf(ride)).toMatch(/"og:title" content="Canceled: .*Fog/s);
+    const calendar = await bodyOf(server.guest.get(`${pathOf(ride)}/ride.ics`));
+    expect(calendar).toMatch(/SEQUENCE:3.*STATUS:CANCELLED/s);
+  });
+
+  it("answers 304 until the ride changes", async () => {
+    const ride = await organizer.postRide();
+    const etag = (await fetch(ride.shareUrl)).headers.get("etag");
+    const headers = { "if-none-match": etag, "cache-control": "max-age=0" };
+    expect((await fetch(ride.shareUrl, { headers })).status).toBe(304);
+    await bodyOf(organizer.patch(`/rides/${ride.id}`, { title: "Renamed" }));
+    expect((await fetch(ride.shareUrl, { headers })).status).toBe(200);
+  });
+
+  it("follows the clock, as does the JSON's status", async () => {
+    const ride = await organizer.postRide();
+    const status = async () =>
+      (await bodyOf(server.guest.get(`/public/rides/${ride.shareSlug}`)))
+        .status;
+    expect([await status(), await pageOf(ride)]).toEqual([
+      "scheduled",
+      expect.stringContaining("It’s on"),
+    ]);
+    server.clock.advance(3 * DAY);
+    expect(await pageOf(ride)).toContain("Under way");
+    server.clock.advance(DAY);
+    expect([await status(), await pageOf(ride)]).toEqual([
+      "completed",
+      expect.stringContaining("Finished"),
+    ]);
+    server.clock.advance(-4 * DAY);
+  });
+
+  it("keeps markup in any field as text", async () => {
+    const ride = await organizer.postRide({
+      title: AWKWARD,
+      notes: AWKWARD,
+      startPoint: { ...PLACES.douglas, name: AWKWARD },
+      stops: [{ ...PLACES.peel, name: AWKWARD }],
+    });
+    await bodyOf(
+      organizer.post(`/rides/${ride.id}/cancel`, { reason: AWKWARD }),
+    );
+    const html = await pageOf(ride);
+    expect(html).toContain("&lt;b a=&quot;1&quot;&gt;&amp;amp;&#39;");
+    expect(html).not.toMatch(/<b a|a="1"/);
+  });
+});
+
+describe("privacy", () => {
+  it("lets no name, address or id into anything a link gives", async () => {
+    const ride = await organizer.postRide({ requestId: "planted-request" });
+    const rider = await server.signIn("Planted Rider");
+    await rider.join(ride);
+    await bodyOf(organizer.patch(`/rides/${ride.id}`, { notes: "Full tanks" }));
+    const urls = [
+      `${server.url}/public/rides/${ride.shareSlug}`,
+      ...["", "/route.gpx", "/garmin.gpx", "/ride.ics", "/drawing.json"].map(
+        (file) => ride.shareUrl + file,
+      ),
+      ...pictureUrlsIn(await pageOf(ride)),
+    ];
+    const secrets = [
+      ride.id,
+      organizer.id,
+      organizer.email,
+      rider.id,
+      rider.email,
+    ];
+    for (const url of urls) {
+      const reply = await fetch(url);
+      expect(reply.status).toBe(200);
+      const all =
+        [...reply.headers] + (await reply.text()).replaceAll("\r\n ", "");
+      expect(all).not.toMatch(/planted/i);
+      for (const secret of secrets) expect(all).not.toContain(secret);
+    }
+  });
+
+  it("still gives the spec's fields as JSON", async () => {
+    const ride = await organizer.postRide({
+      notes: "Full tanks",
+      stops: [PLACES.peel],
+    });
+    const { title, kickoffAt, timezone, routePolyline, stops, notes } = ride;
+    expect(
+      await bodyOf(server.guest.get(`/public/rides/${ride.shareSlug}`)),
+    ).toMatchObject({
+      ...{ title, kickoffAt, timezone, routePolyline, stops, notes },
+      goingCount: 0,
+    });
+  });
+});
+
+describe("the preview picture", () => {
+  it("is 1200 by 630, under 300 KB, and answered directly", async () => {
+    const url = previewUrlIn(await pageOf(await organizer.postRide()));
+    const reply = await fetch(url, { redirect: "error" });
+    const bytes = await bytesOf(reply);
+    expect(await sharp(bytes).metadata()).toMatchObject({
+      format: "jpeg",
+      width: 1200,
+      height: 630,
+    });
+    expect(bytes.length).toBeLessThan(300_000);
+    expect(reply.headers.get("content-length")).toBe(String(bytes.length));
+    expect(reply.headers.get("cache-control")).toContain("immutable");
+  });
+
+  it("moves with its content only, and its old address still answers", async () => {
+    const ride = await organizer.postRide();
+    const before = pictureUrlsIn(await pageOf(ride));
+    const oldBytes = await bytesOf(await fetch(before[0]));
+    await (await server.signIn()).join(ride);
+    expect(pictureUrlsIn(await pageOf(ride))).toEqual(before);
+
+    await bodyOf(organizer.patch(`/rides/${ride.id}`, { title: "Renamed" }));
+    const [preview, ...maps] = pictureUrlsIn(await pageOf(ride));
+    expect(preview).not.toBe(before[0]);
+    expect(maps).toEqual(before.slice(1));
+    const newBytes = await bytesOf(await fetch(preview));
+    expect(newBytes.equals(oldBytes)).toBe(false);
+    const old = await fetch(before[0]);
+    expect(old.headers.get("cache-control")).toBe("no-cache");
+    expect((await bytesOf(old)).equals(newBytes)).toBe(true);
+  });
+});
+
+describe("downloads", () => {
+  it.each([
+    ["route.gpx", "application/gpx+xml", "2027-06-06-test-ride.gpx"],
+    ["garmin.gpx", "application/gpx+xml", "2027-06-06-test-ride-garmin.gpx"],
+    ["ride.ics", "text/calendar", "2027-06-06-test-ride.ics"],
+  ])("%s needs no account and has a plain name", async (file, type, name) => {
+    const { headers } = await server.guest.get(
+      `${pathOf(await organizer.postRide())}/${file}`,
+    );
+    expect(headers.get("content-type")).toContain(type);
+    expect(headers.get("content-disposition")).toBe(
+      `attachment; filename="${name}"`,
+    );
+  });
+});
+
+it("tells iOS to open ride links, but not their files, in the app", async () => {
+  const { applinks } = await bodyOf(
+    server.guest.get("/.well-known/apple-app-site-association"),
+  );
+  expect(applinks.details).toEqual([
+    {
+      appIDs: ["ABCDE12345.test.example.rides"],
+      components: [{ "/": "/r/*/?*", exclude: true }, { "/": "/r/*" }],
+    },
+  ]);
+});
+
+describe("a link that leads nowhere", () => {
+  it.each([
+    `/r/${UNKNOWN}`,
+    "/r/%00",
+    `/r/${UNKNOWN}/route.gpx`,
+    `/r/${UNKNOWN}/preview.1.jpg`,
+    `/public/rides/${UNKNOWN}`,
+  ])("%s is a 404", async (path) => {
+    const { status, body } = await server.guest.get(path);
+    expect(status).toBe(404);
+    expect(JSON.stringify(body)).toContain("Ride not found");
+  });
+
+  it("is a 503 when the database is at fault, and recovers", async () => {
+    const ride = await organizer.postRide();
+    const rename = (from, to) => server.db.schema.renameTable(from, to);
+    await rename("rides", "ridesAway");
+    const page = await server.guest.get(pathOf(ride));
+    await rename("ridesAway", "rides");
+    expect(page.status).toBe(503);
+    expect(page.body).toContain("not your link");
+    expect(page.body).not.toContain("not found");
+    expect(await pageOf(ride)).toContain("Test ride");
+  });
+});
+
+describe("with a second server on the same data", () => {
+  let dataDir;
+  let pair;
+
+  beforeAll(async () => {
+    dataDir = await makeTempDir();
+    const env = { DATA_DIR: dataDir, RATE_LIMITS: "on" };
+    pair = [await startTestServer({ env }), await startTestServer({ env })];
+  });
+  afterAll(async () => {
+    for (const each of pair) await each.close();
+    await removeDir(dataDir);
+  });
+
+  it("shows on one what was changed on the other", async () => {
+    const author = await pair[0].signIn();
+    const ride = await author.postRide();
+    expect(await pageOf(ride, pair[1])).toContain("Test ride");
+    await bodyOf(author.patch(`/rides/${ride.id}`, { title: "Renamed" }));
+    expect(await pageOf(ride, pair[1])).toContain("Renamed");
+  });
+
+  it("has no app links unless they are configured", async () => {
+    const { status } = await pair[1].guest.get(
+      "/.well-known/apple-app-site-association",
+    );
+    expect(status).toBe(404);
+  });
+
+  it("throttles misses, whichever address they come by", async () => {
+    const paths = [
+      `/r/${UNKNOWN}`,
+      `/public/rides/${UNKNOWN}`,
+      `/r/${UNKNOWN}/map.1.webp`,
+    ];
+    for (let i = 0; i < RATE_LIMITS.pageMiss.limit; i++) {
+      expect((await pair[0].guest.get(paths[i % 3])).status).toBe(404);
+    }
+    for (const path of paths)
+      expect((await pair[0].guest.get(path)).status).toBe(429);
+  });
+});

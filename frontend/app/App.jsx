@@ -11,7 +11,7 @@ export default function App() {
   return (
     <SafeAreaProvider style={styles.desk}>
       <StatusBar style="dark" />
-      <View style={styles.phone}>
+      <View role="main" style={styles.phone}>
         {ready && <Navigation />}
         <Toasts />
       </View>

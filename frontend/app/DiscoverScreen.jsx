@@ -33,6 +33,7 @@ import { useRegionStore } from "@/stores/region";
 import { showFailure } from "@/stores/toast";
 
 const RADII = RADII_KM.map((value) => ({ value, label: `${value} km` }));
+const WIDEST_KM = Math.max(...RADII_KM);
 
 function subtitleOf(origin) {
   if (!origin) return "Upcoming group rides";
@@ -46,6 +47,9 @@ function awayText(origin, ride) {
   if (meters < 1000) return origin.kind === "device" ? "close by" : null;
   return `${formatDistance(meters, UNITS)} ${origin.kind === "device" ? "away" : `from ${origin.name}`}`;
 }
+
+const emptyText = ({ origin, radiusKm }) =>
+  `Nothing is planned within ${radiusKm} km of ${origin.kind === "region" ? "the region's centre" : origin.name}. Start one, and share its link with your club.`;
 
 async function askForLocation() {
   if (await locate()) return;
@@ -99,10 +103,18 @@ export default function DiscoverScreen({ navigation }) {
     <EmptyState
       icon="compass-outline"
       title={MESSAGES.noRidesNearby}
-      text={`Nothing is planned within ${results.radiusKm} km. Start one, and share its link with your club.`}
+      text={emptyText(results)}
       actionLabel="Post a ride"
       onAction={post}
-    />
+    >
+      {radiusKm < WIDEST_KM && (
+        <Button
+          label={`Look within ${WIDEST_KM} km`}
+          variant="quiet"
+          onPress={() => chooseRadius(WIDEST_KM)}
+        />
+      )}
+    </EmptyState>
   ) : (
     <LoadState {...status} />
   );

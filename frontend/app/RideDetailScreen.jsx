@@ -97,6 +97,8 @@ function LoadedRide({ ride, status, offerUpdate, navigation }) {
     navigation.setParams({ offerUpdate: true });
   }
 
+  const shareUpdate = () => shareRide(ride, { update: true });
+
   // The planner needs the shaping points, which a list's card lacks.
   const plan = (open) =>
     ifOnline(() => (whole ? open(ride) : status.refresh()));
@@ -139,7 +141,7 @@ function LoadedRide({ ride, status, offerUpdate, navigation }) {
           icon="chatbubbles-outline"
           text="Let the club's chat know"
           actionLabel="Share update"
-          onAction={() => shareRide(ride, { update: true })}
+          onAction={shareUpdate}
         />
       ) : null}
       <RideBanners ride={ride} now={now} />
@@ -165,6 +167,7 @@ function LoadedRide({ ride, status, offerUpdate, navigation }) {
       <EarlierChanges ride={ride} />
       <LinkCard
         ride={ride}
+        onShareUpdate={shareUpdate}
         onCopy={() => copyLink(ride)}
         onSendGpx={() => sendGpx(ride)}
       />

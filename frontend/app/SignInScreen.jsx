@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import Emblem from "@/components/shared/Emblem";
 import Screen from "@/components/shared/Screen";
 import AppleButton from "@/components/signIn/AppleButton";
 import CodeStep from "@/components/signIn/CodeStep";
@@ -57,6 +58,7 @@ export default function SignInScreen({ navigation }) {
         subtitle="What should other riders call you?"
         onBack={navigation.goBack}
       >
+        <Emblem icon="happy-outline" />
         <NameForm onSubmit={(displayName) => updateUser({ displayName })} />
       </Screen>
     );
@@ -69,6 +71,7 @@ export default function SignInScreen({ navigation }) {
         subtitle="Enter the code we sent"
         onBack={() => setCodeSent(false)}
       >
+        <Emblem icon="mail-open-outline" />
         <CodeStep
           email={email}
           mailed={methods.mail !== false}
@@ -84,6 +87,7 @@ export default function SignInScreen({ navigation }) {
       subtitle={reason ?? "New here? This makes your account too"}
       onBack={navigation.goBack}
     >
+      <Emblem icon="mail-outline" />
       <EmailStep email={email} onSubmit={sendCode} />
       {methods.apple && (
         <AppleButton onToken={signInWithApple} onFailure={showFailure} />

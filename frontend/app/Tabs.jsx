@@ -50,6 +50,7 @@ export default function Tabs() {
 const styles = StyleSheet.create({
   bar: { paddingTop: space.xxs },
   label: {
+    fontFamily: "System",
     fontSize: type.caption.fontSize,
     lineHeight: type.caption.lineHeight,
     fontWeight: "600",

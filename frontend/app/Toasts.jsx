@@ -5,17 +5,18 @@ import { column, size, space } from "@/constants/theme";
 import { openNotice } from "@/stores/notices";
 import { hideToast, useToastStore } from "@/stores/toast";
 
-const SHOWN_AT_ONCE = 3;
-
 /** Above the tab bar and a screen's main action, and clear of Back. */
 export default function Toasts() {
   const insets = useSafeAreaInsets();
   const toasts = useToastStore((state) => state.toasts);
+  // Notices take turns, and the answer to a tap never waits behind them.
+  const notice = toasts.find(({ rideId }) => rideId);
+  const shown = toasts.filter((toast) => toast === notice || !toast.rideId);
   return (
     <View
       style={[styles.stack, { bottom: insets.bottom + size.tabBar + space.xl }]}
     >
-      {toasts.slice(0, SHOWN_AT_ONCE).map((toast) => (
+      {shown.map((toast) => (
         <Toast
           key={toast.id}
           toast={toast}

@@ -44,7 +44,8 @@ export function confirm({
   });
 }
 
+const FONT = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 const DIALOG = `width: 272px; padding: ${space.xl}px; border: 0; border-radius: ${radius.sheet}px;
-  font: 15px/21px system-ui, sans-serif; text-align: center; color: ${colors.muted}`;
+  font: 15px/21px ${FONT}; text-align: center; color: ${colors.muted}`;
 const BUTTON = `width: 100%; min-height: ${size.control}px; margin-top: ${space.sm}px; border: 0;
-  border-radius: ${radius.control}px; font: bold 16px system-ui, sans-serif; cursor: pointer`;
+  border-radius: ${radius.control}px; font: bold 16px ${FONT}; cursor: pointer`;

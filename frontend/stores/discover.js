@@ -12,7 +12,8 @@ const LOCATION_WAIT_MS = 1500;
 /**
  * A search starts from an origin, `{kind, name, lat, lng}`: the typed `place`,
  * or else the `device`, or else the middle of the region. `results` is the last
- * answer: `{origin, radiusKm, ids, next, outside}`.
+ * answer: `{origin, radiusKm, ids, next, outside}`, where `outside` is an origin
+ * that the region does not reach.
  */
 export const useDiscoverStore = create(() => ({
   place: null,
@@ -78,11 +79,12 @@ async function searchFromReader() {
   const { region } = useRegionStore.getState();
   const searchRegion = () =>
     search(originOf("region", region.name, region.center), radiusKm);
-  if (!place && !device) return searchRegion();
-  const found = await search(place ?? device, radiusKm);
-  const outside =
-    !place && found.rides.length === 0 && !isInBounds(device, region.bounds);
-  return outside ? { ...(await searchRegion()), outside } : found;
+  const origin = place ?? device;
+  if (!origin) return searchRegion();
+  const found = await search(origin, radiusKm);
+  return found.rides.length === 0 && !isInBounds(origin, region.bounds)
+    ? { ...(await searchRegion()), outside: origin }
+    : found;
 }
 
 export async function loadDiscover() {

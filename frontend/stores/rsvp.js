@@ -4,7 +4,7 @@ import { putRsvp } from "@/api/rides";
 import { isOnline } from "./network";
 import { keepWritten, useRidesStore } from "./rides";
 import { currentRider, promptSignIn } from "./session";
-import { showFailure } from "./toast";
+import { showFailure, showToast } from "./toast";
 
 /** By ride id, the last tap that the server has yet to confirm: true for going. */
 export const useRsvpStore = create(() => ({ wanted: {} }));
@@ -64,8 +64,10 @@ export async function setRsvp(id, going) {
   } catch (error) {
     if (error.status === 401) promptSignIn(afterSignIn);
     else
-      showFailure({
-        message: isOnline() ? MESSAGES.rsvpFailed : MESSAGES.offline,
+      showToast({
+        title: MESSAGES.rsvpFailed,
+        text: error.message,
+        tone: "danger",
       });
   } finally {
     setWanted(id, undefined);

@@ -12,11 +12,12 @@ const keepToasts = (keep, ...added) =>
 
 export const hideToast = (id) => keepToasts((toast) => toast.id !== id);
 
+/** The newest word on a ride replaces the last, as one plain message does another. */
 export const showToast = (toast) =>
-  keepToasts(
-    ({ title, text }) => title !== toast.title || text !== toast.text,
-    { ...toast, id: ++lastId },
-  );
+  keepToasts(({ rideId }) => rideId !== toast.rideId, {
+    ...toast,
+    id: ++lastId,
+  });
 
 export const showFailure = ({ message }) =>
   showToast({ text: message, tone: "danger" });

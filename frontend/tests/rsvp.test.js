@@ -25,7 +25,10 @@ const shown = () =>
     RIDER,
     useRsvpStore.getState().wanted.r,
   );
-const messages = () => useToastStore.getState().toasts.map(({ text }) => text);
+const messages = () =>
+  useToastStore
+    .getState()
+    .toasts.flatMap(({ title, text }) => [title, text].filter(Boolean));
 const tick = () => new Promise((resolve) => setImmediate(resolve));
 
 function reset() {
@@ -80,10 +83,10 @@ test("however taps and answers interleave, one request is in flight and the last
 test("a refusal rolls back with the message", async () => {
   const saving = setRsvp("r", true);
   expect(shown().goingCount).toBe(1);
-  calls[0].reject({ status: 409 });
+  calls[0].reject({ status: 409, message: "This ride is canceled" });
   await saving;
   expect(shown()).toEqual(RIDE);
-  expect(messages()).toEqual(["Couldn't update RSVP"]);
+  expect(messages()).toEqual(["Couldn't update RSVP", "This ride is canceled"]);
 });
 
 test("offline, nothing is sent", async () => {

@@ -6,7 +6,7 @@ import Sheet from "@/components/shared/Sheet";
 import { colors, radius, space, type } from "@/constants/theme";
 import QrCode from "./QrCode";
 
-export default function LinkCard({ ride, onCopy, onSendGpx }) {
+export default function LinkCard({ ride, onCopy, onShareUpdate, onSendGpx }) {
   const [showingCode, setShowingCode] = useState(false);
   return (
     <Card title="Public link">
@@ -17,6 +17,13 @@ export default function LinkCard({ ride, onCopy, onSendGpx }) {
         {ride.shareUrl}
       </Text>
       <View>
+        {ride.changes?.length > 0 && (
+          <Row
+            icon="chatbubbles-outline"
+            label="Share what changed"
+            onPress={onShareUpdate}
+          />
+        )}
         <Row icon="copy-outline" label="Copy link" onPress={onCopy} />
         <Row
           icon="open-outline"

@@ -31,7 +31,6 @@ export default function TownSearch({ place, near, onChoose, onLocate }) {
           value={text}
           autoCorrect={false}
           enterKeyHint="search"
-          selectTextOnFocus
           onChangeText={setTyped}
           onSubmitEditing={() =>
             !search.loading && search.results?.[0] && choose(search.results[0])
@@ -44,12 +43,14 @@ export default function TownSearch({ place, near, onChoose, onLocate }) {
             label="Clear the place"
             color={colors.muted}
             onPress={() => choose(null)}
+            style={styles.action}
           />
         ) : (
           <IconButton
             icon="locate-outline"
             label="Use my location"
             onPress={onLocate}
+            style={styles.action}
           />
         )}
       </View>
@@ -66,11 +67,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   pin: { position: "absolute", left: space.md },
+  action: { position: "absolute", right: 0 },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: size.control,
-    paddingLeft: size.touch,
+    paddingHorizontal: size.touch,
     borderRadius: radius.control,
     outlineColor: colors.primary,
     color: colors.text,

@@ -69,7 +69,7 @@ export default function NotificationSettings({
         })}
       </View>
       <Text style={type.detail}>
-        While the app is closed, news reaches you by e-mail, and a reminder
+        While the app is closed, news comes by e-mail instead, and a reminder
         already on your phone can still show for a ride that was moved or
         canceled.
       </Text>

@@ -42,7 +42,7 @@ export default function RideCard({ ride, now, away, onPress }) {
         </View>
         <View style={styles.facts}>
           <Fact
-            icon="git-branch-outline"
+            icon="trail-sign-outline"
             text={formatDistance(ride.distanceMeters, UNITS)}
           />
           <Fact

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from "react-native";
-import { colors, radius, space, type } from "@/constants/theme";
+import { space, type } from "@/constants/theme";
 import Button from "./Button";
-import Icon from "./Icon";
+import Emblem from "./Emblem";
 
 /** Says why there is nothing to show, and what to do next. */
 export default function EmptyState({
@@ -15,9 +15,7 @@ export default function EmptyState({
 }) {
   return (
     <View style={styles.state}>
-      <View style={styles.badge}>
-        <Icon name={icon} size={36} />
-      </View>
+      <Emblem icon={icon} />
       <Text
         role="heading"
         aria-level={2}
@@ -40,12 +38,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.xxl,
     paddingHorizontal: space.xl,
-  },
-  badge: {
-    marginBottom: space.sm,
-    padding: space.xl,
-    borderRadius: radius.round,
-    backgroundColor: colors.tint,
   },
   centered: { textAlign: "center" },
   actions: { alignSelf: "stretch", gap: space.xs, marginTop: space.md },

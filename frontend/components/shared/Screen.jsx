@@ -25,7 +25,7 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>
+      <View style={[styles.header, { paddingTop: insets.top + space.md }]}>
         <View style={styles.side}>
           {onBack ? (
             <IconButton icon="chevron-back" label="Back" onPress={onBack} />

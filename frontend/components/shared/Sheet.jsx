@@ -83,7 +83,12 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingLeft: space.sm + size.touch,
   },
-  title: { ...type.heading, flex: 1, textAlign: "center" },
+  title: {
+    ...type.heading,
+    flex: 1,
+    paddingVertical: space.sm,
+    textAlign: "center",
+  },
   body: { ...column, gap: space.md },
   fixed: { flexShrink: 1 },
 });

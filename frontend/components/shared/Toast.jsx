@@ -6,7 +6,7 @@ import IconButton from "./IconButton";
 import Touchable from "./Touchable";
 
 const BRIEF_MS = 4000;
-const NOTICE_MS = 12_000;
+const NOTICE_MS = 10_000;
 
 const ICONS = {
   info: "notifications-outline",

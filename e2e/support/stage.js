@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
+import { jest } from "@jest/globals";
 import { openRegion } from "../../backend/src/lib/region.js";
 import { testRegionDir } from "../../backend/tests/support/regions.js";
 import { startTestServer } from "../../backend/tests/support/testServer.js";
@@ -10,6 +11,9 @@ const WEB_APP_DIR = path.resolve(
     path.join(import.meta.dirname, "../../frontend/dist"),
 );
 const REGION_IMPORT_MS = 600_000;
+
+// Chromium draws the map in software here, which is slow on a small machine.
+jest.setTimeout(180_000);
 
 async function storageOf(rider, origin) {
   const { body: user } = await rider.get("/me");
@@ -71,6 +75,15 @@ export function setUpStage({
         if (context.pages().length > 0) await context.clock.fastForward(millis);
       }
       await stage.server.services.notices.deliverDue();
+    },
+
+    /** Starts the app again with no network but its own files, as on a phone that has it installed. */
+    async restartOffline(page) {
+      await page.route("**/app/**", async (route) =>
+        route.fulfill({ response: await route.fetch() }),
+      );
+      await page.context().setOffline(true);
+      await page.reload();
     },
 
     /** Lets through console errors that the test causes, such as Chromium's line for a 422. */

@@ -28,6 +28,9 @@ const API = [
   noticeRoutes,
 ];
 
+/** Every API route, as one list of Express's layers. */
+export const apiLayers = (deps) => API.flatMap((routes) => routes(deps).stack);
+
 export default function createApp(deps) {
   const { config, logger } = deps;
   const app = express();
@@ -40,7 +43,7 @@ export default function createApp(deps) {
 
   // One flat list: Express spends a turn of the event loop on each nested
   // router that a request passes through unanswered.
-  const layers = API.flatMap((routes) => routes(deps).stack);
+  const layers = apiLayers(deps);
   app.router.stack.push(...layers);
   app.use(webAppRoutes(deps), docsRoutes({ ...deps, layers }));
 

@@ -3,6 +3,7 @@ import { MINUTE } from "#rules";
 
 const AT_ONCE = 4;
 const BATCH = 40;
+const BACKLOG = 1000;
 // Longer than a send can take, and how long a killed sender's mail waits.
 const CLAIM_MS = 2 * MINUTE;
 
@@ -84,7 +85,7 @@ export default function createOutbox({
   return {
     /** Sends a row ahead of its time, unless there is a backlog. */
     async sendNow(row) {
-      if (slots.pendingCount < BATCH) await send(row);
+      if (slots.pendingCount < BACKLOG) await send(row);
     },
     sendDue: () => passes(sendBatches),
     async close() {

@@ -25,7 +25,7 @@ export default function createReading({ db, clock, viewOf }) {
   );
   const readStamp = prepareRead(db, (arg) =>
     db("rides")
-      .select("revision", "goingCount")
+      .select("revision", "goingCount", "updatedAt")
       .where("shareSlug", arg("slug")),
   );
 
@@ -65,7 +65,7 @@ export default function createReading({ db, clock, viewOf }) {
     /** A short text that changes whenever the public page would, or null for no ride. */
     async stampOf(slug) {
       const row = isSlug(slug) && (await readStamp({ slug }))[0];
-      return row ? `${row.revision}.${row.goingCount}` : null;
+      return row ? `${row.revision}.${row.goingCount}.${row.updatedAt}` : null;
     },
 
     async listFor(userId) {

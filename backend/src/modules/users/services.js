@@ -82,11 +82,15 @@ export default function createUsersService({ db, clock, rides, notices }) {
         });
       }),
 
-    /** Signs a user out everywhere, and refuses their sign-ins until unblocked. */
+    /** Signs a user out and refuses their sign-ins. Gives their address. */
     block: (id) =>
       transact(db, async (trx) => {
-        await trx("users").where({ id }).update({ blockedAt: clock.now() });
+        const [{ email }] = await trx("users")
+          .where({ id })
+          .update({ blockedAt: clock.now() })
+          .returning("email");
         await trx("sessions").where({ userId: id }).delete();
+        return email;
       }),
 
     unblock: (id) => db("users").where({ id }).update({ blockedAt: null }),

@@ -1,0 +1,59 @@
+import path from "node:path";
+import { backUp, restore } from "./backups.js";
+import { block, takeDown, unblock } from "./moderation.js";
+import moveToPostgres from "./moveToPostgres.js";
+
+/** Checks the arguments against `usage`, then prints what `act` returns. */
+function command(usage, summary, act) {
+  const isFlag = (word) => /^\[?--/.test(word);
+  const wanted = usage
+    .split(" ")
+    .slice(1)
+    .filter((word) => !isFlag(word));
+  async function run(args, config) {
+    const flags = args.filter(isFlag);
+    const words = args.filter((arg) => !isFlag(arg));
+    const flagsKnown = flags.every((flag) => usage.includes(`[${flag}]`));
+    if (words.length !== wanted.length || !flagsKnown) {
+      throw new Error(`Usage: ${usage}`);
+    }
+    console.log(await act({ word: words[0], flags, config }));
+  }
+  return { usage, summary, run };
+}
+
+export const COMMANDS = {
+  backup: command(
+    "backup FILE",
+    "Copy all ride data into one file, while serving",
+    ({ word, config }) => backUp(path.resolve(config.workDir, word), config),
+  ),
+  restore: command(
+    "restore FILE [--replace]",
+    "Load a backup; --replace erases the present data",
+    ({ word, flags, config }) =>
+      restore(path.resolve(config.workDir, word), config, {
+        replace: flags.includes("--replace"),
+      }),
+  ),
+  "move-to-postgres": command(
+    "move-to-postgres",
+    "Copy the SQLite data into the database at DATABASE_URL",
+    ({ config }) => moveToPostgres(config),
+  ),
+  "take-down": command(
+    "take-down LINK",
+    "Erase a ride, and tell its riders that it is off",
+    ({ word, config }) => takeDown(word, config),
+  ),
+  block: command(
+    "block EMAIL_OR_LINK",
+    "Sign an account, or a ride's organizer, out and refuse its sign-ins",
+    ({ word, config }) => block(word, config),
+  ),
+  unblock: command(
+    "unblock EMAIL_OR_LINK",
+    "Let a blocked account sign in again",
+    ({ word, config }) => unblock(word, config),
+  ),
+};

@@ -1,0 +1,38 @@
+import { existsSync } from "node:fs";
+import { openDatabase } from "../../src/lib/database/index.js";
+import { sqliteFileIn } from "../../src/lib/database/sqlite.js";
+import createLogger from "../../src/lib/logger.js";
+import createRings from "../../src/lib/socket.js";
+import { DATA_SERVICES, createServices } from "../../src/services.js";
+
+export async function withDatabase(where, work) {
+  const db = await openDatabase(where);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
+}
+
+/** Opening would make an empty database, and hide that DATA_DIR is wrong. */
+export function requireInstallation({ databaseUrl, dataDir }) {
+  if (databaseUrl || existsSync(sqliteFileIn(dataDir))) return;
+  throw new Error(
+    `There is no ride data in ${dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`,
+  );
+}
+
+/** Runs `work(services)`. Any mail that it causes is left for the server to send. */
+export function withServices(config, work) {
+  requireInstallation(config);
+  return withDatabase(config, async (db) => {
+    const rings = createRings({ db, config });
+    const clock = { now: Date.now };
+    const deps = { db, rings, config, clock, logger: createLogger(config) };
+    try {
+      return await work(createServices(deps, {}, DATA_SERVICES));
+    } finally {
+      await rings.close();
+    }
+  });
+}

@@ -1,0 +1,87 @@
+import { PRODUCT_NAME } from "#rules";
+import OPERATIONS from "./operations.js";
+import REPLIES from "./replies.js";
+
+const jsonSchemaOf = (schema) => schema["~standard"].jsonSchema.input();
+const asJson = (schema) => ({ "application/json": { schema } });
+
+const contentOf = (reply) =>
+  reply in REPLIES
+    ? asJson({ $ref: `#/components/schemas/${reply}` })
+    : { [reply]: {} };
+
+/** Every route among a router's layers: `{method, path, needsToken, schemas}`. */
+export const endpointsOf = (layers, guards) =>
+  layers
+    .filter((layer) => layer.route)
+    .map(({ route }) => {
+      const handlers = route.stack.map((layer) => layer.handle);
+      return {
+        method: route.stack[0].method.toUpperCase(),
+        path: route.path.replace(/:(\w+)/g, "{$1}"),
+        needsToken: handlers.includes(guards.signedIn),
+        schemas: handlers.find((handler) => handler.schemas)?.schemas ?? {},
+      };
+    });
+
+function parametersOf({ path, schemas }) {
+  const inPath = [...path.matchAll(/\{(\w+)\}/g)].map(([, name]) => ({
+    name,
+    in: "path",
+    required: true,
+    schema: { type: "string" },
+  }));
+  const query = schemas.query
+    ? jsonSchemaOf(schemas.query)
+    : { properties: {} };
+  const inQuery = Object.entries(query.properties).map(([name, schema]) => ({
+    name,
+    in: "query",
+    required: query.required?.includes(name) ?? false,
+    schema,
+  }));
+  return [...inPath, ...inQuery];
+}
+
+function operationOf(endpoint, [summary, reply, { status = 200, takes } = {}]) {
+  const { path, needsToken, schemas } = endpoint;
+  const content = takes
+    ? { [takes]: { schema: { type: "string", format: "binary" } } }
+    : schemas.body && asJson(jsonSchemaOf(schemas.body));
+  return {
+    summary,
+    tags: [path.split("/")[1].replace(/^r$/, "public")],
+    security: needsToken ? [{ session: [] }] : [],
+    parameters: parametersOf(endpoint),
+    requestBody: content && { content },
+    responses: {
+      [status]: { description: "Success", content: contentOf(reply) },
+      default: { description: "Failure", content: contentOf("Failure") },
+    },
+  };
+}
+
+/** The OpenAPI document. Routes that only feed the map and the page are left out. */
+export function describeApi(endpoints) {
+  const paths = {};
+  for (const endpoint of endpoints) {
+    const { method, path } = endpoint;
+    const about = OPERATIONS[`${method} ${path}`];
+    if (!about) continue;
+    paths[path] ??= {};
+    paths[path][method.toLowerCase()] = operationOf(endpoint, about);
+  }
+  const schemas = Object.entries(REPLIES).map(([name, schema]) => [
+    name,
+    jsonSchemaOf(schema),
+  ]);
+  return {
+    openapi: "3.1.0",
+    info: { title: `${PRODUCT_NAME} API`, version: "1" },
+    paths,
+    components: {
+      securitySchemes: { session: { type: "http", scheme: "bearer" } },
+      schemas: Object.fromEntries(schemas),
+    },
+  };
+}

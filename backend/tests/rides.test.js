@@ -1,0 +1,262 @@
+import fc from "fast-check";
+import {
+  DAY,
+  HOUR,
+  formatKickoff,
+  metersBetween,
+  toIso,
+  wrapLng,
+} from "#rules";
+import { cellOf, cellsAround } from "../src/modules/rides/grid.js";
+import { PLACES, bodyOf, rideBody } from "./support/client.js";
+import { createTestClock } from "./support/clock.js";
+import { describeOnBoth } from "./support/postgres.js";
+import { createStraightLineRouting } from "./support/straightLineRouting.js";
+import { startTestServer } from "./support/testServer.js";
+
+test("the cells around a point hold every point within the radius", () => {
+  const within = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
+  const edgy = (limit) =>
+    fc.oneof(
+      within(limit),
+      within(2).map((d) => Math.sign(d) * limit - d),
+    );
+  fc.assert(
+    fc.property(
+      edgy(90),
+      edgy(180),
+      within(1),
+      fc.oneof(within(2), within(180)),
+      (lat, lng, dLat, dLng) => {
+        const center = { lat, lng };
+        const other = {
+          lat: Math.max(-90, Math.min(90, lat + dLat)),
+          lng: wrapLng(lng + dLng),
+        };
+        const cells = cellsAround(center, 100_000);
+        expect(cells.length).toBeLessThan(40);
+        if (metersBetween(center, other) <= 100_000)
+          expect(cells).toContain(cellOf(other));
+      },
+    ),
+    { seed: 1, numRuns: 5000 },
+  );
+});
+
+describeOnBoth("Rides", (database) => {
+  let server, clock, a, plans;
+  beforeEach(async () => {
+    clock = createTestClock("2027-03-01T12:00:00Z");
+    plans = 0;
+    const straight = createStraightLineRouting();
+    const routing = {
+      plan(request) {
+        plans += 1;
+        return straight.plan(request);
+      },
+      warningsOn: async (_route, day) => [{ kind: "closed", ...day }],
+    };
+    server = await startTestServer({
+      clock,
+      env: await database(),
+      overrides: { routing },
+    });
+    a = await server.signIn();
+  });
+  afterEach(() => server.close());
+
+  const edit = (ride, body) => bodyOf(a.patch(`/rides/${ride.id}`, body));
+  const discover = (query) =>
+    bodyOf(server.guest.get(`/rides?${new URLSearchParams(query)}`));
+
+  test("the line is recomputed only when points or options change", async () => {
+    const ride = await a.postRide({ stops: [PLACES.peel] });
+    const stops = [{ ...PLACES.peel, name: "Lunch", pauseMinutes: 45 }];
+    const kickoffAt = "2027-03-09T09:00:00.000Z";
+    const edited = await edit(ride, {
+      title: "Renamed",
+      kickoffAt,
+      stops,
+      style: "fastest",
+    });
+    expect(plans).toBe(1);
+    expect(edited).toMatchObject({ stops, routePolyline: ride.routePolyline });
+    expect(edited.warnings).toEqual([
+      { kind: "closed", kickoffAt: Date.parse(kickoffAt), pauses: [45] },
+    ]);
+
+    await edit(ride, { avoid: ["tolls"] });
+    const direct = await edit(ride, { stops: [] });
+    expect(plans).toBe(3);
+    expect(direct.distanceMeters).toBe(20_117);
+  });
+
+  test("changes record a new kickoff, route or notes, newest first, ten at most", async () => {
+    const ride = await a.postRide();
+    const at = toIso(clock.now());
+    const kickoffAt = "2027-03-09T09:00:00.000Z";
+    await edit(ride, { title: "Renamed" });
+    await edit(ride, { kickoffAt });
+    expect(
+      (await edit(ride, { stops: [PLACES.peel], notes: "New" })).changes,
+    ).toEqual([
+      { at, kickoffAt, route: true, notes: true },
+      { at, kickoffAt, kickoffWas: ride.kickoffAt },
+    ]);
+    for (let i = 0; i < 9; i++) await edit(ride, { notes: `Note ${i}` });
+    expect((await edit(ride, {})).changes).toHaveLength(10);
+  });
+
+  test("saving with nothing changed is not an edit", async () => {
+    const ride = await a.postRide();
+    clock.advance(HOUR);
+    const same = rideBody(clock, {
+      kickoffAt: ride.kickoffAt,
+      notes: "",
+      stops: [],
+    });
+    expect(await edit(ride, same)).toEqual(ride);
+  });
+
+  test("a retried edit succeeds once, and another from the same data is stale", async () => {
+    const ride = await a.postRide();
+    const body = {
+      notes: "Once",
+      revision: ride.revision,
+      requestId: "edit-1",
+    };
+    expect(await edit(ride, body)).toEqual(await edit(ride, body));
+    expect(
+      (await a.patch(`/rides/${ride.id}`, { ...body, notes: "Twice" })).status,
+    ).toBe(409);
+  });
+
+  test("shaping points need their leg, and go when the number of stops changes", async () => {
+    const shapingPoints = [{ lat: 54.3, lng: -4.6, leg: 1 }];
+    expect(
+      (await a.post("/rides", rideBody(clock, { shapingPoints }))).status,
+    ).toBe(400);
+    const ride = await a.postRide({ stops: [PLACES.peel], shapingPoints });
+    expect(ride.legs).toHaveLength(2);
+    expect((await edit(ride, { title: "Renamed" })).shapingPoints).toEqual(
+      shapingPoints,
+    );
+    expect((await edit(ride, { stops: [] })).shapingPoints).toEqual([]);
+  });
+
+  test("a ride on a clock-change Sunday reads in its own zone", async () => {
+    const man = await a.postRide({ kickoffLocal: "2027-03-28T09:00" });
+    expect(man.kickoffAt).toBe("2027-03-28T08:00:00.000Z");
+    expect(formatKickoff(man.kickoffAt, man.zone)).toBe(
+      "Sun 28 Mar, 09:00 BST",
+    );
+    expect(formatKickoff(man.createdAt, man.zone)).toBe("Mon 1 Mar, 12:00 GMT");
+
+    const moved = await edit(man, {
+      startPoint: { name: "Harrisburg", lat: 40.27, lng: -76.88 },
+      kickoffLocal: "2027-03-28T09:00",
+    });
+    expect(moved.kickoffAt).toBe("2027-03-28T13:00:00.000Z");
+    expect(formatKickoff(moved.kickoffAt, moved.zone)).toBe(
+      "Sun 28 Mar, 09:00 EDT",
+    );
+  });
+
+  test("resending a kickoff in the hour that comes twice does not move it", async () => {
+    clock.set("2027-08-01T12:00:00Z");
+    const ride = await a.postRide({ kickoffAt: "2027-10-31T01:30:00Z" });
+    const edited = await edit(ride, {
+      title: "Renamed",
+      kickoffLocal: "2027-10-31T01:30",
+    });
+    expect(edited).toMatchObject({ kickoffAt: ride.kickoffAt, changes: [] });
+  });
+
+  test("Discover is right across the date line", async () => {
+    const at = (lng) => ({ name: `At ${lng}`, lat: -16.8, lng });
+    for (const lng of [179.9, 180, -179.9, -179.5]) {
+      await a.postRide({
+        title: `At ${lng}`,
+        startPoint: at(lng),
+        endPoint: at(179),
+      });
+    }
+    for (const lng of [179.95, -179.95]) {
+      const { rides } = await discover({ lat: -16.8, lng, radiusKm: 25 });
+      expect(rides.map((ride) => ride.title).sort()).toEqual([
+        "At -179.9",
+        "At 179.9",
+        "At 180",
+      ]);
+    }
+  });
+
+  test("Discover's pages hold each ride once, in order, through tied kickoffs", async () => {
+    const posted = [];
+    for (let i = 0; i < 70; i++) {
+      const startPoint = {
+        name: "Start",
+        lat: 53.8 + (i % 5) / 8,
+        lng: -5 + (i % 7) / 5,
+      };
+      posted.push(
+        await a.postRide({
+          startPoint,
+          kickoffAt: toIso(clock.now() + (1 + (i % 3)) * DAY),
+        }),
+      );
+    }
+    const pages = [];
+    for (let page = {}; page.next !== null;) {
+      page = await discover({
+        lat: 54.1,
+        lng: -4.4,
+        radiusKm: 100,
+        ...(page.next && { cursor: page.next }),
+      });
+      pages.push(page.rides);
+    }
+    const keyOf = (ride) => `${ride.kickoffAt} ${ride.id}`;
+    expect(pages.map((rides) => rides.length)).toEqual([30, 30, 10]);
+    expect(pages.flat().map(keyOf)).toEqual(posted.map(keyOf).sort());
+  });
+
+  test("the stamp changes with an edit, a count or a cancel", async () => {
+    const ride = await a.postRide();
+    const b = await server.signIn();
+    const stamps = new Set();
+    const steps = [
+      () => {},
+      () => edit(ride, { title: "Renamed" }),
+      () => b.join(ride),
+      () => a.post(`/rides/${ride.id}/cancel`),
+    ];
+    for (const step of steps) {
+      await step();
+      stamps.add(await server.services.rides.stampOf(ride.shareSlug));
+    }
+    expect(stamps.size).toBe(4);
+    expect(await server.services.rides.stampOf("0000000000")).toBeNull();
+  });
+
+  test("sample rides are replaced whole, and real ones stay", async () => {
+    const { rides } = server.services;
+    const real = await a.postRide();
+    await rides.replaceSamples([rideBody(clock), rideBody(clock)]);
+    expect(await rides.countUpcomingSamples()).toBe(2);
+    const sample = (await discover(PLACES.douglas)).rides.find(
+      (ride) => ride.sample,
+    );
+    expect(sample.organizer.displayName).toBe("Sample organizer");
+    await a.join(sample);
+
+    await rides.replaceSamples([]);
+    expect(
+      (await discover(PLACES.douglas)).rides.map((ride) => ride.id),
+    ).toEqual([real.id]);
+    expect((await a.get("/me/notices")).body).toEqual({
+      notices: [],
+      reminders: [],
+    });
+  });
+});

@@ -1,0 +1,60 @@
+import { loadConfig } from "../src/config/settings.js";
+
+const SMTP_URL = "smtp://127.0.0.1:2525";
+
+test("the defaults are private to this machine", () => {
+  expect(loadConfig({ INIT_CWD: "/srv/club" })).toMatchObject({
+    host: "127.0.0.1",
+    port: 4000,
+    publicUrl: "http://127.0.0.1:4000",
+    dataDir: "/srv/club/data",
+    databaseUrl: null,
+    smtpUrl: null,
+    appleClientId: null,
+    trustProxy: false,
+    rateLimits: true,
+  });
+});
+
+test.each([
+  [{ HOST: "::1", PORT: "80" }, { publicUrl: "http://[::1]:80" }],
+  [
+    { HOST: "0.0.0.0", PUBLIC_URL: "http://192.168.1.20:4000/" },
+    { publicUrl: "http://192.168.1.20:4000" },
+  ],
+  [{ PUBLIC_URL: "http://club.local" }, { publicUrl: "http://club.local" }],
+  [
+    { PUBLIC_URL: "https://rides.example.test", SMTP_URL },
+    { mailFrom: "Ride Organizer <rides@rides.example.test>" },
+  ],
+  [{ TRUST_PROXY: "2" }, { trustProxy: 2 }],
+  [
+    { TRUST_PROXY: "loopback, 10.0.0.0/8" },
+    { trustProxy: ["loopback", "10.0.0.0/8"] },
+  ],
+  [{ INIT_CWD: "/srv", DATA_DIR: "rides" }, { dataDir: "/srv/rides" }],
+])("%j is accepted", (env, expected) => {
+  expect(loadConfig(env)).toMatchObject(expected);
+});
+
+test.each([
+  [{ HOST: "0.0.0.0" }, "set PUBLIC_URL"],
+  [{ HOST: "192.168.1.20" }, "set PUBLIC_URL"],
+  [{ PUBLIC_URL: "http://rides.example.test", SMTP_URL }, "https://"],
+  [{ PUBLIC_URL: "https://rides.example.test" }, "set SMTP_URL"],
+  [{ PUBLIC_URL: "http://172.32.0.1" }, "public address"],
+  [{ PUBLIC_URL: "http://10.0.0.1.example.test" }, "public address"],
+  [{ PUBLIC_URL: "rides.example.test" }, "starts with https://"],
+  [{ PUBLIC_URL: "http://localhost/rides" }, "an origin alone"],
+  [{ PORT: "http" }, "Set PORT"],
+  [
+    { DATABASE_URL: "mysql://club:secret@127.0.0.1/rides" },
+    /^(?!.*secret).*postgres:/,
+  ],
+  [{ TRUST_PROXY: "true" }, "hop count"],
+  [{ TRUST_PROXY: "0.0.0.0/0" }, "hop count"],
+  [{ RATE_LIMITS: "no" }, "on, off"],
+  [{ DATA_DIR: "/srv/node_modules/x" }, "outside node_modules"],
+])("%j is refused, naming the cure", (env, cure) => {
+  expect(() => loadConfig(env)).toThrow(cure);
+});

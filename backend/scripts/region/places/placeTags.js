@@ -62,7 +62,8 @@ export function addressOf(tags) {
   return street && number ? `${number} ${street}` : null;
 }
 
-export const postcodeOf = (tags) => tags["addr:postcode"] ?? tags.postal_code;
+export const postcodeOf = (tags) =>
+  tags["addr:postcode"] ?? tags.postal_code ?? tags["tiger:zip_left"];
 
 export const isPlaceOfInterest = (tags) =>
   Boolean(namedPlaceOf(tags) ?? addressOf(tags) ?? postcodeOf(tags));

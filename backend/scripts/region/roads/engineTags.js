@@ -2,23 +2,32 @@
 // "speeds" are preferences, and everything else that it reads is normalised.
 
 const SLOWEST = 10; // Valhalla ignores a tagged speed below this.
+const FASTEST = 140;
 
-const OPEN_ROADS = new Map([
-  ["trunk", 0.9],
-  ["primary", 1],
-  ["secondary", 1],
-  ["tertiary", 1],
-  ["unclassified", 0.9],
-]);
-const TWISTY = { straight: 30, perBendShare: 330, most: 140, town: 24 };
+const OPEN_ROADS = /^(motorway|trunk|primary|secondary|tertiary|unclassified)$/;
+const STRAIGHT_SPEED = 11;
+/** A metre of open road costs less the more the road bends, and least from this share. */
+const BEST_BEND_SHARE = 0.23;
 
-function twistySpeed(road, bendShare) {
-  if (road.roadClass === "motorway") return TWISTY.town;
-  const weight = OPEN_ROADS.get(road.roadClass);
-  if (!weight || road.localOnly) return SLOWEST;
-  if (road.inTown || road.link || road.roundabout) return TWISTY.town;
-  const speed = TWISTY.straight + TWISTY.perBendShare * bendShare;
-  return weight * Math.min(TWISTY.most, speed);
+/** Bends count only on the open road: never in a town, an estate or a junction. */
+function twistyTags(road, bendShare) {
+  if (road.ferry || road.unpaved) return { speed: SLOWEST };
+  // The router is told to shun service roads, which no speed could make dear enough.
+  if (!OPEN_ROADS.test(road.roadClass))
+    return { speed: SLOWEST, highway: "service" };
+  const counts = !(
+    road.inTown ||
+    road.link ||
+    road.roundabout ||
+    road.localOnly ||
+    road.roadClass === "motorway"
+  );
+  if (!counts) return { speed: STRAIGHT_SPEED };
+  return {
+    speed: STRAIGHT_SPEED / Math.max(0, 1 - bendShare / BEST_BEND_SHARE),
+    // Far from a route's ends the engine looks only at classified roads.
+    ...(road.roadClass === "unclassified" && { highway: "tertiary" }),
+  };
 }
 
 function sharedTags(road, tags, drivingSide) {
@@ -41,14 +50,15 @@ function sharedTags(road, tags, drivingSide) {
 /** A way's tags for each graph. `pace` is km/h with its bends allowed for. */
 export function engineTagsOf(road, tags, { pace, bendShare, drivingSide }) {
   const shared = sharedTags(road, tags, drivingSide);
-  const withSpeed = (speed) => ({
+  const finish = ({ speed, ...own }) => ({
     ...shared,
+    ...own,
     "maxspeed:practical": String(
-      road.unpaved ? SLOWEST : Math.max(SLOWEST, Math.round(speed)),
+      Math.round(Math.min(FASTEST, Math.max(SLOWEST, speed))),
     ),
   });
   return {
-    direct: withSpeed(pace),
-    twisty: withSpeed(road.ferry ? SLOWEST : twistySpeed(road, bendShare)),
+    direct: finish({ speed: road.unpaved ? SLOWEST : pace }),
+    twisty: finish(twistyTags(road, bendShare)),
   };
 }

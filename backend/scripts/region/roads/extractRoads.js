@@ -15,6 +15,7 @@ import { engineTagsOf } from "./engineTags.js";
 import { ferrySpeedOf, roadOf } from "./roadTags.js";
 
 const PROOF_ROADS = 5;
+const PART_METERS = 1000;
 
 export const graphSourceOf = (dir, graph) => path.join(dir, `${graph}.osm.pbf`);
 
@@ -24,6 +25,22 @@ const flagsOf = (road) =>
   (road.toll && ROAD_FLAGS.toll) |
   (/^(service|track)$/.test(road.roadClass) && ROAD_FLAGS.minor) |
   (road.roadClass === "motorway" && ROAD_FLAGS.motorway);
+
+/** A long road in parts, so that each is judged by its own bends. */
+function partsOf(run, nodes) {
+  const along = distancesAlong(nodes.lineOf(run));
+  const parts = [];
+  let first = 0;
+  for (let i = 1; i < run.length; i++) {
+    const isLong =
+      along[i] - along[first] > PART_METERS &&
+      along.at(-1) - along[i] > PART_METERS / 2;
+    if (!isLong && i < run.length - 1) continue;
+    parts.push(run.slice(first, i + 1));
+    first = i;
+  }
+  return parts;
+}
 
 function writeNodes(file, nodes, used, roadNodeTags) {
   const writer = new OsmWriter(file);
@@ -118,7 +135,12 @@ export default async function extractRoads({ file, dir, found, progress }) {
       if (!road) return;
       road.toll ||=
         way.tags.toll !== "no" && way.refs.some((ref) => tollBooths.has(ref));
-      for (const run of nodes.runsOf(way.refs)) addRoad(way, road, run);
+      // A ferry's time is for its whole length, and a turn restriction names a whole way.
+      const staysWhole = road.ferry || wayNumbers.has(way.id);
+      for (const run of nodes.runsOf(way.refs)) {
+        for (const part of staysWhole ? [run] : partsOf(run, nodes))
+          addRoad(way, road, part);
+      }
     },
   });
   const relations = renumberRestrictions(found.restrictions, nodes, wayNumbers);

@@ -23,8 +23,9 @@ export function foldWords(text) {
   ).filter(Boolean);
 }
 
-/** A name as it stands, and as typed on a keyboard without its letters. */
+/** A name as it stands, as typed on a keyboard without its letters, and with "d'" or "l'" set apart. */
 export const spellingsOf = (name) => [
   name,
   name.toLowerCase().replace(/[äöüøå]/g, (letter) => WRITTEN_OUT[letter]),
+  name.replace(/\b([dl])['’]/gi, "$1 "),
 ];

@@ -37,10 +37,8 @@ export const KINDS = {
 export const isSettlement = (name) => Object.hasOwn(SETTLEMENT_REACH, name);
 
 /** A stored row as the API gives it. */
-export const placeOfRow = ({ name, lat, lng, kind: kindName, town }) => ({
-  name,
-  lat,
-  lng,
-  detail: KINDS[kindName].label + (town ? ` · ${town}` : ""),
-  kind: kindName,
-});
+export function placeOfRow({ name, lat, lng, kind: kindName, town }) {
+  const near = isSettlement(kindName) && kindName !== "suburb" ? "near " : "";
+  const detail = KINDS[kindName].label + (town ? ` · ${near}${town}` : "");
+  return { name, lat, lng, detail, kind: kindName };
+}

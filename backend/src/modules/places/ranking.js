@@ -36,6 +36,7 @@ function nameScore(terms, name, key) {
   );
 }
 
+/** Null for a place that matches only by its town or postal code. */
 export function scoreOf(row, { terms, key, near }) {
   const { importance, words } = KINDS[row.kind];
   const kindWords = words.split(" ");
@@ -49,6 +50,7 @@ export function scoreOf(row, { terms, key, near }) {
     asked.length === terms.length
       ? WHOLE_NAME + NAME_BEGINS_SO
       : Math.max(byName(), asked.length > 0 ? KIND_ASKED_FOR : 0);
+  if (match === 0) return null;
   const doublings = near ? Math.log2(1 + metersBetween(near, row) / 2000) : 0;
   const perDoubling =
     PER_DOUBLING_OF_DISTANCE / (isSettlement(row.kind) ? 2 : 1);

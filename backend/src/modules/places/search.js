@@ -20,6 +20,10 @@ const SYNONYMS = [
   "blvd boulevard",
   "hwy highway",
   "sq square",
+  "n north",
+  "s south",
+  "e east",
+  "w west",
 ].map((line) => line.split(" "));
 
 /** A short form stands for each long one, and a long one for the short. */
@@ -32,7 +36,32 @@ const synonymsOf = (word) =>
 const anyOf = (words, extra = []) =>
   `(${[...words.map((word) => `"${word}"`), ...extra].join(" OR ")})`;
 
-export default function createSearch(db) {
+const byScore = (a, b) => b.score - a.score || a.id - b.id;
+
+/** The query's words, then plainer readings to fall back on when nothing is found. */
+function* readingsOf(text, regionWords) {
+  const words = foldWords(text).slice(0, MOST_WORDS);
+  // "Douglas, Isle of Man": the region's own name says nothing.
+  const [first, ...rest] = text.split(",");
+  if (foldWords(rest.join()).join() === regionWords.join())
+    yield foldWords(first).slice(0, MOST_WORDS);
+  yield words;
+  // Few maps have every house, and its street is the next best thing.
+  const street = words.filter((word) => !HOUSE_NUMBER.test(word));
+  if (street.length === words.length - 1 && /^\D{3,}$/.test(street.join("")))
+    yield street;
+  // A postal code with its country's letters: "FO-100".
+  if (/^[a-z]{1,2},\d{3,5}$/.test(words.join())) yield words.slice(1);
+  // A county or country that the index does not know.
+  if (rest.length > 0)
+    yield* readingsOf(
+      [first, ...rest.slice(0, Math.min(2, rest.length - 1))].join(),
+      regionWords,
+    );
+}
+
+export default function createSearch(db, regionName) {
+  const regionWords = foldWords(regionName);
   const vocabulary = new Vocabulary(
     db.prepare("SELECT word, count FROM words").raw().all(),
   );
@@ -87,7 +116,7 @@ export default function createSearch(db) {
     const key = words.join("");
     const rows = candidatesFor(terms, key, near);
     for (const row of rows) row.score = scoreOf(row, { terms, key, near });
-    return rows.sort((a, b) => b.score - a.score || a.id - b.id);
+    return rows.filter((row) => row.score !== null).sort(byScore);
   }
 
   function find(words, near) {
@@ -96,24 +125,20 @@ export default function createSearch(db) {
     const forgiven = ranked(words, near, true).filter(
       (row) => !exact.some(({ id }) => id === row.id),
     );
-    const rows = [...exact, ...forgiven].sort((a, b) => b.score - a.score);
-    // Few maps have every house, and its street is the next best thing.
-    const street = words.filter((word) => !HOUSE_NUMBER.test(word));
-    const tryStreet = rows.length === 0 && street.length === words.length - 1;
-    return tryStreet && street.length > 0 && !/\d/.test(street.join(""))
-      ? find(street, near)
-      : rows;
+    return [...exact, ...forgiven].sort(byScore);
   }
 
   return function search(text, near) {
-    const words = foldWords(text).slice(0, MOST_WORDS);
-    if (words.length === 0) return [];
-    const rows = find(words, near);
-    const wantsHouse =
-      /\d/.test(text) || rows.every((row) => row.kind === "address");
-    return rows
-      .filter((row) => wantsHouse || row.kind !== "address")
-      .slice(0, RESULTS)
-      .map(placeOfRow);
+    for (const words of readingsOf(text, regionWords)) {
+      const rows = words.length > 0 ? find(words, near) : [];
+      if (rows.length === 0) continue;
+      const wantsHouse =
+        /\d/.test(text) || rows.every((row) => row.kind === "address");
+      return rows
+        .filter((row) => wantsHouse || row.kind !== "address")
+        .slice(0, RESULTS)
+        .map(placeOfRow);
+    }
+    return [];
   };
 }

@@ -22,7 +22,7 @@ export default function createPlacesService({ region }) {
     rowsOfKinds(Object.keys(SETTLEMENT_REACH)),
   );
   const landmarks = new PointGrid(2000, rowsOfKinds(LANDMARKS));
-  const searchIndex = createSearch(db);
+  const searchIndex = createSearch(db, region.info.name);
   const nameAt = createNaming(db, settlements, landmarks);
 
   return {

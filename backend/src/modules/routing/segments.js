@@ -11,17 +11,34 @@ import { keyOfPoint } from "./snapping.js";
 
 const CACHED_POINTS = 400_000;
 
-/** Avoided roads are shunned firmly first, and merely disliked if that finds no way. */
+const SHUNNING = {
+  motorways: { firm: { exclude_highways: true }, soft: { use_highways: 0 } },
+  tolls: { firm: { exclude_tolls: true }, soft: { use_tolls: 0 } },
+  ferries: { firm: { exclude_ferries: true }, soft: { use_ferry: 0 } },
+};
+
+/**
+ * The engine's options, in the order to try them. Avoided roads are ruled out;
+ * where that leaves no way, the fewest kinds are let back in, as a last resort.
+ */
 function costingsOf({ style, avoid }) {
-  const soft = { use_trails: 0 };
-  const firm = {};
-  if (style !== "fastest")
-    [soft.use_highways, firm.exclude_highways] = [0, true];
-  if (avoid.includes("tolls")) [soft.use_tolls, firm.exclude_tolls] = [0, true];
-  if (avoid.includes("ferries"))
-    [soft.use_ferry, firm.exclude_ferries] = [0, true];
-  if (Object.keys(firm).length === 0) return [soft];
-  return [{ use_trails: 0, ...firm }, soft];
+  const shunned = style === "fastest" ? avoid : ["motorways", ...avoid];
+  const always = {
+    use_trails: 0,
+    use_tracks: 0,
+    service_factor: style === "twisty" ? 3 : 1,
+  };
+  const allowing = (allowed) =>
+    Object.assign(
+      { ...always },
+      ...shunned.map(
+        (kind) => SHUNNING[kind][allowed.includes(kind) ? "soft" : "firm"],
+      ),
+    );
+  const singly = shunned.map((kind) => [kind]);
+  return [[], ...singly, ...(shunned.length > 1 ? [shunned] : [])].map(
+    allowing,
+  );
 }
 
 /** The engine's path on the precision-5 grid that rides are stored in, with no repeated points. */

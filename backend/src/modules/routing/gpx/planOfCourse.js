@@ -1,6 +1,5 @@
 import {
   LIMITS,
-  ROUTE_STYLES,
   clipText,
   decodePolyline,
   distancesAlong,
@@ -14,9 +13,6 @@ import { SAMPLE_METERS, differenceOf, runsOf, samplesOf } from "./likeness.js";
 import { badFile } from "./readGpx.js";
 
 const LONGEST_KM = 3000;
-const FITTING_MS = 6000;
-/** A shaping point is worth this much of a better match. */
-const METERS_PER_POINT = 100;
 const TURNAROUND_METERS = 40;
 const DEPARTURE_METERS = 60;
 const MOST_DEPARTURES = 20;
@@ -104,18 +100,8 @@ async function planOfLine(course, planner, bounds) {
   }
   const samples = samplesOf(course.line);
   const fixed = await anchorsOf(course, samples, planner, bounds);
-  const deadline = performance.now() + FITTING_MS;
-  const hasTime = () => performance.now() < deadline;
-  const priceOf = (fit) =>
-    fit.meters + METERS_PER_POINT * (fit.spans.length + 1 - fixed.length);
-
-  let best;
-  for (const style of ROUTE_STYLES) {
-    const fit = await fitTrack({ samples, fixed, style, planner, hasTime });
-    if (!best || priceOf(fit) < priceOf(best)) best = fit;
-    if (priceOf(best) < METERS_PER_POINT || !hasTime()) break;
-  }
-  const plan = { points: pointsOfFit(best, fixed.length), style: best.style };
+  const fit = await fitTrack(samples, fixed, planner);
+  const plan = { points: pointsOfFit(fit, fixed.length), style: fit.style };
   const { polyline } = await planner.trace(plan);
   const { missed, share } = differenceOf(
     samples,

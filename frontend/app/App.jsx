@@ -4,7 +4,6 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { colors, shadow, size } from "@/constants/theme";
 import { useStartupStore } from "@/stores/startup";
 import Navigation from "./Navigation";
-import Toasts from "./Toasts";
 
 export default function App() {
   const ready = useStartupStore((state) => state.ready);
@@ -13,7 +12,6 @@ export default function App() {
       <StatusBar style="dark" />
       <View role="main" style={styles.phone}>
         {ready && <Navigation />}
-        <Toasts />
       </View>
     </SafeAreaProvider>
   );

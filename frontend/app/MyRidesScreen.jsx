@@ -14,6 +14,7 @@ import { loadMyRides, useMyRidesStore } from "@/stores/myRides";
 import { ifOnline, useNetworkStore } from "@/stores/network";
 import { promptSignIn, selectRider, useSessionStore } from "@/stores/session";
 
+const HEADING = { title: "My rides", subtitle: "Posted by you, or joined" };
 const LISTS = [
   { value: "posted", label: "Your rides" },
   { value: "going", label: "Going to" },
@@ -33,7 +34,7 @@ export default function MyRidesScreen({ navigation }) {
   if (!rider) {
     return (
       <SignInInvitation
-        screenTitle="My rides"
+        heading={HEADING}
         icon="calendar-outline"
         title="Keep your rides in one place"
         text="Sign in to see the rides you've posted and the ones you're going to."
@@ -60,7 +61,7 @@ export default function MyRidesScreen({ navigation }) {
   };
 
   return (
-    <Screen title="My rides" subtitle="Posted by you, or joined" scroll={false}>
+    <Screen {...HEADING} scroll={false}>
       <RideList
         rides={rides}
         now={now}

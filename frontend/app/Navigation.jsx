@@ -15,6 +15,7 @@ import linking from "./linking";
 import RideDetailScreen from "./RideDetailScreen";
 import SignInScreen from "./SignInScreen";
 import Tabs from "./Tabs";
+import Toasts from "./Toasts";
 
 // The planner brings the gesture and animation libraries, which a first visit does not need.
 const PlanRouteScreen = lazy(() => import("./PlanRouteScreen"));
@@ -46,7 +47,8 @@ const screenLayout = ({ children, navigation, route }) => (
 );
 
 export default function Navigation() {
-  const [ready, setReady] = useState(false);
+  const [screen, setScreen] = useState(null);
+  const ready = screen !== null;
   const prompt = useSessionStore((state) => state.prompt);
   const opened = useNoticesStore((state) => state.opened);
 
@@ -59,13 +61,16 @@ export default function Navigation() {
       navigationRef.navigate("RideDetail", { id: opened.rideId });
   }, [ready, opened]);
 
+  const noteScreen = () => setScreen(navigationRef.getCurrentRoute().name);
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       linking={linking}
       documentTitle={documentTitle}
-      onReady={() => setReady(true)}
+      onReady={noteScreen}
+      onStateChange={noteScreen}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
@@ -80,7 +85,8 @@ export default function Navigation() {
         <Stack.Screen
           name="PlanRoute"
           component={PlanRouteScreen}
-          options={{ title: "Plan ride" }}
+          // A pan of the map must never swipe the screen away.
+          options={{ title: "Plan ride", gestureEnabled: false }}
         />
         <Stack.Screen
           name="PlanDetails"
@@ -93,6 +99,7 @@ export default function Navigation() {
           options={{ title: "Sign in", animation: "slide_from_bottom" }}
         />
       </Stack.Navigator>
+      <Toasts atTop={screen === "PlanRoute"} />
     </NavigationContainer>
   );
 }

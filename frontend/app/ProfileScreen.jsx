@@ -32,6 +32,7 @@ import {
 } from "@/stores/session";
 import { showFailure, showToast } from "@/stores/toast";
 
+const HEADING = { title: "Profile", subtitle: "Your riding and your settings" };
 const STATS = {
   joined: "Rides joined",
   upcoming: "Upcoming",
@@ -79,7 +80,7 @@ export default function ProfileScreen() {
   if (!rider) {
     return (
       <SignInInvitation
-        screenTitle="Profile"
+        heading={HEADING}
         icon="person-outline"
         title="You're browsing as a guest"
         text="Sign in to join rides, post your own and get reminders."
@@ -94,7 +95,7 @@ export default function ProfileScreen() {
   }
 
   return (
-    <Screen title="Profile">
+    <Screen {...HEADING}>
       <View style={styles.identity}>
         <Avatar name={rider.displayName} size={64} />
         <Text style={styles.name}>{rider.displayName}</Text>

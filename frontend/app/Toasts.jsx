@@ -5,8 +5,8 @@ import { column, size, space } from "@/constants/theme";
 import { openNotice } from "@/stores/notices";
 import { hideToast, useToastStore } from "@/stores/toast";
 
-/** Above the tab bar and a screen's main action, and clear of Back. */
-export default function Toasts() {
+/** Above the tab bar and a screen's main action, unless the screen's controls fill its foot. */
+export default function Toasts({ atTop }) {
   const insets = useSafeAreaInsets();
   const toasts = useToastStore((state) => state.toasts);
   // Notices take turns, and the answer to a tap never waits behind them.
@@ -14,7 +14,12 @@ export default function Toasts() {
   const shown = toasts.filter((toast) => toast === notice || !toast.rideId);
   return (
     <View
-      style={[styles.stack, { bottom: insets.bottom + size.tabBar + space.xl }]}
+      style={[
+        styles.stack,
+        atTop
+          ? { top: insets.top + space.sm }
+          : { bottom: insets.bottom + size.tabBar + space.xl },
+      ]}
     >
       {shown.map((toast) => (
         <Toast

@@ -21,6 +21,16 @@ const config = {
   },
 };
 
+function stateOf(path, options) {
+  const state = getStateFromPath(
+    path.replace(/^\/?app(?=[/?]|$)/, ""),
+    options,
+  );
+  // The navigator would put this path, which has lost its base, in the address bar.
+  if (state) delete findFocusedRoute(state).path;
+  return state;
+}
+
 function pathOf(state, options) {
   const { name, params } = findFocusedRoute(state);
   if (name !== "RideDetail") return getPathFromState(state, options);
@@ -31,7 +41,6 @@ function pathOf(state, options) {
 export default {
   prefixes: [createURL("/"), SERVER_URL],
   config,
-  getStateFromPath: (path, options) =>
-    getStateFromPath(path.replace(/^\/?app(?=[/?]|$)/, ""), options),
+  getStateFromPath: stateOf,
   getPathFromState: (state, options) => WEB_BASE + pathOf(state, options),
 };

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { DEFAULT_RADIUS_KM, isInBounds } from "#rules";
+import { DEFAULT_RADIUS_KM, MINUTE, isInBounds } from "#rules";
 import { fetchNearbyRides } from "@/api/rides";
 import { currentPosition } from "@/platform/location";
 import { readDiscoverCache, writeDiscoverCache } from "./discoverCache";
@@ -8,6 +8,7 @@ import { keepRides, readFresh } from "./rides";
 
 /** How long a first search waits on the permission prompt before it shows the region's rides. */
 const LOCATION_WAIT_MS = 1500;
+const POSITION_FRESH_MS = 10 * MINUTE;
 
 /**
  * A search starts from an origin, `{kind, name, lat, lng}`: the typed `place`,
@@ -24,7 +25,7 @@ export const useDiscoverStore = create(() => ({
 
 const { getState, setState } = useDiscoverStore;
 
-let firstFix = null;
+let lastAsked = null;
 
 const originOf = (kind, name, { lat, lng }) => ({ kind, name, lat, lng });
 
@@ -87,12 +88,22 @@ async function searchFromReader() {
     : found;
 }
 
-export async function loadDiscover() {
-  firstFix ??= Promise.race([
-    locate(),
+/** Asks once a launch, and again now and then if the device answered, as riders move. */
+async function followDevice() {
+  const { device, results } = getState();
+  if (lastAsked && !(device && Date.now() - lastAsked > POSITION_FRESH_MS))
+    return;
+  lastAsked = Date.now();
+  const located = locate();
+  if (results) return;
+  await Promise.race([
+    located,
     new Promise((resolve) => setTimeout(resolve, LOCATION_WAIT_MS)),
   ]);
-  await Promise.all([loadRegion(), getState().results ? null : firstFix]);
+}
+
+export async function loadDiscover() {
+  await Promise.all([loadRegion(), followDevice()]);
   const found = await readFresh(searchFromReader);
   showResults(found);
   writeDiscoverCache(found);

@@ -1,5 +1,4 @@
 import { Text } from "react-native";
-import { changeText } from "#rules";
 import Card from "@/components/shared/Card";
 import { type } from "@/constants/theme";
 import { updatedText } from "./RideBanners";
@@ -12,7 +11,7 @@ export default function EarlierChanges({ ride }) {
     <Card title="Earlier changes">
       {earlier.map((change, index) => (
         <Text key={index} style={type.detail}>
-          {updatedText(change, ride.zone)}: {changeText(change, ride.zone)}
+          {updatedText(change, ride.zone)}
         </Text>
       ))}
     </Card>

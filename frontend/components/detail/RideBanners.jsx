@@ -8,7 +8,7 @@ import {
 import Banner from "@/components/shared/Banner";
 
 export const updatedText = (change, zone) =>
-  `Updated ${formatWeekdayClock(change.at, zone)}`;
+  `Updated ${formatWeekdayClock(change.at, zone)}: ${changeText(change, zone)}`;
 
 function statusBanner(ride, now) {
   if (ride.canceledAt) {
@@ -32,8 +32,7 @@ function statusBanner(ride, now) {
     latest && {
       tone: "caution",
       icon: "create-outline",
-      title: updatedText(latest, ride.zone),
-      text: changeText(latest, ride.zone),
+      text: updatedText(latest, ride.zone),
     }
   );
 }

@@ -2,9 +2,9 @@ import { useMemo, useState } from "react";
 import { Modal, StyleSheet, View } from "react-native";
 import { drawingOf, placesOfRide } from "#rules";
 import RouteCanvas from "@/components/map/RouteCanvas";
-import IconButton from "@/components/shared/IconButton";
+import Button from "@/components/shared/Button";
 import Screen from "@/components/shared/Screen";
-import { colors, radius, space } from "@/constants/theme";
+import { colors, radius } from "@/constants/theme";
 
 /** The route on a still map that scrolls with the page, and opens to one that can be explored. */
 export default function RouteOverview({ ride, region }) {
@@ -23,14 +23,14 @@ export default function RouteOverview({ ride, region }) {
         drawing={drawing}
         region={region}
         interactive={false}
-        style={styles.map}
+        style={styles.preview}
       />
-      <IconButton
-        icon="expand-outline"
+      <Button
         label="Explore the map"
-        raised
+        icon="expand-outline"
+        variant="quiet"
+        compact
         onPress={() => setExploring(true)}
-        style={styles.expand}
       />
       {exploring && (
         <Modal
@@ -59,13 +59,11 @@ export default function RouteOverview({ ride, region }) {
 
 const styles = StyleSheet.create({
   frame: {
-    height: 280,
     overflow: "hidden",
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,
-    backgroundColor: colors.field,
   },
   map: { flex: 1 },
-  expand: { position: "absolute", top: space.sm, right: space.sm },
+  preview: { height: 250 },
 });

@@ -5,7 +5,7 @@ function whyTheRegion({ origin, outside }, region) {
   if (!outside)
     return "Without your location, enter a town or postal code to see rides near you.";
   const subject = outside.kind === "device" ? "You're" : `${outside.name} is`;
-  return `${subject} outside the area this app covers, so these are the rides in ${region.name}.`;
+  return `${subject} outside the area this app covers. Showing ${region.name} instead.`;
 }
 
 /** Says why the list is not around the reader, and when the region is made up. */

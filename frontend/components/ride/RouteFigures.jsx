@@ -14,7 +14,7 @@ export default function RouteFigures({ ride }) {
           value: formatDistance(ride.distanceMeters, UNITS),
         },
         { label: "Riding time", value: formatDuration(ride.durationSeconds) },
-        { label, value: `${percent}% bends` },
+        { label, value: `${percent}%` },
       ]}
     />
   );

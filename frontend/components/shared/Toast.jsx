@@ -40,7 +40,11 @@ export default function Toast({ toast, onOpen, onHide }) {
           color={tones[tone].backgroundColor}
         />
         <View style={styles.words}>
-          {title ? <Text style={[type.label, styles.ink]}>{title}</Text> : null}
+          {title ? (
+            <Text numberOfLines={2} style={[type.label, styles.ink]}>
+              {title}
+            </Text>
+          ) : null}
           <Text style={[type.detail, styles.ink]}>{text}</Text>
         </View>
       </Touchable>

@@ -2,13 +2,9 @@ import EmptyState from "@/components/shared/EmptyState";
 import Screen from "@/components/shared/Screen";
 
 /** What a guest sees in place of a tab that needs an account. */
-export default function SignInInvitation({
-  screenTitle,
-  onSignIn,
-  ...invitation
-}) {
+export default function SignInInvitation({ heading, onSignIn, ...invitation }) {
   return (
-    <Screen title={screenTitle}>
+    <Screen {...heading}>
       <EmptyState {...invitation} actionLabel="Sign in" onAction={onSignIn} />
     </Screen>
   );

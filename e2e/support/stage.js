@@ -41,9 +41,16 @@ export function setUpStage({
     /**
      * Opens the app in a fresh profile and gives the page. `as` is a rider from
      * `server.signIn()`; `at` is the phone's position, without which location is
-     * denied. The rest are Playwright's context options.
+     * denied; `prepare` gets the page before it loads. The rest are Playwright's
+     * context options.
      */
-    async open({ path: address = "/app/", as: rider, at, ...options } = {}) {
+    async open({
+      path: address = "/app/",
+      as: rider,
+      at,
+      prepare,
+      ...options
+    } = {}) {
       const { url: origin, clock } = stage.server;
       const context = await openProfile(browser, {
         origin,
@@ -58,6 +65,7 @@ export function setUpStage({
       contexts.push(context);
       if (clockIsSet) await context.clock.install({ time: clock.now() });
       const page = await context.newPage();
+      await prepare?.(page);
       await page.goto(address);
       return page;
     },

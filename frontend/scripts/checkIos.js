@@ -1,6 +1,7 @@
 // Checks the iOS side as far as can be done without Xcode: that the bundle
 // exports, and that the native project generates with and without Firebase.
 const assert = require("node:assert/strict");
+const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
 const os = require("node:os");
 const path = require("node:path");
@@ -17,6 +18,21 @@ const PROJECT_FILES = [
   "config",
   "assets",
 ];
+
+/** The packages whose pods CocoaPods would be told to link. */
+function linkedPackages(cwd) {
+  const autolinking = require.resolve("expo/bin/autolinking");
+  const args = [
+    autolinking,
+    "react-native-config",
+    "--platform",
+    "ios",
+    "--json",
+  ];
+  return Object.keys(
+    JSON.parse(execFileSync(process.execPath, args, { cwd })).dependencies,
+  );
+}
 
 function prebuild(cwd, { withFirebase }) {
   for (const name of PROJECT_FILES) {
@@ -39,6 +55,13 @@ function prebuild(cwd, { withFirebase }) {
     cwd,
     env: { API_URL: "https://rides.example.test" },
   });
+
+  const linked = linkedPackages(cwd);
+  assert.ok(linked.includes("@notifee/react-native"));
+  assert.equal(
+    linked.includes("@react-native-firebase/crashlytics"),
+    withFirebase,
+  );
 
   const read = (name) =>
     fs.readFileSync(path.join(cwd, "ios/RideOrganizer", name), "utf8");

@@ -1,4 +1,5 @@
 // Draws the PNG icons from public/favicon.svg. Run it after changing that file.
+const { Buffer } = require("node:buffer");
 const { readFileSync } = require("node:fs");
 const path = require("node:path");
 const sharp = require("sharp");

@@ -1,0 +1,142 @@
+import axe from "axe-core";
+import { needs } from "../../backend/tests/support/needs.js";
+import { waitFor } from "../../backend/tests/support/waitFor.js";
+import { START, card, notice, openRide, twoRiders } from "../support/rides.js";
+import { field, see, tap } from "../support/screen.js";
+import { setUpStage } from "../support/stage.js";
+
+const MIN_TARGET = 44;
+
+needs("browser")("Accounts", () => {
+  const stage = setUpStage();
+
+  const openProfile = (rider) =>
+    stage.open({ as: rider, path: "/app/profile" });
+  const agree = (page, name) =>
+    page.getByRole("alertdialog").getByRole("button", { name }).tap();
+
+  test("Sign-in explains a bad address, a wrong code and a short name, then returns to its caller", async () => {
+    stage.allow(/400/);
+    const email = "rider-c@example.test";
+    const page = await stage.open({ path: "/app/my-rides" });
+    const enter = async (label, words, action) => {
+      await field(page, label).fill(words);
+      await tap(page, action);
+    };
+    await tap(page, "Sign in");
+
+    await enter("E-mail address", "rider-c", "Send code");
+    await see(page, "Enter an e-mail address like name@example.com");
+    await enter("E-mail address", email, "Send code");
+    await see(page, /Your code is in the terminal/);
+    const code = stage.server.codeFor(email);
+    await enter("Code", code === "000000" ? "111111" : "000000", "Continue");
+    await see(page, /^That code is wrong/);
+    await enter("Code", ` ${code} `, "Continue");
+    await enter("Display name", " C ", "Save name");
+    await see(page, "Name must be 2 to 30 characters");
+    await enter("Display name", "Rider C", "Save name");
+
+    await see(page, "You haven't posted a ride yet");
+    await page.reload();
+    await tap(page, "Going to", "radio");
+    await tap(page, "Discover rides");
+    await see(page, "No upcoming rides nearby");
+  });
+
+  test("the name and the toggles are saved", async () => {
+    const { b } = await twoRiders(stage.server);
+    const page = await openProfile(b);
+    await tap(page, "Edit name");
+    await field(page, "Display name").fill("Rider Bee");
+    await tap(page, "Save name");
+    await see(page, "Rider Bee");
+    await tap(page, /Reminders/, "switch");
+
+    await waitFor(async () => !(await b.get("/me")).body.pushEnabled.reminders);
+    expect((await b.get("/me")).body).toMatchObject({
+      displayName: "Rider Bee",
+      pushEnabled: {
+        joins: true,
+        changes: true,
+        cancels: true,
+        reminders: false,
+      },
+    });
+  });
+
+  test("offline, a toggle goes back and says why", async () => {
+    stage.allow(/ERR_INTERNET_DISCONNECTED|WebSocket/);
+    const page = await openProfile(await stage.server.signIn());
+    await page.getByLabel("Upcoming: 0").waitFor();
+    await page.waitForLoadState("networkidle");
+    await page.context().setOffline(true);
+    await tap(page, /Joins/, "switch");
+    await see(page, "You're offline");
+    await page.getByRole("switch", { name: /Joins/, checked: true }).waitFor();
+  });
+
+  test("signing out asks first, and revokes the session", async () => {
+    const rider = await stage.server.signIn();
+    const page = await openProfile(rider);
+    await tap(page, "Sign out");
+    await agree(page, "Cancel");
+    expect((await rider.get("/me")).status).toBe(200);
+    await tap(page, "Sign out");
+    await agree(page, "Sign out");
+    await see(page, "You're browsing as a guest");
+    expect((await rider.get("/me")).status).toBe(401);
+  });
+
+  test("deleting an account cancels its ride on a rider's open screen", async () => {
+    const { a, b, ride } = await twoRiders(stage.server);
+    await b.join(ride);
+    const pageOfB = await openRide(stage, ride, { as: b });
+    const pageOfA = await openProfile(a);
+    await tap(pageOfA, "Delete account");
+    await agree(pageOfA, "Delete account");
+
+    await notice(pageOfB, "Canceled: Breakfast run").waitFor();
+    await see(pageOfB, "Organized by Former rider");
+    await see(pageOfA, "You're browsing as a guest");
+  });
+
+  test("at 320 px, each screen passes axe-core and has 44-point targets", async () => {
+    const { b, ride } = await twoRiders(stage.server, {
+      title: "W".repeat(60),
+      notes: "n".repeat(200),
+    });
+    await b.join(ride);
+    const viewport = { width: 320, height: 568 };
+
+    async function inspect(page, words) {
+      await see(page, words);
+      await page.evaluate(axe.source);
+      const { violations } = await page.evaluate(() => window.axe.run());
+      expect(
+        violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+      ).toEqual([]);
+      for (const role of ["button", "radio", "switch", "tab", "textbox"]) {
+        for (const control of await page.getByRole(role).all()) {
+          const { x, width, height } = await control.boundingBox();
+          expect(Math.min(width, height)).toBeGreaterThanOrEqual(MIN_TARGET);
+          expect(x + width).toBeLessThanOrEqual(viewport.width);
+        }
+      }
+    }
+
+    const page = await stage.open({ as: b, at: START, viewport });
+    await inspect(page, ride.title);
+    await tap(page, "Profile", "tab");
+    await inspect(page, "Rider B");
+    await tap(page, "My rides", "tab");
+    await inspect(page, "You haven't posted a ride yet");
+    await tap(page, "Going to", "radio");
+    await card(page, ride.title).tap();
+    await inspect(page, "Including you");
+    await inspect(
+      await stage.open({ path: "/app/sign-in", viewport }),
+      "Send code",
+    );
+  });
+});

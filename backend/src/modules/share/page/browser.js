@@ -50,15 +50,10 @@ async function openMap(container) {
     fetchJson(card.dataset.drawing),
     loadStyles(`${library}maplibre-gl.css`),
   ]);
-  style.sources.route = { type: "geojson", data: drawing.lines };
+  Object.assign(style.sources, drawing.sources);
   const firstLabel = style.layers.findIndex(({ type }) => type === "symbol");
-  style.layers.splice(firstLabel, 0, {
-    id: "route",
-    type: "line",
-    source: "route",
-    layout: { "line-cap": "round", "line-join": "round" },
-    paint: { "line-color": ["get", "color"], "line-width": ["get", "width"] },
-  });
+  style.layers.splice(firstLabel, 0, ...drawing.lineLayers);
+  style.layers.push(...drawing.labelLayers);
   maplibre.setWorkerUrl(`${library}maplibre-gl-worker.mjs`);
   card.querySelector("picture").after(container);
   const map = new maplibre.Map({

@@ -1,24 +1,79 @@
-import { drawingOf } from "#rules";
+import { PALETTE, drawingOf } from "#rules";
 import { routeOf } from "../pictures/subjects.js";
 
-const lineFeature = (line, color, width) => ({
-  type: "Feature",
-  properties: { color, width },
-  geometry: {
-    type: "LineString",
-    coordinates: line.map(({ lat, lng }) => [lng, lat]),
+const position = ({ lat, lng }) => [lng, lat];
+
+const sourceOf = (items, toFeature) => ({
+  type: "geojson",
+  data: {
+    type: "FeatureCollection",
+    features: items.map((item) => ({ type: "Feature", ...toFeature(item) })),
   },
 });
 
-/** What the interactive map draws, with its lines as GeoJSON, lowest first. */
+const lineFeature = ({ line, color }) => ({
+  properties: { color },
+  geometry: { type: "LineString", coordinates: line.map(position) },
+});
+
+const markerFeature = (marker) => ({
+  properties: { name: marker.name },
+  geometry: { type: "Point", coordinates: position(marker) },
+});
+
+const lineLayer = (id, source, color, width) => ({
+  id,
+  source,
+  type: "line",
+  layout: { "line-join": "round", "line-cap": "round" },
+  paint: { "line-color": color, "line-width": width },
+});
+
+const LABEL_LAYERS = [
+  {
+    id: "stop-names",
+    source: "stops",
+    type: "symbol",
+    layout: {
+      "text-field": ["get", "name"],
+      "text-size": 13,
+      "text-variable-anchor": ["left", "right", "top", "bottom"],
+      "text-radial-offset": 1.3,
+    },
+    paint: {
+      "text-color": PALETTE.slate,
+      "text-halo-color": PALETTE.ground,
+      "text-halo-width": 2,
+    },
+  },
+  // Unseen text the size of a marker, so that no town's name is put under one.
+  {
+    id: "stop-spaces",
+    source: "stops",
+    type: "symbol",
+    layout: { "text-field": "M", "text-size": 16, "text-allow-overlap": true },
+    paint: { "text-opacity": 0 },
+  },
+];
+
+/** What the interactive map draws, with the sources and layers that it adds to the style. */
 export default function liveDrawingOf(view) {
-  const { line, lineColor, casingColor, stretches, ...rest } = drawingOf(
-    routeOf(view),
-  );
-  const features = [
-    lineFeature(line, casingColor, 8),
-    lineFeature(line, lineColor, 5),
-    ...stretches.map((stretch) => lineFeature(stretch.line, stretch.color, 5)),
-  ];
-  return { ...rest, lines: { type: "FeatureCollection", features } };
+  const drawing = drawingOf(routeOf(view));
+  const { bounds, markers, arrows } = drawing;
+  return {
+    bounds,
+    markers,
+    arrows,
+    sources: {
+      route: sourceOf([drawing], lineFeature),
+      warnings: sourceOf(drawing.stretches, lineFeature),
+      stops: sourceOf(markers, markerFeature),
+    },
+    lineLayers: [
+      lineLayer("route-warnings", "warnings", ["get", "color"], 13),
+      lineLayer("route-casing", "route", drawing.casingColor, 8),
+      lineLayer("route", "route", drawing.lineColor, 5),
+    ],
+    labelLayers: LABEL_LAYERS,
+  };
 }

@@ -26,7 +26,7 @@ function heightAt(view, zoom) {
     : Math.min(view.changes.length, 3) + 1;
   const warnings =
     Math.min(view.warnings.length, MAX_WARNINGS) + view.fuelGaps.length;
-  const mapColumn = MAP / zoom + 5 + 1.7 * warnings;
+  const mapColumn = MAP / zoom + 6 + 1.7 * warnings;
   const places = placesOfRide(view);
   const timetable =
     2 + sum(places.map(({ name }) => 2.3 + Math.min(2, linesOf(name, 24))));

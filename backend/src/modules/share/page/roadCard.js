@@ -59,5 +59,6 @@ export default function roadCard({ view, units }) {
     <h2>The road</h2>
     <p class="curviness"><span class="bars">${bars}</span><b>${label}</b> <small>${percent}% bends</small></p>
     <ul>${warningItems(view, units)}</ul>
+    ${view.warnings.length > 0 && markup`<p class="key"><i></i><small>Outlined on the map</small></p>`}
     </section>`;
 }

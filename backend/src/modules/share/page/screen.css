@@ -307,6 +307,12 @@ header .icon {
   background: var(--slate);
 }
 .arrow {
+  filter: drop-shadow(1px 0 0 #fff) drop-shadow(-1px 0 0 #fff)
+    drop-shadow(0 1px 0 #fff);
+}
+.arrow::before {
+  content: "";
+  display: block;
   width: 16px;
   height: 16px;
   background: var(--deep);
@@ -423,6 +429,19 @@ header .icon {
 .road .closed .icon {
   color: var(--dangerText);
   font-weight: 600;
+}
+.key {
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  margin-top: 6px;
+}
+.key i {
+  width: 20px;
+  height: 12px;
+  padding: 2px 0;
+  border-block: 2px solid var(--caution);
+  background: var(--primary) content-box;
 }
 .take {
   padding-bottom: 6px;

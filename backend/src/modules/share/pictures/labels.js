@@ -1,13 +1,16 @@
+import { PALETTE } from "#rules";
 import { featuresFor } from "./baseMap.js";
 import { boxAt, isClear, isInside, overlaps } from "./boxes.js";
-import { isDrawable, typeset } from "./typeset.js";
+import { isDrawable, wrap } from "./typeset.js";
 
-const PIXELS_PER_LABEL = 9000;
+const PIXELS_PER_LABEL = 8000;
 const MAX_TRIED = 150;
+const MAX_WIDTH = 140;
+const SHORT_NAME = 16;
 const GAP = 5;
 const NEAR_ROUTE = 20;
-// A place this near a marker is where the ride goes, and is named first.
-const AT_MARKER = 16;
+const AT_MARKER = 14;
+const STOP_NAME = { size: 11.5, color: PALETTE.slate };
 
 const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 
@@ -16,10 +19,8 @@ function anchorOf(parts) {
   return longest[longest.length >> 1];
 }
 
-/** Every name in the frame, the most deserving first. Names along a street need a live map. */
-function candidatesOf(layers, sources, frame, { markerBoxes, trace }) {
-  const near = (anchor, spots, reach) =>
-    spots.some((spot) => distance(anchor, spot) < reach);
+/** The base map's names, the most deserving first. Names along a street need a live map. */
+function mapNamesOf(layers, sources, frame, { markers, trace }) {
   return layers
     .filter(({ type, placement }) => type === "label" && placement !== "along")
     .flatMap((layer, order) =>
@@ -28,42 +29,62 @@ function candidatesOf(layers, sources, frame, { markerBoxes, trace }) {
         .map(({ properties, parts }) => {
           const anchor = anchorOf(parts);
           const isPlace = !layer.placement;
-          const bonus =
-            0.5 * near(anchor, trace, NEAR_ROUTE) +
-            0.75 * (isPlace && near(anchor, markerBoxes, AT_MARKER));
-          const text = String(properties[layer.field]);
-          const rank = properties.rank ?? 0;
-          return { layer, text, anchor, isPlace, rank, merit: order + bonus };
+          const isPassed = trace.some(
+            (spot) => distance(anchor, spot) < NEAR_ROUTE,
+          );
+          return {
+            text: String(properties[layer.field]),
+            style: layer,
+            anchor,
+            isPlace,
+            marker:
+              isPlace &&
+              markers.find(({ spot }) => distance(anchor, spot) < AT_MARKER),
+            merit: order + (isPassed ? 0.5 : 0),
+            rank: properties.rank ?? 0,
+          };
         }),
     )
     .sort((a, b) => b.merit - a.merit || b.rank - a.rank);
 }
 
-/** Where a name may stand: on its point, then around it, then clear of a marker there. */
-function optionsFor({ anchor, isPlace, layer }, width, markerBoxes) {
-  const height = layer.size;
-  const own = boxAt(anchor, width, height);
-  if (!isPlace) return [own];
-  const marker = markerBoxes.find((box) => distance(anchor, box) < AT_MARKER);
-  const [centre, reach] = marker ? [marker, marker.width / 2 + 2] : [anchor, 7];
-  const [dx, dy] = [width / 2 + reach, height / 2 + reach];
-  const offsets = [
-    [dx, 0],
-    [-dx, 0],
-    [0, -dy],
-    [0, dy],
-    ...[1, -1].flatMap((side) => [
-      [side * (dx - 6), -dy],
-      [side * (dx - 6), dy],
-    ]),
-  ];
+/** Markers are named first. A long name waits behind the town that it stands in. */
+function candidatesOf(mapNames, markers) {
+  const towns = mapNames.filter(({ marker }) => marker);
+  const ownNames = markers.map((marker) => {
+    const town = towns.find(({ text }) => text === marker.name);
+    return { text: marker.name, style: town?.style ?? STOP_NAME, marker };
+  });
   return [
-    own,
-    ...offsets.map(([x, y]) =>
-      boxAt({ x: centre.x + x, y: centre.y + y }, width, height),
-    ),
-  ];
+    ...ownNames.filter(({ text }) => text.length <= SHORT_NAME),
+    ...towns,
+    ...ownNames,
+    ...mapNames.filter(({ marker }) => !marker),
+  ].slice(0, MAX_TRIED);
 }
+
+/** Where a name may stand: a road's on the road, and a place's around its point. */
+function optionsFor({ anchor, isPlace, marker, style }, width) {
+  if (!isPlace && !marker) return [boxAt(anchor, width, style.size)];
+  const centre = marker ? marker.box : anchor;
+  return (marker ? [13] : [4, 9]).flatMap((reach) => {
+    const [dx, dy] = [width / 2 + reach, style.size / 2 + reach];
+    const slides = [0, width / 2, -width / 2, dx, -dx];
+    return [
+      [dx, 0],
+      [-dx, 0],
+      ...slides.flatMap((slide) => [
+        [slide, -dy],
+        [slide, dy],
+      ]),
+    ].map(([x, y]) =>
+      boxAt({ x: centre.x + x, y: centre.y + y }, width, style.size),
+    );
+  });
+}
+
+const dotSvg = ({ x, y }, color) =>
+  `<circle cx="${x}" cy="${y}" r="2.2" fill="${color}" stroke="#fff"/>`;
 
 /**
  * The names that fit: `{text, box, svg}`. None touches another, a `taken` box,
@@ -79,25 +100,27 @@ export default async function placeLabels(layers, sources, frame, route) {
     isClear(box, boxes, GAP) &&
     !route.trace.some((spot) => overlaps(box, boxAt(spot, 5)));
 
-  const candidates = candidatesOf(layers, sources, frame, route);
-  for (const candidate of candidates.slice(0, MAX_TRIED)) {
+  const mapNames = mapNamesOf(layers, sources, frame, route);
+  for (const candidate of candidatesOf(mapNames, route.markers)) {
     if (labels.length >= most) break;
-    const { text, layer } = candidate;
-    if (labels.some((label) => label.text === text)) continue;
-    if (!(await isDrawable(text))) continue;
-    const { size, color, bold } = layer;
-    const line = await typeset(text, {
-      size,
-      color,
-      weight: bold ? 650 : 450,
-      halo: 1.4,
-    });
-    const box = optionsFor(candidate, line.width, route.markerBoxes).find(
-      isFree,
-    );
+    const { text, style, marker, anchor, isPlace } = candidate;
+    // Only a town is worth a second name beside a marker.
+    const isRepeat = (label) =>
+      label.text === text || (marker && label.marker === marker && !style.bold);
+    if (labels.some(isRepeat) || !(await isDrawable(text))) continue;
+    const dot = isPlace && !marker && boxAt(anchor, 1);
+    if (dot && !(isInside(dot, frame) && isClear(dot, boxes, 2))) continue;
+
+    const { size, color, bold } = style;
+    const font = { size, color, weight: bold ? 650 : 450, halo: 1.4 };
+    const [line] = (await wrap(text, font, { width: MAX_WIDTH, maxLines: 1 }))
+      .lines;
+    const box = line && optionsFor(candidate, line.width).find(isFree);
     if (!box) continue;
-    boxes.push(box);
-    labels.push({ text, box, svg: line.at(box.x - box.width / 2, box.y) });
+    boxes.push(box, ...(dot ? [dot] : []));
+    const svg =
+      (dot ? dotSvg(dot, color) : "") + line.at(box.x - box.width / 2, box.y);
+    labels.push({ text, marker, box, svg });
   }
   return labels;
 }

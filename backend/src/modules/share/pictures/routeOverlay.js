@@ -6,7 +6,7 @@ import { typeset } from "./typeset.js";
 
 const MARKER = 22;
 const ARROW = 13;
-const ARROW_GAP = 14;
+const ARROW_GAP = 3;
 const TRACE_STEP = 4;
 
 const stroke = (path, color, width) =>
@@ -77,8 +77,7 @@ export async function routeOverlay(drawing, frame) {
   const pixels = pixelsOf(drawing.line);
   const path = svgPath(pixels);
   const markers = placeMarkers(drawing.markers, frame);
-  const markerBoxes = markers.map(({ box }) => box);
-  const taken = [...markerBoxes];
+  const taken = markers.map(({ box }) => box);
 
   const arrows = [];
   for (const arrow of drawing.arrows) {
@@ -88,18 +87,19 @@ export async function routeOverlay(drawing, frame) {
     arrows.push(arrowSvg(box, arrow.bearing, PALETTE.deep));
   }
   const svg = [
+    // Warnings outline the line, which in amber would pass for a motorway.
+    drawing.stretches.map(({ line, color }) =>
+      stroke(svgPath(pixelsOf(line)), color, 10.5),
+    ),
     stroke(path, drawing.casingColor, 7),
     stroke(path, drawing.lineColor, 4),
-    drawing.stretches.map(({ line, color }) =>
-      stroke(svgPath(pixelsOf(line)), color, 4),
-    ),
     arrows,
     markers.map(leaderSvg),
     await Promise.all(markers.map(markerSvg)),
   ];
   return {
     svg: svg.flat().join(""),
-    markerBoxes,
+    markers,
     taken,
     trace: traceOf(pixels),
   };

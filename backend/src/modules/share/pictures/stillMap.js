@@ -42,5 +42,5 @@ export default async function stillMap({
     overlay.svg,
     credit.svg,
   ].join("");
-  return { svg, labels, markerBoxes: overlay.markerBoxes };
+  return { svg, labels, markers: overlay.markers };
 }

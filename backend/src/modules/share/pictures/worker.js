@@ -8,12 +8,28 @@ import stillMap from "./stillMap.js";
 sharp.cache(false);
 sharp.concurrency(1);
 
-const ENCODINGS = {
-  webp: [80, 60, 40, 20, 5].map((quality) => ({ quality, effort: 2 })),
-  jpeg: [88, 75, 55, 30].map((quality) => ({
-    quality,
-    chromaSubsampling: "4:4:4",
-  })),
+const FORMAT_OPTIONS = {
+  webp: { effort: 3 },
+  jpeg: { chromaSubsampling: "4:4:4" },
+};
+
+// `[share of the width, quality]`, best first. Past a point, fewer pixels look
+// better than worse ones; a preview has to keep its size.
+const ATTEMPTS = {
+  webp: [
+    [1, 78],
+    [1, 55],
+    [1, 30],
+    [0.67, 55],
+    [0.67, 20],
+    [0.4, 20],
+  ],
+  jpeg: [
+    [1, 88],
+    [1, 75],
+    [1, 55],
+    [1, 30],
+  ],
 };
 
 async function svgOf(job) {
@@ -35,9 +51,10 @@ export default async function drawPicture(job) {
     .raw()
     .toBuffer({ resolveWithObject: true });
   let bytes;
-  for (const options of ENCODINGS[format]) {
+  for (const [share, quality] of ATTEMPTS[format]) {
     bytes = await sharp(data, { raw: info })
-      .toFormat(format, options)
+      .resize(Math.round(info.width * share))
+      .toFormat(format, { ...FORMAT_OPTIONS[format], quality })
       .toBuffer();
     if (bytes.length <= maxBytes) break;
   }

@@ -69,7 +69,7 @@ export async function insertAll(trx, table, rows) {
 }
 
 /**
- * For the few reads that run on almost every request: compiles a query once,
+ * For reads that run often: compiles a query once,
  * and returns a function from its named arguments to a promise of its rows.
  * `build` gets `arg(name)` to put where each argument goes.
  */

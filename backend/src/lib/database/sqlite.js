@@ -1,4 +1,4 @@
-import { mkdirSync } from "node:fs";
+import { appendFileSync, existsSync, mkdirSync } from "node:fs";
 import path from "node:path";
 import Database from "better-sqlite3";
 import KnexClient from "knex/lib/dialects/better-sqlite3/index.js";
@@ -23,6 +23,7 @@ class SqliteClient extends markingFaults(KnexClient) {
     connection.pragma("synchronous = FULL");
     // A deleted account's address is overwritten, not just unlinked.
     connection.pragma("secure_delete = ON");
+    connection.pragma(`journal_size_limit = ${2 ** 25}`);
     return connection;
   }
 
@@ -35,6 +36,8 @@ class SqliteClient extends markingFaults(KnexClient) {
     if (!this.reader) {
       const { filename } = this.connectionSettings;
       this.reader = new Database(filename, { readonly: true });
+      // Every write empties this connection's page cache, but not the mapping.
+      this.reader.pragma(`mmap_size = ${2 ** 31}`);
     }
     const statement = this.reader.prepare(sql);
     return async (bindings) => {
@@ -54,9 +57,12 @@ class SqliteClient extends markingFaults(KnexClient) {
 
 export function sqliteSettings(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const filename = sqliteFileIn(dataDir);
+  // It holds riders' addresses, and SQLite would make it readable by anyone.
+  if (!existsSync(filename)) appendFileSync(filename, "", { mode: 0o600 });
   return {
     client: SqliteClient,
-    connection: { filename: sqliteFileIn(dataDir) },
+    connection: { filename },
     useNullAsDefault: true,
   };
 }

@@ -30,6 +30,11 @@ export default function createDiscover({ db, clock, viewOf }) {
       .limit(PAGE_SIZE + 1),
   );
 
+  const slots = Array.from({ length: PAGE_SIZE }, (_, i) => i);
+  const readCards = prepareRead(db, (arg) =>
+    selectCards(db).whereIn("rides.id", slots.map(arg)),
+  );
+
   // Each cell is read in kickoff order, and only up to the latest kickoff that
   // could still make the page. So the work follows the page, not the table.
   async function findSoonest(center, meters, start) {
@@ -47,8 +52,8 @@ export default function createDiscover({ db, clock, viewOf }) {
     const center = { lat, lng };
     const start = startOfPage(cursor, clock.now());
     const soonest = await findSoonest(center, radiusKm * 1000, start);
-    const ids = soonest.slice(0, PAGE_SIZE).map((ride) => ride.id);
-    const rows = await selectCards(db).whereIn("rides.id", ids);
+    const ids = slots.map((i) => soonest[i]?.id ?? null);
+    const rows = await readCards(ids);
     const rides = rows.sort(byKickoff).map((row) => {
       const card = viewOf(recordOf(row));
       card.distanceFromMeters = Math.round(

@@ -39,6 +39,8 @@ const DETAILS = [
   "changes",
 ];
 
+const JSON_COLUMNS = new Set(["card", "details", "roadFacts"]);
+
 const pick = (record, keys) =>
   Object.fromEntries(keys.map((key) => [key, record[key]]));
 
@@ -49,20 +51,24 @@ export const rideRowOf = (record) => ({
   card: JSON.stringify(pick(record, CARD)),
 });
 
+export const detailsOf = (record) => pick(record, DETAILS);
+
 export const detailsRowOf = (record) => ({
   id: record.id,
   lastEdit: record.lastEdit ?? null,
-  details: JSON.stringify(pick(record, DETAILS)),
+  details: JSON.stringify(detailsOf(record)),
   roadFacts: JSON.stringify(record.roadFacts),
 });
 
-export const recordOf = ({ card, details, roadFacts, ...columns }) =>
-  Object.assign(
-    columns,
-    JSON.parse(card),
-    details && JSON.parse(details),
-    roadFacts && { roadFacts: JSON.parse(roadFacts) },
-  );
+export function recordOf(row) {
+  const record = JSON.parse(row.card);
+  for (const column in row) {
+    if (!JSON_COLUMNS.has(column)) record[column] = row[column];
+  }
+  if (row.details) Object.assign(record, JSON.parse(row.details));
+  if (row.roadFacts) record.roadFacts = JSON.parse(row.roadFacts);
+  return record;
+}
 
 export const selectCards = (db) =>
   db("rides")

@@ -1,5 +1,6 @@
 import { DAY, rideStatus, toIso, toMillis } from "#rules";
 import { zoneOf } from "../../lib/timeZones.js";
+import { detailsOf } from "./store.js";
 
 export const SAMPLE_ORGANIZER_ID = "sample-organizer";
 
@@ -19,19 +20,40 @@ function zoneOfRecord({ timezone, createdAt, kickoffAt, changes = [] }) {
 
 /** Gives the function from a stored record to the API's ride, or to its card. */
 export function createRideView({ config, clock }) {
-  return ({ organizerName, roadFacts, lastEdit, ...record }) => {
+  return (record) => {
     const { organizerId, startPoint, canceledAt } = record;
-    return Object.assign(record, {
+    const view = {
+      id: record.id,
+      title: record.title,
       status: rideStatus(record, clock.now()),
-      zone: zoneOfRecord(record),
+      revision: record.revision,
       kickoffAt: toIso(record.kickoffAt),
+      timezone: record.timezone,
+      zone: zoneOfRecord(record),
+      startPoint,
+      startGeo: { lat: startPoint.lat, lng: startPoint.lng },
+      stops: record.stops,
+      endPoint: record.endPoint,
+      style: record.style,
+      avoid: record.avoid,
+      distanceMeters: record.distanceMeters,
+      durationSeconds: record.durationSeconds,
+      legs: record.legs,
+      bendShare: record.bendShare,
+      organizerId,
+      organizer: riderOf({
+        id: organizerId,
+        displayName: record.organizerName,
+      }),
+      goingCount: record.goingCount,
+      shareSlug: record.shareSlug,
+      shareUrl: `${config.publicUrl}/r/${record.shareSlug}`,
+      sample: organizerId === SAMPLE_ORGANIZER_ID,
       createdAt: toIso(record.createdAt),
       updatedAt: toIso(record.updatedAt),
       canceledAt: canceledAt && toIso(canceledAt),
-      startGeo: { lat: startPoint.lat, lng: startPoint.lng },
-      shareUrl: `${config.publicUrl}/r/${record.shareSlug}`,
-      organizer: riderOf({ id: organizerId, displayName: organizerName }),
-      sample: organizerId === SAMPLE_ORGANIZER_ID,
-    });
+      cancelReason: record.cancelReason,
+    };
+    return record.routePolyline ? Object.assign(view, detailsOf(record)) : view;
   };
 }

@@ -10,7 +10,6 @@ import {
 } from "node:fs/promises";
 import path from "node:path";
 import Database from "better-sqlite3";
-import { isPostgres } from "../../src/lib/database/index.js";
 import { sqliteFileIn } from "../../src/lib/database/sqlite.js";
 import { copyData, hasAccounts, summaryOf } from "./copyData.js";
 import { requireInstallation, withDatabase } from "./opening.js";
@@ -30,17 +29,29 @@ async function flush(file) {
   await handle.sync().finally(() => handle.close());
 }
 
+const copyPostgres = (config, dataDir) =>
+  withDatabase(config, (db) =>
+    withDatabase({ dataDir }, (copy) => copyData(db, copy)),
+  );
+
+// Read-only, so that a full disk can still be backed up to another.
+function copySqlite(config, dataDir) {
+  const db = new Database(sqliteFileIn(config.dataDir), { readonly: true });
+  try {
+    db.prepare("vacuum into ?").run(sqliteFileIn(dataDir));
+  } finally {
+    db.close();
+  }
+}
+
 /** Writes one SQLite file, from either database. The file appears only when whole. */
 export async function backUp(file, config) {
   requireInstallation(config);
   if (existsSync(file)) throw new Error(`${file} exists. Name a new file.`);
   return withScratchDir(path.dirname(file), async (dataDir) => {
     const partial = sqliteFileIn(dataDir);
-    await withDatabase(config, (db) =>
-      isPostgres(db)
-        ? withDatabase({ dataDir }, (copy) => copyData(db, copy))
-        : db.raw("vacuum into ?", [partial]),
-    );
+    if (config.databaseUrl) await copyPostgres(config, dataDir);
+    else copySqlite(config, dataDir);
     const summary = await withDatabase({ dataDir }, summaryOf);
     await chmod(partial, 0o600);
     await flush(partial);

@@ -1,11 +1,8 @@
-import { fork } from "node:child_process";
-import { once } from "node:events";
-import { fileURLToPath } from "node:url";
 import { MINUTE } from "#rules";
 import { openDatabase } from "../src/lib/database/index.js";
+import { startChildServer } from "./support/childServer.js";
 import { closeAfterEach, tempDirFor } from "./support/cleanup.js";
-import { bodyOf, clientOf, rideBody, signInHelper } from "./support/client.js";
-import { createTestClock } from "./support/clock.js";
+import { bodyOf, clientOf, rideBody } from "./support/client.js";
 import { startMailServer } from "./support/mailServer.js";
 import { describeOnBoth } from "./support/postgres.js";
 import { openSocket } from "./support/sockets.js";
@@ -13,7 +10,6 @@ import { createStraightLineRouting } from "./support/straightLineRouting.js";
 import { startTestServer } from "./support/testServer.js";
 import { waitFor } from "./support/waitFor.js";
 
-const CHILD = fileURLToPath(new URL("support/childServer.js", import.meta.url));
 const keep = closeAfterEach();
 
 describeOnBoth("kill -9", (database) => {
@@ -23,23 +19,11 @@ describeOnBoth("kill -9", (database) => {
     env = {
       ...(await database()),
       DATA_DIR: await tempDirFor(keep),
-      SMTP_URL: smtp.url,
     };
   });
 
-  async function startChild(extra) {
-    const child = fork(CHILD, { env: { ...env, ...extra }, execArgv: [] });
-    const exited = once(child, "exit");
-    const close = () => child.kill("SIGKILL") && exited;
-    await keep({ close });
-    const [url] = await once(child, "message");
-    const signIn = signInHelper({
-      url,
-      clock: createTestClock(),
-      codeFor: smtp.codeFor,
-    });
-    return { url, signIn, close };
-  }
+  const startChild = (extra) =>
+    keep(startChildServer(smtp, { ...env, ...extra }));
 
   test("during posts and RSVPs loses nothing acknowledged, and leaves nothing half done", async () => {
     const first = await startChild();

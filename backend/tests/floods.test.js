@@ -1,13 +1,13 @@
 import { RATE_LIMITS } from "../src/config/limits.js";
 import { SAMPLE_PLACES } from "./support/regions.js";
-import useRegionServer from "./support/regionServer.js";
+import serveRegion from "./support/regionServer.js";
 
 const CALLERS = 40;
 
 // Lowered, so that a slow machine reaches each limit within its minute.
 for (const kind of ["route", "tile", "picture"]) RATE_LIMITS[kind].limit = 100;
 
-const stage = useRegionServer("sample", { env: { RATE_LIMITS: "on" } });
+const stage = serveRegion("sample", { env: { RATE_LIMITS: "on" } });
 let server, rider, ride, picture;
 beforeAll(async () => {
   ({ server, rider } = stage);

@@ -1,5 +1,5 @@
 import * as Haptics from "expo-haptics";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { Marker, Polyline } from "react-native-maps";
 import { METERS_PER_DEGREE } from "#rules";
@@ -9,18 +9,19 @@ import MapCredit from "./MapCredit";
 import PointBadge from "./PointBadge";
 import SpotBadge from "./SpotBadge";
 import {
-  CASING_WIDTH,
+  CREDIT_HEIGHT,
   DIMMED_OPACITY,
-  LINE_WIDTH,
   NO_INSETS,
   describeMarker,
   frameOf,
   framePadding,
+  liftFor,
+  linesOf,
 } from "./canvasLook";
 import { answerHold, answerTap } from "./mapTouches";
+import useUncover from "./useUncover";
 
 const CENTRED = { x: 0.5, y: 0.5 };
-const CREDIT_HEIGHT = 22;
 const DIMMED_ALPHA = Math.round(DIMMED_OPACITY * 255).toString(16);
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
@@ -45,6 +46,7 @@ const viewOf = ([west, south, east, north]) => ({
  *   and null leaves the camera where it is.
  * - `insets` are the heights of what covers the map: `{top, bottom}`, and any
  *   `buttons` floating above the bottom one.
+ * - The marker at `selectedIndex` is lifted from under the bottom inset.
  * - `spots` are `{id, lat, lng, icon, label}`, drawn beside the route.
  * - Markers can be dragged when there is an `onMarkerMove(index, position)`.
  */
@@ -69,7 +71,7 @@ export default function RouteCanvas(props) {
   const map = useRef(null);
   const hasFramed = useRef(false);
   const [initialView] = useState(() => (frame ? viewOf(frame) : undefined));
-  const latitudeSpan = useRef(initialView?.latitudeDelta ?? 1);
+  const view = useRef(initialView);
   const [isReady, setReady] = useState(false);
   const [height, setHeight] = useState(0);
 
@@ -88,9 +90,23 @@ export default function RouteCanvas(props) {
     hasFramed.current = true;
   }, [isReady, height, west, south, east, north, top, bottom, buttons]);
 
+  const degreesPerPixel = () =>
+    (view.current?.latitudeDelta ?? 0) / (height || 1);
+
+  useUncover(props, (marker) => {
+    if (!view.current) return;
+    const { latitude, longitude } = view.current;
+    const y = height / 2 + (latitude - marker.lat) / degreesPerPixel();
+    const lift = liftFor(y, height, insets) * degreesPerPixel();
+    if (lift === 0) return;
+    map.current.animateCamera({
+      center: { latitude: latitude - lift, longitude },
+    });
+  });
+
   const touchOf = ({ nativeEvent }) => ({
     position: toPosition(nativeEvent.coordinate),
-    metersPerPixel: (latitudeSpan.current * METERS_PER_DEGREE) / (height || 1),
+    metersPerPixel: degreesPerPixel() * METERS_PER_DEGREE,
   });
 
   function handleLongPress(event) {
@@ -98,16 +114,19 @@ export default function RouteCanvas(props) {
     answerHold(props, touchOf(event));
   }
 
-  function handleViewChange(view) {
-    latitudeSpan.current = view.latitudeDelta;
-    onCenterChange?.(toPosition(view));
+  function handleViewChange(shown) {
+    view.current = shown;
+    onCenterChange?.(toPosition(shown));
   }
 
-  const lines = [
-    { line: drawing.line, color: drawing.casingColor, width: CASING_WIDTH },
-    { line: drawing.line, color: drawing.lineColor },
-    ...drawing.stretches,
-  ].filter(({ line }) => line.length > 1);
+  const lines = useMemo(
+    () =>
+      linesOf(drawing).map((layer) => ({
+        ...layer,
+        line: layer.line.map(toCoordinate),
+      })),
+    [drawing],
+  );
   const aboveCredit = { left: 10, bottom: bottom + CREDIT_HEIGHT };
 
   return (
@@ -135,10 +154,10 @@ export default function RouteCanvas(props) {
         onPress={(event) => answerTap(props, touchOf(event))}
         onLongPress={handleLongPress}
       >
-        {lines.map(({ line, color, width = LINE_WIDTH }, layer) => (
+        {lines.map(({ line, color, width }, layer) => (
           <Polyline
             key={layer}
-            coordinates={line.map(toCoordinate)}
+            coordinates={line}
             strokeColor={dimmed ? color + DIMMED_ALPHA : color}
             strokeWidth={width}
             lineCap="round"

@@ -1,20 +1,27 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { colors } from "@/constants/theme";
-import DirectionArrow from "./DirectionArrow";
 import MapCredit from "./MapCredit";
 import PointBadge from "./PointBadge";
 import SpotBadge from "./SpotBadge";
-import { NO_INSETS, describeMarker, frameOf, framePadding } from "./canvasLook";
+import {
+  NO_INSETS,
+  describeMarker,
+  frameOf,
+  framePadding,
+  liftFor,
+} from "./canvasLook";
 import { answerHold, answerTap } from "./mapTouches";
+import useUncover from "./useUncover";
 import MapPin from "./web/MapPin";
-import { drawLine } from "./web/routeLayers";
+import { drawRoute } from "./web/routeLayers";
 import useMapLibre from "./web/useMapLibre";
 import watchGestures from "./web/watchGestures";
 
 const FRAME_MAX_ZOOM = 15;
 const FRAME_MS = 450;
-const FILL = { position: "absolute", inset: 0 };
+// Isolated, so that no marker rises over the credit.
+const FILL = { position: "absolute", inset: 0, isolation: "isolate" };
 
 /** The twin of RouteCanvas.jsx, which describes the props, on our own base map. */
 export default function RouteCanvas(props) {
@@ -42,7 +49,7 @@ export default function RouteCanvas(props) {
   });
 
   useEffect(() => {
-    if (gl) drawLine(gl.map, drawing, dimmed);
+    if (gl) drawRoute(gl.map, drawing, dimmed);
   }, [gl, drawing, dimmed]);
 
   const [west, south, east, north] = frame ?? [];
@@ -59,6 +66,12 @@ export default function RouteCanvas(props) {
     });
     hasFramed.current = true;
   }, [gl, size, west, south, east, north, top, bottom, buttons]);
+
+  useUncover(props, ({ lat, lng }) => {
+    const lift =
+      gl && liftFor(gl.map.project([lng, lat]).y, size.height, insets);
+    if (lift > 0) gl.map.panBy([0, lift], { duration: FRAME_MS });
+  });
 
   const handleTouch = useEffectEvent(() => props.onTouch?.());
   const handleTap = useEffectEvent((touch) => answerTap(props, touch));
@@ -88,13 +101,6 @@ export default function RouteCanvas(props) {
       testID="route-map"
     >
       <div ref={container} style={FILL} />
-      {gl &&
-        !dimmed &&
-        drawing.arrows.map((arrow, i) => (
-          <MapPin key={i} gl={gl} position={arrow}>
-            <DirectionArrow bearing={arrow.bearing} color={drawing.lineColor} />
-          </MapPin>
-        ))}
       {gl &&
         spots.map((spot) => (
           <MapPin

@@ -1,17 +1,32 @@
-export const LINE_WIDTH = 5;
-export const CASING_WIDTH = 9;
+const LINE_WIDTH = 5;
+const CASING_WIDTH = 9;
 export const DIMMED_OPACITY = 0.35;
+export const CREDIT_HEIGHT = 20;
 export const NO_INSETS = { top: 0, bottom: 0 };
 
-/** Room for a marker and the credit around a framed route. */
+/** The lines to draw, bottom first, as `{line, color, width}`. */
+export const linesOf = ({ line, casingColor, lineColor, stretches }) =>
+  [
+    { line, color: casingColor, width: CASING_WIDTH },
+    { line, color: lineColor, width: LINE_WIDTH },
+    ...stretches.map((stretch) => ({ ...stretch, width: LINE_WIDTH })),
+  ].filter((layer) => layer.line.length > 1);
+
+/** Room for a marker around a framed route. */
 const MARGIN = 32;
+/** At the sides, a marker's name needs room too. */
+const SIDE_MARGIN = 42;
 
 export const framePadding = ({ top, bottom, buttons = 0 }) => ({
   top: top + MARGIN,
-  bottom: bottom + buttons + MARGIN,
-  left: MARGIN,
-  right: MARGIN,
+  bottom: bottom + Math.max(buttons, CREDIT_HEIGHT) + MARGIN,
+  left: SIDE_MARGIN,
+  right: SIDE_MARGIN,
 });
+
+/** How far to lift the map so that a marker at `y` clears what covers the foot. */
+export const liftFor = (y, height, insets) =>
+  y > height ? 0 : Math.max(0, y - height + framePadding(insets).bottom);
 
 /** The bounds to keep in view: by default the drawing's, or else the region's. */
 export const frameOf = ({ frame, drawing, region }) =>

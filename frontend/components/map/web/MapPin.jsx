@@ -6,7 +6,7 @@ export default function MapPin({
   gl,
   position: { lat, lng },
   label,
-  layer = 0,
+  layer,
   onPress,
   onMove,
   children,
@@ -14,7 +14,6 @@ export default function MapPin({
   const [marker] = useState(
     () => new gl.library.Marker({ element: document.createElement("div") }),
   );
-  const element = marker.getElement();
   const isPressable = Boolean(onPress);
   const isDraggable = Boolean(onMove);
 
@@ -22,27 +21,39 @@ export default function MapPin({
     const dropped = marker.getLngLat().wrap();
     onMove({ lat: dropped.lat, lng: dropped.lng });
   });
-  const handlePress = useEffectEvent((event) => {
-    if (event.type === "keydown" && !["Enter", " "].includes(event.key)) return;
-    event.stopPropagation();
-    onPress?.();
-  });
+  const handlePress = useEffectEvent(() => onPress?.());
 
   useEffect(() => {
     marker.setLngLat([lng, lat]);
   }, [marker, lat, lng]);
 
   useEffect(() => {
+    const listening = new AbortController();
     const element = marker.getElement();
-    const press = (event) => handlePress(event);
-    const dragEnd = marker.on("dragend", () => handleDragEnd());
-    element.addEventListener("click", press);
-    element.addEventListener("keydown", press);
+    const listen = (type, listener) =>
+      element.addEventListener(type, listener, { signal: listening.signal });
+    // Lifting the finger after a drag, or after the hold that dropped this pin, is no press.
+    let isPressed = false;
+    const dragEnd = marker.on("dragend", () => {
+      isPressed = false;
+      handleDragEnd();
+    });
+    listen("pointerdown", ({ pointerId }) => {
+      isPressed = true;
+      // Otherwise a mouse let go over a panel never ends the drag.
+      element.setPointerCapture(pointerId);
+    });
+    listen("click", (event) => {
+      event.stopPropagation();
+      if (isPressed || event.detail === 0) handlePress();
+    });
+    listen("keydown", ({ key }) => {
+      if (key === "Enter" || key === " ") handlePress();
+    });
     marker.addTo(gl.map);
     return () => {
       dragEnd.unsubscribe();
-      element.removeEventListener("click", press);
-      element.removeEventListener("keydown", press);
+      listening.abort();
       marker.remove();
     };
   }, [marker, gl]);
@@ -56,11 +67,10 @@ export default function MapPin({
       pointerEvents: isPressable ? "auto" : "none",
       webkitTouchCallout: "none",
     });
-    if (!label) return element.setAttribute("aria-hidden", "true");
     element.setAttribute("aria-label", label);
     element.setAttribute("role", isPressable ? "button" : "img");
     if (isPressable) element.setAttribute("tabindex", "0");
   }, [marker, label, layer, isPressable, isDraggable]);
 
-  return createPortal(children, element);
+  return createPortal(children, marker.getElement());
 }

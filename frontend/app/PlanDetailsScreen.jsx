@@ -22,14 +22,12 @@ export default function PlanDetailsScreen({ navigation }) {
   const { draft, route, status, error } = plan;
   const isEdit = Boolean(draft.original);
 
-  const form = useRideForm(plan, ({ id }) =>
-    navigation.reset({
-      routes: [
-        { name: "Tabs", state: navigation.getState().routes[0].state },
-        { name: "RideDetail", params: { id, offerUpdate: isEdit } },
-      ],
-    }),
-  );
+  const form = useRideForm(plan, ({ id }) => {
+    // The stack keeps its keys, so that a browser drops both steps from its history.
+    const stack = navigation.getState();
+    const detail = { name: "RideDetail", params: { id, offerUpdate: isEdit } };
+    navigation.reset({ ...stack, index: 1, routes: [stack.routes[0], detail] });
+  });
   const { errors, problem } = form;
 
   const toRoute = () => navigation.popTo("PlanRoute");

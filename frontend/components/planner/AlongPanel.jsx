@@ -19,11 +19,14 @@ const NONE = {
   fuel: "The map shows no fuel near this route.",
   cafe: "The map shows no café near this route.",
 };
+const AT_THE_START_METERS = 300;
 const AT_THE_ROADSIDE_METERS = 60;
 
 const whereText = ({ alongMeters, offMeters, detail }) =>
   [
-    `${formatDistance(alongMeters, UNITS)} in`,
+    alongMeters < AT_THE_START_METERS
+      ? "At the start"
+      : `${formatDistance(alongMeters, UNITS)} in`,
     detail.split(" · ")[1],
     offMeters > AT_THE_ROADSIDE_METERS &&
       `${formatDistance(offMeters, UNITS)} off`,
@@ -47,20 +50,23 @@ export default function AlongPanel({
 }) {
   // A spot tapped on the map leads the list, since its row may be far down.
   const [chosenHere, setChosenHere] = useState(null);
-  const leader =
-    selectedId !== chosenHere && spots?.find(({ id }) => id === selectedId);
+  const leader = spots?.find(
+    ({ id }) => id === selectedId && id !== chosenHere,
+  );
   const listed = leader
     ? [leader, ...spots.filter((spot) => spot !== leader)]
     : spots;
 
   return (
     <Panel
-      key={leader?.id}
+      key={`${kind} ${leader?.id}`}
       title="Along the way"
       subtitle={subtitle}
+      pinned={
+        <Segments label="Kind" options={KINDS} value={kind} onChange={onKind} />
+      }
       onClose={onClose}
     >
-      <Segments label="Kind" options={KINDS} value={kind} onChange={onKind} />
       {error ? (
         <Banner
           tone="danger"

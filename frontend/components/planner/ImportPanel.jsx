@@ -59,7 +59,7 @@ export default function ImportPanel({
           key={index}
           icon="git-branch-outline"
           label={departureText(departure)}
-          onPress={() => onShow(departure)}
+          onPress={() => onShow(index, departure)}
         >
           <Icon name="search-outline" color={colors.muted} />
         </Row>

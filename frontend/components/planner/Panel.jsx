@@ -2,12 +2,16 @@ import { ScrollView, StyleSheet, Text, View } from "react-native";
 import Button from "@/components/shared/Button";
 import { space, type } from "@/constants/theme";
 
-/** One of the planner's tools, open under the map. With `scroll` off, its list scrolls for itself. */
+/**
+ * One of the planner's tools, open under the map. `pinned` stays above what
+ * scrolls. With `scroll` off, the children scroll for themselves.
+ */
 export default function Panel({
   title,
   subtitle,
   closeLabel = "Done",
   scroll = true,
+  pinned,
   onClose,
   children,
 }) {
@@ -27,6 +31,7 @@ export default function Panel({
           onPress={onClose}
         />
       </View>
+      {pinned && <View style={styles.body}>{pinned}</View>}
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -5,7 +5,7 @@ import { colors, space, type } from "@/constants/theme";
 import CurvinessMeter from "./CurvinessMeter";
 import { lengthText } from "./routeWords";
 
-const HOW = "Search, or press and hold the map";
+const HOW = "Search, or hold the map";
 
 function wordsOf({ status, points, error, fault }) {
   switch (status) {

@@ -7,9 +7,10 @@ import { colors, space, type } from "@/constants/theme";
 import PauseStepper from "./PauseStepper";
 import { lengthText } from "./routeWords";
 
-function detailOf({ role, leg, point }) {
+/** An open row's pause is in its stepper, which must not move under the thumb. */
+function detailOf({ role, leg, point }, isOpen) {
   if (role === "start") return "Start";
-  const pause = role === "stop" && point.pauseMinutes;
+  const pause = role === "stop" && !isOpen && point.pauseMinutes;
   return [
     leg && lengthText(leg),
     pause && `${formatDuration(pause * 60)} pause`,
@@ -31,7 +32,7 @@ export default function StopRow({
   onRemove,
 }) {
   const { name, marker, role, fault, point } = row;
-  const detail = fault ?? detailOf(row);
+  const detail = fault ?? detailOf(row, isOpen);
   return (
     <View
       role="group"

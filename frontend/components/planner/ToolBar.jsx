@@ -35,5 +35,10 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: space.xxs,
   },
-  text: { ...type.caption, color: colors.slate, textAlign: "center" },
+  text: {
+    ...type.caption,
+    fontWeight: "500",
+    color: colors.slate,
+    textAlign: "center",
+  },
 });

@@ -80,8 +80,8 @@ export default function ToolPanel({ editor, actions }) {
         <CautionsPanel
           {...common}
           cautions={plan.route ? cautionsOf(plan.route) : []}
-          onShow={({ fromIndex, toIndex }) =>
-            camera.showClose(plan.drawing.line.slice(fromIndex, toIndex + 1))
+          onShow={({ row, fromIndex, toIndex }) =>
+            editor.show(row, plan.drawing.line.slice(fromIndex, toIndex + 1))
           }
         />
       );
@@ -90,7 +90,7 @@ export default function ToolPanel({ editor, actions }) {
         <ImportPanel
           {...common}
           outcome={gpx.outcome}
-          onShow={(departure) => camera.showClose([departure])}
+          onShow={(row, departure) => editor.show(row, [departure])}
           onPickAgain={gpx.start}
         />
       );

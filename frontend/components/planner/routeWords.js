@@ -12,10 +12,10 @@ import { UNITS } from "@/config/units";
 export const lengthText = ({ distanceMeters, durationSeconds }) =>
   `${formatDistance(distanceMeters, UNITS)} · ${formatDuration(durationSeconds)}`;
 
-/** "Curvy, 18% bends" */
+/** "Curvy (18%)" */
 export function curvinessText({ bendShare }) {
   const { label, percent } = curvinessOf(bendShare);
-  return `${label}, ${percent}% bends`;
+  return `${label} (${percent}%)`;
 }
 
 /** One line under a panel's title, on where the route stands. */
@@ -27,11 +27,12 @@ export function progressText({ status, route, error }) {
   return status === "failed" ? error.message : null;
 }
 
-/** A route's warnings as `{text, isClosure, fromIndex?, toIndex?}`, closures first. */
+/** A route's warnings as `{text, isClosure, row?, fromIndex?, toIndex?}`, closures first. */
 export function cautionsOf({ warnings, fuelGaps }) {
   const cautions = [
-    ...warnings.map((warning) => ({
+    ...warnings.map((warning, row) => ({
       ...warning,
+      row,
       text: warningText(warning, UNITS),
       isClosure: warning.kind === "closed",
     })),

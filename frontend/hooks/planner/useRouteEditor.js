@@ -19,17 +19,13 @@ import useSpots from "./useSpots";
 
 const FIELD_EDITS = { from: setStart, stop: addStop, to: setDestination };
 
-const departureSpot = ({ lat, lng }, id) => ({
-  id,
-  lat,
-  lng,
-  icon: "git-branch-outline",
-  label: "The plan leaves the file's line here",
-});
+/** Marks the rows of a list on the map, each with its row's number as its id. */
+const spotsOf = (list, icon, label) =>
+  list.map(({ lat, lng }, id) => ({ id, lat, lng, icon, label }));
 
 /**
  * Step 1's state, and what a touch or a search does to it. `tool` is the open
- * panel: null, `{name}`, or `{name: "point", id, isRenaming?}`.
+ * panel: null, `{name, shown?}`, or `{name: "point", id, isRenaming?}`.
  */
 export default function useRouteEditor() {
   const plan = usePlan();
@@ -94,14 +90,36 @@ export default function useRouteEditor() {
     },
   };
 
-  const departures = tool?.name === "import" && gpx.outcome.report?.departures;
-  const spotProps = departures
-    ? { spots: departures.map(departureSpot) }
-    : {
-        spots: along.spots?.filter(({ isStop }) => !isStop),
-        selectedSpotId: along.selectedId,
-        onSpotPress: ({ id }) => along.select(id),
+  function spotProps() {
+    const selectedSpotId = tool?.shown;
+    const departures =
+      tool?.name === "import" && gpx.outcome.report?.departures;
+    if (departures) {
+      const label = "The plan leaves the file's line here";
+      return {
+        spots: spotsOf(departures, "git-branch-outline", label),
+        selectedSpotId,
       };
+    }
+    if (tool?.name === "cautions") {
+      const warnings = plan.route?.warnings ?? [];
+      return {
+        spots: spotsOf(warnings, "warning-outline", "Warning"),
+        selectedSpotId,
+      };
+    }
+    return {
+      spots: along.spots?.filter(({ isStop }) => !isStop),
+      selectedSpotId: along.selectedId,
+      onSpotPress: ({ id }) => along.select(id),
+    };
+  }
+
+  /** Zooms to a row of the open panel's list. */
+  function show(row, positions) {
+    setTool({ ...tool, shown: row });
+    camera.showClose(positions);
+  }
 
   const boxHandlers = {
     onSearch: openSearch,
@@ -121,12 +139,13 @@ export default function useRouteEditor() {
     search,
     along,
     gpx,
-    spotProps,
+    spotProps: spotProps(),
     mapHandlers,
     boxHandlers,
     openSearch,
     openTool,
     selectPoint,
+    show,
     makeLoop,
     close,
   };

@@ -47,13 +47,15 @@ export const emptyDraft = (requestId) => ({
   unanswered: null,
 });
 
+export const planOfRide = (ride) => ({
+  points: pointsFrom(pointsOfRide(ride)),
+  style: ride.style,
+  avoid: ride.avoid,
+});
+
 const copyOf = (ride, requestId) => ({
   ...emptyDraft(requestId),
-  plan: {
-    points: pointsFrom(pointsOfRide(ride)),
-    style: ride.style,
-    avoid: ride.avoid,
-  },
+  plan: planOfRide(ride),
   title: ride.title,
   kickoffLocal: toLocalText(ride.kickoffAt, ride.zone),
   notes: ride.notes,
@@ -82,7 +84,7 @@ export function draftToRepeat(ride, requestId, now) {
 export const isBlank = ({ plan, title, notes }) =>
   !plan.points.some(Boolean) && !title && !notes;
 
-const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+export const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 export const hasSameContent = (a, b) =>
   ["plan", "title", "kickoffLocal", "notes"].every((field) =>

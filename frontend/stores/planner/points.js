@@ -164,16 +164,25 @@ export const reverse = (points) => [...points].reverse();
 export const clearEnd = (points, index) =>
   points.map((point, i) => (i === index ? null : point));
 
-/** Removes a point. The nearest stop takes the place of a removed end. */
-export function removePoint(points, index) {
-  if (index === 0) {
-    return reverse(removePoint(reverse(points), points.length - 1));
-  }
-  if (index < points.length - 1) return points.filter((_, i) => i !== index);
+function withoutDestination(points) {
   const lastStop = lastOf(stopsOf(points));
   return lastStop
     ? points.slice(0, points.indexOf(lastStop) + 1)
     : [points[0], null];
+}
+
+const withoutStart = (points) => reverse(withoutDestination(reverse(points)));
+
+/**
+ * Removes a point. The nearest stop takes the place of a removed end, and a
+ * loop that loses its start is still a loop, from its first stop.
+ */
+export function removePoint(points, index) {
+  if (index === points.length - 1) return withoutDestination(points);
+  if (index > 0) return points.filter((_, i) => i !== index);
+  return isLoop(points)
+    ? backToStart(withoutDestination(withoutStart(points)))
+    : withoutStart(points);
 }
 
 /**

@@ -1,8 +1,9 @@
 import { create } from "zustand";
-import { fetchPlacesAlong, fetchRoute } from "@/api/routes";
+import { fetchPlacesAlong } from "@/api/routes";
 import { useNetworkStore } from "@/stores/network";
 import { currentRider, useSessionStore } from "@/stores/session";
 import { currentDraft, useDraftStore } from "./drafts";
+import { findRoute } from "./findRoute";
 import { giveName, lookUpNames } from "./pinNames";
 import { lacksLoopStop } from "./points";
 import { lineBodyOf, requestOf } from "./routeRequest";
@@ -44,10 +45,11 @@ export const currentRouting = () =>
 let pending = null;
 
 async function ask({ body, key, lineKey }) {
-  const { requestId } = currentDraft();
+  const draft = currentDraft();
+  const { requestId } = draft;
   const mine = { key, control: new AbortController() };
   pending = mine;
-  const outcome = await fetchRoute(body, mine.control.signal).then(
+  const outcome = await findRoute(draft, body, mine.control.signal).then(
     (route) => ({ answer: { requestId, key, lineKey, route }, failure: null }),
     (error) => ({ failure: { key, error } }),
   );
@@ -82,6 +84,7 @@ export function retryRoute() {
 
 /** Keeps the route in step with the draft, until the returned function is called. */
 export function watchRoute() {
+  // Each watcher needs listeners of its own, as a store holds a function once.
   const sync = () => syncRoute();
   const retry = () => retryRoute();
   const stops = [

@@ -45,7 +45,9 @@ const draft = required({
       .unique(),
   }),
   title: typed.allow(null),
-  kickoffLocal: typed.allow(null),
+  kickoffLocal: Joi.string()
+    .pattern(/^[\d-]*T[\d:]*$/)
+    .allow(null),
   notes: typed,
   original: required({
     id: Joi.string(),

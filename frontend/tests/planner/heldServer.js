@@ -13,8 +13,14 @@ const routeFor = ({ points }) => ({
     name: "Named by the route",
     lineIndex,
   })),
-  legs: [],
+  distanceMeters: 18_000 * (points.length - 1),
+  durationSeconds: 1200 * (points.length - 1),
+  legs: points
+    .slice(1)
+    .map(() => ({ distanceMeters: 18_000, durationSeconds: 1200 })),
+  bendShare: 0.2,
   warnings: [],
+  fuelGaps: [],
   timezone: ZONE.name,
   zone: ZONE,
 });

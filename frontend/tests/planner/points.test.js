@@ -163,6 +163,12 @@ describe("a loop", () => {
     ]);
   });
 
+  test("starts from its first stop when the start is removed", () => {
+    const longer = pointsFrom([DOUGLAS, PEEL, RAMSEY, DOUGLAS]);
+    expect(namesOf(removePoint(longer, 0))).toEqual(["Peel", "Ramsey", "Peel"]);
+    expect(removePoint(pointsFrom([PEEL, PEEL]), 0)).toEqual(NO_POINTS);
+  });
+
   test("ends at its last stop when the finish is removed", () => {
     expect(namesOf(removePoint(loop, 2))).toEqual(["Douglas", "Peel"]);
   });

@@ -286,6 +286,23 @@ describe("an edit", () => {
     expect(currentDraft().notes).toBe(RIDE.notes);
   });
 
+  test("keeps its saved line when the region no longer has its roads", async () => {
+    const noRoute = async () => {
+      await (await lastCall(ROUTE)).refuse(422, { message: MESSAGES.noRoute });
+      const read = await lastCall(`GET /rides/${RIDE.id}`);
+      await read.answer({ ...RIDE, routePolyline: "saved" });
+    };
+    openEdit(RIDE);
+    await noRoute();
+    expect(currentRouting()).toMatchObject({
+      status: "ready",
+      route: { polyline: "saved" },
+    });
+    editPoints(addStop, LAXEY);
+    await noRoute();
+    expect(currentRouting().status).toBe("failed");
+  });
+
   test("from stale data is refused and kept, until the ride is reloaded", async () => {
     openEdit(RIDE);
     await answerRoute();

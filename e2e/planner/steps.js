@@ -56,9 +56,14 @@ export async function fillDetails(page, { title, kickoffLocal, notes }) {
 export async function finishRide(page, details = {}, label = "Post") {
   await tap(page, "Next");
   await fillDetails(page, details);
+  const saved = page.waitForResponse(
+    (reply) =>
+      reply.request().method() !== "GET" && /\/rides\b/.test(reply.url()),
+  );
   await tap(page, label);
-  await page.waitForURL(/\/rides\//);
-  return new URL(page.url()).pathname.split("/").pop();
+  const { id } = await (await saved).json();
+  await page.waitForURL(`**/rides/${id}`);
+  return id;
 }
 
 /** From "Post a ride", signed in, to Ride detail. Takes the fields of both steps. */
@@ -72,4 +77,18 @@ export async function postRide(page, ride) {
 export async function editDetails(page, details) {
   await tap(page, "Edit");
   await finishRide(page, details, "Save");
+}
+
+/** Step 1 of a new ride, for a rider who is already signed in. */
+export async function openPlanner(stage, options) {
+  const rider = await stage.server.signIn("Rider A");
+  const page = await stage.open({ as: rider, path: "/app/plan", ...options });
+  return { page, rider };
+}
+
+/** Does something that changes the route, and gives the server's answer. */
+export async function rerouted(page, change) {
+  const reply = page.waitForResponse("**/route");
+  await change();
+  return (await reply).json();
 }

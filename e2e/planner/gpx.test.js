@@ -1,0 +1,50 @@
+import { needs, sharedFile } from "../../backend/tests/support/needs.js";
+import { LIMITS, MESSAGES } from "#rules";
+import { button, see, tap } from "../support/screen.js";
+import { setUpStage } from "../support/stage.js";
+import { finishRide, openPlanner, planRoute, routeShown } from "./steps.js";
+
+const gpxFile = (name) => sharedFile(`data/gpx/${name}.gpx`);
+const madeUp = (buffer) => ({ name: "ride.gpx", mimeType: "text/xml", buffer });
+
+async function choose(page, label, file) {
+  const chooser = page.waitForEvent("filechooser");
+  await tap(page, label);
+  await (await chooser).setFiles(file);
+}
+
+needs("browser", "shared")("GPX import in Andorra", () => {
+  const stage = setUpStage({ region: "andorra" });
+
+  test("a track becomes a plan that says how well it follows the file, and can be posted", async () => {
+    const { page } = await openPlanner(stage);
+    await choose(page, "Import GPX", gpxFile("andorra-komoot"));
+    await see(page, /^The plan follows (9[3-9]|100)% of the file's line/);
+    await tap(page, "Done");
+    const { km } = await routeShown(page);
+    expect(Math.abs(km - 15.5)).toBeLessThan(2);
+
+    const id = await finishRide(page, { title: "From a file" });
+    const { body: ride } = await stage.server.guest.get(`/rides/${id}`);
+    expect(Math.round(ride.distanceMeters / 1000)).toBe(km);
+  });
+
+  test("a file that can't be used gets its cause and leaves the plan alone", async () => {
+    stage.allow(/status of 4\d\d/);
+    const { page } = await openPlanner(stage);
+    const before = await planRoute(page, { from: "Ordino", to: "Canillo" });
+    await tap(page, "More");
+
+    await choose(page, "Import GPX", gpxFile("basecamp-via-shaping"));
+    await see(page, /outside/);
+    const again = "Choose another file";
+    await choose(page, again, madeUp(Buffer.from("Meet at nine")));
+    await see(page, /(not|isn't) (a )?GPX/);
+    await choose(page, again, madeUp(Buffer.alloc(LIMITS.gpxBytes + 1)));
+    await see(page, MESSAGES.gpxTooLarge);
+
+    await tap(page, "Done");
+    expect(await routeShown(page)).toEqual(before);
+    expect(await button(page, "Redo").isDisabled()).toBe(true);
+  });
+});

@@ -13,7 +13,7 @@ const MIN_GAP_METERS = 150;
 const SAMPLES = 40;
 const JUNCTION_REACH_METERS = 60;
 // How much a straight metre counts toward needing a point, against a metre of detour.
-const LENGTH_WEIGHT = 0.1;
+const LENGTH_WEIGHT = 0.3;
 
 function courseOf(line, warnings) {
   const along = distancesAlong(line);

@@ -9,7 +9,6 @@ const ZOOMS = {
   "print-small": 0.87,
   "print-tiny": 0.75,
 };
-const MAX_WARNINGS = 10;
 
 const sum = (numbers) => numbers.reduce((a, b) => a + b, 0);
 
@@ -24,14 +23,16 @@ function heightAt(view, zoom) {
   const notices = view.canceledAt
     ? 2 + linesOf(view.cancelReason ?? "", 90)
     : Math.min(view.changes.length, 3) + 1;
+  const kinds = new Set(view.warnings.map(({ kind }) => kind));
   const warnings =
-    Math.min(view.warnings.length, MAX_WARNINGS) + view.fuelGaps.length;
+    Math.min(view.warnings.length, 2 * kinds.size) + view.fuelGaps.length;
   const mapColumn = MAP / zoom + 6 + 1.7 * warnings;
   const places = placesOfRide(view);
   const timetable =
     2 + sum(places.map(({ name }) => 2.3 + Math.min(2, linesOf(name, 24))));
-  const notes =
-    2 + sum(view.notes.split("\n").map((line) => linesOf(line, 85)));
+  const notes = view.notes
+    ? 2 + sum(view.notes.split("\n").map((line) => linesOf(line, 85)))
+    : 0;
   return (
     zoom * (heading + notices + 3 + Math.max(mapColumn, timetable) + notes)
   );

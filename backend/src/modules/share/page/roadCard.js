@@ -10,6 +10,7 @@ import { icon } from "./icons.js";
 
 const MAX_LISTED = 2;
 const MAX_PLACES = 3;
+const MAP_KEY = markup`<li class="key"><i></i><small>Outlined on the map</small></li>`;
 
 /** One kind's stretches: each by itself when they are few, otherwise as a total. */
 function stretchTexts(stretches, units) {
@@ -44,7 +45,7 @@ function warningItems(view, units) {
   ].filter(Boolean);
   return [
     onRoad.length > 0
-      ? onRoad
+      ? [onRoad, MAP_KEY]
       : item("clear", "check", "No gravel, motorway, toll or ferry mapped"),
     onDay.map((text) => item("day", "warning", text)),
   ];
@@ -59,6 +60,5 @@ export default function roadCard({ view, units }) {
     <h2>The road</h2>
     <p class="curviness"><span class="bars">${bars}</span><b>${label}</b> <small>${percent}% bends</small></p>
     <ul>${warningItems(view, units)}</ul>
-    ${view.warnings.length > 0 && markup`<p class="key"><i></i><small>Outlined on the map</small></p>`}
     </section>`;
 }

@@ -431,10 +431,7 @@ header .icon {
   font-weight: 600;
 }
 .key {
-  display: flex;
-  gap: 8px;
   align-items: center;
-  margin-top: 6px;
 }
 .key i {
   width: 20px;

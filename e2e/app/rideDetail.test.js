@@ -4,6 +4,7 @@ import sharp from "sharp";
 import { HOUR, toIso } from "#rules";
 import { needs } from "../../backend/tests/support/needs.js";
 import { waitFor } from "../../backend/tests/support/waitFor.js";
+import { drag } from "../planner/touch.js";
 import { attendee, openRide, savingRsvp, twoRiders } from "../support/rides.js";
 import { button, see, signIn, tap } from "../support/screen.js";
 import { setUpStage } from "../support/stage.js";
@@ -129,6 +130,16 @@ needs("browser")("Ride detail", () => {
     await see(page, "Ride not found");
     await tap(page, "Discover rides");
     await see(page, ride.title);
+  });
+
+  test("a drag that starts on the map scrolls the screen", async () => {
+    const { ride } = await twoRiders(stage.server);
+    const page = await openRide(stage, ride);
+    const map = page.getByTestId("route-map");
+    await map.getByLabel(/^Start/).waitFor();
+    const { y } = await map.boundingBox();
+    await drag(page, { x: 60, y: y + 200 }, { x: 60, y: y + 20 });
+    await waitFor(async () => (await map.boundingBox()).y < y - 100);
   });
 
   test("the share sheet gets text that stands alone, and a cancel offers an update", async () => {

@@ -99,7 +99,7 @@ export default function Navigation() {
           options={{ title: "Sign in", animation: "slide_from_bottom" }}
         />
       </Stack.Navigator>
-      <Toasts atTop={screen === "PlanRoute"} />
+      <Toasts screen={screen} />
     </NavigationContainer>
   );
 }

@@ -5,22 +5,21 @@ import { column, size, space } from "@/constants/theme";
 import { openNotice } from "@/stores/notices";
 import { hideToast, useToastStore } from "@/stores/toast";
 
-/** Above the tab bar and a screen's main action, unless the screen's controls fill its foot. */
-export default function Toasts({ atTop }) {
+/** Clear of the screen's main action: the planner's fill its foot, and the lists' floats. */
+function placeOn(screen, insets) {
+  if (screen === "PlanRoute") return { top: insets.top + space.sm };
+  const floating = ["Discover", "MyRides"].includes(screen) ? size.control : 0;
+  return { bottom: insets.bottom + size.tabBar + floating + space.xl };
+}
+
+export default function Toasts({ screen }) {
   const insets = useSafeAreaInsets();
   const toasts = useToastStore((state) => state.toasts);
   // Notices take turns, and the answer to a tap never waits behind them.
   const notice = toasts.find(({ rideId }) => rideId);
   const shown = toasts.filter((toast) => toast === notice || !toast.rideId);
   return (
-    <View
-      style={[
-        styles.stack,
-        atTop
-          ? { top: insets.top + space.sm }
-          : { bottom: insets.bottom + size.tabBar + space.xl },
-      ]}
-    >
+    <View style={[styles.stack, placeOn(screen, insets)]}>
       {shown.map((toast) => (
         <Toast
           key={toast.id}

@@ -21,6 +21,9 @@ export default function Attendees({ ride, riderId }) {
       {goingCount === 0 && (
         <Text style={type.detail}>Nobody has joined yet.</Text>
       )}
+      {goingCount > 0 && !ride.attendees && (
+        <Text style={type.detail}>Their names haven&apos;t loaded.</Text>
+      )}
       {shown.length > 0 && (
         <View role="list" aria-label="Riders going" style={styles.list}>
           {shown.map(({ id, displayName }) => (

@@ -5,7 +5,7 @@ import { fileURLToPath } from "node:url";
 
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 
-const NOT_SOURCE = /^(\.|node_modules$|dist|ios$|android$|tests$)/;
+const NOT_SOURCE = /^(\.|node_modules$|dist|build$|ios$|android$|tests$)/;
 
 /** A digest of some of the project's files and folders, less their builds and tests. */
 export function hashFiles(names) {

@@ -8,7 +8,6 @@ import {
   REGION_FORMAT,
 } from "../../src/lib/regionFiles.js";
 import ImportError from "./ImportError.js";
-import { DAMAGED } from "./osm/blocks.js";
 import prove from "./prove.js";
 import buildGraph from "./roads/buildGraph.js";
 import survey from "./survey.js";
@@ -58,14 +57,7 @@ function centerOf(bounds, settlements) {
 /** Builds and proves a region in `dir`, from the source file that lies there. */
 export default async function buildRegion(dir, identity, progress) {
   const file = path.join(dir, REGION_FILES.source);
-  const found = await survey(file, (share) => progress("Reading", share)).catch(
-    (error) => {
-      const isDecodingFault = !(error instanceof ImportError || error.code);
-      throw isDecodingFault
-        ? new ImportError(DAMAGED, { cause: error })
-        : error;
-    },
-  );
+  const found = await survey(file, (share) => progress("Reading", share));
 
   const build = async (part, label) => {
     const result = await runWorker(part, { file, dir, found }, (share) =>

@@ -1,11 +1,15 @@
 import { SETTLEMENT_REACH } from "../../src/modules/places/kinds.js";
 import { coverClassOf } from "./map/classes.js";
+import { asImportError } from "./osm/blocks.js";
 import { NodeCollector } from "./osm/NodeStore.js";
 import readOsm from "./osm/readOsm.js";
 import { isPlaceOfInterest } from "./places/placeTags.js";
 import { nodeTagsForEngine, restrictionOf } from "./roads/roadTags.js";
 
-/** The first pass: what the builders need in hand before they read the ways. */
+/**
+ * The first pass: what the builders need in hand before they read the ways. It
+ * decodes everything, so that a damaged file is refused before they start.
+ */
 export default async function survey(file, progress) {
   const nodes = new NodeCollector();
   const found = {
@@ -28,6 +32,7 @@ export default async function survey(file, progress) {
       const engineTags = nodeTagsForEngine(tags);
       if (engineTags) found.roadNodeTags.set(id, engineTags);
     },
+    way() {},
     relation({ tags, members }) {
       const restriction = restrictionOf(tags);
       if (restriction) found.restrictions.push({ restriction, members });
@@ -39,6 +44,8 @@ export default async function survey(file, progress) {
         found.areas.push({ tags, ways });
       }
     },
+  }).catch((error) => {
+    throw asImportError(error);
   });
   return { ...found, nodes: nodes.finish() };
 }

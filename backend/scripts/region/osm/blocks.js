@@ -10,19 +10,19 @@ const MAX_BLOCK_BYTES = 32 * 1024 * 1024;
 const NOT_PBF =
   "This is not an OpenStreetMap .osm.pbf file. Convert an XML extract with `osmium cat IN.osm -o OUT.osm.pbf`.";
 const CUT_OFF = "The file is cut off. Download it again.";
-export const DAMAGED = "The file is damaged. Download it again.";
+const DAMAGED = "The file is damaged. Download it again.";
 
 /** Reads a length-delimited field as a message of its own, which cannot overrun. */
 export const messageOf = (pbf) => new PbfReader(pbf.readBytes());
 
-function parseHeader(bytes) {
+function parseHeader(bytes, fault) {
   const header = {};
   const pbf = new PbfReader(bytes);
   for (let field; (field = pbf.nextField());) {
     if (field === 1) header.type = pbf.readString();
     else if (field === 3) header.size = pbf.readVarint();
   }
-  if (!(header.size <= MAX_BLOCK_BYTES)) throw new Error("Bad block size");
+  if (!(header.size <= MAX_BLOCK_BYTES)) throw new ImportError(fault);
   return header;
 }
 
@@ -42,15 +42,11 @@ function unpack(bytes) {
   throw new Error("Empty block");
 }
 
-/** Runs a parsing step, turning a decoder's fault into a message for the operator. */
-export function parsing(step, message = DAMAGED) {
-  try {
-    return step();
-  } catch (error) {
-    if (error instanceof ImportError) throw error;
-    throw new ImportError(message, { cause: error });
-  }
-}
+/** A decoder's fault as a message for the operator. The system's own errors pass through. */
+export const asImportError = (error) =>
+  error instanceof ImportError || error.syscall
+    ? error
+    : new ImportError(DAMAGED, { cause: error });
 
 /** Yields a PBF file's blocks as `{type, bytes, share}`, `share` being how far in it is. */
 export async function* readBlocks(file) {
@@ -72,10 +68,10 @@ export async function* readBlocks(file) {
       const length = (await take(4, first ? NOT_PBF : CUT_OFF)).readUInt32BE();
       if (length > MAX_HEADER_BYTES) throw new ImportError(fault);
       const headerBytes = await take(length, CUT_OFF);
-      const header = parsing(() => parseHeader(headerBytes), fault);
+      const header = parseHeader(headerBytes, fault);
       if (first && header.type !== "OSMHeader") throw new ImportError(NOT_PBF);
       const packed = await take(header.size, CUT_OFF);
-      const bytes = parsing(() => unpack(packed));
+      const bytes = unpack(packed);
       yield { type: header.type, bytes, share: position / size };
     }
   } finally {

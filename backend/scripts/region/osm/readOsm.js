@@ -1,6 +1,6 @@
 import { PbfReader } from "pbf";
 import ImportError from "../ImportError.js";
-import { messageOf, parsing, readBlocks } from "./blocks.js";
+import { messageOf, readBlocks } from "./blocks.js";
 
 const MEMBER_TYPES = ["node", "way", "relation"];
 const KNOWN_FEATURES = ["OsmSchema-V0.6", "DenseNodes"];
@@ -157,10 +157,10 @@ export default async function readOsm(file, on) {
   for await (const { type, bytes, share } of readBlocks(file)) {
     const pbf = new PbfReader(bytes);
     if (type === "OSMHeader") {
-      const bounds = parsing(() => parseFileHeader(pbf));
+      const bounds = parseFileHeader(pbf);
       if (bounds) on.bounds?.(bounds);
     } else if (type === "OSMData") {
-      const block = parsing(() => parseBlock(pbf));
+      const block = parseBlock(pbf);
       for (const group of block.groups) {
         for (let field; (field = group.nextField());) {
           if (parsers[field]) parsers[field](messageOf(group), block, on);

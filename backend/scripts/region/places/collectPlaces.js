@@ -24,6 +24,7 @@ import {
 // pieces are merged throughout its town.
 const SAME_PLACE_DEGREES = 0.003;
 const SAME_SETTLEMENT_DEGREES = 0.1;
+const STEPS_PER_PIECE = 24;
 
 function middleOf(line) {
   const [west, south, east, north] = boundsOf(line);
@@ -101,10 +102,13 @@ export default async function collectPlaces(db, { file, found, progress }) {
     const aliases = [...otherNamesOf(tags), ...(tags.ref?.split(";") ?? [])];
     const point = pointAlong(line, meters / 2, along);
     add({ kind: "street", name, point, tags, aliases, weight: meters });
-    const [west, south, east, north] = boundsOf(line);
-    const shape = simplifyLine(line, 8);
-    if (name)
-      insertStreet.run(west, east, south, north, name, encodePolyline(shape));
+    // Short pieces have small boxes, so that naming a pin reads few of them.
+    const shape = name ? simplifyLine(line, 8) : [];
+    for (let i = 0; i < shape.length - 1; i += STEPS_PER_PIECE) {
+      const piece = shape.slice(i, i + STEPS_PER_PIECE + 1);
+      const [west, south, east, north] = boundsOf(piece);
+      insertStreet.run(west, east, south, north, name, encodePolyline(piece));
+    }
   }
 
   await readOsm(file, {

@@ -16,6 +16,7 @@ const RIDES = [
       at.Figment,
       { ...at["High Yarn"], pauseMinutes: 45 },
       at["Make-Believe"],
+      at.Mockford,
       at["Fable Cross"],
     ],
     endPoint: at.Sampleton,

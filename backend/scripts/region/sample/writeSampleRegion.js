@@ -32,7 +32,7 @@ const shifted = ([x, y], dx, dy) => [x + dx, y + dy];
 function courseOf(from, to, winding) {
   const [dx, dy] = [to[0] - from[0], to[1] - from[1]];
   const km = Math.hypot(dx, dy);
-  const steps = Math.round(km * (4 + 36 * winding));
+  const steps = Math.round(km * (4 + 46 * winding));
   return range(steps + 1).map((step) => {
     const share = step / steps;
     const at = share * km;
@@ -40,7 +40,7 @@ function courseOf(from, to, winding) {
       Math.sin(Math.PI * share) ** 0.7 *
       ((0.3 + winding) * Math.sin(at / 3.7 + km) +
         winding * 0.3 * Math.sin(at * 1.3) +
-        winding ** 2 * 0.11 * Math.sin(at * 9 + 2 * Math.sin(at)));
+        winding * 0.09 * Math.sin(at * 11 + 2 * Math.sin(at)));
     return shifted(
       from,
       dx * share - (dy / km) * aside,

@@ -65,6 +65,7 @@ const townLayer = (name, size, bold) => ({
   color: bold ? "#1e293b" : INK,
   size,
   bold,
+  lift: 1.5,
 });
 
 /**
@@ -75,6 +76,7 @@ const townLayer = (name, size, bold) => ({
  * `class`. `width` is `[zoom, pixels]` stops, linear between them, and `dash`
  * is in widths. A label shows `field` at a point, or on a line when `placement`
  * is set, with a white halo; of one class, a higher `rank` is placed first.
+ * `lift` raises it by that many ems, clear of a route marker on the same spot.
  */
 export const BASE_LAYERS = [
   { id: "ground", type: "background", color: LAND },

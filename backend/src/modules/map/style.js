@@ -29,13 +29,14 @@ const DRAWERS = {
       "line-dasharray": dash,
     },
   }),
-  label: ({ field, color, size, bold, placement }) => ({
+  label: ({ field, color, size, bold, placement, lift = 0 }) => ({
     type: "symbol",
     layout: {
       "text-field": ["get", field],
       "text-font": fontOf(bold),
       "text-size": size,
       "text-padding": 6,
+      "text-offset": [0, -lift],
       ...(PLACEMENTS[placement] ?? {
         "symbol-sort-key": ["-", ["get", "rank"]],
       }),

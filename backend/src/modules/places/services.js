@@ -7,7 +7,7 @@ import createSearch from "./search.js";
 import Settlements from "./Settlements.js";
 
 const LANDMARKS = ["fuel", "cafe", "pass", "viewpoint", "ferry"];
-const STEP_METERS = 200;
+const STEPS_PER_REACH = 4;
 const SAME_VISIT_METERS = 5000;
 
 export default function createPlacesService({ region }) {
@@ -43,21 +43,23 @@ export default function createPlacesService({ region }) {
     along(line, distances, kinds, meters) {
       const visits = [];
       const latest = new Map();
-      resample(line, STEP_METERS, distances).forEach((point, step) => {
-        const alongMeters = step * STEP_METERS;
-        landmarks.someAround(point, meters, (row) => {
-          if (!kinds.includes(row.kind)) return;
-          const offMeters = Math.round(metersBetween(point, row));
-          if (offMeters > meters) return;
-          const visit = latest.get(row);
-          if (!visit || alongMeters - visit.alongMeters > SAME_VISIT_METERS) {
-            latest.set(row, { ...placeOfRow(row), alongMeters, offMeters });
-            visits.push(latest.get(row));
-          } else if (offMeters < visit.offMeters) {
-            Object.assign(visit, { alongMeters, offMeters });
-          }
-        });
-      });
+      resample(line, meters / STEPS_PER_REACH, distances).forEach(
+        (point, step) => {
+          const alongMeters = (step * meters) / STEPS_PER_REACH;
+          landmarks.someAround(point, meters, (row) => {
+            if (!kinds.includes(row.kind)) return;
+            const offMeters = Math.round(metersBetween(point, row));
+            if (offMeters > meters) return;
+            const visit = latest.get(row);
+            if (!visit || alongMeters - visit.alongMeters > SAME_VISIT_METERS) {
+              latest.set(row, { ...placeOfRow(row), alongMeters, offMeters });
+              visits.push(latest.get(row));
+            } else if (offMeters < visit.offMeters) {
+              Object.assign(visit, { alongMeters, offMeters });
+            }
+          });
+        },
+      );
       return visits.sort((a, b) => a.alongMeters - b.alongMeters);
     },
   };

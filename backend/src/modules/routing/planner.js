@@ -1,12 +1,11 @@
-import { MESSAGES, boundsAround, isSamePlace } from "#rules";
+import { MESSAGES, isSamePlace } from "#rules";
 import HttpError from "../../utils/HttpError.js";
 import assemble from "./assembly.js";
 import createSegments from "./segments.js";
-import createSnapping from "./snapping.js";
+import createSnapping, { isNearRegion } from "./snapping.js";
 import withoutSpurs from "./spurs.js";
 
 const SHORTEST_RIDE_METERS = 50;
-const REGION_MARGIN_METERS = 5000;
 
 const noRoute = (details) =>
   new HttpError({
@@ -15,13 +14,6 @@ const noRoute = (details) =>
     message: MESSAGES.noRoute,
     ...details,
   });
-
-export function isNearRegion(point, [west, south, east, north]) {
-  const near = boundsAround(point, REGION_MARGIN_METERS);
-  return (
-    near[0] <= east && near[2] >= west && near[1] <= north && near[3] >= south
-  );
-}
 
 /** The point to blame for the first break: the start, if the rest holds together. */
 function strandedIndex(segments) {

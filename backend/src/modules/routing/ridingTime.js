@@ -1,22 +1,39 @@
-import { RADIANS, resample, wrapLng } from "#rules";
+import { METERS_PER_DEGREE, RADIANS, wrapLng } from "#rules";
 
-export const STEP_METERS = 20;
+const STEP_METERS = 20;
 const CORNERING = 0.2 * 9.81;
 const ACCELERATION = 1.4;
 const BEND_RADIUS = 175;
-const BEND_STEP_METERS = 2 * STEP_METERS;
 
-/** The angle turned at each sample, between the samples `reach` before and after it. */
-function turnsOf(samples, reach) {
-  const turns = new Float64Array(samples.length);
-  for (let i = reach; i + reach < samples.length; i += reach) {
-    const [a, b, c] = [samples[i - reach], samples[i], samples[i + reach]];
-    const scale = Math.cos(b.lat * RADIANS);
-    const [ax, ay] = [wrapLng(b.lng - a.lng) * scale, b.lat - a.lat];
-    const [bx, by] = [wrapLng(c.lng - b.lng) * scale, c.lat - b.lat];
-    turns[i] = Math.abs(Math.atan2(ax * by - ay * bx, ax * bx + ay * by));
+/** Metres east and north of the start at each sample, as flat lists: a long ride has many. */
+function samplesOf(line, along) {
+  const count = Math.floor(along.at(-1) / STEP_METERS) + 1;
+  const [xs, ys] = [new Float64Array(count), new Float64Array(count)];
+  for (let i = 1, next = 1, x = 0, y = 0; i < line.length; i++) {
+    const a = line[i - 1];
+    const dx =
+      wrapLng(line[i].lng - a.lng) *
+      Math.cos(a.lat * RADIANS) *
+      METERS_PER_DEGREE;
+    const dy = (line[i].lat - a.lat) * METERS_PER_DEGREE;
+    for (; next < count && next * STEP_METERS <= along[i]; next++) {
+      const share =
+        (next * STEP_METERS - along[i - 1]) / (along[i] - along[i - 1]);
+      xs[next] = x + dx * share;
+      ys[next] = y + dy * share;
+    }
+    x += dx;
+    y += dy;
   }
-  return turns;
+  return { count, xs, ys };
+}
+
+/** The radius of the bend through a sample and those `reach` before and after it. */
+function radiusAt({ count, xs, ys }, i, reach) {
+  if (i < reach || i + reach >= count) return Infinity;
+  const x = xs[i - reach] - 2 * xs[i] + xs[i + reach];
+  const y = ys[i - reach] - 2 * ys[i] + ys[i + reach];
+  return (reach * STEP_METERS) ** 2 / Math.sqrt(x * x + y * y);
 }
 
 /**
@@ -26,16 +43,15 @@ function turnsOf(samples, reach) {
  * sample, the `seconds` ridden and the `bendMeters` spent in bends.
  */
 export function rideProfile(line, along, speedAt) {
-  const samples = resample(line, STEP_METERS, along);
-  const count = samples.length;
-  const turns = turnsOf(samples, 1);
+  const samples = samplesOf(line, along);
+  const { count } = samples;
   const speeds = new Float64Array(count + 1);
   const reachable = (speed) =>
     Math.sqrt(speed * speed + 2 * ACCELERATION * STEP_METERS);
   for (let i = 0; i < count; i++) {
     speeds[i] = Math.min(
       speedAt(i * STEP_METERS) / 3.6,
-      Math.sqrt((CORNERING * STEP_METERS) / turns[i]),
+      Math.sqrt(CORNERING * radiusAt(samples, i, 1)),
       i > 0 ? reachable(speeds[i - 1]) : Infinity,
     );
   }
@@ -44,12 +60,12 @@ export function rideProfile(line, along, speedAt) {
     speeds[i] = Math.min(speeds[i], reachable(speeds[i + 1]));
   }
 
-  const wideTurns = turnsOf(samples, 2);
   const seconds = new Float32Array(count + 1);
   const bendMeters = new Float32Array(count + 1);
   for (let i = 0, ridden = 0, bent = 0; i < count; i++) {
     seconds[i + 1] = ridden += (2 * STEP_METERS) / (speeds[i] + speeds[i + 1]);
-    if (wideTurns[i] > BEND_STEP_METERS / BEND_RADIUS) bent += BEND_STEP_METERS;
+    if (i % 2 === 0 && radiusAt(samples, i, 2) < BEND_RADIUS)
+      bent += 2 * STEP_METERS;
     bendMeters[i + 1] = bent;
   }
   return { seconds, bendMeters };

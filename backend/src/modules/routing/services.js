@@ -1,9 +1,11 @@
+import { LRUCache } from "lru-cache";
 import { DAY, MESSAGES, toIso } from "#rules";
 import { kickoffOf, timezoneAt, zoneOf } from "../../lib/timeZones.js";
 import HttpError from "../../utils/HttpError.js";
 import closedStretches from "./closures.js";
 import createGpxImports from "./gpx/imports.js";
 import createPlanner from "./planner.js";
+import { keyOfPoint } from "./snapping.js";
 import { warningsOf } from "./warnings.js";
 import { fuelGapsOf, offersAlong } from "./wayside.js";
 
@@ -14,6 +16,10 @@ export default function createRoutingService({ region, places, clock }) {
   const planner = createPlanner(region);
   const gpxImports = createGpxImports(region.dir);
   const placed = (spot) => ({ ...spot, place: places.townAt(spot) });
+  const names = new LRUCache({
+    max: 5000,
+    memoMethod: (_key, _stale, { context }) => places.nameAt(context),
+  });
   let underWay = 0;
 
   async function trace(request) {
@@ -31,7 +37,7 @@ export default function createRoutingService({ region, places, clock }) {
   const named = (point) =>
     point.name || point.shaping
       ? point
-      : { ...point, name: places.nameAt(point) };
+      : { ...point, name: names.memo(keyOfPoint(point), { context: point }) };
 
   async function plan(request) {
     const { marks, stretches, ...route } = await trace(request);

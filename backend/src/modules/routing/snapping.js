@@ -1,8 +1,9 @@
 import { LRUCache } from "lru-cache";
-import { metersBetween } from "#rules";
+import { boundsAround, metersBetween } from "#rules";
 import { ROAD_FLAGS, flagsOfWay } from "./roadTable.js";
 
 const REACH_METERS = 1000;
+const REGION_MARGIN_METERS = 5000;
 /** A pin this close to a road was put on it on purpose. */
 const ON_ROAD_METERS = 3;
 const BESIDE_ROAD_METERS = 25;
@@ -19,8 +20,15 @@ const PROPER_ROAD = {
 
 export const keyOfPoint = ({ lat, lng }) => `${lat} ${lng}`;
 
+export function isNearRegion(point, [west, south, east, north]) {
+  const near = boundsAround(point, REGION_MARGIN_METERS);
+  return (
+    near[0] <= east && near[2] >= west && near[1] <= north && near[3] >= south
+  );
+}
+
 /** Returns `snap(point)`: the spot on a road that a pin means, with `offMeters`, or null. */
-export default function createSnapping({ graphs, roads }) {
+export default function createSnapping({ graphs, roads, info }) {
   async function nearest(point, searches) {
     const { lat, lng } = point;
     const found = await graphs.direct.locate(
@@ -36,6 +44,8 @@ export default function createSnapping({ graphs, roads }) {
   }
 
   async function choose(point) {
+    // Near a pole the engine would search for a minute, and it cannot be stopped.
+    if (!isNearRegion(point, info.bounds)) return null;
     const [any, covered] = await nearest(point, [
       { search_filter: IN_THE_OPEN },
       ...(point.shaping ? [{ search_cutoff: BESIDE_ROAD_METERS }] : []),

@@ -1,5 +1,5 @@
-import { LIMITS, metersBetween } from "#rules";
-import { isNearRegion } from "../planner.js";
+import { LIMITS, isSamePlace, metersBetween } from "#rules";
+import { isNearRegion } from "../snapping.js";
 import { SAMPLE_METERS } from "./likeness.js";
 import { badFile } from "./readGpx.js";
 
@@ -77,6 +77,10 @@ export default async function anchorsOf(
     const isEnd = unordered || at === (end === start ? 0 : named.length - 1);
     if (at >= 0 && isEnd)
       end.point = { ...end.point, name: named.splice(at, 1)[0].name };
+  }
+
+  if (isSamePlace(start.point, finish.point)) {
+    finish.point = { name: start.point.name, ...finish.point };
   }
 
   const stops = [];

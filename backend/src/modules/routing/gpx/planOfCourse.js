@@ -5,7 +5,7 @@ import {
   distancesAlong,
   simplifyLine,
 } from "#rules";
-import { isNearRegion } from "../planner.js";
+import { isNearRegion } from "../snapping.js";
 import { spurBetween } from "../spurs.js";
 import anchorsOf, { stopsThatFit } from "./anchors.js";
 import fitTrack from "./fitting.js";

@@ -1,0 +1,226 @@
+import {
+  MESSAGES,
+  decodePolyline,
+  distancesAlong,
+  metersBetween,
+} from "#rules";
+import {
+  MANX_TOWNS,
+  bendShareOf,
+  briskSecondsOf,
+  pairsOf,
+} from "./support/lineMeasures.js";
+import { needs } from "./support/needs.js";
+import useRegionServer from "./support/regionServer.js";
+
+const MILE = 1609.344;
+const kindsOf = (route) => route.warnings.map((warning) => warning.kind);
+
+function useRoutes(name) {
+  const stage = useRegionServer(name);
+  stage.between = async (names, options) =>
+    stage.route(await Promise.all(names.map(stage.find)), options);
+  return stage;
+}
+
+needs("shared")("the Isle of Man", () => {
+  const stage = useRoutes("isle-of-man");
+
+  test.each([
+    ["Douglas", "Peel", 11],
+    ["Douglas", "Laxey", 8],
+    ["Douglas", "Castletown", 10],
+    ["Ramsey", "Peel", 16],
+  ])("%s to %s is the published %i miles", async (from, to, miles) => {
+    const route = await stage.between([from, to]);
+    expect(Math.abs(route.distanceMeters / MILE - miles)).toBeLessThan(1);
+    expect(route.timezone).toBe("Europe/Isle_of_Man");
+  });
+
+  test("a TT lap is 60.72 km, in one leg whose line is that long", async () => {
+    const grandstand = { lat: 54.16759, lng: -4.47779 };
+    const course = [
+      [54.15798, -4.49748],
+      [54.19268, -4.58925],
+      [54.23841, -4.60972],
+      [54.31618, -4.51001],
+      [54.3207, -4.39661],
+      [54.30103, -4.39368],
+      [54.22527, -4.47371],
+      [54.17781, -4.47138],
+    ].map(([lat, lng]) => ({ lat, lng, shaping: true }));
+    const route = await stage.route([grandstand, ...course, grandstand]);
+    const line = decodePolyline(route.polyline);
+    expect(Math.abs(route.distanceMeters / 60_720 - 1)).toBeLessThan(0.01);
+    expect(distancesAlong(line).at(-1)).toBeCloseTo(route.distanceMeters, -1);
+    expect(route.legs).toHaveLength(1);
+    for (const point of route.points)
+      expect(metersBetween(point, line[point.lineIndex])).toBeLessThan(50);
+  });
+
+  test.each([4, MANX_TOWNS.length])(
+    "twisty doubles the bends within 1.3 times the distance, among %i towns",
+    async (count) => {
+      const totals = {
+        fastest: { meters: 0, bends: 0 },
+        twisty: { meters: 0, bends: 0 },
+      };
+      for (const pair of pairsOf(MANX_TOWNS.slice(0, count))) {
+        if ((await stage.between(pair)).distanceMeters <= 15_000) continue;
+        for (const [style, total] of Object.entries(totals)) {
+          const route = await stage.between(pair, { style });
+          const share = bendShareOf(decodePolyline(route.polyline));
+          expect(Math.abs(route.bendShare - share)).toBeLessThan(0.02);
+          expect(kindsOf(route)).toEqual([]);
+          total.meters += route.distanceMeters;
+          total.bends += route.distanceMeters * share;
+        }
+      }
+      const { fastest, twisty } = totals;
+      expect(
+        twisty.bends / twisty.meters / (fastest.bends / fastest.meters),
+      ).toBeGreaterThan(2);
+      expect(twisty.meters / fastest.meters).toBeLessThan(1.3);
+    },
+  );
+
+  test.each([
+    [
+      "in Douglas Bay, by the ferry's track",
+      { lat: 54.14, lng: -4.43 },
+      "noRoadNear",
+    ],
+    ["off the west coast", { lat: 54.3, lng: -4.75 }, "noRoadNear"],
+    ["in the Atlantic", { lat: 50, lng: -20 }, "outsideRegion"],
+    ["at the pole", { lat: 90, lng: 180 }, "outsideRegion"],
+  ])("a pin %s is refused and named", async (_, pin, reason) => {
+    const { status, body } = await stage.rider.post("/route", {
+      points: [await stage.find("Peel"), pin],
+    });
+    expect([status, body]).toMatchObject([
+      422,
+      { message: MESSAGES.noRoute, pointIndex: 1, reason },
+    ]);
+  });
+
+  test.each([
+    ["ramsay", "Ramsey", "town"],
+    ["castle town", "Castletown", "town"],
+    ["Douglas, Isle of Man", "Douglas", "town"],
+    ["port saint mary", "Port St Mary", "village"],
+    ["cregnybaa", "Creg-ny-baa", "locality"],
+    ["im11eq", "IM1 1EQ", "postcode"],
+    ["999 bucks rd", "Bucks Road", "street"],
+    ["petrol ramsey", "Raymotors", "fuel"],
+  ])("searching %s finds %s", async (q, name, kind) => {
+    expect((await stage.search(q))[0]).toMatchObject({ name, kind });
+  });
+
+  test("a town's name picks among streets of one name, and so does nearness", async () => {
+    const [named] = await stage.search("victoria road castletown");
+    const [near] = await stage.search("victoria road", {
+      lat: 54.16,
+      lng: -4.47,
+    });
+    expect([named.detail, near.detail]).toEqual([
+      "Street · Castletown",
+      "Street · Douglas",
+    ]);
+  });
+
+  test("asking for fuel gives the nearest stations", async () => {
+    const found = await stage.search("fuel", { lat: 54.32, lng: -4.39 });
+    expect(found.slice(0, 2).map((place) => place.detail)).toEqual([
+      "Fuel · Ramsey",
+      "Fuel · Ramsey",
+    ]);
+  });
+});
+
+needs("shared")("Andorra", () => {
+  const stage = useRoutes("andorra");
+
+  test.each([
+    ["Canillo", "Coll d'Ordino"],
+    ["La Massana", "Port de Cabús"],
+    ["Encamp", "port envalira"],
+    ["Pal", "Coll de la Botella"],
+    ["Sant Julià de Lòria", "La Rabassa"],
+  ])("%s to %s takes 1 to 1.8 times the brisk time", async (from, to) => {
+    const route = await stage.between([from, to]);
+    const ratio =
+      route.durationSeconds / briskSecondsOf(decodePolyline(route.polyline));
+    expect(ratio).toBeGreaterThan(1);
+    expect(ratio).toBeLessThan(1.8);
+  });
+
+  test("avoiding tolls takes the pass instead of the tunnel", async () => {
+    const towns = ["Soldeu", "Pas de la Casa"];
+    expect(kindsOf(await stage.between(towns))).toEqual(["toll"]);
+    expect(kindsOf(await stage.between(towns, { avoid: ["tolls"] }))).toEqual(
+      [],
+    );
+  });
+});
+
+needs("shared")("the Faroe Islands", () => {
+  const stage = useRoutes("faroe-islands");
+
+  test("tolls that cannot be avoided are ridden and named", async () => {
+    const route = await stage.between(["sorvagur", "klaksvik"], {
+      avoid: ["tolls", "ferries"],
+    });
+    expect(kindsOf(route)).toEqual(["toll", "toll"]);
+    expect(route.distanceMeters).toBeGreaterThan(70_000);
+  });
+
+  test("a ferry is warned of, and takes its timetabled time", async () => {
+    const route = await stage.between(["Tórshavn", "Tvøroyri"]);
+    expect(kindsOf(route)).toContain("ferry");
+    expect(route.durationSeconds / 60).toBeGreaterThan(115);
+    expect(route.durationSeconds / 60).toBeLessThan(160);
+  });
+
+  test("an address is found with its number last, and a pin on it has no number", async () => {
+    const house = await stage.find("niels finsens gota 12");
+    expect(house.name).toBe("12 Niels Finsens gøta");
+    const { body } = await stage.server.guest.get(
+      `/geocode/reverse?lat=${house.lat}&lng=${house.lng}`,
+    );
+    expect(body.name).toMatch(/^\D+, Tórshavn$/);
+  });
+});
+
+needs("shared")("Anhui", () => {
+  const stage = useRoutes("anhui");
+
+  test.each(["蚌埠", "蚌埠市", "bengbu"])(
+    "searching %s finds the city",
+    async (q) => {
+      expect((await stage.search(q))[0]).toMatchObject({
+        name: "蚌埠市",
+        kind: "city",
+      });
+    },
+  );
+
+  test("a long ride keeps off motorways when asked, and says where fuel is scarce", async () => {
+    const cities = ["阜阳", "徐州"];
+    expect(kindsOf(await stage.between(cities))).toContain("motorway");
+    const route = await stage.between(cities, { style: "noMotorways" });
+    expect(kindsOf(route)).not.toContain("motorway");
+    expect(route.fuelGaps[0].distanceMeters).toBeGreaterThan(150_000);
+  });
+});
+
+needs("shared")("Harrisburg, whose objects are not sorted", () => {
+  const stage = useRoutes("harrisburg");
+
+  test("imports, and routes between its streets", async () => {
+    const route = await stage.between(["n 2nd st", "Paxtang"]);
+    expect(route.points[0].name).toBe("North 2nd Street");
+    expect(route.distanceMeters).toBeGreaterThan(
+      metersBetween(...route.points),
+    );
+  });
+});

@@ -19,5 +19,3 @@ export async function readStored(key, schema) {
 
 export const writeStored = (key, value) =>
   AsyncStorage.setItem(key, JSON.stringify(value)).catch(ignore);
-
-export const removeStored = (key) => AsyncStorage.removeItem(key).catch(ignore);

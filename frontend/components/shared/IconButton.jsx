@@ -1,21 +1,17 @@
 import { StyleSheet } from "react-native";
-import { colors, radius, shadow, size } from "@/constants/theme";
+import { colors, radius, size } from "@/constants/theme";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-/** `label` is what a screen reader says. `raised` is for use over a map. */
+/** `label` is what a screen reader says. */
 export default function IconButton({
   icon,
   color = colors.deep,
-  raised,
   style,
   ...props
 }) {
   return (
-    <Touchable
-      style={[styles.button, raised && styles.raised, style]}
-      {...props}
-    >
+    <Touchable style={[styles.button, style]} {...props}>
       <Icon name={icon} size={22} color={color} />
     </Touchable>
   );
@@ -29,5 +25,4 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radius.round,
   },
-  raised: { backgroundColor: colors.ground, ...shadow.raised },
 });

@@ -11,14 +11,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, radius, size, space, type } from "@/constants/theme";
 import IconButton from "./IconButton";
 
-/** A panel from the foot of the screen. With `scroll` off, it holds a list that scrolls for itself. */
-export default function Sheet({
-  visible = true,
-  title,
-  scroll = true,
-  onClose,
-  children,
-}) {
+/** A panel from the foot of the screen. */
+export default function Sheet({ visible = true, title, onClose, children }) {
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
@@ -49,16 +43,13 @@ export default function Sheet({
               onPress={onClose}
             />
           </View>
-          {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.body, styles.fixed]}>{children}</View>
-          )}
+
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -90,5 +81,4 @@ const styles = StyleSheet.create({
     textAlign: "center",
   },
   body: { ...column, gap: space.md },
-  fixed: { flexShrink: 1 },
 });

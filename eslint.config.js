@@ -80,7 +80,7 @@ const restrictImports = (allowed) => ({
 });
 
 export default defineConfig([
-  { ignores: ["data", "frontend/{dist,ios,android,.expo}"] },
+  { ignores: ["data", "frontend/{build,dist,ios,android,.expo}"] },
   expo,
   {
     settings: {

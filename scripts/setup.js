@@ -24,6 +24,8 @@ function run(doing, command, args) {
 }
 
 function install() {
+  // An install ends by running this script, as the package's `prepare`.
+  if (/^(ci|install)$/.test(process.env.npm_command)) return;
   const installed = packagesIn("node_modules/.package-lock.json");
   const isMissing = ([name, { version, optional, devOptional }]) =>
     name.includes("node_modules/") &&
@@ -51,6 +53,6 @@ function buildWebApp() {
 
 // An installed package has its dependencies and its build, and no lockfile.
 if (existsSync(at("package-lock.json"))) {
-  if (!process.argv.includes("--installed")) install();
+  install();
   buildWebApp();
 }

@@ -9,7 +9,10 @@ export const linesOf = ({ line, casingColor, lineColor, stretches }) =>
   [
     { line, color: casingColor, width: CASING_WIDTH },
     { line, color: lineColor, width: LINE_WIDTH },
-    ...stretches.map((stretch) => ({ ...stretch, width: LINE_WIDTH })),
+    // Warnings come gravest first, and a closure must not lie under a toll.
+    ...stretches
+      .map((stretch) => ({ ...stretch, width: LINE_WIDTH }))
+      .reverse(),
   ].filter((layer) => layer.line.length > 1);
 
 /** Room for a marker around a framed route. */

@@ -27,6 +27,7 @@ export default function FromToBox({
     onChange: (query) => onSearch(field, query),
     onSubmit: () => search?.submit(),
     onClear: () => onClear(field),
+    onEscape: onBack,
   });
   const isUntyped = search && !search.suggestions.results && !search.query;
 

@@ -14,6 +14,7 @@ export default function PlaceField({
   onChange,
   onSubmit,
   onClear,
+  onEscape,
 }) {
   const input = useRef(null);
   const isActive = query !== null;
@@ -40,6 +41,9 @@ export default function PlaceField({
         blurOnSubmit={false}
         onFocus={isActive ? undefined : onFocus}
         onChangeText={onChange}
+        onKeyPress={({ nativeEvent }) =>
+          nativeEvent.key === "Escape" && onEscape()
+        }
         onSubmitEditing={onSubmit}
         style={styles.input}
       />

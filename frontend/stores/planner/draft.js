@@ -24,7 +24,7 @@ import {
   stopsOf,
 } from "./points";
 
-// A draft is a `plan` (`{points, style, avoid}`) with its undo history, and the
+// A draft is a `plan` (`{points, style, avoid, title?}`) with its undo history, and the
 // fields of step 2. `title` and `kickoffLocal` are null until the rider sets
 // them. `original` names the ride being edited, and is null for a new one.
 // `unanswered` is the body of a Post whose outcome is not known.
@@ -154,8 +154,12 @@ export function withPinName(draft, place) {
   };
 }
 
-/** "Market Street, Peel" is Peel. */
-const townOf = (point) => nameOf(point).split(", ").pop();
+/** "Market Street, Peel" and "Near Peel" are both Peel. */
+const townOf = (point) =>
+  nameOf(point)
+    .split(", ")
+    .pop()
+    .replace(/^Near /, "");
 
 function suggestedTitle(points) {
   const [from, to] = [points[0], points[points.length - 1]].map(townOf);
@@ -163,9 +167,9 @@ function suggestedTitle(points) {
   return clipText(title, LIMITS.title.max);
 }
 
-/** The title as typed, or until then one that follows the route. */
+/** The title as typed, or until then an imported file's, or one that follows the route. */
 export const titleOf = ({ title, plan }) =>
-  title ?? suggestedTitle(plan.points);
+  title ?? plan.title ?? suggestedTitle(plan.points);
 
 /** The kickoff that step 2 starts from. */
 export function comingSundayMorning(zone, now) {

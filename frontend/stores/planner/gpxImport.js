@@ -16,10 +16,7 @@ export async function importGpx(file, signal) {
   });
   const { points, style, title, ...report } = await postGpx(bytes, signal);
   const plan = { points: pointsFrom(points), style, avoid: [] };
-  const fileTitle = title ? clipText(title, LIMITS.title.max) : null;
-  updateDraft(
-    (draft) => ({ ...withPlan(draft, plan), title: draft.title ?? fileTitle }),
-    requestId,
-  );
+  if (title) plan.title = clipText(title, LIMITS.title.max);
+  updateDraft((draft) => withPlan(draft, plan), requestId);
   return report;
 }

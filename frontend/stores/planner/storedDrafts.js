@@ -43,7 +43,7 @@ const draft = required({
     avoid: Joi.array()
       .items(Joi.valid(...AVOIDABLE))
       .unique(),
-  }),
+  }).keys({ title: typed }),
   title: typed.allow(null),
   kickoffLocal: Joi.string()
     .pattern(/^[\d-]*T[\d:]*$/)

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { LIMITS, MESSAGES, encodePolyline } from "#rules";
 import { useNetworkStore } from "@/stores/network";
-import { undo } from "@/stores/planner/draft";
+import { titleOf, undo } from "@/stores/planner/draft";
 import {
   currentDraft,
   editPlan,
@@ -388,11 +388,11 @@ describe("a GPX import", () => {
     });
     expect(await report).toEqual({ matchedShare: 1 });
     expect(currentDraft()).toMatchObject({
-      title: "Coast road",
       plan: { style: "twisty", points: [PEEL, RAMSEY] },
     });
+    expect(titleOf(currentDraft())).toBe("Coast road");
     updateDraft(undo);
-    expect(names()).toEqual(["Douglas", "Laxey"]);
+    expect(titleOf(currentDraft())).toBe("Douglas to Laxey");
   });
 
   test("that fails, or is too large to send, leaves the draft alone", async () => {

@@ -36,6 +36,18 @@ const turnWay = 4 * Object.keys(SHORTCUTS).indexOf("bannedTurn") + 1;
 const EXTRACT = {
   ways: [
     ...rows,
+    // A one-way stub that leads nowhere, off a road with many junctions.
+    ...Array.from({ length: 80 }, (_, i) => [
+      ROAD,
+      [20 + i / 20, 0],
+      [20 + (i + 1) / 20, 0],
+    ]),
+    ...Array.from({ length: 80 }, (_, i) => [
+      ROAD,
+      [20 + i / 20, 0],
+      [20 + i / 20, -0.1],
+    ]),
+    [{ ...ROAD, oneway: "yes" }, [22, 0], [22, 0.4]],
     // A main road, with a 300 m dead end, a 900 m dead end and a tunnel under a lane.
     [ROAD, [10, 0], [11, 0], [12, 0], [13, 0]],
     [ROAD, [11, 0], [11, 0.15], [11, 0.3]],
@@ -137,6 +149,12 @@ describe("choosing roads", () => {
       km(3, 0),
     ]);
     expect(kmOf(route)).toBe(7);
+  });
+
+  test("a stop that can be reached but not left moves to the road beside it", async () => {
+    expect(kmOf(await stage.route([km(20, 0), km(22, 0.3), km(24, 0)]))).toBe(
+      4,
+    );
   });
 
   test("a stop above a tunnel is on the surface, and a shaping point in it stays in it", async () => {

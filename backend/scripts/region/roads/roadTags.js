@@ -12,7 +12,7 @@ const CLASS_SPEEDS = new Map([
   ["residential", [30, 40]],
   ["living_street", [12, 12]],
   ["service", [18, 25]],
-  ["track", [20, 25]],
+  ["track", [25, 25]],
 ]);
 const LINK_SPEED = 55;
 const TOWN_SPEED = 48;

@@ -1,4 +1,4 @@
-import { MESSAGES, isSamePlace } from "#rules";
+import { MESSAGES, isSamePlace, metersBetween } from "#rules";
 import HttpError from "../../utils/HttpError.js";
 import assemble from "./assembly.js";
 import createSegments from "./segments.js";
@@ -6,6 +6,7 @@ import createSnapping, { isNearRegion } from "./snapping.js";
 import withoutSpurs from "./spurs.js";
 
 const SHORTEST_RIDE_METERS = 50;
+const GAP_METERS = 2;
 
 const noRoute = (details) =>
   new HttpError({
@@ -19,6 +20,30 @@ const noRoute = (details) =>
 function strandedIndex(segments) {
   const broken = segments.indexOf(null);
   return broken === 0 && segments[1] ? 0 : broken + 1;
+}
+
+const hasGap = (arriving, leaving) =>
+  metersBetween(arriving.line.at(-1), leaving.line[0]) > GAP_METERS;
+
+/**
+ * On a one-way stub the engine arrives at one spot and leaves from another.
+ * The point then moves to whichever of them can be both reached and left.
+ */
+async function closeGaps(hops, between) {
+  for (let i = 1; i < hops.length; i++) {
+    const [before, after] = [hops[i - 1], hops[i]];
+    if (!hasGap(before.segment, after.segment)) continue;
+    for (const spot of [after.segment.line[0], before.segment.line.at(-1)]) {
+      const [arriving, leaving] = await Promise.all([
+        between(before.from, spot),
+        between(spot, after.to),
+      ]);
+      if (!arriving || !leaving || hasGap(arriving, leaving)) continue;
+      Object.assign(before, { to: spot, segment: arriving });
+      Object.assign(after, { from: spot, segment: leaving });
+      break;
+    }
+  }
 }
 
 /** Turns points into a line on the region's roads. It knows nothing of places or dates. */
@@ -55,6 +80,7 @@ export default function createPlanner(region) {
       to: spots[i + 1],
       segment,
     }));
+    await closeGaps(hops, between);
     const pieces = await withoutSpurs(hops, points, between);
     const route = assemble(pieces, points);
     if (route.distanceMeters >= SHORTEST_RIDE_METERS) return route;

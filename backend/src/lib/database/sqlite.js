@@ -36,8 +36,6 @@ class SqliteClient extends markingFaults(KnexClient) {
     if (!this.reader) {
       const { filename } = this.connectionSettings;
       this.reader = new Database(filename, { readonly: true });
-      // Every write empties this connection's page cache, but not the mapping.
-      this.reader.pragma(`mmap_size = ${2 ** 31}`);
     }
     const statement = this.reader.prepare(sql);
     return async (bindings) => {

@@ -13,7 +13,8 @@ export function pack(text) {
   const plain = Buffer.from(String(text));
   return {
     plain,
-    gzipped: gzipSync(plain),
+    // Copied, or each small result would keep zlib's whole 16 KB buffer alive.
+    gzipped: Buffer.from(gzipSync(plain)),
     etag: `W/"${fingerprintOf(plain)}"`,
   };
 }

@@ -2,7 +2,7 @@ import { createRequire } from "node:module";
 import { DAY, HOUR, LIMITS, MINUTE, toIso } from "#rules";
 import { bodyOf } from "../backend/tests/support/client.js";
 import { needs } from "../backend/tests/support/needs.js";
-import useRegionServer from "../backend/tests/support/regionServer.js";
+import serveRegion from "../backend/tests/support/regionServer.js";
 import { SAMPLE_PLACES } from "../backend/tests/support/regions.js";
 import { DESKTOP, launchBrowser, openProfile } from "./support/browser.js";
 
@@ -21,7 +21,7 @@ const LONGEST = {
 };
 
 needs("browser")("the public page", () => {
-  const stage = useRegionServer("sample");
+  const stage = serveRegion("sample");
   let browser, contexts, problems;
 
   beforeAll(async () => {

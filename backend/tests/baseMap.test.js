@@ -4,7 +4,7 @@ import { PbfReader } from "pbf";
 import landOf from "../scripts/region/map/coast.js";
 import { project, ringHolds } from "../scripts/region/map/shapes.js";
 import { needs } from "./support/needs.js";
-import useRegionServer from "./support/regionServer.js";
+import serveRegion from "./support/regionServer.js";
 
 describe("land from a coastline that the extract cuts", () => {
   const isLand = (land, point) => land.some((ring) => ringHolds(ring, point));
@@ -95,7 +95,7 @@ describe("land from a coastline that the extract cuts", () => {
 });
 
 needs("shared")("the Isle of Man's base map", () => {
-  const stage = useRegionServer("isle-of-man");
+  const stage = serveRegion("isle-of-man");
 
   function tileAt(point, z) {
     const [x, y] = project(point).map((share) => share * 2 ** z);

@@ -1,12 +1,12 @@
 import { readFileSync } from "node:fs";
 import fc from "fast-check";
-import { LIMITS, MESSAGES, decodePolyline } from "#rules";
+import { LIMITS, MESSAGES, decodePolyline, resample } from "#rules";
 import courseOf from "../src/modules/routing/gpx/course.js";
 import readGpx from "../src/modules/routing/gpx/readGpx.js";
 import { overlapOf, trackFileOf } from "./support/lineMeasures.js";
 import { needs, sharedFile } from "./support/needs.js";
 import { SAMPLE_PLACES as at } from "./support/regions.js";
-import useRegionServer from "./support/regionServer.js";
+import serveRegion from "./support/regionServer.js";
 
 const gpxFile = (name) => readFileSync(sharedFile(`data/gpx/${name}.gpx`));
 const element = (tag, { lat, lng, name }, inner = "") =>
@@ -26,7 +26,7 @@ async function overlapAfterImport(stage, line, file = trackFileOf(line)) {
 }
 
 describe("importing GPX files", () => {
-  const stage = useRegionServer("sample");
+  const stage = serveRegion("sample");
   const stops = [at.Sampleton, { ...at.Figment, name: "Café Ö" }, at.Mockford];
   const routeFile = `<gpx><rte><name>Day out</name>${stops.map((stop) => element("rtept", stop)).join("")}</rte></gpx>`;
 
@@ -156,6 +156,20 @@ describe("importing GPX files", () => {
     expect(body.message).toMatch(message);
   });
 
+  test("a file at the limit is read", async () => {
+    const line = decodePolyline(
+      (await stage.route([at.Sampleton, at["High Yarn"]])).polyline,
+    );
+    const dense = resample(line, 0.3);
+    const file = trackFileOf(dense.slice(0, LIMITS.gpxBytes / 60)).padEnd(
+      LIMITS.gpxBytes,
+    );
+    expect(file).toHaveLength(LIMITS.gpxBytes);
+    expect((await stage.importGpx(file)).body.matchedShare).toBeGreaterThan(
+      0.98,
+    );
+  });
+
   test("a file over the limit is refused", async () => {
     const { status, body } = await stage.importGpx(
       Buffer.alloc(LIMITS.gpxBytes + 1),
@@ -197,7 +211,7 @@ describe("importing GPX files", () => {
 });
 
 needs("shared")("importing tracks on the Isle of Man", () => {
-  const stage = useRegionServer("isle-of-man");
+  const stage = serveRegion("isle-of-man");
 
   test.each([
     ["twisty", ["Douglas", "Ramsey", "Peel", "Douglas"]],
@@ -220,7 +234,7 @@ needs("shared")("importing tracks on the Isle of Man", () => {
 });
 
 needs("shared")("other programs' files", () => {
-  const stage = useRegionServer("andorra");
+  const stage = serveRegion("andorra");
 
   test.each([
     ["andorra-komoot", 0.93],

@@ -6,10 +6,10 @@ import {
 } from "#rules";
 import { bodyOf } from "./support/client.js";
 import { SAMPLE_PLACES as at } from "./support/regions.js";
-import useRegionServer from "./support/regionServer.js";
+import serveRegion from "./support/regionServer.js";
 
 describe("planning in the sample region", () => {
-  const stage = useRegionServer("sample");
+  const stage = serveRegion("sample");
   const kindsOf = async (points, options) =>
     (await stage.route(points, options)).warnings.map(({ kind }) => kind);
 

@@ -1,5 +1,5 @@
 import { km, importMadeUp } from "./support/madeUpRegion.js";
-import useRegionServer from "./support/regionServer.js";
+import serveRegion from "./support/regionServer.js";
 import { makeTempDir, removeDir } from "./support/testServer.js";
 
 const ROAD = { highway: "tertiary" };
@@ -70,7 +70,7 @@ const EXTRACT = {
 
 describe("choosing roads", () => {
   let dataDir;
-  const stage = useRegionServer(async () =>
+  const stage = serveRegion(async () =>
     importMadeUp((dataDir = await makeTempDir()), EXTRACT),
   );
   afterAll(() => removeDir(dataDir));

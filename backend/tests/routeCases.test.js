@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from "node:fs";
 import { metersBetween } from "#rules";
 import { needs, sharedFile } from "./support/needs.js";
-import useRegionServer from "./support/regionServer.js";
+import serveRegion from "./support/regionServer.js";
 
 function casesIn(name) {
   const file = sharedFile(`cases/${name}.json`);
@@ -25,7 +25,7 @@ const fits = (want, { status, body }) =>
     ));
 
 needs("shared")("faults that other planners have had", () => {
-  const stage = useRegionServer("cases");
+  const stage = serveRegion("cases");
 
   test.each(casesIn("routes"))("$name", async ({ request, expect: want }) => {
     const reply = await stage.rider.post("/route", request);

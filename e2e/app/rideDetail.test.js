@@ -132,6 +132,22 @@ needs("browser")("Ride detail", () => {
     await see(page, ride.title);
   });
 
+  test("a reader of the public link joins from it, with no app", async () => {
+    const { ride } = await twoRiders(stage.server);
+    const page = await stage.open({ path: ride.shareUrl });
+    await tap(page, "Join this ride", "link");
+    await tap(page, "I'm going");
+    await signIn(page, stage.server, {
+      email: "reader@example.test",
+      name: "Rider C",
+    });
+    await button(page, "Cancel RSVP").waitFor();
+    const count = async () =>
+      (await stage.server.guest.get(`/public/rides/${ride.shareSlug}`)).body
+        .goingCount;
+    expect(await waitFor(count)).toBe(1);
+  });
+
   test("a drag that starts on the map scrolls the screen", async () => {
     const { ride } = await twoRiders(stage.server);
     const page = await openRide(stage, ride);

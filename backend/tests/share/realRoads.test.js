@@ -12,7 +12,7 @@ import stillMap from "../../src/modules/share/pictures/stillMap.js";
 import { routeOf } from "../../src/modules/share/pictures/subjects.js";
 import { bodyOf } from "../support/client.js";
 import { needs } from "../support/needs.js";
-import useRegionServer from "../support/regionServer.js";
+import serveRegion from "../support/regionServer.js";
 import { SAMPLE_PLACES } from "../support/regions.js";
 import { PLACES, rideOf } from "./fixtures.js";
 import readGpx from "./gpxReader.js";
@@ -47,7 +47,7 @@ async function postThrough(stage, names, fields) {
 }
 
 describe("the still map of the sample region", () => {
-  const stage = useRegionServer("sample");
+  const stage = serveRegion("sample");
 
   it("names the ride's places and the towns around them", async () => {
     const ride = await postThrough(stage, ["Sampleton", "Figment", "Mockford"]);
@@ -100,7 +100,7 @@ describe("the still map of the sample region", () => {
 });
 
 needs("shared")("on the Isle of Man", () => {
-  const stage = useRegionServer("isle-of-man");
+  const stage = serveRegion("isle-of-man");
   const LOOP = [
     "Douglas",
     "Castletown",

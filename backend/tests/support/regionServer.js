@@ -7,7 +7,7 @@ import { startTestServer } from "./testServer.js";
  * Serves a region for the enclosing `describe`. The object fills in before the
  * tests run: `server`, `region`, a signed-in `rider`, and calls that must succeed.
  */
-export default function useRegionServer(findDir, options) {
+export default function serveRegion(findDir, options) {
   const stage = {
     route: (points, rest) =>
       bodyOf(stage.rider.post("/route", { points, ...rest })),

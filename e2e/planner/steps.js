@@ -1,7 +1,7 @@
 import { button, field, tap } from "../support/screen.js";
 
 /** Step 1's figures, or its message when there is no route to show. */
-export const routeStatus = (page) => page.getByLabel("Route", { exact: true });
+const routeStatus = (page) => page.getByLabel("Route", { exact: true });
 
 export const marker = (page, name) =>
   page.getByTestId("route-map").getByRole("button", { name });

@@ -10,7 +10,7 @@ export const SLUG = "AbCdEfGh23";
 export const AWKWARD = `<b a="1">&amp;', ;\\ ]]> \${x} é 黄山 🏍️`;
 
 /** A winding line through some places, and the index at which it passes each. */
-export function windingLine(places, pointsPerLeg = 200) {
+function windingLine(places, pointsPerLeg = 200) {
   const line = places.slice(1).flatMap((to, leg) =>
     Array.from({ length: pointsPerLeg }, (_, i) => {
       const [from, share] = [places[leg], i / pointsPerLeg];

@@ -4,7 +4,7 @@ import { fileURLToPath } from "node:url";
 
 const POSTGRES_ROOT = "/usr/lib/postgresql";
 
-export const SHARED_DIR = path.resolve(
+const SHARED_DIR = path.resolve(
   process.env.SHARED_DIR ??
     fileURLToPath(new URL("../../../../shared", import.meta.url)),
 );

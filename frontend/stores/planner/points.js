@@ -64,7 +64,7 @@ export const setDestination = (points, place) => [
 ];
 
 /** Carries on to `place`. The old destination becomes a stop. */
-export const extendTo = (points, place) =>
+const extendTo = (points, place) =>
   setDestination(lastOf(points) ? [...points, null] : points, place);
 
 export const backToStart = (points) =>

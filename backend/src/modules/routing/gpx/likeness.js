@@ -11,7 +11,7 @@ export const samplesOf = (line, along = distancesAlong(line)) => [
 ];
 
 /** For each of `points`, whether it lies away from the line through `samples`. */
-export function straysFrom(points, samples) {
+function straysFrom(points, samples) {
   const grid = new PointGrid(4 * NEAR_METERS);
   for (let i = 1; i < samples.length; i++) {
     grid.add({

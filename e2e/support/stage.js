@@ -4,11 +4,11 @@ import { jest } from "@jest/globals";
 import { openRegion } from "../../backend/src/lib/region.js";
 import { testRegionDir } from "../../backend/tests/support/regions.js";
 import { startTestServer } from "../../backend/tests/support/testServer.js";
+import { ROOT } from "../../scripts/hashFiles.js";
 import { launchBrowser, openProfile } from "./browser.js";
 
 const WEB_APP_DIR = path.resolve(
-  process.env.WEB_APP_DIR ??
-    path.join(import.meta.dirname, "../../frontend/dist"),
+  process.env.WEB_APP_DIR ?? path.join(ROOT, "frontend/dist"),
 );
 const REGION_IMPORT_MS = 600_000;
 

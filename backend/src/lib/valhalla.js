@@ -1,6 +1,6 @@
 import { createRequire } from "node:module";
 import path from "node:path";
-import { Actor } from "@valhallajs/valhallajs";
+import { Actor, GraphId } from "@valhallajs/valhallajs";
 import pLimit from "p-limit";
 import { decodePolyline, pointBetween } from "#rules";
 import { MOST_LOCATIONS, valhallaConfig } from "./valhallaConfig.js";
@@ -10,6 +10,18 @@ const NO_PATH_CODES = new Set([170, 171, 154, 442, 443]);
 // Calls run on libuv's pool of four and cannot be canceled. Some of the pool is
 // left for files and compression.
 const inTurn = pLimit(2);
+
+// An Actor made after another was collected can answer from that one's graph.
+// So none is ever let go. They hang on the addon itself, which outlives this
+// module when a test runner loads it afresh.
+const actors = (GraphId[Symbol.for("actorsByFolder")] ??= new Map());
+
+/** The engine for a graph's folder, whose files must never change. */
+export function actorFor(tileDir) {
+  if (!actors.has(tileDir))
+    actors.set(tileDir, new Actor(valhallaConfig(tileDir)));
+  return actors.get(tileDir);
+}
 
 export const graphBuilderPath = () =>
   path.join(
@@ -29,7 +41,7 @@ const locationOf = ({ lat, lng, ...options }) => ({
 
 /** One routing graph. */
 export function openGraph(tileDir) {
-  const actor = new Actor(valhallaConfig(tileDir));
+  const actor = actorFor(tileDir);
   const ask = (action, request) =>
     inTurn(() => actor[action]({ costing: "motorcycle", ...request }));
 

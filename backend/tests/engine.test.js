@@ -22,12 +22,18 @@ test("a graph never answers from one that was opened and dropped before it", asy
       }),
     ),
   );
-  for (let round = 0; round < 18; round++) {
+  for (let round = 0; round < 60; round++) {
     const i = round % 3;
     const link = path.join(dataDirs[i], `link-${round}`);
     symlinkSync(path.join(regionDirs[i], "direct"), link);
-    const [spots] = await openGraph(link).locate([km(0.5, 10 * i)]);
-    expect(spots[0]).toMatchObject({ way: 1 });
+    // Often enough to reach each of the engine's threads.
+    const waysFrom = async (graph) => {
+      const found = await Promise.all(
+        Array.from({ length: 8 }, () => graph.locate([km(0.5, 10 * i)])),
+      );
+      return found.map(([spots]) => spots[0]?.way);
+    };
+    expect(await waysFrom(openGraph(link))).toEqual(Array(8).fill(1));
     collectGarbage();
     await sleep(5);
   }

@@ -77,6 +77,22 @@ describe("land from a coastline that the extract cuts", () => {
     ).toEqual([false, true, false]);
   });
 
+  test("a sliver of land at the edge, cut crookedly, floods nothing", () => {
+    const sliver = [
+      [9.9, 5.2],
+      [9.5, 5.1],
+      [10, 5],
+    ];
+    const land = landOf([eastCoast, sliver], towns);
+    expect(
+      [
+        [1, 5],
+        [7.5, 2],
+        [7.5, 8],
+      ].map((point) => isLand(land, point)),
+    ).toEqual([true, false, false]);
+  });
+
   test("a coast that would drown the towns is ignored", () => {
     expect(
       landOf(

@@ -4,6 +4,8 @@ import { areaOf, boxOf, isClosed, joinLines, ringHolds } from "./shapes.js";
 // is joined to a loose start across a gap, or led round the edge of a frame.
 
 const MARGIN = 0.15;
+/** As a share of the frame's side. */
+const TANGLE_REACH = 0.05;
 const MOST_WITNESSES = 100;
 
 const distance = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1]);
@@ -20,6 +22,26 @@ function exitOf([x, y], [left, top, right, bottom]) {
     { spot: [right, y], round: 3 - down },
     { spot: [x, top], round: 4 - across },
   ].sort((a, b) => distance(a.spot, [x, y]) - distance(b.spot, [x, y]))[0];
+}
+
+/**
+ * Round the frame, ends and starts alternate. Two neighbours that were cut at
+ * different depths can land in the wrong order, and are then swapped back.
+ */
+function untangle(exits, entries) {
+  const all = [...exits, ...entries].sort((a, b) => a.round - b.round);
+  const at = (i) => all.at(i % all.length);
+  const isExit = (i) => exits.includes(at(i));
+  all.forEach((one, i) => {
+    const isTangled =
+      isExit(i - 1) === isExit(i) &&
+      isExit(i) !== isExit(i + 1) &&
+      isExit(i + 1) === isExit(i + 2);
+    const other = at(i + 1);
+    if (!isTangled || (other.round - one.round + 4) % 4 > TANGLE_REACH) return;
+    [one.round, other.round] = [other.round, one.round];
+    [all[i], all[(i + 1) % all.length]] = [other, one];
+  });
 }
 
 function closeChains(chains, box) {
@@ -50,17 +72,18 @@ function closeChains(chains, box) {
   for (const { from, to } of gaps.sort((a, b) => a.gap - b.gap)) {
     if (!links.has(from) && freeStarts.has(to)) link(from, to, []);
   }
-  for (const from of chains.filter((chain) => !links.has(chain))) {
-    const exit = exitOf(from.at(-1), frame);
-    const [{ to, spot, turn }] = [...freeStarts]
-      .map((chain) => {
-        const entry = exitOf(chain[0], frame);
-        return {
-          to: chain,
-          spot: entry.spot,
-          turn: (entry.round - exit.round + 4) % 4,
-        };
-      })
+  const exits = chains
+    .filter((chain) => !links.has(chain))
+    .map((chain) => ({ chain, ...exitOf(chain.at(-1), frame) }));
+  const entries = [...freeStarts].map((chain) => ({
+    chain,
+    ...exitOf(chain[0], frame),
+  }));
+  untangle(exits, entries);
+  for (const exit of exits) {
+    const [{ chain: to, spot, turn }] = entries
+      .filter(({ chain }) => freeStarts.has(chain))
+      .map((entry) => ({ ...entry, turn: (entry.round - exit.round + 4) % 4 }))
       .sort((a, b) => a.turn - b.turn);
     const between = [exit.spot];
     for (
@@ -70,7 +93,7 @@ function closeChains(chains, box) {
     ) {
       between.push(corners[corner % 4]);
     }
-    link(from, to, [...between, spot]);
+    link(exit.chain, to, [...between, spot]);
   }
 
   const rings = [];

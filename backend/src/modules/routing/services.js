@@ -17,7 +17,7 @@ export default function createRoutingService({ region, places, clock }) {
   const gpxImports = createGpxImports(region.dir);
   const placed = (spot) => ({ ...spot, place: places.townAt(spot) });
   const names = new LRUCache({
-    max: 5000,
+    max: 3000,
     memoMethod: (_key, _stale, { context }) => places.nameAt(context),
   });
   let underWay = 0;

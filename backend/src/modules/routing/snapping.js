@@ -69,7 +69,7 @@ export default function createSnapping({ graphs, roads, info }) {
   }
 
   const cache = new LRUCache({
-    max: 20_000,
+    max: 3000,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _stale, { context }) => ({
       spot: await choose(context),

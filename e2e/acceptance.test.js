@@ -153,10 +153,16 @@ needs("browser")("Acceptance", () => {
     });
     const page = await openRide(stage, ride, { as: b });
     const reminder = notice(page, "Reminder: Breakfast run");
-    const synced = page.waitForResponse(
-      async (reply) =>
-        reply.url().endsWith("/me/notices") &&
-        (await reply.json()).reminders.length === 2,
+    // The app acknowledges a sync only once it has scheduled what that listed.
+    let listed;
+    page.on("response", (reply) => {
+      if (reply.url().endsWith("/me/notices"))
+        listed = reply.json().catch(() => null);
+    });
+    const synced = page.waitForRequest(
+      async (request) =>
+        request.url().endsWith("/me/notices/ack") &&
+        (await listed)?.reminders.length === 2,
     );
     await tap(page, "I'm going");
     await synced;

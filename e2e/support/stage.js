@@ -78,10 +78,11 @@ export function setUpStage({
 
     /** After `setTime`: moves every clock on, and has the server send what fell due. */
     async advance(millis) {
-      stage.server.clock.advance(millis);
+      // Pages go first: a sync from a server that is ahead would drop their due reminders.
       for (const context of contexts) {
         if (context.pages().length > 0) await context.clock.fastForward(millis);
       }
+      stage.server.clock.advance(millis);
       await stage.server.services.notices.deliverDue();
     },
 

@@ -8,6 +8,8 @@ const MAX_TRIGGERS = 60;
 
 let receive = () => {};
 
+const isDue = ({ sendAt }) => toMillis(sendAt) <= Date.now();
+
 const isSame = (a, b) =>
   a.id === b.id && a.title === b.title && a.body === b.body;
 
@@ -52,12 +54,14 @@ export async function showNotice(notice) {
  */
 export async function holdReminders(reminders) {
   const wanted = reminders
-    .filter(({ sendAt }) => toMillis(sendAt) > Date.now())
+    .filter((reminder) => !isDue(reminder))
     .sort((a, b) => toMillis(a.sendAt) - toMillis(b.sendAt))
     .slice(0, MAX_TRIGGERS);
 
+  // One that has fallen due is no longer listed, yet may be an instant from showing.
   const stale = (await device.listTriggers()).filter(
-    (trigger) => !wanted.some((reminder) => isSame(reminder, trigger)),
+    (trigger) =>
+      !isDue(trigger) && !wanted.some((reminder) => isSame(reminder, trigger)),
   );
   for (const rideId of new Set(stale.map((trigger) => trigger.rideId))) {
     await PushChannel.cancelPending(rideId);

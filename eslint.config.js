@@ -39,9 +39,16 @@ const importZones = [
     "The server never imports a script.",
   ),
   zone(
-    ["lib", "utils", "config"].map((name) => `backend/src/${name}`),
+    ["lib", "utils", "config", "region"].map((name) => `backend/src/${name}`),
     "backend/src/modules",
     "Shared code knows no module.",
+  ),
+  zone(
+    "backend/scripts/region",
+    "backend/src",
+    "What the importer shares with the server lives in src/region.",
+    // The last is how a finished region is proved, and shapes nothing in it.
+    ["region", "utils", "lib/timeZones.js", "modules/places/services.js"],
   ),
   ...moduleZones,
   zone(
@@ -64,7 +71,7 @@ const importZones = [
 
 /** Libraries that one place imports, and that place. */
 const SOLE_IMPORTERS = {
-  "@valhallajs/valhallajs": "backend/src/lib/valhalla.js",
+  "@valhallajs/valhallajs": "backend/src/region/valhalla.js",
   axios: "frontend/api/http.js",
   "@notifee/react-native": "frontend/platform/notifications.js",
   "react-native-maps": "frontend/components/map/RouteCanvas.jsx",

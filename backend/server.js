@@ -5,17 +5,19 @@ import { openDatabase } from "./src/lib/database/index.js";
 import { drain, listen } from "./src/lib/httpServer.js";
 import createLogger from "./src/lib/logger.js";
 import createMailer from "./src/lib/mailer.js";
-import { openCurrentRegion } from "./src/lib/region.js";
+import { openCurrentRegion } from "./src/region/open.js";
 import repeat from "./src/lib/repeat.js";
-import createRings from "./src/lib/socket.js";
+import createSockets from "./src/lib/socket.js";
 import createGuards from "./src/middleware/guards.js";
 import { closeServices, createServices } from "./src/services.js";
 
-const jobsOf = ({ auth, notices }) => [
+const jobsOf = ({ auth, notices, rides, users }) => [
   { name: "Mailing notices", everyMs: 5000, run: notices.deliverDue },
   { name: "Mailing codes", everyMs: 5000, run: auth.deliverDue },
   { name: "Pruning notices", everyMs: HOUR, run: notices.prune },
   { name: "Pruning sessions", everyMs: HOUR, run: auth.prune },
+  { name: "Finishing deletions", everyMs: 10_000, run: users.finishDeletions },
+  { name: "Adding directions", everyMs: HOUR, run: rides.addDirections },
 ];
 
 /** Opens each part in turn, and tells `onClose` how to close it. */
@@ -39,11 +41,11 @@ async function start(options, onClose) {
   const publicUrl = options.config.publicUrl.replace(/:0$/, `:${port}`);
   const config = { ...options.config, port, publicUrl };
 
-  const rings = createRings({ db, config });
-  onClose(rings.close);
+  const sockets = createSockets({ db, config });
+  onClose(sockets.close);
 
   const mailer = options.mailer ?? createMailer(config);
-  const deps = { db, region, rings, mailer, config, clock, logger };
+  const deps = { db, region, sockets, mailer, config, clock, logger };
   const services = createServices(deps, overrides);
   const stops = jobsOf(services).map((job) => repeat(job, logger));
   onClose(() =>
@@ -54,15 +56,20 @@ async function start(options, onClose) {
   onClose(guards.close);
 
   const app = createApp({ services, guards, config, clock, logger });
-  const prepared = Promise.resolve(options.prepare?.(services));
+  const prepared = services.users
+    .finishDeletions()
+    .catch((error) =>
+      logger.warn("Deletions were put off", { error: error.message }),
+    )
+    .then(() => options.prepare?.(services));
   server.on("request", (req, res) =>
     prepared.then(
       () => app(req, res),
       () => res.destroy(),
     ),
   );
-  rings.attach(server, services.auth);
-  onClose(() => Promise.all([drain(server), rings.hangUp()]));
+  sockets.attach(server, services.auth);
+  onClose(() => Promise.all([drain(server), sockets.hangUp()]));
 
   await prepared;
   return { url: httpUrlOf(config.host, port), config, services, db };

@@ -98,7 +98,7 @@ needs("browser")("Acceptance with the app closed, through SMTP", () => {
 
     expect(subjectsTo(b)).toEqual([
       "Reminder: Breakfast run",
-      "Reminder: Breakfast run",
+      "Reminder: Breakfast run starts soon",
     ]);
   });
 });

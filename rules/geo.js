@@ -1,3 +1,5 @@
+/** @typedef {{lat: number, lng: number}} Position */
+
 const EARTH_RADIUS = 6371008.8;
 export const RADIANS = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS * RADIANS;
@@ -14,6 +16,10 @@ export function metersBetween(a, b) {
     Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * sinLng * sinLng;
   return 2 * EARTH_RADIUS * Math.asin(Math.min(1, Math.sqrt(h)));
 }
+
+const SAME_PLACE_METERS = 50;
+
+export const isSamePlace = (a, b) => metersBetween(a, b) < SAME_PLACE_METERS;
 
 /** Degrees clockwise from north, for points a short way apart. */
 export function bearingBetween(a, b) {

@@ -6,12 +6,20 @@ export const LIMITS = {
   displayName: { min: 2, max: 30 },
   title: { min: 3, max: 60 },
   notes: { min: 0, max: 1000 },
+  message: { min: 0, max: 200 },
   cancelReason: { min: 0, max: 200 },
   placeName: { min: 1, max: 120 },
+  placeDetail: { min: 0, max: 200 },
+  routeName: { min: 1, max: 60 },
   query: { min: 0, max: 200 },
   stops: 8,
   shapingPoints: 60,
+  avoidRoads: 20,
   pauseMinutes: 720,
+  meetMinutes: 120,
+  loopMinutes: { min: 30, max: 480 },
+  loopMeters: { min: 10_000, max: 600_000 },
+  savedRoutes: 200,
   kickoffMinMinutes: 30,
   kickoffMaxDays: 180,
   routeTimeoutMs: 10_000,
@@ -22,5 +30,8 @@ export const RADII_KM = [25, 50, 100];
 export const DEFAULT_RADIUS_KM = 50;
 export const ROUTE_STYLES = ["fastest", "noMotorways", "twisty"];
 export const AVOIDABLE = ["tolls", "ferries"];
+export const STOP_PURPOSES = ["fuel", "food", "view", "meet"];
+/** Who can find a ride, the widest first. */
+export const AUDIENCES = ["nearby", "page", "link"];
 export const MAP_CREDIT = "© OpenStreetMap contributors";
 export const PRODUCT_NAME = "Ride Organizer";

@@ -1,7 +1,13 @@
-import { bearingBetween, boundsOf, distancesAlong, pointAlong } from "./geo.js";
+import {
+  bearingBetween,
+  boundsOf,
+  distancesAlong,
+  isSamePlace,
+  pointAlong,
+} from "./geo.js";
 import { PALETTE } from "./palette.js";
 import { decodePolyline } from "./polyline.js";
-import { isSamePlace } from "./ridePoints.js";
+import { WARNING_LABELS } from "./warnings.js";
 
 const ARROWS = 9;
 const MARKER_COLORS = {
@@ -48,23 +54,38 @@ function arrowsOf(line) {
   });
 }
 
+const GRAVEST_FIRST = Object.keys(WARNING_LABELS);
+
+/** Warnings outline the line, which in amber would pass for a motorway. */
+function strokesOf(line, warnings) {
+  const outlines = [...warnings]
+    .sort(
+      (a, b) => GRAVEST_FIRST.indexOf(b.kind) - GRAVEST_FIRST.indexOf(a.kind),
+    )
+    .map(({ kind, fromIndex, toIndex }) => ({
+      kind,
+      color: kind === "closed" ? PALETTE.danger : PALETTE.caution,
+      width: 13,
+      line: line.slice(fromIndex, toIndex + 1),
+    }));
+  return [
+    ...outlines,
+    { kind: "casing", color: PALETTE.ground, width: 8, line },
+    { kind: "route", color: PALETTE.primary, width: 5, line },
+  ].filter((stroke) => stroke.line.length > 1);
+}
+
 /**
  * Everything a map shows of a route, as plain data. `points` are ordered as for
  * `POST /route`, and a marker's `index` is its place among them. A loop's start
- * and finish share one marker.
+ * and finish share one marker. `strokes` are the lines to paint, bottom first.
  */
 export function drawingOf({ points, polyline, warnings = [], faultyIndex }) {
   const line = polyline ? decodePolyline(polyline) : [];
   const everything = [...line, ...points];
   return {
     line,
-    lineColor: PALETTE.primary,
-    casingColor: PALETTE.ground,
-    stretches: warnings.map(({ kind, fromIndex, toIndex }) => ({
-      kind,
-      color: kind === "closed" ? PALETTE.danger : PALETTE.caution,
-      line: line.slice(fromIndex, toIndex + 1),
-    })),
+    strokes: strokesOf(line, warnings),
     arrows: arrowsOf(line),
     markers: markersOf(points, faultyIndex),
     bounds: everything.length > 0 ? boundsOf(everything) : null,

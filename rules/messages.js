@@ -5,6 +5,8 @@ export const MESSAGES = {
   loopNeedsStop: "Add a stop to make a loop",
   tooManyStops: `A ride can have up to ${LIMITS.stops} stops`,
   tooManyShapingPoints: `A ride can have up to ${LIMITS.shapingPoints} shaping points`,
+  tooManyAvoidedRoads: `A ride can avoid up to ${LIMITS.avoidRoads} roads`,
+  tooManySavedRoutes: `You can keep up to ${LIMITS.savedRoutes} routes. Remove one first`,
   gpxTooLarge: `This file is over ${LIMITS.gpxBytes / 2 ** 20} MB, the limit for a GPX import`,
   kickoffTooSoon: `Kickoff must be at least ${LIMITS.kickoffMinMinutes} minutes from now`,
   kickoffTooFar: `Kickoff must be within ${LIMITS.kickoffMaxDays} days`,

@@ -1,6 +1,8 @@
 import { formatKickoff } from "./format.js";
 import { HOUR, MINUTE } from "./limits.js";
-import { changeText } from "./rideText.js";
+import { newsOf, newsText } from "./news.js";
+import { departureText } from "./rideText.js";
+import { meetText } from "./timetable.js";
 import { toMillis } from "./zone.js";
 
 const REMINDER_LEADS = { remind24h: 24 * HOUR, remind1h: HOUR };
@@ -48,10 +50,12 @@ export const joinNotice = (ride, riderName) => ({
   body: `${ride.goingCount} going on ${when(ride)}.`,
 });
 
-export const changeNotice = (ride, change) => ({
-  title: `Updated: ${ride.title}`,
-  body: `${when(ride)}: ${changeText(change, ride.zone)}.`,
-});
+/** Null when nothing that changed still stands. */
+export function changeNotice(ride, untoldSince) {
+  const news = newsOf(ride, undefined, untoldSince).map(newsText);
+  const body = [...news, departureText(ride)].join("\n");
+  return news.length > 0 ? { title: `Updated: ${ride.title}`, body } : null;
+}
 
 export const cancelNotice = (ride) => ({
   title: `Canceled: ${ride.title}`,
@@ -65,7 +69,16 @@ export const takeDownNotice = (ride) => ({
 });
 
 /** A phone may show it after a cancel it hasn't heard of, so it promises nothing. */
-export const reminderNotice = (ride) => ({
-  title: `Reminder: ${ride.title}`,
-  body: `Planned for ${when(ride)} from ${ride.startPoint.name}. Open to check.`,
-});
+export function reminderNotice(ride, kind) {
+  const isLast = kind === "remind1h";
+  const sentences = [
+    `Planned for ${departureText(ride)}`,
+    isLast && "That is within the hour",
+    meetText(ride),
+    "Open to check.",
+  ];
+  return {
+    title: `Reminder: ${ride.title}${isLast ? " starts soon" : ""}`,
+    body: sentences.filter(Boolean).join(". "),
+  };
+}

@@ -7,10 +7,13 @@ import { toMillis } from "./zone.js";
 
 const refusal = (status, code) => ({ status, code, message: MESSAGES[code] });
 
+export const completionTimeOf = (ride) =>
+  toMillis(ride.kickoffAt) + ride.durationSeconds * 1000 + 2 * HOUR;
+
+/** The API's `status`. Words for riders follow `progressOf`, which counts pauses. */
 export function rideStatus(ride, now) {
   if (ride.canceledAt) return "canceled";
-  const over = toMillis(ride.kickoffAt) + ride.durationSeconds * 1000;
-  return now >= over + 2 * HOUR ? "completed" : "scheduled";
+  return now >= completionTimeOf(ride) ? "completed" : "scheduled";
 }
 
 export const isUpcoming = (ride, now) =>
@@ -37,9 +40,13 @@ export const whyNotCancel = (ride, userId, now) =>
     ? null
     : whyNotEdit(ride, userId, now);
 
-/** For a kickoff being set or changed. `kickoff` is null in a skipped clock hour. */
+/** `kickoff` is null in a skipped clock hour. */
+export const whyNotOnTheClock = (kickoff) =>
+  kickoff === null ? refusal(400, "kickoffSkipped") : null;
+
+/** For a kickoff being set or changed. */
 export function whyNotKickoff(kickoff, now) {
-  if (kickoff === null) return refusal(400, "kickoffSkipped");
+  if (kickoff === null) return whyNotOnTheClock(kickoff);
   const ahead = toMillis(kickoff) - now;
   if (ahead < LIMITS.kickoffMinMinutes * MINUTE) {
     return refusal(400, "kickoffTooSoon");

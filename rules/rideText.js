@@ -1,42 +1,42 @@
-import { formatClock, formatDay, formatKickoff } from "./format.js";
+import { formatKickoff } from "./format.js";
+import { newsOf, newsText } from "./news.js";
+import { meetText } from "./timetable.js";
 
-// `ride.changes` lists the latest edits, newest first:
-// `{at, kickoffAt, kickoffWas?, route?, notes?}`.
+/** "Sheetz, Paxton Street, Harrisburg": a place's name, and what its street and town add to it. */
+export const placeText = (place) =>
+  [place.name, placeDetailOf(place)].filter(Boolean).join(", ");
 
-const CHANGE_KINDS = ["kickoffWas", "route", "notes"];
-
-function kickoffChangeText({ kickoffAt, kickoffWas }, zone) {
-  const sameDay = formatDay(kickoffAt, zone) === formatDay(kickoffWas, zone);
-  const say = (time) =>
-    sameDay
-      ? formatClock(time, zone)
-      : `${formatDay(time, zone)} ${formatClock(time, zone)}`;
-  return `leaves ${say(kickoffAt)}, was ${say(kickoffWas)}`;
+/** The parts of a place's street and town that its name doesn't already say. */
+export function placeDetailOf({ name, detail = "" }) {
+  const said = name.toLowerCase().split(", ");
+  return detail
+    .split(", ")
+    .filter((part) => !said.includes(part.toLowerCase()))
+    .join(", ");
 }
 
-/** "leaves 10:15, was 09:15; the notes changed" */
-export const changeText = (change, zone) =>
-  [
-    change.kickoffWas && kickoffChangeText(change, zone),
-    change.route && "the route changed, download the GPX again",
-    change.notes && "the notes changed",
-  ]
-    .filter(Boolean)
-    .join("; ");
+/** "Sun 6 Jun, 10:15 BST from Douglas" */
+export const departureText = (ride, reader) =>
+  `${formatKickoff(ride.kickoffAt, ride.zone, reader)} from ${placeText(ride.startPoint)}`;
 
-/**
- * What a reader still needs of a ride's changes: the newest of each kind, so
- * that a later note never hides a moved kickoff or a new route.
- */
-export function standingChanges(changes) {
-  const told = {};
-  return changes.flatMap(({ at, kickoffAt, ...change }) => {
-    const kinds = CHANGE_KINDS.filter((kind) => change[kind] && !told[kind]);
-    const standing = { at, kickoffAt };
-    for (const kind of kinds) told[kind] = standing[kind] = change[kind];
-    return kinds.length > 0 ? [standing] : [];
-  });
-}
+/** What each audience lets people see, in plain words. */
+export const AUDIENCE_TEXTS = {
+  nearby: {
+    label: "Anyone nearby",
+    detail: "Listed in Discover and on your page, for anyone to open and join",
+  },
+  page: {
+    label: "People with my page",
+    detail: "Listed on your page, and not in Discover",
+  },
+  link: {
+    label: "Only people with the link",
+    detail: "Listed nowhere. Anyone who is passed the link can open it",
+  },
+};
+
+export const LINK_REVEALS =
+  "Whoever opens the ride sees its start, route and notes, and by tapping Join, your name and who is going.";
 
 /**
  * The link for "Share update". Chats keep a preview for each address, so it
@@ -45,14 +45,19 @@ export function standingChanges(changes) {
 export const updateUrlOf = (ride) => `${ride.shareUrl}?v=${ride.revision}`;
 
 /** What the share sheet sends. It stands alone where no preview is shown. */
-export function shareText(ride, { update = false } = {}) {
+export function shareText(ride, { update = false, reader } = {}) {
   const lead = ride.canceledAt ? "Canceled: " : update ? "Updated: " : "";
-  const latest = update && ride.changes?.[0];
-  const news = latest && changeText(latest, ride.zone);
+  const news = update
+    ? newsOf(ride, reader).filter(
+        ({ kind }) => kind !== "meet" || !ride.meetMinutes,
+      )
+    : newsOf(ride, reader).filter(({ kind }) => kind === "message");
   return [
     lead + ride.title,
-    `${formatKickoff(ride.kickoffAt, ride.zone)} from ${ride.startPoint.name}`,
-    ride.canceledAt ? ride.cancelReason : news && `What's new: ${news}`,
+    departureText(ride, reader),
+    ...(ride.canceledAt
+      ? [ride.cancelReason]
+      : [meetText(ride, reader), ...news.map(newsText)]),
     lead ? updateUrlOf(ride) : ride.shareUrl,
   ]
     .filter(Boolean)

@@ -1,28 +1,29 @@
-import { formatDistance } from "./format.js";
-
 export const STYLE_LABELS = {
   fastest: "Fastest",
   noMotorways: "No motorways",
   twisty: "Twisty",
 };
 
-export const WARNING_LABELS = {
-  closed: "Closed on the ride's date",
-  unpaved: "Unpaved",
-  ferry: "Ferry",
-  toll: "Toll",
-  motorway: "Motorway",
+export const PURPOSE_LABELS = {
+  fuel: "Fuel",
+  food: "Food",
+  view: "View",
+  meet: "Meeting point",
 };
 
-/** "Unpaved: 2.0 km near Peel" */
-export const warningText = ({ kind, distanceMeters, place }, units) =>
-  `${WARNING_LABELS[kind]}: ${formatDistance(distanceMeters, units)}${place ? ` near ${place}` : ""}`;
-
-/** "No fuel near the route for 180 km, from 40 km in" */
-export const fuelGapText = ({ fromMeters, distanceMeters }, units) =>
-  `No fuel near the route for ${formatDistance(distanceMeters, units)}, from ${
-    fromMeters < 1000 ? "the start" : `${formatDistance(fromMeters, units)} in`
-  }`;
+/** Every `turn` that a cue can have. */
+export const TURN_LABELS = {
+  straight: "Straight on",
+  slightLeft: "Bear left",
+  slightRight: "Bear right",
+  left: "Left",
+  right: "Right",
+  sharpLeft: "Sharp left",
+  sharpRight: "Sharp right",
+  uTurn: "Turn round",
+  roundabout: "Roundabout",
+  ferry: "Ferry",
+};
 
 const CURVINESS = [
   [0.05, "Mostly straight"],

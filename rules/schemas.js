@@ -1,155 +1,88 @@
 import Joi from "joi";
-import { AVOIDABLE, LIMITS, ROUTE_STYLES } from "./limits.js";
+import { FIELDS, POSITION } from "./fields.js";
+import { LIMITS } from "./limits.js";
 import { MESSAGES } from "./messages.js";
-import {
-  isStorableText,
-  textLength,
-  tidyLine,
-  tidyParagraphs,
-} from "./text.js";
-import { isLocalText, toIso } from "./zone.js";
+import { PLAN_OPTIONS, POINT_OPTIONS, whyNotPlan } from "./plan.js";
 
-const JOI_OPTIONS = { errors: { wrap: { label: false } } };
-
-/** `{value, message}`: the tidied value, or a message fit to show a rider. */
-export function check(schema, input) {
-  const { value, error } = schema.validate(input, JOI_OPTIONS);
-  return { value, message: error ? error.details[0].message : null };
-}
-
-function text(label, { min, max }, tidy = tidyLine) {
-  const lengthMessage =
-    min > 0
-      ? `${label} must be ${min} to ${max} characters`
-      : `${label} can be up to ${max} characters`;
-  return Joi.string()
-    .min(0)
-    .description(lengthMessage)
-    .custom((raw, helpers) => {
-      if (!isStorableText(raw)) {
-        return helpers.message(`${label} has a character that isn't text`);
-      }
-      const value = tidy(raw);
-      const length = textLength(value);
-      return length < min || length > max
-        ? helpers.message(lengthMessage)
-        : value;
-    });
-}
-
-const INSTANT =
-  /^(\d{4}-\d\d-\d\dT\d\d:\d\d)(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
-const isNearOurTime = (time) => time >= "2000" && time < "2200";
-
-const kickoffAt = Joi.string()
-  .description("ISO 8601, with Z or an offset")
-  .custom((value, helpers) =>
-    isLocalText(INSTANT.exec(value)?.[1]) &&
-    isNearOurTime(value) &&
-    !Number.isNaN(Date.parse(value))
-      ? toIso(value)
-      : helpers.message("kickoffAt must be a time like 2027-03-28T08:00:00Z"),
+const schemasOf = (options, isWanted = () => true) =>
+  Object.fromEntries(
+    Object.entries(options)
+      .filter(([, option]) => isWanted(option))
+      .map(([key, { schema }]) => [key, schema]),
   );
 
-const kickoffLocal = Joi.string()
-  .description("The wall clock at the start, like 2027-03-28T09:00")
-  .custom((value, helpers) =>
-    isLocalText(value) && isNearOurTime(value)
-      ? value
-      : helpers.message(MESSAGES.kickoffInvalid),
-  );
+/** The keys of any schema that takes a plan's options. */
+export const PLAN_OPTION_KEYS = schemasOf(PLAN_OPTIONS);
 
-/** Single fields, for forms and for the validators that the server builds. */
-export const FIELDS = {
-  lat: Joi.number().min(-90).max(90).unsafe(),
-  lng: Joi.number().min(-180).max(180).unsafe(),
-  email: Joi.string()
-    .trim()
-    .lowercase()
-    .max(254)
-    .email({ tlds: false, allowUnicode: false })
-    .messages({
-      "string.empty": "Enter your e-mail address",
-      "string.email": "Enter an e-mail address like name@example.com",
-    }),
-  displayName: text("Name", LIMITS.displayName),
-  title: text("Title", LIMITS.title),
-  notes: text("Notes", LIMITS.notes, tidyParagraphs),
-  cancelReason: text("The reason", LIMITS.cancelReason),
-  placeName: text("A place name", LIMITS.placeName),
-  query: text("A search", LIMITS.query),
-  pauseMinutes: Joi.number().integer().min(0).max(LIMITS.pauseMinutes),
+const KICKOFF = {
+  kickoffAt: FIELDS.kickoffAt,
+  kickoffLocal: FIELDS.kickoffLocal,
 };
 
-const position = { lat: FIELDS.lat.required(), lng: FIELDS.lng.required() };
-const place = Joi.object({ ...position, name: FIELDS.placeName.required() });
-const routeOptions = {
-  style: Joi.string().valid(...ROUTE_STYLES),
-  avoid: Joi.array()
-    .max(AVOIDABLE.length)
-    .items(Joi.string().valid(...AVOIDABLE))
-    .unique(),
-  kickoffAt,
-  kickoffLocal,
-};
+/** Any point of a plan. An option that its role can't have is ignored. */
+export const pointSchema = Joi.object({
+  ...POSITION,
+  ...schemasOf(POINT_OPTIONS),
+  name: FIELDS.placeName.allow("", null),
+  shaping: Joi.boolean(),
+});
 
-function checkPointCounts(points, helpers) {
-  const shaping = points.filter((point) => point.shaping).length;
-  if (points[0].shaping || points[points.length - 1].shaping) {
-    return helpers.message("The start and finish can't be shaping points");
-  }
-  if (shaping > LIMITS.shapingPoints) {
-    return helpers.message(MESSAGES.tooManyShapingPoints);
-  }
-  return points.length - shaping > LIMITS.stops + 2
-    ? helpers.message(MESSAGES.tooManyStops)
-    : points;
-}
-
-export const routeSchema = Joi.object({
+export const planSchema = Joi.object({
   points: Joi.array()
     .min(2)
     .max(LIMITS.stops + LIMITS.shapingPoints + 2)
-    .items(
-      Joi.object({
-        ...position,
-        name: FIELDS.placeName.allow("", null),
-        shaping: Joi.boolean(),
-        pauseMinutes: FIELDS.pauseMinutes,
-      }),
-    )
-    .custom(checkPointCounts)
+    .items(pointSchema)
+    .custom((points, helpers) => {
+      const message = whyNotPlan({ points });
+      return message ? helpers.message(message) : points;
+    })
     .required(),
-  ...routeOptions,
-}).oxor("kickoffAt", "kickoffLocal");
+  ...PLAN_OPTION_KEYS,
+});
 
-export const rideEditSchema = Joi.object({
-  title: FIELDS.title,
-  notes: FIELDS.notes,
-  startPoint: place,
-  endPoint: place,
-  stops: Joi.array()
-    .max(LIMITS.stops)
-    .items(place.keys({ pauseMinutes: FIELDS.pauseMinutes.default(0) }))
-    .messages({ "array.max": MESSAGES.tooManyStops }),
-  shapingPoints: Joi.array()
-    .max(LIMITS.shapingPoints)
-    .items(
-      Joi.object({
-        ...position,
-        leg: Joi.number().integer().min(0).max(LIMITS.stops).required(),
-      }),
-    )
-    .messages({ "array.max": MESSAGES.tooManyShapingPoints }),
-  ...routeOptions,
-  requestId: text("requestId", { min: 1, max: 100 }),
-  revision: Joi.number()
-    .integer()
-    .min(0)
-    .max(2 ** 31 - 1),
-}).oxor("kickoffAt", "kickoffLocal");
+/** Adds to a schema the day for which closures are checked. */
+export const withKickoff = (schema) =>
+  schema.keys(KICKOFF).oxor(...Object.keys(KICKOFF));
 
-export const newRideSchema = rideEditSchema
+export const routeSchema = withKickoff(planSchema);
+
+const placeSchema = (role) =>
+  Joi.object({
+    ...POSITION,
+    ...schemasOf(POINT_OPTIONS, ({ roles }) => roles.includes(role)),
+    name: FIELDS.placeName.required(),
+  });
+
+const rideSchema = withKickoff(
+  Joi.object({
+    title: FIELDS.title,
+    notes: FIELDS.notes,
+    audience: FIELDS.audience,
+    meetMinutes: FIELDS.meetMinutes,
+    startPoint: placeSchema("start"),
+    endPoint: placeSchema("finish"),
+    stops: Joi.array()
+      .max(LIMITS.stops)
+      .items(placeSchema("stop"))
+      .messages({ "array.max": MESSAGES.tooManyStops }),
+    shapingPoints: Joi.array()
+      .max(LIMITS.shapingPoints)
+      .items(
+        Joi.object({
+          ...POSITION,
+          leg: Joi.number().integer().min(0).max(LIMITS.stops).required(),
+        }),
+      )
+      .messages({ "array.max": MESSAGES.tooManyShapingPoints }),
+    ...PLAN_OPTION_KEYS,
+    requestId: FIELDS.requestId,
+    revision: FIELDS.revision,
+  }),
+);
+
+export const rideEditSchema = rideSchema.keys({ message: FIELDS.message });
+
+export const newRideSchema = rideSchema
   .fork(["title", "startPoint", "endPoint"], (field) => field.required())
-  .or("kickoffAt", "kickoffLocal")
+  .or(...Object.keys(KICKOFF))
   .messages({ "object.missing": MESSAGES.kickoffInvalid });

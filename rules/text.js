@@ -14,4 +14,11 @@ export const tidyParagraphs = (text) =>
 /** Text on one line, with no control characters. */
 export const tidyLine = (text) => tidyParagraphs(text).replace(/[\n\t]+/g, " ");
 
+// Joiners, direction marks, variation selectors, and letters drawn as a blank.
+const UNSEEN =
+  /[\p{Cf}\u115f\u1160\u2800\u3164\uffa0]|\u034f|\u17b4|\u17b5|[\u180b-\u180f]|[\ufe00-\ufe0f]|[\u{e0100}-\u{e01ef}]/gu;
+
+/** What a reader would see of some text. Emoji and some scripts need the rest, so it is only for judging. */
+export const visibleText = (text) => text.replace(UNSEEN, "").trim();
+
 export const clipText = (text, max) => Array.from(text).slice(0, max).join("");

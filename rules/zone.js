@@ -4,9 +4,14 @@ import { MINUTE } from "./limits.js";
 
 dayjs.extend(utc);
 
-// A zone is plain data from the server: `{name, spans: [{from, offsetMinutes, label}]}`,
-// with `from` in epoch milliseconds. Hermes cannot be trusted with IANA zones,
-// so every local time on either side is worked out from these spans.
+/**
+ * A time zone as plain data from the server. Hermes cannot be trusted with IANA
+ * zones, so every local time on either side is worked out from these spans.
+ *
+ * @typedef {object} Zone
+ * @property {string} name
+ * @property {{from: number, offsetMinutes: number, label: string}[]} spans `from` is in epoch milliseconds.
+ */
 
 const LOCAL_FORMAT = "YYYY-MM-DDTHH:mm";
 

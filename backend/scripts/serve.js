@@ -1,7 +1,7 @@
 import path from "node:path";
 import { PRODUCT_NAME } from "#rules";
 import { startServer } from "../server.js";
-import { currentRegionDir } from "../src/lib/regionFiles.js";
+import { currentRegionDir } from "../src/region/files.js";
 import ImportError from "./region/ImportError.js";
 import importRegion from "./region/importRegion.js";
 import refreshSampleRides from "./region/sample/sampleRides.js";

@@ -1,18 +1,25 @@
 import express from "express";
+import * as apiDocs from "./apiDocs.js";
 import errorHandler from "./middleware/errorHandler.js";
 import headers from "./middleware/headers.js";
 import logRequests from "./middleware/logging.js";
 import tuneReplies from "./middleware/replies.js";
+import alongRoutes from "./modules/along/routes.js";
 import authRoutes from "./modules/auth/routes.js";
 import docsRoutes from "./modules/docs/routes.js";
+import fittingRoutes from "./modules/fitting/routes.js";
 import healthRoutes from "./modules/health/routes.js";
 import mapRoutes from "./modules/map/routes.js";
-import noticeRoutes from "./modules/notices/routes.js";
-import placeRoutes from "./modules/places/routes.js";
-import rideRoutes from "./modules/rides/routes.js";
+import noticesRoutes from "./modules/notices/routes.js";
+import pagesRoutes from "./modules/pages/routes.js";
+import placesRoutes from "./modules/places/routes.js";
+import reportsRoutes from "./modules/reports/routes.js";
+import ridesRoutes from "./modules/rides/routes.js";
 import routingRoutes from "./modules/routing/routes.js";
+import savedRoutesRoutes from "./modules/savedRoutes/routes.js";
 import shareRoutes from "./modules/share/routes.js";
-import userRoutes from "./modules/users/routes.js";
+import suggestionsRoutes from "./modules/suggestions/routes.js";
+import usersRoutes from "./modules/users/routes.js";
 import webAppRoutes from "./modules/webApp/routes.js";
 import { NOT_FOUND, refuse } from "./utils/refusals.js";
 
@@ -20,12 +27,18 @@ const API = [
   healthRoutes,
   shareRoutes,
   routingRoutes,
-  placeRoutes,
+  alongRoutes,
+  fittingRoutes,
+  suggestionsRoutes,
+  placesRoutes,
   mapRoutes,
-  rideRoutes,
+  ridesRoutes,
   authRoutes,
-  userRoutes,
-  noticeRoutes,
+  usersRoutes,
+  noticesRoutes,
+  pagesRoutes,
+  savedRoutesRoutes,
+  reportsRoutes,
 ];
 
 /** Every API route, as one list of Express's layers. */
@@ -45,7 +58,7 @@ export default function createApp(deps) {
   // router that a request passes through unanswered.
   const layers = apiLayers(deps);
   app.router.stack.push(...layers);
-  app.use(webAppRoutes(deps), docsRoutes({ ...deps, layers }));
+  app.use(webAppRoutes(deps), docsRoutes({ ...deps, layers, apiDocs }));
 
   app.use(() => refuse(NOT_FOUND));
   app.use(errorHandler(logger));

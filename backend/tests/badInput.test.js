@@ -1,11 +1,11 @@
+import { readdirSync } from "node:fs";
 import { request } from "node:http";
 import { text as textOf } from "node:stream/consumers";
 import { gzipSync } from "node:zlib";
 import fc from "fast-check";
 import { LIMITS } from "#rules";
 import { JSON_BODY_BYTES } from "../src/config/limits.js";
-import { openRegion } from "../src/lib/region.js";
-import { rideBody } from "./support/client.js";
+import { openRegion } from "../src/region/open.js";
 import { allEndpoints } from "./support/endpoints.js";
 import { describeOnBoth } from "./support/postgres.js";
 import { SAMPLE_PLACES, testRegionDir } from "./support/regions.js";
@@ -84,59 +84,48 @@ const inUrl = (value) => {
     : "%ED%A0%80";
 };
 
+// Each file there gives a good request for each of one module's calls.
+const CALLS_DIR = new URL("support/validCalls/", import.meta.url);
+const callLists = [];
+for (const name of readdirSync(CALLS_DIR)) {
+  callLists.push((await import(`./support/validCalls/${name}`)).default);
+}
+
 function validCalls({ clock, services }, ride) {
-  const { startPoint, endPoint } = ride;
-  const { lat, lng } = startPoint;
-  const options = { style: "twisty", avoid: ["tolls"] };
-  const route = {
+  const { startPoint: place, endPoint } = ride;
+  const { lat, lng } = endPoint;
+  const plan = {
     points: [
-      startPoint,
-      { ...endPoint, pauseMinutes: 5 },
+      place,
+      {
+        ...endPoint,
+        pauseMinutes: 5,
+        purpose: "food",
+        detail: "Mock Road",
+        style: "fastest",
+      },
       { lat, lng, shaping: true },
-      startPoint,
+      place,
     ],
-    kickoffLocal: "2027-03-28T09:00",
-    ...options,
+    style: "twisty",
+    avoid: ["tolls"],
+    avoidRoads: [
+      { lat: SAMPLE_PLACES.Figment.lat, lng: SAMPLE_PLACES.Figment.lng },
+    ],
+    noRetrace: true,
   };
-  const fields = rideBody(clock, {
-    startPoint,
-    endPoint: startPoint,
-    stops: [{ ...endPoint, pauseMinutes: 5 }],
-    shapingPoints: [{ lat: endPoint.lat, lng: endPoint.lng, leg: 1 }],
-    notes: "Notes",
-    ...options,
-  });
-  return {
-    params: {
-      id: ride.id,
-      slug: ride.shareSlug,
-      version: "1",
-      region: services.map.info.id,
-      z: 0,
-      x: 0,
-      y: 0,
-      file: "maplibre-gl.css",
-    },
-    "GET /rides": { query: { lat, lng, radiusKm: 25, cursor: `1_${ride.id}` } },
-    "GET /geocode": { query: { q: startPoint.name, lat, lng } },
-    "GET /geocode/reverse": { query: { lat, lng } },
-    "POST /auth/code": { body: { email: "rider-z@example.test" } },
-    "POST /auth/verify": { body: { email: "rider-z@example.test", code: "1" } },
-    "POST /auth/apple": { body: { identityToken: "a.b.c" } },
-    "POST /route": { body: route },
-    "POST /route/places": { body: route },
-    "POST /rides": { body: { ...fields, requestId: "once" } },
-    "PATCH /rides/{id}": { body: { ...fields, revision: 1 } },
-    "POST /rides/{id}/cancel": { body: { reason: "Ice" } },
-    "PUT /rides/{id}/rsvp": { body: { state: "going" } },
-    "PATCH /me": {
-      body: { displayName: "Rider", pushEnabled: { joins: true } },
-    },
-    "PUT /me/device": { body: { token: "device-1", platform: "ios" } },
-    "POST /me/notices/ack": {
-      body: { deviceToken: "device-1", noticeIds: ["a"], reminderIds: ["b"] },
-    },
+  const params = {
+    id: ride.id,
+    slug: ride.shareSlug,
+    version: "1",
+    region: services.map.info.id,
+    z: 0,
+    x: 0,
+    y: 0,
+    file: "maplibre-gl.css",
   };
+  const lists = callLists.map((list) => list({ clock, ride, place, plan }));
+  return Object.assign({ params }, ...lists);
 }
 
 let region;

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MESSAGES, MINUTE, decodePolyline, toIso } from "#rules";
-import REPLIES from "../src/modules/docs/replies.js";
+import { REPLIES } from "../src/apiDocs.js";
 import { PLACES, rideBody } from "./support/client.js";
 import { createTestClock } from "./support/clock.js";
 import { startFakeApi } from "./support/fakeApi.js";

@@ -3,7 +3,7 @@ import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { setFlagsFromString } from "node:v8";
 import { runInNewContext } from "node:vm";
-import { openGraph } from "../src/lib/valhalla.js";
+import { openGraph } from "../src/region/valhalla.js";
 import { importMadeUp, km } from "./support/madeUpRegion.js";
 import { makeTempDir, removeDir } from "./support/testServer.js";
 

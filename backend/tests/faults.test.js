@@ -108,12 +108,12 @@ test("a full disk is a 503 for writes, reads go on, and room brings writes back"
 test("closing answers the requests under way, takes no more, and hangs up sockets", async () => {
   const straight = createStraightLineRouting();
   let finishRouting;
-  const plan = (request) =>
+  const route = (request) =>
     new Promise((resolve) => (finishRouting = resolve)).then(() =>
-      straight.plan(request),
+      straight.route(request),
     );
   const server = await keep(
-    startTestServer({ overrides: { routing: { ...straight, plan } } }),
+    startTestServer({ overrides: { routing: { ...straight, route } } }),
   );
   const rider = await server.signIn();
   const { socket } = await keep(openSocket(server.url, rider.token));

@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import fc from "fast-check";
 import { LIMITS, MESSAGES, decodePolyline, resample } from "#rules";
-import courseOf from "../src/modules/routing/gpx/course.js";
-import readGpx from "../src/modules/routing/gpx/readGpx.js";
+import courseOf from "../src/modules/fitting/gpx/course.js";
+import readGpx from "../src/modules/fitting/gpx/readGpx.js";
 import { overlapOf, trackFileOf } from "./support/lineMeasures.js";
 import { needs, sharedFile } from "./support/needs.js";
 import { SAMPLE_PLACES as at } from "./support/regions.js";

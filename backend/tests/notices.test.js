@@ -73,13 +73,119 @@ describeOnBoth("Notices", (database) => {
         body: "1 going on Sun 7 Mar, 09:00 GMT.",
       },
     ]);
+    await takeAll(a);
     await rejoinAfter(10 * MINUTE - 1);
-    expect(await kindsFor(a)).toEqual(["join"]);
+    expect(await kindsFor(a)).toEqual([]);
     await rejoinAfter(1);
     clock.advance(HOUR);
     await b.join(ride);
-    expect(await kindsFor(a)).toEqual(["join", "join"]);
+    expect(await kindsFor(a)).toEqual(["join"]);
     expect(await kindsFor(b)).toEqual([]);
+  });
+
+  test("a join undone before anyone heard is dropped, and starts no quiet minutes", async () => {
+    await b.join(ride);
+    clock.advance(5000);
+    await b.leave(ride);
+    expect([await kindsFor(a), await mailedAfter(MINUTE, a)]).toEqual([[], []]);
+    await b.join(ride);
+    expect(await mailedAfter(MINUTE, a)).toEqual([
+      "Rider B joined Sunday loop",
+    ]);
+    await b.leave(ride);
+    expect(await kindsFor(a)).toEqual([]);
+    await b.join(ride);
+    expect(await mailedAfter(MINUTE, a)).toHaveLength(1);
+  });
+
+  test("a notice is worded from the ride as it is when sent", async () => {
+    await b.join(ride);
+    await (await server.signIn()).join(ride);
+    await b.patch("/me", { displayName: "Renamed rider" });
+    await edit({ title: "Monday loop", kickoffAt: toIso(KICKOFF + DAY) });
+    expect((await sync(a)).notices).toContainEqual(
+      expect.objectContaining({
+        title: "Renamed rider joined Monday loop",
+        body: "2 going on Mon 8 Mar, 09:00 GMT.",
+      }),
+    );
+  });
+
+  test.each([
+    [
+      "a new kickoff",
+      () => edit({ kickoffAt: toIso(KICKOFF + HOUR) }),
+      /leaves 10:00[^]*Full tanks/,
+    ],
+    ["a cancel", () => cancel(), /is off/],
+  ])(
+    "%s absorbs news not yet mailed, so the last mail is true",
+    async (_, step, words) => {
+      await b.join(ride);
+      await edit({ notes: "Full tanks" });
+      clock.advance(12_000);
+      await step();
+      await mailedAfter(0, b);
+      expect(await mailedAfter(HOUR, b)).toHaveLength(1);
+      expect(server.mails.findLast(({ to }) => to === b.email).text).toMatch(
+        words,
+      );
+      expect(await kindsFor(b)).toHaveLength(1);
+    },
+  );
+
+  test("a moved kickoff is still mailed when a smaller change absorbs it", async () => {
+    await b.join(ride);
+    await edit({ kickoffAt: toIso(KICKOFF + HOUR) });
+    await edit({ notes: "Full tanks" });
+    await takeAll(b);
+    expect(await mailedAfter(0, b)).toEqual(["Updated: Sunday loop"]);
+  });
+
+  test("edits in a row don't put the mail off, and no message is lost among them", async () => {
+    await b.join(ride);
+    for (const message of ["One", "Two", "Three", "Four", "Five"]) {
+      await edit({ message });
+      clock.advance(6000);
+    }
+    expect(await mailedAfter(0, b)).toHaveLength(1);
+    expect(server.mails.at(-1).text).toMatch(
+      /Five[^]*Four[^]*Three[^]*Two[^]*One/,
+    );
+  });
+
+  test("a rider is not told what changed before they joined, or after they left", async () => {
+    await edit({ kickoffAt: toIso(KICKOFF + HOUR) });
+    clock.advance(MINUTE);
+    await b.join(ride);
+    await edit({ message: "Full tanks" });
+    expect((await sync(b)).notices[0].body).not.toMatch(/was 09:00/);
+    await b.leave(ride);
+    expect([await kindsFor(b), await mailedAfter(HOUR, b)]).toEqual([[], []]);
+  });
+
+  test("news of a ride that has finished is dropped", async () => {
+    const other = await a.postRide();
+    await b.join(ride);
+    await b.join(other);
+    await edit({ notes: "Full tanks" });
+    await bodyOf(a.post(`/rides/${other.id}/cancel`));
+    clock.set(KICKOFF + 3 * HOUR);
+    for (const rider of [a, b]) {
+      expect([await kindsFor(rider), await mailedAfter(0, rider)]).toEqual([
+        [],
+        [],
+      ]);
+    }
+  });
+
+  test("a device that has been silent for a week holds no reminder", async () => {
+    await edit({ kickoffAt: toIso(KICKOFF + 5 * DAY) });
+    await b.join(ride);
+    await takeAll(b);
+    expect(await mailedAt(KICKOFF + 4 * DAY, b)).toEqual([
+      "Reminder: Sunday loop",
+    ]);
   });
 
   test("a new kickoff, route or notes tells going riders what changed, and a title does not", async () => {
@@ -98,9 +204,13 @@ describeOnBoth("Notices", (database) => {
     }
     const { notices, reminders } = await sync(b);
     expect(notices.map((notice) => notice.body)).toEqual([
-      "Sun 7 Mar, 10:15 GMT: leaves 10:15, was 09:00.",
-      "Sun 7 Mar, 10:15 GMT: the route changed, download the GPX again.",
-      "Sun 7 Mar, 10:15 GMT: the notes changed.",
+      [
+        "Now leaves 10:15, was 09:00",
+        "The route changed: download the GPX again",
+        "Now arrives about 10:58, was 10:37",
+        "New in the notes: “Full tanks”",
+        "Sun 7 Mar, 10:15 GMT from Douglas",
+      ].join("\n"),
     ]);
     expect(reminders).toMatchObject([
       { sendAt: "2027-03-06T10:15:00.000Z" },
@@ -117,7 +227,10 @@ describeOnBoth("Notices", (database) => {
     await b.join(ride);
     await edit({ title: "Renamed" });
     expect((await sync(b)).reminders).toEqual(
-      before.map((each) => ({ ...each, title: "Reminder: Renamed" })),
+      before.map((each) => ({
+        ...each,
+        title: each.title.replace("Sunday loop", "Renamed"),
+      })),
     );
     expect(before[0].body).toBe(
       "Planned for Sun 7 Mar, 09:00 GMT from Douglas. Open to check.",
@@ -194,7 +307,7 @@ describeOnBoth("Notices", (database) => {
     expect(await remindersOf(b)).toEqual([["remind1h", HOUR]]);
     await b.post("/auth/sign-out");
     expect(await mailedAt(KICKOFF - HOUR, b)).toEqual([
-      "Reminder: Sunday loop",
+      "Reminder: Sunday loop starts soon",
     ]);
   });
 
@@ -212,7 +325,7 @@ describeOnBoth("Notices", (database) => {
   test("after a long stop, only a reminder that is still of use is mailed", async () => {
     await b.join(ride);
     expect(await mailedAt(KICKOFF - 30 * MINUTE, b)).toEqual([
-      "Reminder: Sunday loop",
+      "Reminder: Sunday loop starts soon",
     ]);
   });
 
@@ -235,7 +348,9 @@ describeOnBoth("Notices", (database) => {
     expect(await kindsFor(b)).toEqual([]);
     await mailedAt(KICKOFF - HOUR, b);
     await cancel();
-    expect(await mailedAfter(MINUTE, b)).toEqual(["Reminder: Sunday loop"]);
+    expect(await mailedAfter(MINUTE, b)).toEqual([
+      "Reminder: Sunday loop starts soon",
+    ]);
   });
 
   test("deleting an account tells its riders, and drops what named it", async () => {

@@ -164,7 +164,7 @@ describe("planning in the sample region", () => {
         at.Whimsy,
         at.Mockford,
       ].map(nudged);
-      return stage.server.services.routing.plan({ points }).then(
+      return stage.server.services.routing.route({ points }).then(
         () => 200,
         (error) => error.status,
       );

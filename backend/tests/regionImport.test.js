@@ -13,7 +13,7 @@ import {
   currentRegionDir,
   readRegionJson,
   regionsDirOf,
-} from "../src/lib/regionFiles.js";
+} from "../src/region/files.js";
 import { writeExtract } from "./support/madeUpRegion.js";
 import { makeTempDir, removeDir } from "./support/testServer.js";
 

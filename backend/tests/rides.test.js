@@ -50,11 +50,13 @@ describeOnBoth("Rides", (database) => {
     plans = 0;
     const straight = createStraightLineRouting();
     const routing = {
-      plan(request) {
+      route(plan) {
         plans += 1;
-        return straight.plan(request);
+        return straight.route(plan);
       },
-      warningsOn: async (_route, day) => [{ kind: "closed", ...day }],
+      warningsOn: async (_route, { points }, kickoffAt) => [
+        { kind: "closed", kickoffAt, pause: points[1].pauseMinutes },
+      ],
     };
     server = await startTestServer({
       clock,
@@ -82,7 +84,7 @@ describeOnBoth("Rides", (database) => {
     expect(plans).toBe(1);
     expect(edited).toMatchObject({ stops, routePolyline: ride.routePolyline });
     expect(edited.warnings).toEqual([
-      { kind: "closed", kickoffAt: Date.parse(kickoffAt), pauses: [45] },
+      { kind: "closed", kickoffAt: Date.parse(kickoffAt), pause: 45 },
     ]);
 
     await edit(ride, { avoid: ["tolls"] });
@@ -91,7 +93,7 @@ describeOnBoth("Rides", (database) => {
     expect(direct.distanceMeters).toBe(20_117);
   });
 
-  test("changes record a new kickoff, route or notes, newest first, ten at most", async () => {
+  test("changes record a new kickoff, route or notes, newest first, and keep what still stands", async () => {
     const ride = await a.postRide();
     const at = toIso(clock.now());
     const kickoffAt = "2027-03-09T09:00:00.000Z";
@@ -100,11 +102,59 @@ describeOnBoth("Rides", (database) => {
     expect(
       (await edit(ride, { stops: [PLACES.peel], notes: "New" })).changes,
     ).toEqual([
-      { at, kickoffAt, route: true, notes: true },
+      {
+        at,
+        kickoffAt,
+        route: true,
+        finishWas: "2027-03-09T09:22:00.000Z",
+        notes: true,
+        newWords: ["New"],
+      },
       { at, kickoffAt, kickoffWas: ride.kickoffAt },
     ]);
-    for (let i = 0; i < 9; i++) await edit(ride, { notes: `Note ${i}` });
-    expect((await edit(ride, {})).changes).toHaveLength(10);
+    for (let i = 0; i < 20; i++) await edit(ride, { notes: `Note ${i}` });
+    const { changes } = await edit(ride, {});
+    expect(changes).toHaveLength(12);
+    expect(changes.at(-1).kickoffWas).toBe(ride.kickoffAt);
+    expect(changes.flatMap((change) => change.newWords ?? [])).toEqual([
+      "Note 19",
+    ]);
+  });
+
+  test("every field of a plan is kept, and only those that move the line reroute", async () => {
+    const fields = {
+      startPoint: { ...PLACES.douglas, detail: "Glencrutchery Road, Douglas" },
+      stops: [
+        { ...PLACES.peel, purpose: "food", pauseMinutes: 0, style: "twisty" },
+      ],
+      avoidRoads: [{ lat: 54.2, lng: -4.5 }],
+      noRetrace: true,
+      meetMinutes: 15,
+    };
+    const ride = await a.postRide(fields);
+    expect(await edit(ride, { title: "Renamed" })).toMatchObject(fields);
+    await edit(ride, {
+      stops: [{ ...fields.stops[0], purpose: "fuel", detail: "Quay" }],
+    });
+    await edit(ride, { endPoint: { ...PLACES.ramsey, style: "fastest" } });
+    expect(plans).toBe(1);
+    await edit(ride, { endPoint: { ...PLACES.ramsey, style: "twisty" } });
+    await edit(ride, { avoidRoads: [] });
+    await edit(ride, { noRetrace: false });
+    expect(plans).toBe(4);
+  });
+
+  test("only a ride for anyone nearby is in Discover, and its audience is no news", async () => {
+    const ride = await a.postRide({ audience: "link" });
+    const listed = async () => (await discover(PLACES.douglas)).rides.length;
+    expect(await listed()).toBe(0);
+    await edit(ride, { audience: "page" });
+    expect(await listed()).toBe(0);
+    expect(await edit(ride, { audience: "nearby" })).toMatchObject({
+      revision: 3,
+      changes: [],
+    });
+    expect(await listed()).toBe(1);
   });
 
   test("saving with nothing changed is not an edit", async () => {

@@ -130,10 +130,10 @@ test("logs hold route patterns, and no position, search, address or token", asyn
 });
 
 test("a fault of ours is logged, and the reply says nothing of it", async () => {
-  const plan = () => Promise.reject(new Error("Inner detail"));
+  const route = () => Promise.reject(new Error("Inner detail"));
   const server = await start(
     {},
-    { routing: { ...createStraightLineRouting(), plan } },
+    { routing: { ...createStraightLineRouting(), route } },
   );
   const { status, body } = await (
     await server.signIn()

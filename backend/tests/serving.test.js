@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { brotliCompressSync, gzipSync } from "node:zlib";
-import OPERATIONS from "../src/modules/docs/operations.js";
+import { OPERATIONS } from "../src/apiDocs.js";
 import { closeAfterEach, tempDirFor } from "./support/cleanup.js";
 import { allEndpoints } from "./support/endpoints.js";
 import { startTestServer } from "./support/testServer.js";

@@ -95,8 +95,8 @@ needs("browser")("Ride detail", () => {
       locale: "en-US",
       timezoneId: "America/Los_Angeles",
     });
-    await see(page, "Sun 28 Mar, 01:50 CET");
-    await see(page, /^Arrives about 03:\d\d$/);
+    await see(page, "Sun, Mar 28, 1:50 AM CET");
+    await see(page, /^Arrives about 3:\d\d AM$/);
     await page.getByLabel(/^Distance: 1\d mi$/).waitFor();
   });
 
@@ -110,8 +110,7 @@ needs("browser")("Ride detail", () => {
     await button(pageOfA, "Edit").waitFor();
     await stage.advance(1.1 * HOUR);
 
-    for (const page of [pageOfA, pageOfB])
-      await see(page, "This ride has already started");
+    for (const page of [pageOfA, pageOfB]) await see(page, "Under way");
     expect(await button(pageOfA, "Edit").count()).toBe(0);
     expect(await button(pageOfB, "I'm going").isDisabled()).toBe(true);
   });

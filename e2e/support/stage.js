@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { jest } from "@jest/globals";
-import { openRegion } from "../../backend/src/lib/region.js";
+import { openRegion } from "../../backend/src/region/open.js";
 import { testRegionDir } from "../../backend/tests/support/regions.js";
 import { startTestServer } from "../../backend/tests/support/testServer.js";
 import { ROOT } from "../../scripts/hashFiles.js";

@@ -15,7 +15,7 @@ import LoadState from "@/components/shared/LoadState";
 import SavedBanner from "@/components/shared/SavedBanner";
 import Screen from "@/components/shared/Screen";
 import Segments from "@/components/shared/Segments";
-import { UNITS } from "@/config/units";
+import { READER } from "@/config/reader";
 import useOpenPlanner from "@/hooks/planner/useOpenPlanner";
 import useLiveLoad from "@/hooks/useLiveLoad";
 import useNow from "@/hooks/useNow";
@@ -45,7 +45,7 @@ function awayText(origin, ride) {
   const meters = metersBetween(origin, ride.startPoint);
   // The reader's position is rounded to about a kilometre.
   if (meters < 1000) return origin.kind === "device" ? "close by" : null;
-  return `${formatDistance(meters, UNITS)} ${origin.kind === "device" ? "away" : `from ${origin.name}`}`;
+  return `${formatDistance(meters, READER)} ${origin.kind === "device" ? "away" : `from ${origin.name}`}`;
 }
 
 const emptyText = ({ origin, radiusKm }) =>

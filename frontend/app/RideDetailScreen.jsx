@@ -4,7 +4,6 @@ import { Text } from "react-native";
 import { MESSAGES, isUpcoming } from "#rules";
 import Attendees from "@/components/detail/Attendees";
 import CancelSheet from "@/components/detail/CancelSheet";
-import EarlierChanges from "@/components/detail/EarlierChanges";
 import LinkCard from "@/components/detail/LinkCard";
 import RideActions from "@/components/detail/RideActions";
 import RideBanners from "@/components/detail/RideBanners";
@@ -164,7 +163,6 @@ function LoadedRide({ ride, status, offerUpdate, navigation }) {
         <Timetable ride={ride} />
       </Card>
       <Attendees ride={ride} riderId={rider?.id} />
-      <EarlierChanges ride={ride} />
       <LinkCard
         ride={ride}
         onShareUpdate={shareUpdate}

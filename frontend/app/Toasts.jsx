@@ -35,6 +35,7 @@ export default function Toasts({ screen }) {
 const styles = StyleSheet.create({
   stack: {
     ...column,
+    maxWidth: 0.9 * size.column,
     position: "absolute",
     gap: space.sm,
     pointerEvents: "box-none",

@@ -16,7 +16,14 @@ export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { control: 8, card: 12, sheet: 20, round: 999 };
 
-export const size = { touch: 44, control: 48, tabBar: 60, column: 480 };
+export const size = {
+  touch: 44,
+  control: 48,
+  tabBar: 60,
+  column: 480,
+  panel: 420,
+  wide: 900,
+};
 
 const font = (fontSize, lineHeight, fontWeight, color) => ({
   fontSize,

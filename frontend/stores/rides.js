@@ -7,7 +7,7 @@ import * as api from "@/api/rides";
  */
 export const useRidesStore = create(() => ({ byId: {}, writes: 0 }));
 
-export const isWholeRide = (ride) => Boolean(ride?.routePolyline);
+export const isWholeRide = (ride) => ride?.routePolyline !== undefined;
 
 /** A card adds to the whole ride only at the same revision, so an edit never starts from a mix. */
 function merged(known, ride) {

@@ -1,6 +1,7 @@
 import { setStringAsync } from "expo-clipboard";
 import { shareText } from "#rules";
 import { fetchGpx } from "@/api/rides";
+import { READER } from "@/config/reader";
 import { shareGpx, shareMessage } from "@/platform/share";
 import { showFailure, showToast } from "./toast";
 
@@ -17,7 +18,7 @@ export const copyLink = (ride) => copy(ride.shareUrl, "Link copied");
 
 /** With `update`, the text says what changed and its link gets a fresh preview. */
 export async function shareRide(ride, { update = false } = {}) {
-  const text = shareText({ changes: [], ...ride }, { update });
+  const text = shareText(ride, { update, reader: READER });
   if (!(await shareMessage(text)))
     await copy(text, "Copied. Paste it into your chat");
 }

@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { openDatabase } from "../../src/lib/database/index.js";
 import { sqliteFileIn } from "../../src/lib/database/sqlite.js";
 import createLogger from "../../src/lib/logger.js";
-import createRings from "../../src/lib/socket.js";
+import createSockets from "../../src/lib/socket.js";
 import { DATA_SERVICES, createServices } from "../../src/services.js";
 
 export async function withDatabase(where, work) {
@@ -26,13 +26,15 @@ export function requireInstallation({ databaseUrl, dataDir }) {
 export function withServices(config, work) {
   requireInstallation(config);
   return withDatabase(config, async (db) => {
-    const rings = createRings({ db, config });
+    const sockets = createSockets({ db, config });
     const clock = { now: Date.now };
-    const deps = { db, rings, config, clock, logger: createLogger(config) };
+    const logger = createLogger(config);
+    const routing = { withDirections: async () => null };
+    const deps = { db, sockets, config, clock, logger, routing };
     try {
       return await work(createServices(deps, {}, DATA_SERVICES));
     } finally {
-      await rings.close();
+      await sockets.close();
     }
   });
 }

@@ -2,11 +2,7 @@ import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { Worker } from "node:worker_threads";
 import { isInBounds, metersBetween } from "#rules";
-import {
-  GRAPHS,
-  REGION_FILES,
-  REGION_FORMAT,
-} from "../../src/lib/regionFiles.js";
+import { GRAPHS, REGION_FILES, REGION_FORMAT } from "../../src/region/files.js";
 import ImportError from "./ImportError.js";
 import prove from "./prove.js";
 import buildGraph from "./roads/buildGraph.js";

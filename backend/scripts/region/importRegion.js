@@ -8,7 +8,7 @@ import {
   pointerFileOf,
   readRegionJson,
   regionsDirOf,
-} from "../../src/lib/regionFiles.js";
+} from "../../src/region/files.js";
 import buildRegion from "./buildRegion.js";
 import ImportError from "./ImportError.js";
 import writeSampleRegion from "./sample/writeSampleRegion.js";

@@ -1,5 +1,5 @@
-import { openRegion } from "../../src/lib/region.js";
-import { GRAPHS } from "../../src/lib/regionFiles.js";
+import { openRegion } from "../../src/region/open.js";
+import { GRAPHS } from "../../src/region/files.js";
 import createPlacesService from "../../src/modules/places/services.js";
 import ImportError from "./ImportError.js";
 

@@ -1,4 +1,4 @@
-import { SETTLEMENT_REACH } from "../../src/modules/places/kinds.js";
+import { SETTLEMENT_REACH } from "../../src/region/placeKinds.js";
 import { coverClassOf } from "./map/classes.js";
 import { asImportError } from "./osm/blocks.js";
 import { NodeCollector } from "./osm/NodeStore.js";

@@ -17,6 +17,8 @@ export const RATE_LIMITS = {
   post: per(HOUR, 60),
   edit: per(HOUR, 120),
   route: per(MINUTE, 240),
+  suggest: per(MINUTE, 60),
+  report: per(HOUR, 10),
   gpx: per(MINUTE, 20),
   search: per(MINUTE, 600),
   tile: per(MINUTE, 6000),

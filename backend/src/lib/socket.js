@@ -14,8 +14,8 @@ function followRides(socket) {
   });
 }
 
-/** Rings open apps. A ring carries no data: the app asks over HTTP what changed. */
-export default function createRings({ db, config }) {
+/** Tells open apps that something changed. They ask over HTTP what it was. */
+export default function createSockets({ db, config }) {
   const shared =
     config.databaseUrl && createSocketAdapter(db, config.databaseUrl);
   const io = new Server({
@@ -28,8 +28,8 @@ export default function createRings({ db, config }) {
   });
 
   return {
-    user: (id) => io.to(`user:${id}`).emit("sync"),
-    ride: (id) => io.to(`ride:${id}`).emit("ride", id),
+    emitSync: (id) => io.to(`user:${id}`).emit("sync"),
+    emitRideChanged: (id) => io.to(`ride:${id}`).emit("ride", id),
 
     attach(server, auth) {
       io.use(async (socket, next) => {

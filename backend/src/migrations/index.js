@@ -1,6 +1,7 @@
 import * as first from "./001-first.js";
+import * as plans from "./002-plans.js";
 
-const MIGRATIONS = { "001-first": first };
+const MIGRATIONS = { "001-first": first, "002-plans": plans };
 
 /** Every table that holds an installation's data, parents before children. */
 export const TABLES = [
@@ -13,6 +14,8 @@ export const TABLES = [
   "rideDetails",
   "rsvps",
   "notices",
+  "savedRoutes",
+  "pages",
 ];
 
 export default {

@@ -9,7 +9,7 @@ import {
   nearestOnLine,
 } from "#rules";
 import calendarOf from "../../src/modules/share/downloads/calendar.js";
-import fileStemOf from "../../src/modules/share/downloads/fileName.js";
+import { fileStemOf } from "../../src/utils/fileName.js";
 import {
   garminGpxOf,
   routeGpxOf,
@@ -196,11 +196,11 @@ describe("ride.ics", () => {
 
 describe("file names", () => {
   it.each([
-    ["Sunday's café run 🏍️", "2027-06-06-sundays-cafe-run"],
-    ["黄山", "2027-06-06-huangshan"],
-    ["🏍️🏍️🏍️", "2027-06-06-ride"],
-    ['../"a"\r\nb', "2027-06-06-a-b"],
+    ["Sunday's café run 🏍️", "sundays-cafe-run"],
+    ["黄山", "huangshan"],
+    ["🏍️🏍️🏍️", "ride"],
+    ['../"a"\r\nb', "a-b"],
   ])("are plain for %j", (title, stem) => {
-    expect(fileStemOf(viewOf({ title }))).toBe(stem);
+    expect(fileStemOf(title)).toBe(stem);
   });
 });

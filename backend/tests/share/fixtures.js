@@ -45,6 +45,7 @@ export function rideOf({ places, pointsPerLeg = 200, ...fields } = {}) {
       along[(i + 1) * pointsPerLeg] - along[i * pointsPerLeg],
     ),
     durationSeconds: 1800,
+    roads: [],
   }));
   const createdAt = toIso(KICKOFF - 20 * DAY);
   return {
@@ -55,6 +56,7 @@ export function rideOf({ places, pointsPerLeg = 200, ...fields } = {}) {
     title: "Sunday run",
     notes: "",
     kickoffAt: toIso(KICKOFF),
+    meetMinutes: 0,
     timezone: "Europe/Isle_of_Man",
     zone: zoneOf("Europe/Isle_of_Man", createdAt, KICKOFF + 15 * DAY),
     startPoint: places[0],

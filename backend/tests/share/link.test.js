@@ -74,9 +74,7 @@ describe("the page", () => {
     await bodyOf(
       organizer.patch(`/rides/${ride.id}`, { kickoffAt, stops: [PLACES.peel] }),
     );
-    expect(await pageOf(ride)).toContain(
-      "Updated Thu 09:15: leaves 10:15, was 09:15; the route changed, download the GPX again",
-    );
+    expect(await pageOf(ride)).toContain("Now leaves 10:15, was 09:15");
     await bodyOf(organizer.post(`/rides/${ride.id}/cancel`, { reason: "Fog" }));
     expect(await pageOf(ride)).toMatch(/"og:title" content="Canceled: .*Fog/s);
     const calendar = await bodyOf(server.guest.get(`${pathOf(ride)}/ride.ics`));

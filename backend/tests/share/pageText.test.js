@@ -118,9 +118,9 @@ describe("changes", () => {
   it("say when and what, with a date once a weekday is not enough", async () => {
     const rerouted = { at: toIso(SATURDAY_EVENING - 8 * DAY), route: true };
     const { text } = await pageOf({ changes: [moved, rerouted] });
-    expect(text).toContain("Updated Sat 18:40: leaves 09:15, was 08:15");
+    expect(text).toContain("Now leaves 09:15, was 08:15 Updated Sat 18:40");
     expect(text).toContain(
-      "Updated Fri 28 May 18:40: the route changed, download the GPX again",
+      "The route changed: download the GPX again Updated Fri 28 May, 18:40",
     );
   });
 

@@ -1,6 +1,7 @@
 import sharp from "sharp";
 import { decodePolyline, nearestOnLine, resample } from "#rules";
-import { BASE_LAYERS, MAX_TILE_ZOOM } from "../../src/modules/map/services.js";
+import { BASE_LAYERS } from "../../src/modules/map/services.js";
+import { MAX_TILE_ZOOM } from "../../src/region/tiles.js";
 import { isInside, overlaps } from "../../src/modules/share/pictures/boxes.js";
 import {
   frameAround,

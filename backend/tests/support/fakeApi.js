@@ -85,10 +85,10 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
 
   async function save(ride, { revision, kickoffLocal, kickoffAt, ...fields }) {
     if ((revision ?? ride.revision) !== ride.revision) fail(409, "staleEdit");
-    const next = { ...ride, ...fields };
-    const { polyline, points, closures, ...route } = await routing.plan({
-      points: rules.pointsOfRide(next),
-    });
+    const plan = rules.planOfRide({ ...ride, ...fields });
+    const next = { ...ride, ...fields, ...rules.rideFieldsOfPlan(plan) };
+    const { points } = plan;
+    const { polyline, closures, ...route } = await routing.route(plan);
     const kickoff = kickoffOf({ kickoffAt, kickoffLocal }, route.timezone);
     if (kickoff !== undefined && iso(kickoff) !== ride.kickoffAt) {
       refuse(rules.whyNotKickoff(kickoff, clock.now()));
@@ -115,13 +115,8 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
     return {
       ...{ id: randomUUID(), organizer, organizerId: organizer.id, shareSlug },
       ...{ shareUrl: `${url}/r/${shareSlug}`, revision: 0, createdAt: iso() },
-      ...{
-        notes: "",
-        stops: [],
-        shapingPoints: [],
-        style: "fastest",
-        avoid: [],
-      },
+      ...{ notes: "", stops: [], audience: "nearby", meetMinutes: 0 },
+      ...{ host: null, requestId: null },
       ...{ changes: [], attendees: new Set(), sample: false },
       ...{ canceledAt: null, cancelReason: null },
     };
@@ -134,6 +129,7 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
       query: { lat, lng, radiusKm = rules.DEFAULT_RADIUS_KM },
     }) => ({
       rides: upcoming(rides)
+        .filter((ride) => ride.audience === "nearby")
         .map((ride) => ({
           ...cardOf(ride),
           distanceFromMeters: Math.round(

@@ -2,7 +2,7 @@ import path from "node:path";
 import importRegion from "../../scripts/region/importRegion.js";
 import OsmWriter from "../../scripts/region/osm/OsmWriter.js";
 import { pointOf } from "../../scripts/region/sample/geography.js";
-import { currentRegionDir } from "../../src/lib/regionFiles.js";
+import { currentRegionDir } from "../../src/region/files.js";
 
 /** A point some kilometres east and north of the made-up origin. */
 export const km = (east, north) => pointOf([east, north]);

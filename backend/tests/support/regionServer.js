@@ -1,4 +1,4 @@
-import { openRegion } from "../../src/lib/region.js";
+import { openRegion } from "../../src/region/open.js";
 import { bodyOf } from "./client.js";
 import { testRegionDir } from "./regions.js";
 import { startTestServer } from "./testServer.js";

@@ -2,13 +2,15 @@ import {
   existsSync,
   mkdirSync,
   mkdtempSync,
+  readFileSync,
   renameSync,
   rmSync,
 } from "node:fs";
 import path from "node:path";
 import { ROOT, hashFiles } from "../../../scripts/hashFiles.js";
 import importRegion from "../../scripts/region/importRegion.js";
-import { currentRegionDir } from "../../src/lib/regionFiles.js";
+import { currentRegionDir } from "../../src/region/files.js";
+import { digestOf } from "../../src/utils/ids.js";
 import { sharedFile } from "./needs.js";
 
 export { SAMPLE_PLACES } from "../../scripts/region/sample/geography.js";
@@ -16,12 +18,14 @@ export { SAMPLE_PLACES } from "../../scripts/region/sample/geography.js";
 const CACHE = path.join(
   ROOT,
   "node_modules/.cache/test-regions",
+  // All that lint lets the importer reach, and the libraries that it runs on.
   hashFiles([
     "backend/scripts/region",
-    "backend/src/modules/places",
-    "backend/src/modules/map/layers.js",
-    "backend/src/modules/routing/ridingTime.js",
-    "backend/src/lib/valhallaConfig.js",
+    "backend/src/region",
+    "backend/src/utils",
+    "backend/src/lib/timeZones.js",
+    "rules",
+    "package-lock.json",
   ]),
 );
 
@@ -31,22 +35,25 @@ export const EXTRACTS = [
   "andorra",
   "anhui",
   "harrisburg",
+  "rutland",
 ];
 
 export const sourceOf = (name) =>
   sharedFile(
-    name === "cases" ? "cases/roads.osm.pbf" : `data/osm/${name}.osm.pbf`,
+    name.startsWith("cases")
+      ? `${name}/roads.osm.pbf`
+      : `data/osm/${name}.osm.pbf`,
   );
 
-/** The folder of "sample", "cases" or an extract, imported once for each version of the importer. */
+/** The folder of "sample", an extract or a folder of cases, imported once for each version of it and the importer. */
 export async function testRegionDir(name) {
-  const dataDir = path.join(CACHE, name);
+  const source = name === "sample" ? undefined : sourceOf(name);
+  const version = source ? digestOf(readFileSync(source)).slice(0, 8) : "";
+  const dataDir = path.join(CACHE, `${path.basename(name)}.${version}`);
   if (!existsSync(dataDir)) {
     mkdirSync(CACHE, { recursive: true });
     const draft = mkdtempSync(`${dataDir}-`);
-    await importRegion(draft, {
-      source: name === "sample" ? undefined : sourceOf(name),
-    });
+    await importRegion(draft, { source });
     try {
       renameSync(draft, dataDir);
     } catch {

@@ -22,10 +22,11 @@ function legsOf(points) {
   return stops.slice(1).map((meters, i) => ({
     distanceMeters: Math.round(meters - stops[i]),
     durationSeconds: Math.round((meters - stops[i]) / METERS_A_SECOND),
+    roads: [],
   }));
 }
 
-async function plan({ points }) {
+async function route({ points }) {
   const pointIndex = points.findIndex((point) => isSamePlace(point, AT_SEA));
   if (pointIndex >= 0) {
     throw unroutable("noRoute", { pointIndex, reason: "noRoadNear" });
@@ -40,11 +41,11 @@ async function plan({ points }) {
     distanceMeters: total("distanceMeters"),
     durationSeconds: total("durationSeconds"),
     legs,
-    points: points.map((point, lineIndex) => ({
-      ...point,
-      ...(!point.shaping && { name: point.name || "Dropped pin" }),
+    marks: Array.from(distancesAlong(points), (meters, lineIndex) => ({
       lineIndex,
+      meters: Math.round(meters),
     })),
+    cues: [],
     warnings: [],
     closures: [],
     bendShare: 0,
@@ -54,14 +55,21 @@ async function plan({ points }) {
 }
 
 async function preview(request) {
-  const { closures, ...route } = await plan(request);
+  const { closures, cues, ...reply } = await route(request);
   const now = Date.now();
-  return { ...route, zone: zoneOf(route.timezone, now, now + 200 * DAY) };
+  const points = request.points.map((point, lineIndex) => ({
+    ...point,
+    ...(!point.shaping && { name: point.name || "Dropped pin" }),
+    lineIndex,
+  }));
+  const zone = zoneOf(reply.timezone, now, now + 200 * DAY);
+  return { ...reply, points, zone };
 }
 
 /** The routing service's shapes, with straight lines for roads. */
 export const createStraightLineRouting = () => ({
-  plan,
+  route,
   preview,
   warningsOn: async ({ warnings }) => warnings,
+  withDirections: async () => null,
 });

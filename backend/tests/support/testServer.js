@@ -13,7 +13,10 @@ export const removeDir = (dir) => rm(dir, { recursive: true, force: true });
 // With no region there is nothing to search or draw, and roads are straight.
 const withoutRegion = () => ({
   routing: createStraightLineRouting(),
-  places: {},
+  places: { settlementAt: () => null },
+  along: {},
+  fitting: {},
+  suggestions: {},
   map: {
     info: { id: "none", name: "None", bounds: [0, 0, 0, 0], sample: false },
     libraryUrl: "/map/lib/none",
@@ -46,9 +49,11 @@ export async function startTestServer(options = {}) {
     region: region ?? {},
     overrides: { ...(!region && withoutRegion()), ...overrides },
     logger: recordingLogger(logs),
-    mailer: env.SMTP_URL
-      ? undefined
-      : { isLocal: true, send: async (mail) => mails.push(mail) },
+    mailer:
+      options.mailer ??
+      (env.SMTP_URL
+        ? undefined
+        : { isLocal: true, send: async (mail) => mails.push(mail) }),
   });
 
   const lastCodeFor = (email) =>

@@ -1,48 +1,42 @@
 import {
   MESSAGES,
-  changeText,
-  formatWeekdayClock,
-  isUpcoming,
-  rideStatus,
+  formatRecent,
+  isLive,
+  newsOf,
+  newsText,
+  progressOf,
 } from "#rules";
 import Banner from "@/components/shared/Banner";
-
-export const updatedText = (change, zone) =>
-  `Updated ${formatWeekdayClock(change.at, zone)}: ${changeText(change, zone)}`;
+import { READER } from "@/config/reader";
 
 function statusBanner(ride, now) {
-  if (ride.canceledAt) {
-    return {
-      tone: "danger",
-      icon: "close-circle-outline",
-      title: MESSAGES.rideCanceled,
-      text: ride.cancelReason,
-    };
-  }
-  if (!isUpcoming(ride, now)) {
-    const over = rideStatus(ride, now) === "completed";
-    return {
-      tone: "success",
-      icon: "flag-outline",
-      title: over ? "This ride is over" : MESSAGES.rideStarted,
-    };
-  }
-  const latest = ride.changes?.[0];
-  return (
-    latest && {
-      tone: "caution",
-      icon: "create-outline",
-      text: updatedText(latest, ride.zone),
-    }
-  );
+  const { phase, label, text } = progressOf(ride, now, READER);
+  if (phase === "upcoming") return null;
+  return phase === "canceled"
+    ? {
+        tone: "danger",
+        icon: "close-circle-outline",
+        title: MESSAGES.rideCanceled,
+        text: ride.cancelReason,
+      }
+    : { tone: "success", icon: "flag-outline", title: label, text };
 }
 
-/** Whether the ride is on, its latest change, and whether it is only a sample. */
+/** How far the ride has got, what has changed, and whether it is only a sample. */
 export default function RideBanners({ ride, now }) {
   const status = statusBanner(ride, now);
+  const news = isLive(ride, now) ? newsOf(ride, READER) : [];
   return (
     <>
       {status && <Banner {...status} />}
+      {news.length > 0 && (
+        <Banner
+          tone="caution"
+          icon="create-outline"
+          title={`Updated ${formatRecent(ride.changes[0].at, now, ride.zone, READER)}`}
+          text={news.map(newsText).join("\n")}
+        />
+      )}
       {ride.sample && (
         <Banner
           icon="flask-outline"

@@ -2,6 +2,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { finishText, formatKickoff, isUpcoming } from "#rules";
 import DateTile from "@/components/ride/DateTile";
 import Fact from "@/components/shared/Fact";
+import { READER } from "@/config/reader";
 import { colors, space, type } from "@/constants/theme";
 
 export default function RideHeading({ ride, now }) {
@@ -13,10 +14,10 @@ export default function RideHeading({ ride, now }) {
           {ride.title}
         </Text>
         <Text style={styles.kickoff}>
-          {formatKickoff(ride.kickoffAt, ride.zone)}
+          {formatKickoff(ride.kickoffAt, ride.zone, READER)}
         </Text>
         <Fact icon="location-outline" text={`From ${ride.startPoint.name}`} />
-        <Fact icon="flag-outline" text={finishText(ride)} />
+        <Fact icon="flag-outline" text={finishText(ride, READER)} />
         <Fact
           icon="person-outline"
           text={`Organized by ${ride.organizer.displayName}`}

@@ -16,7 +16,6 @@ import {
   frameOf,
   framePadding,
   liftFor,
-  linesOf,
 } from "./canvasLook";
 import { answerHold, answerTap } from "./mapTouches";
 import useUncover from "./useUncover";
@@ -121,7 +120,7 @@ export default function RouteCanvas(props) {
 
   const lines = useMemo(
     () =>
-      linesOf(drawing).map((layer) => ({
+      drawing.strokes.map((layer) => ({
         ...layer,
         line: layer.line.map(toCoordinate),
       })),
@@ -174,10 +173,7 @@ export default function RouteCanvas(props) {
               tappable={false}
               accessible={false}
             >
-              <DirectionArrow
-                bearing={arrow.bearing}
-                color={drawing.lineColor}
-              />
+              <DirectionArrow bearing={arrow.bearing} color={colors.primary} />
             </Marker>
           ))}
         {spots.map((spot) => (

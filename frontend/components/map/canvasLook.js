@@ -1,19 +1,6 @@
-const LINE_WIDTH = 5;
-const CASING_WIDTH = 9;
 export const DIMMED_OPACITY = 0.35;
 export const CREDIT_HEIGHT = 20;
 export const NO_INSETS = { top: 0, bottom: 0 };
-
-/** The lines to draw, bottom first, as `{line, color, width}`. */
-export const linesOf = ({ line, casingColor, lineColor, stretches }) =>
-  [
-    { line, color: casingColor, width: CASING_WIDTH },
-    { line, color: lineColor, width: LINE_WIDTH },
-    // Warnings come gravest first, and a closure must not lie under a toll.
-    ...stretches
-      .map((stretch) => ({ ...stretch, width: LINE_WIDTH }))
-      .reverse(),
-  ].filter((layer) => layer.line.length > 1);
 
 /** Room for a marker around a framed route. */
 const MARGIN = 32;

@@ -7,7 +7,7 @@ import Icon from "@/components/shared/Icon";
 import Loading from "@/components/shared/Loading";
 import Segments from "@/components/shared/Segments";
 import Touchable from "@/components/shared/Touchable";
-import { UNITS } from "@/config/units";
+import { READER } from "@/config/reader";
 import { colors, size, space, type } from "@/constants/theme";
 import Panel from "./Panel";
 
@@ -26,10 +26,10 @@ const whereText = ({ alongMeters, offMeters, detail }) =>
   [
     alongMeters < AT_THE_START_METERS
       ? "At the start"
-      : `${formatDistance(alongMeters, UNITS)} in`,
+      : `${formatDistance(alongMeters, READER)} in`,
     detail.split(" · ")[1],
     offMeters > AT_THE_ROADSIDE_METERS &&
-      `${formatDistance(offMeters, UNITS)} off`,
+      `${formatDistance(offMeters, READER)} off`,
   ]
     .filter(Boolean)
     .join(" · ");

@@ -4,12 +4,12 @@ import Button from "@/components/shared/Button";
 import Icon from "@/components/shared/Icon";
 import Loading from "@/components/shared/Loading";
 import Row from "@/components/shared/Row";
-import { UNITS } from "@/config/units";
+import { READER } from "@/config/reader";
 import { colors } from "@/constants/theme";
 import Panel from "./Panel";
 
 const departureText = ({ distanceMeters, place }) =>
-  `Leaves the file's line for ${formatDistance(distanceMeters, UNITS)}${place ? ` near ${place}` : ""}`;
+  `Leaves the file's line for ${formatDistance(distanceMeters, READER)}${place ? ` near ${place}` : ""}`;
 
 /** How a GPX import went: `outcome` is `{loading}`, `{error}` or `{report}`. */
 export default function ImportPanel({

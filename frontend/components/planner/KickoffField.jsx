@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from "react-native";
 import { finishText, formatKickoff } from "#rules";
+import { READER } from "@/config/reader";
 import { colors, space, type } from "@/constants/theme";
 import KickoffPicker from "./KickoffPicker";
 
@@ -15,7 +16,8 @@ export default function KickoffField({ value, ride, error, onChange }) {
         </Text>
       ) : (
         <Text style={type.detail}>
-          {formatKickoff(ride.kickoffAt, ride.zone)} · {finishText(ride)}
+          {formatKickoff(ride.kickoffAt, ride.zone, READER)} ·{" "}
+          {finishText(ride, READER)}
         </Text>
       )}
     </View>

@@ -3,14 +3,13 @@ import {
   curvinessOf,
   formatDistance,
   formatDuration,
-  fuelGapText,
-  warningText,
+  cautionsOf as cautionsOfRoute,
 } from "#rules";
-import { UNITS } from "@/config/units";
+import { READER } from "@/config/reader";
 
 /** "42 km · 51 min", of a route or a leg. */
 export const lengthText = ({ distanceMeters, durationSeconds }) =>
-  `${formatDistance(distanceMeters, UNITS)} · ${formatDuration(durationSeconds)}`;
+  `${formatDistance(distanceMeters, READER)} · ${formatDuration(durationSeconds)}`;
 
 /** "Curvy (18%)" */
 export function curvinessText({ bendShare }) {
@@ -28,18 +27,12 @@ export function progressText({ status, route, error }) {
 }
 
 /** A route's warnings as `{text, isClosure, row?, fromIndex?, toIndex?}`, closures first. */
-export function cautionsOf({ warnings, fuelGaps }) {
-  const cautions = [
-    ...warnings.map((warning, row) => ({
+export const cautionsOf = ({ warnings, fuelGaps }) =>
+  cautionsOfRoute({ warnings, fuelGaps }, READER, Infinity).map(
+    ({ kind, text, warnings: [warning] }) => ({
       ...warning,
-      row,
-      text: warningText(warning, UNITS),
-      isClosure: warning.kind === "closed",
-    })),
-    ...fuelGaps.map((gap) => ({ text: fuelGapText(gap, UNITS) })),
-  ];
-  return [
-    ...cautions.filter(({ isClosure }) => isClosure),
-    ...cautions.filter(({ isClosure }) => !isClosure),
-  ];
-}
+      row: warning && warnings.indexOf(warning),
+      text,
+      isClosure: kind === "closed",
+    }),
+  );

@@ -3,26 +3,20 @@ import {
   formatDistance,
   formatDuration,
   formatKickoff,
-  isUpcoming,
-  rideStatus,
+  progressOf,
 } from "#rules";
 import Card from "@/components/shared/Card";
 import Fact from "@/components/shared/Fact";
 import Tag from "@/components/shared/Tag";
 import Touchable from "@/components/shared/Touchable";
-import { UNITS } from "@/config/units";
+import { READER } from "@/config/reader";
 import { colors, space, type } from "@/constants/theme";
 import DateTile from "./DateTile";
 
-const NOT_UPCOMING = {
-  canceled: { label: "Canceled", tone: "danger" },
-  completed: { label: "Completed", tone: "success" },
-  scheduled: { label: "Started", tone: "success" },
-};
-
 /** `away` says how far off the start is, such as "12 km away". */
 export default function RideCard({ ride, now, away, onPress }) {
-  const upcoming = isUpcoming(ride, now);
+  const { phase, label } = progressOf(ride, now);
+  const upcoming = phase === "upcoming";
   return (
     <Touchable onPress={onPress}>
       <Card>
@@ -31,7 +25,7 @@ export default function RideCard({ ride, now, away, onPress }) {
           <View style={styles.words}>
             <Text style={type.heading}>{ride.title}</Text>
             <Text style={styles.kickoff}>
-              {formatKickoff(ride.kickoffAt, ride.zone)}
+              {formatKickoff(ride.kickoffAt, ride.zone, READER)}
             </Text>
             <Text style={type.detail}>
               {[`From ${ride.startPoint.name}`, away]
@@ -43,14 +37,16 @@ export default function RideCard({ ride, now, away, onPress }) {
         <View style={styles.facts}>
           <Fact
             icon="trail-sign-outline"
-            text={formatDistance(ride.distanceMeters, UNITS)}
+            text={formatDistance(ride.distanceMeters, READER)}
           />
           <Fact
             icon="time-outline"
             text={formatDuration(ride.durationSeconds)}
           />
           <Fact icon="people-outline" text={`${ride.goingCount} going`} />
-          {!upcoming && <Tag {...NOT_UPCOMING[rideStatus(ride, now)]} />}
+          {!upcoming && (
+            <Tag label={label} tone={ride.canceledAt ? "danger" : "success"} />
+          )}
           {ride.sample && <Tag label="Sample" tone="caution" />}
         </View>
       </Card>

@@ -1,6 +1,6 @@
 import { curvinessOf, formatDistance, formatDuration } from "#rules";
 import Figures from "@/components/shared/Figures";
-import { UNITS } from "@/config/units";
+import { READER } from "@/config/reader";
 import { type } from "@/constants/theme";
 
 export default function RouteFigures({ ride }) {
@@ -11,7 +11,7 @@ export default function RouteFigures({ ride }) {
       figures={[
         {
           label: "Distance",
-          value: formatDistance(ride.distanceMeters, UNITS),
+          value: formatDistance(ride.distanceMeters, READER),
         },
         { label: "Riding time", value: formatDuration(ride.durationSeconds) },
         { label, value: `${percent}%` },

@@ -1,35 +1,31 @@
 import { StyleSheet, View } from "react-native";
-import { darknessText, fuelGapText, warningText } from "#rules";
+import { cautionsOf } from "#rules";
 import Banner from "@/components/shared/Banner";
-import { UNITS } from "@/config/units";
+import { READER } from "@/config/reader";
 import { space } from "@/constants/theme";
 
 const ICONS = {
   closed: "remove-circle-outline",
   ferry: "boat-outline",
   toll: "cash-outline",
+  ford: "water-outline",
+  fuel: "speedometer-outline",
+  dark: "moon-outline",
 };
 
 /** Road warnings, long gaps between fuel, and a finish in the dark once there is a kickoff. */
 export default function RouteWarnings({ ride }) {
-  const darkness = ride.kickoffAt && darknessText(ride);
-  const banners = [
-    ...(ride.warnings ?? []).map((warning) => ({
-      tone: warning.kind === "closed" ? "danger" : "caution",
-      icon: ICONS[warning.kind],
-      text: warningText(warning, UNITS),
-    })),
-    ...(ride.fuelGaps ?? []).map((gap) => ({
-      icon: "speedometer-outline",
-      text: fuelGapText(gap, UNITS),
-    })),
-    ...(darkness ? [{ icon: "moon-outline", text: darkness }] : []),
-  ];
-  if (banners.length === 0) return null;
+  const cautions = cautionsOf(ride, READER);
+  if (cautions.length === 0) return null;
   return (
     <View style={styles.list}>
-      {banners.map((banner, index) => (
-        <Banner key={index} tone="caution" {...banner} />
+      {cautions.map(({ kind, text }, index) => (
+        <Banner
+          key={index}
+          tone={kind === "closed" ? "danger" : "caution"}
+          icon={ICONS[kind]}
+          text={text}
+        />
       ))}
     </View>
   );

@@ -1,30 +1,31 @@
 import { StyleSheet, Text, View } from "react-native";
 import {
   drawingOf,
-  formatClockAfter,
-  formatDistance,
-  formatDuration,
+  formatMinutes,
+  legTextsOf,
   placesOfRide,
+  rideClockOf,
   timetableOf,
 } from "#rules";
-import { UNITS } from "@/config/units";
+import { READER } from "@/config/reader";
 import { colors, radius, space, type } from "@/constants/theme";
 
 const MARKER = 24;
 
-const legText = ({ distanceMeters, durationSeconds }) =>
-  `${formatDistance(distanceMeters, UNITS)} · ${formatDuration(durationSeconds)}`;
+const legText = ({ distance, duration, roads }) =>
+  [distance, duration, roads].filter(Boolean).join(" · ");
 
 /** The start, each stop and the finish, lettered as on the map. It needs a kickoff. */
 export default function Timetable({ ride }) {
   const rows = timetableOf(ride);
   const { markers } = drawingOf({ points: placesOfRide(ride) });
-  const clock = (time) => formatClockAfter(time, ride.kickoffAt, ride.zone);
+  const clock = rideClockOf(ride, READER);
+  const legs = legTextsOf(ride.legs, READER);
   return (
     <View role="list">
       {rows.map(({ place, arriveAt, leaveAt }, index) => {
         const marker = markers[index] ?? markers[0];
-        const onward = rows[index + 1]?.leg;
+        const onward = legs[index];
         return (
           <View key={index} role="listitem" style={styles.row}>
             <View aria-hidden style={styles.rail}>
@@ -42,7 +43,7 @@ export default function Timetable({ ride }) {
               </View>
               {place.pauseMinutes > 0 && (
                 <Text style={styles.pause}>
-                  {formatDuration(place.pauseMinutes * 60)} pause, leave{" "}
+                  {formatMinutes(place.pauseMinutes)} pause, leave{" "}
                   {clock(leaveAt)}
                 </Text>
               )}

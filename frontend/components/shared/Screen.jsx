@@ -7,65 +7,70 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, size, space, type } from "@/constants/theme";
+import Frame from "./Frame";
 import IconButton from "./IconButton";
 
 /**
  * A centred title over a scrolling column, with `footer` pinned above the
- * keyboard. With `scroll` off, the children fill the screen themselves.
+ * keyboard. With `scroll` off, the children fill the screen themselves. In a
+ * wide window, give it a `map` to stand beside.
  */
 export default function Screen({
   title,
   subtitle,
   action,
   footer,
+  map,
   scroll = true,
   onBack,
   children,
 }) {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, { paddingTop: insets.top + space.md }]}>
-        <View style={styles.side}>
-          {onBack ? (
-            <IconButton icon="chevron-back" label="Back" onPress={onBack} />
-          ) : null}
+    <Frame map={map}>
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <View style={[styles.header, { paddingTop: insets.top + space.md }]}>
+          <View style={styles.side}>
+            {onBack ? (
+              <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+            ) : null}
+          </View>
+          <View style={styles.titles}>
+            <Text
+              role="heading"
+              aria-level={1}
+              style={[type.title, styles.centered]}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text style={[type.detail, styles.centered]}>{subtitle}</Text>
+            ) : null}
+          </View>
+          <View style={styles.side}>{action}</View>
         </View>
-        <View style={styles.titles}>
-          <Text
-            role="heading"
-            aria-level={1}
-            style={[type.title, styles.centered]}
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
           >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text style={[type.detail, styles.centered]}>{subtitle}</Text>
-          ) : null}
-        </View>
-        <View style={styles.side}>{action}</View>
-      </View>
-      {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.body}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        children
-      )}
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            { paddingBottom: Math.max(insets.bottom, space.md) },
-          ]}
-        >
-          <View style={styles.footerColumn}>{footer}</View>
-        </View>
-      ) : null}
-    </KeyboardAvoidingView>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              { paddingBottom: Math.max(insets.bottom, space.md) },
+            ]}
+          >
+            <View style={styles.footerColumn}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </Frame>
   );
 }
 

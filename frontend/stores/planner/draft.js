@@ -8,21 +8,14 @@ import {
   clipText,
   fromLocalText,
   isLocalText,
-  pointsOfRide,
-  rideFieldsOfPoints,
+  optionsOf,
+  planOfRide,
+  rideFieldsOfPlan,
   toLocalText,
   wallClock,
   whyNotKickoff,
 } from "#rules";
-import {
-  NO_POINTS,
-  isLoop,
-  nameOf,
-  nameUnnamed,
-  pointsFrom,
-  shapingOf,
-  stopsOf,
-} from "./points";
+import { NO_POINTS, isLoop, nameOf, nameUnnamed, pointsFrom } from "./points";
 
 // A draft is a `plan` (`{points, style, avoid, title?}`) with its undo history, and the
 // fields of step 2. `title` and `kickoffLocal` are null until the rider sets
@@ -32,7 +25,7 @@ import {
 const UNDO_STEPS = 100;
 const USUAL_KICKOFF = "09:00";
 
-export const EMPTY_PLAN = { points: NO_POINTS, style: "fastest", avoid: [] };
+export const EMPTY_PLAN = { points: NO_POINTS, ...optionsOf({}) };
 
 export const NO_HISTORY = { past: [], future: [], run: null };
 
@@ -47,15 +40,15 @@ export const emptyDraft = (requestId) => ({
   unanswered: null,
 });
 
-export const planOfRide = (ride) => ({
-  points: pointsFrom(pointsOfRide(ride)),
-  style: ride.style,
-  avoid: ride.avoid,
+/** Any plan, ready to edit. */
+export const editablePlanOf = (plan) => ({
+  points: pointsFrom(plan.points),
+  ...optionsOf(plan),
 });
 
 const copyOf = (ride, requestId) => ({
   ...emptyDraft(requestId),
-  plan: planOfRide(ride),
+  plan: editablePlanOf(planOfRide(ride)),
   title: ride.title,
   kickoffLocal: toLocalText(ride.kickoffAt, ride.zone),
   notes: ride.notes,
@@ -90,14 +83,6 @@ export const hasSameContent = (a, b) =>
   ["plan", "title", "kickoffLocal", "notes"].every((field) =>
     isSame(a[field], b[field]),
   );
-
-/** The limit that a plan breaks, as a message, or null. */
-export function whyNotPlan({ points }) {
-  if (stopsOf(points).length > LIMITS.stops) return MESSAGES.tooManyStops;
-  return shapingOf(points).length > LIMITS.shapingPoints
-    ? MESSAGES.tooManyShapingPoints
-    : null;
-}
 
 /**
  * One undoable step. Steps in a row that name the same `run`, such as the
@@ -208,9 +193,7 @@ export const rideBodyOf = (draft, route) => ({
   title: titleOf(draft),
   notes: draft.notes,
   ...(setsKickoff(draft, route) && { kickoffLocal: draft.kickoffLocal }),
-  ...rideFieldsOfPoints(draft.plan.points),
-  style: draft.plan.style,
-  avoid: draft.plan.avoid,
+  ...rideFieldsOfPlan(draft.plan),
   requestId: draft.requestId,
   ...(draft.original && { revision: draft.original.revision }),
 });
@@ -218,6 +201,6 @@ export const rideBodyOf = (draft, route) => ({
 /** The draft in a ride's shape, for the parts that show a ride. */
 export const previewOf = (draft, route) => ({
   ...route,
-  ...rideFieldsOfPoints(draft.plan.points),
+  ...rideFieldsOfPlan(draft.plan),
   kickoffAt: kickoffOf(draft, route.zone) ?? null,
 });

@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { whyNotPlan } from "#rules";
 import { randomId } from "@/platform/ids";
 import { loadRide } from "@/stores/rides";
 import { showFailure } from "@/stores/toast";
@@ -7,7 +8,6 @@ import {
   draftToRepeat,
   emptyDraft,
   hasSameContent,
-  whyNotPlan,
   withPlan,
 } from "./draft";
 import { renamePoint, setPause } from "./points";

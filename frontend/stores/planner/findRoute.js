@@ -1,13 +1,15 @@
+import { lineKeyOf, planOfRide } from "#rules";
 import { fetchRoute } from "@/api/routes";
 import { loadRide } from "@/stores/rides";
-import { isSame, planOfRide } from "./draft";
-import { lineBodyOf } from "./routeRequest";
 
 /** An edited ride's own line, while its points and options are as posted. */
 async function savedRouteOf({ original, plan }) {
   const ride = await loadRide({ id: original.id });
-  if (!isSame(lineBodyOf(planOfRide(ride)), lineBodyOf(plan))) return null;
-  const points = plan.points.map((point) => ({ ...point, lineIndex: 0 }));
+  if (lineKeyOf(planOfRide(ride)) !== lineKeyOf(plan)) return null;
+  const points = plan.points.map((point, i) => ({
+    ...point,
+    ...ride.marks[i],
+  }));
   return { ...ride, polyline: ride.routePolyline, points };
 }
 

@@ -1,8 +1,7 @@
 import { LIMITS, MESSAGES, clipText } from "#rules";
 import { postGpx } from "@/api/routes";
-import { withPlan } from "./draft";
+import { editablePlanOf, withPlan } from "./draft";
 import { currentDraft, updateDraft } from "./drafts";
-import { pointsFrom } from "./points";
 
 /**
  * Replaces the plan with a file's, as one undoable step, and resolves to
@@ -15,7 +14,7 @@ export async function importGpx(file, signal) {
     throw new Error("Couldn't open that file");
   });
   const { points, style, title, ...report } = await postGpx(bytes, signal);
-  const plan = { points: pointsFrom(points), style, avoid: [] };
+  const plan = editablePlanOf({ points, style });
   if (title) plan.title = clipText(title, LIMITS.title.max);
   updateDraft((draft) => withPlan(draft, plan), requestId);
   return report;

@@ -1,4 +1,4 @@
-import { isSamePlace, metersBetween, nearestOnLine } from "#rules";
+import { isSamePlace, metersBetween, nearestOnLine, planOf } from "#rules";
 
 // A plan's points run start, stops and shaping points, destination. Each is
 // `{id, lat, lng, name?, ownName?, shaping?, pauseMinutes?}`, and either end is
@@ -33,16 +33,13 @@ const pointAt = (id, { lat, lng, name }) => ({
   ...(name && { name }),
 });
 
-/** The points of a saved ride or an imported file. */
-export const pointsFrom = (list) =>
-  list.map((source, index) =>
-    source.shaping
-      ? { id: index + 1, lat: source.lat, lng: source.lng, shaping: true }
-      : {
-          ...pointAt(index + 1, source),
-          ...(source.pauseMinutes && { pauseMinutes: source.pauseMinutes }),
-        },
-  );
+/** The points of a plan, each with an id. */
+export const pointsFrom = (points) =>
+  planOf({ points }).points.map(({ pauseMinutes, ...point }, index) => ({
+    id: index + 1,
+    ...point,
+    ...(pauseMinutes && { pauseMinutes }),
+  }));
 
 /** Changes one point. A loop's start and finish change as one. */
 function change(points, index, changed) {

@@ -1,15 +1,6 @@
-import { toIso } from "#rules";
+import { linePlanOf, toIso } from "#rules";
 import { kickoffOf } from "./draft";
 import { hasEnds, lacksLoopStop } from "./points";
-
-const positionOf = ({ lat, lng, shaping }) => ({ lat, lng, shaping });
-
-/** All that decides a plan's line. Names, pauses and dates never move it. */
-export const lineBodyOf = ({ points, style, avoid }) => ({
-  points: points.map(positionOf),
-  style,
-  avoid,
-});
 
 /**
  * What to ask `POST /route` for a draft, or null when it has no route yet.
@@ -19,14 +10,14 @@ export const lineBodyOf = ({ points, style, avoid }) => ({
 export function requestOf(draft, zone) {
   const { points } = draft.plan;
   if (!hasEnds(points) || lacksLoopStop(points)) return null;
-  const line = lineBodyOf(draft.plan);
+  const line = linePlanOf(draft.plan);
   const kickoff = zone && kickoffOf(draft, zone);
   const body = kickoff
     ? {
         ...line,
-        points: points.map((point) => ({
-          ...positionOf(point),
-          pauseMinutes: point.pauseMinutes,
+        points: line.points.map((point, i) => ({
+          ...point,
+          pauseMinutes: points[i].pauseMinutes,
         })),
         kickoffAt: toIso(kickoff),
       }

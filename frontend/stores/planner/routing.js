@@ -1,4 +1,5 @@
 import { create } from "zustand";
+import { linePlanOf } from "#rules";
 import { fetchPlacesAlong } from "@/api/routes";
 import { useNetworkStore } from "@/stores/network";
 import { currentRider, useSessionStore } from "@/stores/session";
@@ -6,7 +7,7 @@ import { currentDraft, useDraftStore } from "./drafts";
 import { findRoute } from "./findRoute";
 import { giveName, lookUpNames } from "./pinNames";
 import { lacksLoopStop } from "./points";
-import { lineBodyOf, requestOf } from "./routeRequest";
+import { requestOf } from "./routeRequest";
 
 /**
  * What came back: the last `answer` (`{requestId, key, lineKey, route}`) and
@@ -97,4 +98,4 @@ export function watchRoute() {
 }
 
 export const findPlacesAlong = (signal) =>
-  fetchPlacesAlong(lineBodyOf(currentDraft().plan), signal);
+  fetchPlacesAlong(linePlanOf(currentDraft().plan), signal);

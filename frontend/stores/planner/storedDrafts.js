@@ -1,28 +1,17 @@
 import Joi from "joi";
-import { AVOIDABLE, FIELDS, ROUTE_STYLES } from "#rules";
+import { PLAN_OPTION_KEYS, optionsOf, pointSchema, whyNotPlan } from "#rules";
 import { readStored, writeStored } from "@/platform/storage";
-import { NO_HISTORY, whyNotPlan } from "./draft";
+import { NO_HISTORY } from "./draft";
 
 const KEY = "drafts";
 
-const point = Joi.object({
+const point = pointSchema.keys({
   id: Joi.number().integer().required(),
-  lat: FIELDS.lat.required(),
-  lng: FIELDS.lng.required(),
-  name: FIELDS.placeName,
   ownName: Joi.boolean(),
-  shaping: Joi.boolean(),
-  pauseMinutes: FIELDS.pauseMinutes,
 });
 
-function isSound(points) {
-  const ends = [points[0], points[points.length - 1]];
-  return (
-    points.slice(1, -1).every(Boolean) &&
-    !ends.some((end) => end?.shaping) &&
-    !whyNotPlan({ points })
-  );
-}
+const isSound = (points) =>
+  points.slice(1, -1).every(Boolean) && !whyNotPlan({ points });
 
 const required = (keys) =>
   Joi.object(keys).fork(Object.keys(keys), (field) => field.required());
@@ -39,11 +28,7 @@ const draft = required({
       .custom((points, helpers) =>
         isSound(points) ? points : helpers.error("any.invalid"),
       ),
-    style: Joi.valid(...ROUTE_STYLES),
-    avoid: Joi.array()
-      .items(Joi.valid(...AVOIDABLE))
-      .unique(),
-  }).keys({ title: typed }),
+  }).keys({ ...PLAN_OPTION_KEYS, title: typed }),
   title: typed.allow(null),
   kickoffLocal: Joi.string()
     .pattern(/^[\d-]*T[\d:]*$/)
@@ -65,10 +50,16 @@ const draftsSchema = required({
   isEditing: Joi.boolean(),
 });
 
-/** Undo history is not stored. */
+/** Undo history is not stored, and a plan gains any option that it lacks. */
+const tidied = (each) => ({
+  ...each,
+  ...NO_HISTORY,
+  plan: { ...each.plan, ...optionsOf(each.plan) },
+});
+
 const withoutHistory = ({ fresh, edit, isEditing }) => ({
-  fresh: { ...fresh, ...NO_HISTORY },
-  edit: edit && { ...edit, ...NO_HISTORY },
+  fresh: tidied(fresh),
+  edit: edit && tidied(edit),
   isEditing: isEditing && edit !== null,
 });
 

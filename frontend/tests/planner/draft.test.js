@@ -1,5 +1,13 @@
 import fc from "fast-check";
-import { DAY, LIMITS, MESSAGES, MINUTE, check, newRideSchema } from "#rules";
+import {
+  DAY,
+  LIMITS,
+  MESSAGES,
+  MINUTE,
+  check,
+  newRideSchema,
+  whyNotPlan,
+} from "#rules";
 import {
   EMPTY_PLAN,
   comingSundayMorning,
@@ -12,7 +20,6 @@ import {
   rideBodyOf,
   titleOf,
   undo,
-  whyNotPlan,
   withPinName,
   withPlan,
 } from "@/stores/planner/draft";

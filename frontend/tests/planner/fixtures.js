@@ -28,4 +28,6 @@ export const RIDE = {
   shapingPoints: [{ lat: 54.28, lng: -4.58, leg: 1 }],
   style: "twisty",
   avoid: ["ferries"],
+  avoidRoads: [{ lat: 54.2, lng: -4.5 }],
+  noRetrace: true,
 };

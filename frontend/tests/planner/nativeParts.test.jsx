@@ -53,12 +53,12 @@ describe("the phone's map", () => {
   test("draws the line, its warning, arrows, lettered markers and the credit", () => {
     show();
     expect(propsOfAll(Polyline)).toMatchObject([
-      { strokeColor: PALETTE.ground },
-      { strokeColor: PALETTE.primary, coordinates: POINTS.map(coordinateOf) },
       {
         strokeColor: PALETTE.caution,
         coordinates: [PEEL, RAMSEY].map(coordinateOf),
       },
+      { strokeColor: PALETTE.ground },
+      { strokeColor: PALETTE.primary, coordinates: POINTS.map(coordinateOf) },
     ]);
     expect(markers()).toMatchObject([
       { accessibilityLabel: "Start: Douglas", draggable: false },
@@ -71,7 +71,7 @@ describe("the phone's map", () => {
 
   test("dims an old line and drops its arrows", () => {
     show({ dimmed: true });
-    expect(propsOfAll(Polyline)[1].strokeColor).toBe(`${PALETTE.primary}59`);
+    expect(propsOfAll(Polyline)[2].strokeColor).toBe(`${PALETTE.primary}59`);
     expect(propsOfAll(Marker)).toHaveLength(3);
   });
 

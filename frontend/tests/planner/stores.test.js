@@ -290,7 +290,7 @@ describe("an edit", () => {
     const noRoute = async () => {
       await (await lastCall(ROUTE)).refuse(422, { message: MESSAGES.noRoute });
       const read = await lastCall(`GET /rides/${RIDE.id}`);
-      await read.answer({ ...RIDE, routePolyline: "saved" });
+      await read.answer({ ...RIDE, routePolyline: "saved", marks: [] });
     };
     openEdit(RIDE);
     await noRoute();

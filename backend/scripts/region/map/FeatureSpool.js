@@ -1,5 +1,5 @@
 import { clipPolygon, clipPolyline } from "lineclip";
-import { MAX_TILE_ZOOM } from "../../../src/modules/map/layers.js";
+import { MAX_TILE_ZOOM } from "../../../src/region/tiles.js";
 import openScratchDatabase from "../scratchDatabase.js";
 import { boxOf } from "./shapes.js";
 

@@ -2,9 +2,12 @@ import path from "node:path";
 import { gzipSync } from "node:zlib";
 import { GeoJSONVT } from "@maplibre/geojson-vt";
 import { fromGeojsonVt } from "@maplibre/vt-pbf";
-import { REGION_FILES } from "../../../src/lib/regionFiles.js";
-import { MAX_TILE_ZOOM } from "../../../src/modules/map/layers.js";
-import { BLANK_TILE, tileId } from "../../../src/modules/map/tileIds.js";
+import { REGION_FILES } from "../../../src/region/files.js";
+import {
+  BLANK_TILE,
+  MAX_TILE_ZOOM,
+  tileId,
+} from "../../../src/region/tiles.js";
 import openScratchDatabase from "../scratchDatabase.js";
 import { tagsAtZoom } from "./classes.js";
 import collectFeatures from "./collectFeatures.js";

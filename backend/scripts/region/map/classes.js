@@ -1,4 +1,4 @@
-import { FIRST_ZOOM } from "../../../src/modules/map/layers.js";
+import { FIRST_ZOOM } from "../../../src/region/tiles.js";
 import { isUnpaved, roadClassOf } from "../roads/roadTags.js";
 
 const DRAWN_AS = {

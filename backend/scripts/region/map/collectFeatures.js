@@ -1,4 +1,4 @@
-import { FIRST_ZOOM, MAX_TILE_ZOOM } from "../../../src/modules/map/layers.js";
+import { FIRST_ZOOM, MAX_TILE_ZOOM } from "../../../src/region/tiles.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import readOsm from "../osm/readOsm.js";
 import { coverClassOf, lineStyleOf } from "./classes.js";

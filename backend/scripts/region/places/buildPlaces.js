@@ -1,8 +1,8 @@
 import path from "node:path";
-import { REGION_FILES } from "../../../src/lib/regionFiles.js";
-import { cellWordsOf } from "../../../src/modules/places/cells.js";
-import { foldWords, spellingsOf } from "../../../src/modules/places/folding.js";
-import { KINDS } from "../../../src/modules/places/kinds.js";
+import { REGION_FILES } from "../../../src/region/files.js";
+import { cellWordsOf } from "../../../src/region/placeCells.js";
+import { foldWords, spellingsOf } from "../../../src/region/folding.js";
+import { KINDS } from "../../../src/region/placeKinds.js";
 import openScratchDatabase from "../scratchDatabase.js";
 import collectPlaces from "./collectPlaces.js";
 

@@ -5,9 +5,9 @@ import {
   pointAlong,
   simplifyLine,
 } from "#rules";
-import { foldWords } from "../../../src/modules/places/folding.js";
-import { KINDS, isSettlement } from "../../../src/modules/places/kinds.js";
-import Settlements from "../../../src/modules/places/Settlements.js";
+import { foldWords } from "../../../src/region/folding.js";
+import { KINDS, isSettlement } from "../../../src/region/placeKinds.js";
+import Settlements from "../../../src/region/Settlements.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import readOsm from "../osm/readOsm.js";
 import { roadClassOf } from "../roads/roadTags.js";

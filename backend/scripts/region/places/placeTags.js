@@ -1,5 +1,5 @@
 import { LIMITS, clipText, tidyLine } from "#rules";
-import { isSettlement } from "../../../src/modules/places/kinds.js";
+import { isSettlement } from "../../../src/region/placeKinds.js";
 
 /** Tried in order: a kind, the tag it is read from, and that tag's values. */
 const KIND_TAGS = [

@@ -2,8 +2,8 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { graphBuilderPath } from "../../../src/lib/valhalla.js";
-import { valhallaConfig } from "../../../src/lib/valhallaConfig.js";
+import { graphBuilderPath } from "../../../src/region/valhalla.js";
+import { valhallaConfig } from "../../../src/region/valhallaConfig.js";
 import ImportError from "../ImportError.js";
 import { graphSourceOf } from "./extractRoads.js";
 

@@ -61,6 +61,13 @@ export const afterCommit = (trx, action) => {
   trx.executionPromise.then(action, () => {});
 };
 
+/** Overwrites the old rows in SQLite's log. Resolves to false when a reader still needs them. */
+export async function emptyLog(db) {
+  if (isPostgres(db)) return true;
+  const [{ busy }] = await db.raw("pragma wal_checkpoint(truncate)");
+  return !busy;
+}
+
 /** Inserts any number of rows, within both databases' limits on one statement. */
 export async function insertAll(trx, table, rows) {
   for (let from = 0; from < rows.length; from += 400) {

@@ -3,7 +3,7 @@ import pg from "pg";
 import { postgresConnection } from "./postgres.js";
 
 /**
- * Carries socket.io's rings between servers. The adapter expects a pg pool, but
+ * Carries socket.io's events between servers. The adapter expects a pg pool, but
  * it neither handles its listening connection's errors nor returns a dead one,
  * so that connection is made here, outside any pool.
  */

@@ -10,6 +10,8 @@ const WRONG_CODE = {
   message: "That code is wrong or has expired. Check it, or ask for a new one",
 };
 
+export const USES = ["db", "clock", "config", "mailer", "logger", "users"];
+
 export default function createAuthService(deps) {
   const { db, users, config } = deps;
   const codes = createCodes(deps);

@@ -1,14 +1,12 @@
 import { PRODUCT_NAME } from "#rules";
-import OPERATIONS from "./operations.js";
-import REPLIES from "./replies.js";
 
 const jsonSchemaOf = (schema) => schema["~standard"].jsonSchema.input();
 const asJson = (schema) => ({ "application/json": { schema } });
 
 const contentOf = (reply) =>
-  reply in REPLIES
-    ? asJson({ $ref: `#/components/schemas/${reply}` })
-    : { [reply]: {} };
+  reply.includes("/")
+    ? { [reply]: {} }
+    : asJson({ $ref: `#/components/schemas/${reply}` });
 
 /** Every route among a router's layers: `{method, path, needsToken, schemas}`. */
 export const endpointsOf = (layers, guards) =>
@@ -50,7 +48,7 @@ function operationOf(endpoint, [summary, reply, { status = 200, takes } = {}]) {
     : schemas.body && asJson(jsonSchemaOf(schemas.body));
   return {
     summary,
-    tags: [path.split("/")[1].replace(/^r$/, "public")],
+    tags: [path.split("/")[1].replace(/^[rp]$/, "public")],
     security: needsToken ? [{ session: [] }] : [],
     parameters: parametersOf(endpoint),
     requestBody: content && { content },
@@ -62,7 +60,7 @@ function operationOf(endpoint, [summary, reply, { status = 200, takes } = {}]) {
 }
 
 /** The OpenAPI document. Routes that only feed the map and the page are left out. */
-export function describeApi(endpoints) {
+export function describeApi(endpoints, { OPERATIONS, REPLIES }) {
   const paths = {};
   for (const endpoint of endpoints) {
     const { method, path } = endpoint;

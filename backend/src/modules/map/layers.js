@@ -1,28 +1,9 @@
-export const MAX_TILE_ZOOM = 13;
+import { FIRST_ZOOM } from "../../region/tiles.js";
 
 const WATER = "#b9dcf2";
 const LAND = "#f3f2ec";
 const INK = "#334155";
 const CASING = "#c3c9d3";
-
-/** The first zoom whose tiles hold each class of road and of settlement. */
-export const FIRST_ZOOM = {
-  motorway: 4,
-  trunk: 6,
-  primary: 7,
-  secondary: 8,
-  tertiary: 9,
-  minor: 11,
-  unpaved: 12,
-  street: 12,
-  service: 13,
-  ferry: 8,
-  city: 3,
-  town: 7,
-  village: 9,
-  suburb: 12,
-  hamlet: 12,
-};
 
 // class, colour, casing, and the width at the first zoom, at 13 and at 18
 const ROADS = [

@@ -1,8 +1,10 @@
 import { LIBRARY_VERSION } from "./library.js";
 import styleOf from "./style.js";
-import { BLANK_TILE, tileId } from "./tileIds.js";
+import { BLANK_TILE, tileId } from "../../region/tiles.js";
 
-export { BASE_LAYERS, MAX_TILE_ZOOM } from "./layers.js";
+export { BASE_LAYERS } from "./layers.js";
+
+export const USES = ["region"];
 
 export default function createMapService({ region }) {
   const { id, name, bounds, center, sample } = region.info;

@@ -1,5 +1,6 @@
 import { MAP_CREDIT } from "#rules";
-import { BASE_LAYERS, MAX_TILE_ZOOM } from "./layers.js";
+import { MAX_TILE_ZOOM } from "../../region/tiles.js";
+import { BASE_LAYERS } from "./layers.js";
 
 // With no glyph server, MapLibre draws labels in the browser's own fonts.
 const fontOf = (bold) => [

@@ -1,6 +1,6 @@
 import Joi from "joi";
 import validate from "../../middleware/validate.js";
-import { MAX_TILE_ZOOM } from "./layers.js";
+import { MAX_TILE_ZOOM } from "../../region/tiles.js";
 import { LIBRARY_FILES } from "./library.js";
 
 const index = Joi.number().integer().min(0);

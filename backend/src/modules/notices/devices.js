@@ -1,4 +1,8 @@
+import { DAY } from "#rules";
 import { digestOf } from "../../utils/ids.js";
+
+/** Nothing says that an app was deleted, so a device silent for this long holds nothing. */
+const TRUSTED_FOR_MS = 7 * DAY;
 
 /**
  * Records a device under its session, so that signing out forgets it and the
@@ -17,7 +21,10 @@ export async function saveDevice(trx, user, token, fields) {
     .merge();
 }
 
-export async function isHeldByDevice(db, userId, reminderId) {
-  const lists = await db("devices").where({ userId }).pluck("reminderIds");
+export async function isHeldByDevice(db, userId, reminderId, now) {
+  const lists = await db("devices")
+    .where({ userId })
+    .where("updatedAt", ">", now - TRUSTED_FOR_MS)
+    .pluck("reminderIds");
   return lists.some((list) => JSON.parse(list).includes(reminderId));
 }

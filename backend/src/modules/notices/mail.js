@@ -9,21 +9,23 @@ import { isHeldByDevice } from "./devices.js";
 
 /** Mails the notices that no device took. */
 export default function createNoticeMail(deps) {
-  const { db, clock, config } = deps;
+  const { db, clock, config, worded } = deps;
 
   const didDeviceTake = (notice) =>
     REMINDER_KINDS.includes(notice.kind)
-      ? isHeldByDevice(db, notice.userId, reminderIdOf(notice))
+      ? isHeldByDevice(db, notice.userId, reminderIdOf(notice), clock.now())
       : notice.acknowledged && !notice.mailAlways;
 
-  async function compose(notice) {
-    const user = await db("users").where({ id: notice.userId }).first();
+  async function compose(row) {
+    const user = await db("users").where({ id: row.userId }).first();
     const wanted =
       user.email &&
       !user.blockedAt &&
-      user[TOGGLE_OF_KIND[notice.kind]] &&
-      notice.expiresAt > clock.now();
-    if (!wanted || (await didDeviceTake(notice))) return null;
+      user[TOGGLE_OF_KIND[row.kind]] &&
+      row.expiresAt > clock.now();
+    if (!wanted || (await didDeviceTake(row))) return null;
+    const [notice] = await worded([row]);
+    if (!notice) return null;
     const paragraphs = [
       notice.title,
       notice.body,

@@ -3,7 +3,9 @@ import { locking, transact } from "../../lib/database/index.js";
 import { SIGN_IN_NEEDED, refuse } from "../../utils/refusals.js";
 import { saveDevice } from "./devices.js";
 import createNoticeMail from "./mail.js";
-import createWriter from "./writer.js";
+import createWording from "./wording.js";
+
+export * as queue from "./queue.js";
 
 export const MAX_LISTED = 200;
 
@@ -18,9 +20,12 @@ const viewOf = (row) => ({
   body: row.body,
 });
 
+export const USES = ["db", "clock", "config", "mailer", "logger", "rides"];
+
 export default function createNoticesService(deps) {
   const { db, clock } = deps;
-  const mail = createNoticeMail(deps);
+  const worded = createWording(deps);
+  const mail = createNoticeMail({ ...deps, worded });
 
   const updateDevice = (user, token, fields) =>
     transact(db, async (trx) => {
@@ -30,8 +35,6 @@ export default function createNoticesService(deps) {
     });
 
   return {
-    ...createWriter(deps),
-
     /** What no device has acknowledged and what is still to come, oldest first. */
     async listFor(userId) {
       const now = clock.now();
@@ -41,11 +44,20 @@ export default function createNoticesService(deps) {
         .where("expiresAt", ">", now)
         .orderBy(["sendAt", "id"]);
       const wanted = rows.filter((row) => user[TOGGLE_OF_KIND[row.kind]]);
-      const list = (test) =>
-        wanted.filter(test).slice(0, MAX_LISTED).map(viewOf);
+      // News that is no longer true must not crowd out what is.
+      const news = wanted
+        .filter((row) => !isReminder(row))
+        .slice(-5 * MAX_LISTED);
+      const reminders = wanted
+        .filter((row) => isReminder(row) && row.sendAt > now)
+        .slice(0, MAX_LISTED);
+      const all = await worded([...news, ...reminders]);
       return {
-        notices: list((row) => !isReminder(row)),
-        reminders: list((row) => isReminder(row) && row.sendAt > now),
+        notices: all
+          .filter((row) => !isReminder(row))
+          .slice(0, MAX_LISTED)
+          .map(viewOf),
+        reminders: all.filter(isReminder).map(viewOf),
       };
     },
 

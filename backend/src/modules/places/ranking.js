@@ -1,5 +1,5 @@
 import { metersBetween } from "#rules";
-import { KINDS, isSettlement } from "./kinds.js";
+import { KINDS, isSettlement } from "../../region/placeKinds.js";
 
 // Points, on the scale of a kind's importance.
 const WHOLE_NAME = 42;

@@ -1,6 +1,6 @@
-import { cellWordsAround } from "./cells.js";
-import { foldWords } from "./folding.js";
-import { placeOfRow } from "./kinds.js";
+import { cellWordsAround } from "../../region/placeCells.js";
+import { foldWords } from "../../region/folding.js";
+import { placeOfRow } from "../../region/placeKinds.js";
 import { scoreOf } from "./ranking.js";
 import Vocabulary, { INDEXED_PREFIX } from "./Vocabulary.js";
 

@@ -1,14 +1,20 @@
 import { metersBetween, resample } from "#rules";
 import PointGrid from "../../utils/PointGrid.js";
 import { coordinatesText, parseCoordinates } from "./coordinates.js";
-import { KINDS, SETTLEMENT_REACH, placeOfRow } from "./kinds.js";
+import {
+  KINDS,
+  SETTLEMENT_REACH,
+  placeOfRow,
+} from "../../region/placeKinds.js";
 import createNaming from "./naming.js";
 import createSearch from "./search.js";
-import Settlements from "./Settlements.js";
+import Settlements from "../../region/Settlements.js";
 
 const LANDMARKS = ["fuel", "cafe", "pass", "viewpoint", "ferry"];
 const STEPS_PER_REACH = 4;
 const SAME_VISIT_METERS = 5000;
+
+export const USES = ["region"];
 
 export default function createPlacesService({ region }) {
   const db = region.placesDb;
@@ -27,6 +33,8 @@ export default function createPlacesService({ region }) {
 
   return {
     nameAt,
+    /** The settlement that a point belongs to, as `{name, lat, lng}`, or null. */
+    settlementAt: (point) => settlements.around(point) ?? null,
     townAt: (point) => settlements.around(point)?.name ?? null,
 
     search(text, near) {

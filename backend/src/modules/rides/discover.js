@@ -23,6 +23,7 @@ export default function createDiscover({ db, clock, viewOf }) {
     db("rides")
       .select("id", "kickoffAt")
       .where({ cell: arg("cell"), canceledAt: null })
+      .whereRaw("audience = 'nearby'")
       .whereRaw("(??, id) > (?, ?)", ["kickoffAt", arg("from"), arg("afterId")])
       .where("kickoffAt", "<=", arg("until"))
       .whereRaw("x * ? + y * ? + z * ? >= ?", ["x", "y", "z", "dot"].map(arg))

@@ -8,7 +8,7 @@ import { RIDE_NOT_FOUND, STALE_EDIT } from "./refusals.js";
 import {
   insertRide,
   recordOf,
-  selectWithDetails,
+  selectWholeRides,
   updateCard,
   updateDetails,
 } from "./store.js";
@@ -22,10 +22,10 @@ async function findPosted(db, organizerId, requestId) {
 
 /** Posts and edits. Routing is slow, so it comes before any lock is taken. */
 export default function createPosting(deps) {
-  const { db, clock, notices, drafting, ringRide } = deps;
+  const { db, clock, noticeQueue, building, emitRideChanged } = deps;
 
   async function readForEdit(id) {
-    const query = selectWithDetails(db).select("roadFacts", "lastEdit");
+    const query = selectWholeRides(db);
     const row = isId(id) && (await query.where("rides.id", id).first());
     return row ? recordOf(row) : refuse(RIDE_NOT_FOUND);
   }
@@ -40,7 +40,7 @@ export default function createPosting(deps) {
     if ((body.revision ?? before.revision) !== before.revision)
       refuse(STALE_EDIT);
 
-    const edited = await drafting.editedRide(before, body);
+    const edited = await building.editedRide(before, body);
     if (!edited) return true;
     const action = { id, userId, whyNot: whyNotEdit };
     return withLockedRide(
@@ -51,8 +51,8 @@ export default function createPosting(deps) {
         const ride = { ...edited.ride, goingCount, lastEdit };
         await updateCard(trx, ride);
         await updateDetails(trx, ride);
-        await notices.rideEdited(trx, deps.viewOf(ride), edited.change);
-        ringRide(trx, id);
+        await noticeQueue.rideEdited(trx, deps.viewOf(ride), edited.change);
+        emitRideChanged(trx, id);
         return true;
       },
     );
@@ -64,11 +64,11 @@ export default function createPosting(deps) {
       const { requestId } = body;
       const earlier = await findPosted(db, userId, requestId);
       if (earlier) return { id: earlier, isNew: false };
-      const ride = await drafting.newRide(userId, body);
+      const ride = await building.newRide(userId, body);
       return transact(db, async (trx) => {
         await lockActiveUser(trx, userId);
         const rival = await findPosted(trx, userId, requestId);
-        if (!rival) await insertRide(trx, ride, requestId);
+        if (!rival) await insertRide(trx, ride);
         return { id: rival ?? ride.id, isNew: !rival };
       });
     },

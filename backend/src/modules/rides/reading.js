@@ -5,11 +5,17 @@ import {
   recordOf,
   selectAttendees,
   selectCards,
+  selectWholeRides,
   selectWithDetails,
 } from "./store.js";
 import { riderOf } from "./views.js";
 
 const postedBy = (query, organizerId) => query.where({ organizerId });
+
+const onPageOf = (query, arg) =>
+  postedBy(query, arg("organizerId"))
+    .whereNot({ audience: "link" })
+    .where("kickoffAt", ">", arg("since"));
 
 const joinedBy = (query, userId) =>
   query
@@ -18,7 +24,7 @@ const joinedBy = (query, userId) =>
 
 function prepareReads(db) {
   const rideBy = (column) =>
-    prepareRead(db, (arg) => selectWithDetails(db).where(column, arg("key")));
+    prepareRead(db, (arg) => selectWholeRides(db).where(column, arg("key")));
   const cards = (narrow) =>
     prepareRead(db, (arg) =>
       narrow(selectCards(db), arg).orderBy(["kickoffAt", "rides.id"]),
@@ -40,8 +46,17 @@ function prepareReads(db) {
     attendees: prepareRead(db, (arg) => selectAttendees(db, arg("id"))),
     stamp: prepareRead(db, (arg) =>
       db("rides")
-        .select("revision", "goingCount", "updatedAt")
+        .leftJoin("pages", "pages.id", "organizerId")
+        .select("revision", "goingCount", "rides.updatedAt", "pages.title")
         .where("shareSlug", arg("slug")),
+    ),
+    pageStamp: prepareRead(db, (arg) =>
+      onPageOf(db("rides"), arg)
+        .select("id", "revision", "goingCount")
+        .orderBy("id"),
+    ),
+    onPage: prepareRead(db, (arg) =>
+      onPageOf(selectWithDetails(db), arg).orderBy(["kickoffAt", "rides.id"]),
     ),
     posted: cards((query, arg) => postedBy(query, arg("userId"))),
     going: cards((query, arg) =>
@@ -53,15 +68,16 @@ function prepareReads(db) {
 }
 
 /** Single rides, and a rider's own lists and figures. */
-export default function createReading({ db, clock, viewOf }) {
+export default function createReading({ db, clock, viewOf, withDirections }) {
   const read = prepareReads(db);
   const viewOfRow = (row) => viewOf(recordOf(row));
 
   async function rideOf([row]) {
     if (!row) return null;
+    const ride = viewOf(await withDirections(recordOf(row)));
     const attendees = (await read.attendees(row)).map(riderOf);
     // Counted from the list, so that an RSVP between the two reads can't split them.
-    return { ...viewOfRow(row), goingCount: attendees.length, attendees };
+    return Object.assign(ride, { goingCount: attendees.length, attendees });
   }
 
   return {
@@ -74,12 +90,26 @@ export default function createReading({ db, clock, viewOf }) {
     /** A short text that changes whenever the public page would, or null for no ride. */
     async stampOf(slug) {
       const row = isSlug(slug) && (await read.stamp({ slug }))[0];
-      return row ? `${row.revision}.${row.goingCount}.${row.updatedAt}` : null;
+      return row ? Object.values(row).join(".") : null;
     },
+
+    /** Rides with their notes and changes, but no line. */
+    findMany: async (ids) =>
+      (await selectWithDetails(db).whereIn("rides.id", ids)).map(viewOfRow),
+
+    /** The same, for what an organizer's page may list from `since` on, canceled rides too. */
+    listOnPage: async (organizerId, since) =>
+      (await read.onPage({ organizerId, since })).map(viewOfRow),
+
+    /** A text that changes whenever that list would. */
+    stampOfPage: async (organizerId, since) =>
+      (await read.pageStamp({ organizerId, since })).map(Object.values).join(),
 
     async listFor(userId) {
       const now = clock.now();
-      const posted = (await read.posted({ userId })).map(viewOfRow);
+      const posted = (await read.posted({ userId })).map((row) =>
+        Object.assign(viewOfRow(row), { requestId: row.requestId }),
+      );
       const going = (await read.going({ userId, now })).map(viewOfRow);
       const upcoming = posted.filter((ride) => isUpcoming(ride, now));
       const past = posted.filter((ride) => !isUpcoming(ride, now)).reverse();

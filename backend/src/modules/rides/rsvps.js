@@ -6,7 +6,7 @@ import { riderOf } from "./views.js";
 
 /** Gives the function that sets a rider's RSVP. A repeat changes and sends nothing. */
 export default function createRsvps(deps) {
-  const { clock, notices, viewOf, ringRide } = deps;
+  const { clock, noticeQueue, viewOf, emitRideChanged } = deps;
 
   async function setState(trx, ride, user, state) {
     const now = clock.now();
@@ -29,11 +29,14 @@ export default function createRsvps(deps) {
           createdAt: now,
         }));
 
-    const card = viewOf({ ...ride, goingCount: await recount(trx, ride.id) });
-    await (state === "going"
-      ? notices.riderJoined(trx, card, riderOf(user), { isNews })
-      : notices.riderLeft(trx, ride.id, user.id));
-    ringRide(trx, ride.id);
+    await recount(trx, ride.id);
+    if (state === "going") {
+      await noticeQueue.riderJoined(trx, viewOf(ride), user, { isNews });
+    } else if (await noticeQueue.riderLeft(trx, ride.id, user.id)) {
+      // A join that nobody heard of starts no quiet minutes.
+      await trx("rsvps").where(key).update({ notifiedAt: null });
+    }
+    emitRideChanged(trx, ride.id);
   }
 
   return (id, userId, state) =>

@@ -10,14 +10,14 @@ function checked(body) {
 }
 
 /** The sample region's rides. Their organizer has no address, so nobody can sign in as it. */
-export default function createSamples({ db, clock, drafting, erase }) {
+export default function createSamples({ db, clock, building, remove }) {
   const organizer = { id: organizerId, displayName: "Sample organizer" };
 
   return {
     async replaceSamples(bodies) {
       const rides = [];
       for (const body of bodies) {
-        rides.push(await drafting.newRide(organizerId, checked(body)));
+        rides.push(await building.newRide(organizerId, checked(body)));
       }
       await transact(db, async (trx) => {
         await trx("users")
@@ -25,7 +25,7 @@ export default function createSamples({ db, clock, drafting, erase }) {
           .onConflict("id")
           .merge({ blockedAt: null });
         for (const old of await lockRides(trx, { organizerId })) {
-          await erase(trx, old, { announce: false });
+          await remove(trx, old, { announce: false });
         }
         for (const ride of rides) await insertRide(trx, ride);
       });

@@ -1,6 +1,7 @@
 import { afterCommit } from "../../lib/database/index.js";
+import createDirections from "./directions.js";
 import createDiscover from "./discover.js";
-import createDrafting from "./drafting.js";
+import createBuilding from "./building.js";
 import createEnding from "./ending.js";
 import createPosting from "./posting.js";
 import createReading from "./reading.js";
@@ -8,19 +9,35 @@ import createRsvps from "./rsvps.js";
 import createSamples from "./samples.js";
 import { createRideView } from "./views.js";
 
+export const USES = [
+  "db",
+  "clock",
+  "config",
+  "logger",
+  "sockets",
+  "routing",
+  "places",
+  "noticeQueue",
+];
+
 export default function createRidesService(deps) {
+  const viewOf = createRideView(deps);
+  const { withDirections, addDirections } = createDirections(deps);
   const shared = {
     ...deps,
-    viewOf: createRideView(deps),
-    drafting: createDrafting(deps),
-    ringRide: (trx, id) => afterCommit(trx, () => deps.rings.ride(id)),
+    viewOf,
+    withDirections,
+    building: createBuilding({ ...deps, viewOf }),
+    emitRideChanged: (trx, id) =>
+      afterCommit(trx, () => deps.sockets.emitRideChanged(id)),
   };
-  const { erase, ...ending } = createEnding(shared);
+  const { remove, ...ending } = createEnding(shared);
   return {
     ...createReading(shared),
     ...createPosting(shared),
     ...ending,
-    ...createSamples({ ...shared, erase }),
+    ...createSamples({ ...shared, remove }),
+    addDirections,
     discover: createDiscover(shared),
     setRsvp: createRsvps(shared),
   };

@@ -1,15 +1,32 @@
+import { placesOfPlan, planOf, routeOf } from "#rules";
 import { locking } from "../../lib/database/index.js";
 import { cellOf, vectorOf } from "./grid.js";
 
-// A stored ride is one flat record, with times in epoch milliseconds. What a
-// query filters on has a column; the rest is JSON, split by who reads it, so
-// that a list never loads a line.
+/**
+ * A stored ride, with times in epoch milliseconds. What a query filters on has
+ * a column. The rest is JSON, split by who reads it, so that a list never loads
+ * a line: a card has its plan's places and its route's figures, and none of the
+ * fields in brackets.
+ *
+ * @typedef {object} RideRecord
+ * @property {string} id
+ * @property {string} title
+ * @property {number} kickoffAt
+ * @property {import("#rules").Plan} plan
+ * @property {import("#rules").Route} route
+ * @property {string} [notes]
+ * @property {import("#rules").Warning[]} [warnings] The route's, and the closures on its date.
+ * @property {import("#rules").Change[]} [changes]
+ * @property {number} [toldMinutes] The length of the day as riders last heard it.
+ */
 
 const COLUMNS = [
   "id",
   "organizerId",
+  "requestId",
   "shareSlug",
   "revision",
+  "audience",
   "goingCount",
   "kickoffAt",
   "canceledAt",
@@ -17,56 +34,54 @@ const COLUMNS = [
   "createdAt",
   "updatedAt",
 ];
-const CARD = [
-  "title",
-  "timezone",
-  "startPoint",
-  "endPoint",
-  "stops",
-  "style",
-  "avoid",
+const CARD = ["title", "meetMinutes", "cancelReason"];
+const ROUTE_FIGURES = [
   "distanceMeters",
+  "durationSeconds",
   "legs",
   "bendShare",
-  "cancelReason",
+  "timezone",
 ];
-const DETAILS = [
-  "notes",
-  "routePolyline",
-  "shapingPoints",
-  "warnings",
-  "fuelGaps",
-  "changes",
-];
-
-const JSON_COLUMNS = new Set(["card", "details", "roadFacts"]);
+const DETAILS = ["plan", "notes", "warnings", "changes", "toldMinutes"];
 
 const pick = (record, keys) =>
   Object.fromEntries(keys.map((key) => [key, record[key]]));
 
-export const rideRowOf = (record) => ({
-  ...pick(record, COLUMNS),
-  cell: cellOf(record.startPoint),
-  ...vectorOf(record.startPoint),
-  card: JSON.stringify(pick(record, CARD)),
-});
+export function rideRowOf(record) {
+  const { plan, route } = record;
+  return {
+    ...pick(record, COLUMNS),
+    cell: cellOf(plan.points[0]),
+    ...vectorOf(plan.points[0]),
+    card: JSON.stringify({
+      ...pick(record, CARD),
+      plan: { ...plan, points: placesOfPlan(plan) },
+      route: pick(route, ROUTE_FIGURES),
+    }),
+  };
+}
 
-export const detailsOf = (record) => pick(record, DETAILS);
+const routeColumnsOf = ({ route }) => ({
+  route: JSON.stringify(route),
+  lacksDirections: route.cues === null,
+});
 
 export const detailsRowOf = (record) => ({
   id: record.id,
   lastEdit: record.lastEdit ?? null,
-  details: JSON.stringify(detailsOf(record)),
-  roadFacts: JSON.stringify(record.roadFacts),
+  details: JSON.stringify(pick(record, DETAILS)),
+  ...routeColumnsOf(record),
 });
 
-export function recordOf(row) {
-  const record = JSON.parse(row.card);
-  for (const column in row) {
-    if (!JSON_COLUMNS.has(column)) record[column] = row[column];
-  }
-  if (row.details) Object.assign(record, JSON.parse(row.details));
-  if (row.roadFacts) record.roadFacts = JSON.parse(row.roadFacts);
+/** @returns {RideRecord} */
+export function recordOf({ card, details, route, ...columns }) {
+  const record = Object.assign(
+    columns,
+    JSON.parse(card),
+    details && JSON.parse(details),
+  );
+  record.plan = planOf(record.plan);
+  record.route = routeOf(route ? JSON.parse(route) : record.route);
   return record;
 }
 
@@ -81,6 +96,12 @@ export const selectWithDetails = (db) =>
     .join("rideDetails", "rideDetails.id", "rides.id")
     .select("details");
 
+/** `host` is the title of the organizer's page. */
+export const selectWholeRides = (db) =>
+  selectWithDetails(db)
+    .leftJoin("pages", "pages.id", "organizerId")
+    .select("route", "lastEdit", "pages.title as host");
+
 export const selectAttendees = (db, rideId) =>
   db("rsvps")
     .join("users", "users.id", "userId")
@@ -94,8 +115,8 @@ export async function lockRides(trx, where) {
   return (await locking(query.orderBy("id"))).map(recordOf);
 }
 
-export async function insertRide(trx, record, requestId) {
-  await trx("rides").insert({ ...rideRowOf(record), requestId });
+export async function insertRide(trx, record) {
+  await trx("rides").insert(rideRowOf(record));
   await trx("rideDetails").insert(detailsRowOf(record));
 }
 
@@ -104,6 +125,9 @@ export const updateCard = (trx, record) =>
 
 export const updateDetails = (trx, record) =>
   trx("rideDetails").where({ id: record.id }).update(detailsRowOf(record));
+
+export const updateRoute = (trx, record) =>
+  trx("rideDetails").where({ id: record.id }).update(routeColumnsOf(record));
 
 /** Sets a locked ride's count from its RSVPs, and returns it. */
 export async function recount(trx, rideId) {

@@ -1,6 +1,5 @@
-import { DAY, rideStatus, toIso, toMillis } from "#rules";
+import { DAY, rideFieldsOfPlan, rideStatus, toIso, toMillis } from "#rules";
 import { zoneOf } from "../../lib/timeZones.js";
-import { detailsOf } from "./store.js";
 
 export const SAMPLE_ORGANIZER_ID = "sample-organizer";
 
@@ -12,34 +11,39 @@ export const riderOf = ({ id, displayName }) => ({
   displayName: displayName ?? "New rider",
 });
 
-function zoneOfRecord({ timezone, createdAt, kickoffAt, changes = [] }) {
+function zoneOfRecord(record) {
+  const { route, createdAt, kickoffAt, changes = [] } = record;
   const earlier = changes.map((change) => toMillis(change.kickoffWas ?? 0));
   const last = Math.max(kickoffAt, ...earlier) + ZONE_MARGIN_MS;
-  return zoneOf(timezone, createdAt, last);
+  return zoneOf(route.timezone, createdAt, last);
 }
 
-/** Gives the function from a stored record to the API's ride, or to its card. */
+/**
+ * Gives the function from a stored record to the API's ride. This is the one
+ * place where a plan and a route become the spec's fields. A record read
+ * without its details or its line gives a ride without them.
+ */
 export function createRideView({ config, clock }) {
   return (record) => {
-    const { organizerId, startPoint, canceledAt } = record;
+    const { organizerId, route, canceledAt } = record;
+    const { shapingPoints, ...planFields } = rideFieldsOfPlan(record.plan);
+    const { lat, lng } = planFields.startPoint;
     const view = {
       id: record.id,
       title: record.title,
       status: rideStatus(record, clock.now()),
       revision: record.revision,
+      audience: record.audience,
       kickoffAt: toIso(record.kickoffAt),
-      timezone: record.timezone,
+      meetMinutes: record.meetMinutes,
+      timezone: route.timezone,
       zone: zoneOfRecord(record),
-      startPoint,
-      startGeo: { lat: startPoint.lat, lng: startPoint.lng },
-      stops: record.stops,
-      endPoint: record.endPoint,
-      style: record.style,
-      avoid: record.avoid,
-      distanceMeters: record.distanceMeters,
-      durationSeconds: record.durationSeconds,
-      legs: record.legs,
-      bendShare: record.bendShare,
+      ...planFields,
+      startGeo: { lat, lng },
+      distanceMeters: route.distanceMeters,
+      durationSeconds: route.durationSeconds,
+      legs: route.legs,
+      bendShare: route.bendShare,
       organizerId,
       organizer: riderOf({
         id: organizerId,
@@ -54,6 +58,17 @@ export function createRideView({ config, clock }) {
       canceledAt: canceledAt && toIso(canceledAt),
       cancelReason: record.cancelReason,
     };
-    return record.routePolyline ? Object.assign(view, detailsOf(record)) : view;
+    if (record.notes === undefined) return view;
+    Object.assign(view, { notes: record.notes, changes: record.changes });
+    if (route.polyline === undefined) return view;
+    return Object.assign(view, {
+      host: record.host ?? null,
+      shapingPoints,
+      routePolyline: route.polyline,
+      marks: route.marks,
+      cues: route.cues ?? [],
+      warnings: record.warnings,
+      fuelGaps: route.fuelGaps,
+    });
   };
 }

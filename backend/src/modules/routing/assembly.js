@@ -1,5 +1,5 @@
 import { encodePolyline, metersBetween, pointAlong } from "#rules";
-import { totalAt } from "./ridingTime.js";
+import { totalAt } from "../../region/ridingTime.js";
 
 const FERRY_BOARDING_SECONDS = 15 * 60;
 /** Slowing to park, and getting a group moving again. */
@@ -74,12 +74,13 @@ export default function assemble(pieces, points) {
     seconds += between(segment.seconds, to);
     bendMeters += between(segment.bendMeters, to);
     lastPoint = line[to];
-    marks.push({ lineIndex, meters });
+    marks.push({ lineIndex, meters: Math.round(meters) });
     if (points[i + 1].shaping) return;
     seconds += SECONDS_PER_LEG;
     legs.push({
       distanceMeters: Math.round(meters) - Math.round(legStart.meters),
       durationSeconds: Math.round(seconds) - Math.round(legStart.seconds),
+      roads: [],
     });
     legStart = { meters, seconds };
   });

@@ -1,9 +1,7 @@
-export default function createRoutingControllers({ routing }) {
-  return {
-    route: async (req, res) => res.json(await routing.preview(req.valid.body)),
-    places: async (req, res) =>
-      res.json(await routing.offersAlong(req.valid.body)),
-    gpx: async (req, res) =>
-      res.json(await routing.importGpx(req.body ?? Buffer.alloc(0))),
-  };
-}
+import callerOf from "../../middleware/caller.js";
+
+export default ({ routing }) => ({
+  async route(req, res) {
+    res.json(await routing.preview(req.valid.body, callerOf(req, res)));
+  },
+});

@@ -1,4 +1,4 @@
-import { MESSAGES, isSamePlace, metersBetween } from "#rules";
+import { MESSAGES, hopOptionsOf, isSamePlace, metersBetween } from "#rules";
 import HttpError from "../../utils/HttpError.js";
 import assemble from "./assembly.js";
 import createSegments from "./segments.js";
@@ -35,8 +35,8 @@ async function closeGaps(hops, between) {
     if (!hasGap(before.segment, after.segment)) continue;
     for (const spot of [after.segment.line[0], before.segment.line.at(-1)]) {
       const [arriving, leaving] = await Promise.all([
-        between(before.from, spot),
-        between(spot, after.to),
+        between({ ...before, to: spot }),
+        between({ ...after, from: spot }),
       ]);
       if (!arriving || !leaving || hasGap(arriving, leaving)) continue;
       Object.assign(before, { to: spot, segment: arriving });
@@ -62,24 +62,24 @@ export default function createPlanner(region) {
     });
   }
 
-  async function trace({ points, style = "fastest", avoid = [] }) {
-    const options = { style, avoid };
-    const between = (from, to) => segmentBetween(from, to, options);
+  async function trace(plan) {
+    const { points } = plan;
+    const options = hopOptionsOf(plan);
+    const between = (hop) => segmentBetween(hop.from, hop.to, hop.options);
     const spots = await snapAll(points);
-    const segments = await Promise.all(
-      spots.slice(1).map((to, i) => between(spots[i], to)),
-    );
+    const ends = options.map((each, i) => ({
+      from: spots[i],
+      to: spots[i + 1],
+      options: each,
+    }));
+    const segments = await Promise.all(ends.map(between));
     if (segments.includes(null)) {
       throw noRoute({
         pointIndex: strandedIndex(segments),
         reason: "notConnected",
       });
     }
-    const hops = segments.map((segment, i) => ({
-      from: spots[i],
-      to: spots[i + 1],
-      segment,
-    }));
+    const hops = segments.map((segment, i) => ({ ...ends[i], segment }));
     await closeGaps(hops, between);
     const pieces = await withoutSpurs(hops, points, between);
     const route = assemble(pieces, points);

@@ -1,13 +1,12 @@
 import { LRUCache } from "lru-cache";
 import { distancesAlong, encodePolyline } from "#rules";
-import { rideProfile } from "./ridingTime.js";
+import { rideProfile } from "../../region/ridingTime.js";
 import {
   ROAD_FLAGS,
   WARNED_KINDS,
   flagsOfWay,
   speedOfWay,
-} from "./roadTable.js";
-import { keyOfPoint } from "./snapping.js";
+} from "../../region/roadTable.js";
 
 const CACHED_POINTS = 400_000;
 
@@ -123,14 +122,7 @@ export default function createSegments(region) {
   });
 
   return async function segmentBetween(from, to, options) {
-    const key = [
-      keyOfPoint(from),
-      from.heading,
-      keyOfPoint(to),
-      to.heading,
-      options.style,
-      options.avoid,
-    ].join();
+    const key = JSON.stringify([locationOf(from), locationOf(to), options]);
     return (await cache.fetch(key, { context: { from, to, options } })).segment;
   };
 }

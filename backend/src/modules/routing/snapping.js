@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
 import { boundsAround, metersBetween } from "#rules";
-import { ROAD_FLAGS, flagsOfWay } from "./roadTable.js";
+import { ROAD_FLAGS, flagsOfWay } from "../../region/roadTable.js";
 
 const REACH_METERS = 1000;
 const REGION_MARGIN_METERS = 5000;

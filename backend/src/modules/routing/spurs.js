@@ -27,7 +27,7 @@ export function spurBetween(arriving, leaving) {
 }
 
 /** Looks for a way through the point between segments `i - 1` and `i`, and takes it. */
-async function rideThrough(hops, i, segmentBetween) {
+async function rideThrough(hops, i, segmentOf) {
   const [before, after] = [hops[i - 1], hops[i]];
   const spur = spurBetween(before.segment, after.segment);
   if (spur.meters <= SLIP_METERS) return;
@@ -40,7 +40,7 @@ async function rideThrough(hops, i, segmentBetween) {
   const nearBase = after.segment.line[Math.max(1, spur.steps - 1)];
   let best = { extra: DETOUR_PER_SPUR_METER * spur.meters };
   for (const [index, hop] of tries) {
-    const segment = await segmentBetween(hop.from, hop.to);
+    const segment = await segmentOf(hop);
     if (!segment || segment.line.some((point) => isSame(point, nearBase)))
       continue;
     const extra = lengthOf(segment) - lengthOf(hops[index].segment);
@@ -53,10 +53,10 @@ async function rideThrough(hops, i, segmentBetween) {
  * Takes `hops` (`{from, to, segment}`, one between each two points) and returns
  * the part of each segment to ride, as `{segment, from, to}` indexes of its line.
  */
-export default async function withoutSpurs(hops, points, segmentBetween) {
+export default async function withoutSpurs(hops, points, segmentOf) {
   const shaped = hops.map((_, i) => i).filter((i) => points[i].shaping);
   const settled = [...hops];
-  for (const i of shaped) await rideThrough(settled, i, segmentBetween);
+  for (const i of shaped) await rideThrough(settled, i, segmentOf);
 
   const pieces = settled.map(({ segment }) => ({
     segment,

@@ -1,4 +1,4 @@
-import { unitsForLocale } from "#rules";
+import { readerOf } from "#rules";
 import { pack, sendPacked } from "./packed.js";
 import { CONTENT_SECURITY_POLICY, SCRIPT, SCRIPT_URL } from "./page/assets.js";
 import { platformOf } from "./page/mapsLinks.js";
@@ -23,15 +23,15 @@ const PAGE_HEADERS = {
   Vary: "Accept-Encoding, Accept-Language, User-Agent",
 };
 
-const readerOf = ({ headers }) => ({
-  units: unitsForLocale(headers["accept-language"]?.split(",", 1)[0]),
+const readerOfRequest = ({ headers }) => ({
+  ...readerOf(headers["accept-language"]?.split(",", 1)[0]),
   platform: platformOf(headers["user-agent"]),
 });
 
 export default function createControllers(share) {
   return {
     async page(req, res) {
-      const page = await share.page(req.params.slug, readerOf(req));
+      const page = await share.page(req.params.slug, readerOfRequest(req));
       sendPacked(req, res, page, PAGE_HEADERS);
     },
 

@@ -1,4 +1,4 @@
-import { tidyLine, tidyParagraphs } from "#rules";
+import { CHANGE_FIELDS, tidyLine, tidyParagraphs } from "#rules";
 
 // XML has no way to write a control character or half a surrogate pair, and
 // names from map data have not been through the ride's validator.
@@ -24,6 +24,7 @@ export default function publicViewOf(ride) {
       "revision",
       "sample",
       "kickoffAt",
+      "meetMinutes",
       "timezone",
       "routePolyline",
       "distanceMeters",
@@ -47,19 +48,13 @@ export default function publicViewOf(ride) {
       ...publicPlace(stop),
       pauseMinutes: stop.pauseMinutes ?? 0,
     })),
-    legs: pickEach(ride.legs, ["distanceMeters", "durationSeconds"]),
+    legs: pickEach(ride.legs, ["distanceMeters", "durationSeconds", "roads"]),
     warnings: ride.warnings.map((warning) => ({
       ...pick(warning, ["kind", "distanceMeters", "lat", "lng"]),
-      ...pick(warning, ["fromIndex", "toIndex"]),
+      ...pick(warning, ["fromIndex", "toIndex", "rule"]),
       place: line(warning.place),
     })),
     fuelGaps: pickEach(ride.fuelGaps, ["fromMeters", "distanceMeters"]),
-    changes: pickEach(ride.changes, [
-      "at",
-      "kickoffAt",
-      "kickoffWas",
-      "route",
-      "notes",
-    ]),
+    changes: pickEach(ride.changes, CHANGE_FIELDS),
   };
 }

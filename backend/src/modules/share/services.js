@@ -1,27 +1,44 @@
 import { LRUCache } from "lru-cache";
-import { MINUTE, rideStatus, toMillis } from "#rules";
+import {
+  MINUTE,
+  isErasedRide,
+  rideStatus,
+  toLocalText,
+  toMillis,
+} from "#rules";
+import { GPX_TYPE } from "../../lib/gpx.js";
+import { fileStemOf } from "../../utils/fileName.js";
 import HttpError from "../../utils/HttpError.js";
+import { NOT_FOUND, refuse } from "../../utils/refusals.js";
 import calendarOf from "./downloads/calendar.js";
-import fileStemOf from "./downloads/fileName.js";
 import { garminGpxOf, routeGpxOf } from "./downloads/gpx.js";
 import { pack } from "./packed.js";
 import liveDrawingOf from "./page/liveDrawing.js";
 import ridePage from "./page/ridePage.js";
-import createStudio from "./pictures/studio.js";
+import createPictureRenderer from "./pictures/pictureRenderer.js";
 import createRideCache from "./rideCache.js";
 
 const CACHE_BYTES = 32 * 2 ** 20;
 
-const GPX = "application/gpx+xml; charset=utf-8";
 const DOWNLOADS = {
-  route: { make: routeGpxOf, type: GPX, ending: ".gpx" },
-  garmin: { make: garminGpxOf, type: GPX, ending: "-garmin.gpx" },
+  route: { make: routeGpxOf, type: GPX_TYPE, ending: ".gpx" },
+  garmin: { make: garminGpxOf, type: GPX_TYPE, ending: "-garmin.gpx" },
   calendar: {
     make: calendarOf,
     type: "text/calendar; charset=utf-8",
     ending: ".ics",
   },
 };
+
+export const USES = [
+  "clock",
+  "config",
+  "logger",
+  "rides",
+  "pages",
+  "map",
+  "fitting",
+];
 
 export default function createShareService({
   rides,
@@ -31,7 +48,7 @@ export default function createShareService({
   logger,
 }) {
   const currentRide = createRideCache(rides);
-  const studio = createStudio({ map });
+  const pictureRenderer = createPictureRenderer({ map });
   const documents = new LRUCache({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ plain, gzipped }) => plain.length + gzipped.length,
@@ -41,24 +58,22 @@ export default function createShareService({
     documents.memo(`${ride.edition} ${variant}`, { context: make });
 
   return {
-    /** `reader` is `{units, platform}`. */
+    /** `reader` is a `Reader` with its `platform`. */
     async page(slug, reader) {
       const ride = await currentRide(slug);
       const { view } = ride;
       const now = clock.now();
       // Nothing on a page moves faster than the ride's own minutes.
       const minute = Math.floor((now - toMillis(view.kickoffAt)) / MINUTE);
-      return document(
-        ride,
-        `${minute} ${reader.units} ${reader.platform}`,
-        () =>
-          ridePage({
-            ...reader,
-            view,
-            now,
-            pictures: studio.picturesOf(view),
-            libraryUrl: map.libraryUrl,
-          }),
+      return document(ride, `${minute} ${Object.values(reader)}`, () =>
+        ridePage({
+          reader,
+          platform: reader.platform,
+          view,
+          now,
+          pictures: pictureRenderer.picturesOf(view),
+          libraryUrl: map.libraryUrl,
+        }),
       );
     },
 
@@ -80,17 +95,20 @@ export default function createShareService({
     async download(slug, kind) {
       const ride = await currentRide(slug);
       const { make, type, ending } = DOWNLOADS[kind];
+      const { view } = ride;
+      if (type === GPX_TYPE && isErasedRide(view)) refuse(NOT_FOUND);
+      const day = toLocalText(view.kickoffAt, view.zone).slice(0, 10);
       return {
-        packed: document(ride, kind, () => make(ride.view)),
+        packed: document(ride, kind, () => make(view)),
         type,
-        fileName: fileStemOf(ride.view) + ending,
+        fileName: `${day}-${fileStemOf(view.title)}${ending}`,
       };
     },
 
     /** The ride's present picture of one kind: `{version, bytes}`. */
     async picture(slug, kind) {
       const { view } = await currentRide(slug);
-      const { version, draw } = studio.picturesOf(view)[kind];
+      const { version, draw } = pictureRenderer.picturesOf(view)[kind];
       return { version, bytes: await draw() };
     },
 
@@ -111,6 +129,6 @@ export default function createShareService({
       return 503;
     },
 
-    close: studio.close,
+    close: pictureRenderer.close,
   };
 }

@@ -3,13 +3,12 @@ import {
   formatDistance,
   formatDuration,
   formatKickoff,
-  isSamePlace,
+  isLoopRide,
   placesOfRide,
 } from "#rules";
 
-export const isLoop = (view) => isSamePlace(view.startPoint, view.endPoint);
-
-export const kickoffText = (view) => formatKickoff(view.kickoffAt, view.zone);
+export const kickoffText = (view, reader) =>
+  formatKickoff(view.kickoffAt, view.zone, reader);
 
 /** Leads some text with "Canceled" or "Sample" when the ride is one. */
 export const marked = (view, text) =>
@@ -19,13 +18,13 @@ export const marked = (view, text) =>
 export const placeLabelsOf = (view) => [
   "A",
   ...view.stops.map((_, i) => String(i + 1)),
-  isLoop(view) ? "A" : "B",
+  isLoopRide(view) ? "A" : "B",
 ];
 
 /** For previews and files, whose reader's units are unknown. */
 export function summaryText(view) {
   const [km, mi] = ["km", "mi"].map((units) =>
-    formatDistance(view.distanceMeters, units),
+    formatDistance(view.distanceMeters, { units }),
   );
   const riding = formatDuration(view.durationSeconds);
   const places = placesOfRide(view).map(({ name }) => name);

@@ -1,8 +1,9 @@
-import { MESSAGES, NOTICE_TOGGLES, toIso } from "#rules";
+import { NOTICE_TOGGLES, toIso } from "#rules";
 import lockActiveUser from "../../lib/database/activeUser.js";
 import { locking, transact } from "../../lib/database/index.js";
 import { newId } from "../../utils/ids.js";
 import { refuse } from "../../utils/refusals.js";
+import createDeletion from "./deletion.js";
 
 const BLOCKED = {
   status: 403,
@@ -19,7 +20,20 @@ const userOf = (row) => ({
   createdAt: toIso(row.createdAt),
 });
 
-export default function createUsersService({ db, clock, rides, notices }) {
+export const USES = [
+  "db",
+  "clock",
+  "mailer",
+  "logger",
+  "rides",
+  "noticeQueue",
+  "pages",
+  "savedRoutes",
+];
+
+export default function createUsersService(deps) {
+  const { db, clock, noticeQueue } = deps;
+
   async function findByIdentity(trx, { email, appleSubject }) {
     const find = (where) => locking(trx("users").where(where)).first();
     return (
@@ -39,6 +53,8 @@ export default function createUsersService({ db, clock, rides, notices }) {
   }
 
   return {
+    ...createDeletion(deps),
+
     /** The user with a proven address or Apple id, new if need be. */
     async admit(trx, identity) {
       const row = await findOrCreate(trx, identity);
@@ -63,23 +79,8 @@ export default function createUsersService({ db, clock, rides, notices }) {
           ...pushEnabled,
         };
         await trx("users").where({ id }).update(changed);
-        notices.ring(trx, [id]);
+        noticeQueue.emitSync(trx, [row]);
         return userOf({ ...row, ...changed });
-      }),
-
-    remove: (id) =>
-      transact(db, async (trx) => {
-        const { email } = await lockActiveUser(trx, id);
-        await rides.withdrawUser(trx, id);
-        await notices.forgetUser(trx, id);
-        await trx("sessions").where({ userId: id }).delete();
-        if (email) await trx("signInCodes").where({ email }).delete();
-        await trx("users").where({ id }).update({
-          email: null,
-          appleSubject: null,
-          displayName: MESSAGES.formerRider,
-          deletedAt: clock.now(),
-        });
       }),
 
     /** Signs a user out and refuses their sign-ins. Gives their address. */

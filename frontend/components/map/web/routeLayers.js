@@ -1,5 +1,5 @@
 import { colors } from "@/constants/theme";
-import { DIMMED_OPACITY, linesOf } from "../canvasLook";
+import { DIMMED_OPACITY } from "../canvasLook";
 import { ARROW_PIXEL_RATIO, arrowImage } from "./arrowImage";
 
 const LINE = "route";
@@ -16,7 +16,7 @@ const featureOf = (type, coordinates, properties) => ({
 });
 const lngLatOf = ({ lat, lng }) => [lng, lat];
 
-function addLayers(map, lineColor) {
+function addLayers(map) {
   const labels = map.getStyle().layers.filter(({ type }) => type === "symbol");
   for (const source of [LINE, ARROWS, PLACES]) {
     map.addSource(source, { type: "geojson", data: collectionOf([]) });
@@ -33,7 +33,7 @@ function addLayers(map, lineColor) {
     labels[0].id,
   );
   // An arrow gives way to any name or marker that it would touch.
-  map.addImage(ARROWS, arrowImage(lineColor), {
+  map.addImage(ARROWS, arrowImage(colors.primary), {
     pixelRatio: ARROW_PIXEL_RATIO,
   });
   map.addLayer(
@@ -78,8 +78,8 @@ function addLayers(map, lineColor) {
 }
 
 export function drawRoute(map, drawing, dimmed) {
-  if (!map.getSource(LINE)) addLayers(map, drawing.lineColor);
-  const lines = linesOf(drawing).map(({ line, color, width }) =>
+  if (!map.getSource(LINE)) addLayers(map);
+  const lines = drawing.strokes.map(({ line, color, width }) =>
     featureOf("LineString", line.map(lngLatOf), { color, width }),
   );
   const arrows = drawing.arrows.map(({ bearing, ...position }) =>

@@ -1,12 +1,12 @@
 import {
   distancesAlong,
   indexAtMost,
+  isLoopRide,
   metersBetween,
   nearestOnLine,
   placesOfRide,
   pointAlong,
 } from "#rules";
-import { isLoop } from "../wording.js";
 
 const MAX_POINTS = 50;
 const MIN_GAP_METERS = 150;
@@ -133,7 +133,7 @@ export default function garminPointsOf(view, line) {
   const course = courseOf(line, view.warnings);
   const points = viaPointsOf(view, course);
   addShapingPoints(course, points);
-  if (isLoop(view)) announceFarPoint(points);
+  if (isLoopRide(view)) announceFarPoint(points);
   return points.map(({ lat, lng, name, via = false }, i) => ({
     lat,
     lng,

@@ -1,31 +1,17 @@
 import {
-  MAP_CREDIT,
-  PRODUCT_NAME,
   decodePolyline,
   formatClock,
+  isLoopRide,
   simplifyLine,
   timetableOf,
-  toIso,
 } from "#rules";
-import { markup } from "../markup.js";
-import { isLoop, kickoffText, marked, summaryText } from "../wording.js";
+import gpxOf from "../../../lib/gpx.js";
+import { kickoffText, marked, summaryText } from "../wording.js";
 import garminPointsOf from "./garminPoints.js";
 
 const GARMIN_TRACK_POINTS = 10_000;
 
-// GPX allows -180 but not 180, and no exponent in a number.
-const position = ({ lat, lng }) =>
-  markup`lat="${lat.toFixed(5)}" lon="${lng.toFixed(5).replace(/^180/, "-180")}"`;
-
-const metadata = (view) => markup`<metadata>
-  <name>${marked(view, view.title)}</name>
-  <desc>${kickoffText(view)}. ${summaryText(view)}. Route data ${MAP_CREDIT}</desc>
-  <copyright author="OpenStreetMap contributors"><license>https://www.openstreetmap.org/copyright</license></copyright>
-  <link href="${view.shareUrl}"><text>${view.title}</text></link>
-  <time>${toIso(view.updatedAt)}</time>
-  </metadata>\n`;
-
-function waypoints(view) {
+function waypointsOf(view) {
   const clock = (time) => formatClock(time, view.zone);
   const describe = ({ arriveAt, leaveAt }, i) => {
     if (!arriveAt) return [`Start, leave ${clock(leaveAt)}`, "Flag, Green"];
@@ -33,30 +19,21 @@ function waypoints(view) {
     return [`Stop ${i}, leave ${clock(leaveAt)}`, "Flag, Blue"];
   };
   const rows = timetableOf(view);
-  return (isLoop(view) ? rows.slice(0, -1) : rows).map((row, i) => {
+  return (isLoopRide(view) ? rows.slice(0, -1) : rows).map((row, i) => {
     const [description, symbol] = describe(row, i);
-    return markup`<wpt ${position(row.place)}><name>${row.place.name}</name><desc>${description}</desc><sym>${symbol}</sym></wpt>\n`;
+    return { ...row.place, description, symbol };
   });
 }
 
-const routePoint = (point) =>
-  markup`<rtept ${position(point)}><name>${point.name}</name><extensions><trp:${point.via ? "ViaPoint" : "ShapingPoint"}/></extensions></rtept>\n`;
-
-const route = (view, points) => markup`<rte>
-  <name>${marked(view, view.title)}</name>
-  <extensions><trp:Trip><trp:TransportationMode>Motorcycling</trp:TransportationMode></trp:Trip></extensions>
-  ${points.map(routePoint)}</rte>\n`;
-
-const track = (view, line) => markup`<trk>
-  <name>${marked(view, view.title)}</name>
-  <trkseg>
-  ${line.map((point) => markup`<trkpt ${position(point)}/>\n`)}</trkseg>
-  </trk>\n`;
-
-const gpx = (view, content) =>
-  String(markup`<?xml version="1.0" encoding="UTF-8"?>
-  <gpx version="1.1" creator="${PRODUCT_NAME}" xmlns="http://www.topografix.com/GPX/1/1" xmlns:trp="http://www.garmin.com/xmlschemas/TripExtensions/v1">
-  ${[metadata(view), waypoints(view), content]}</gpx>\n`);
+const fileOf = (view, parts) =>
+  gpxOf({
+    name: marked(view, view.title),
+    summary: `${kickoffText(view)}. ${summaryText(view)}`,
+    link: { href: view.shareUrl, text: view.title },
+    time: view.updatedAt,
+    waypoints: waypointsOf(view),
+    ...parts,
+  });
 
 function thinned(line, maxPoints) {
   let result = line;
@@ -68,13 +45,13 @@ function thinned(line, maxPoints) {
 
 /** The stops and the exact track. */
 export const routeGpxOf = (view) =>
-  gpx(view, track(view, decodePolyline(view.routePolyline)));
+  fileOf(view, { line: decodePolyline(view.routePolyline) });
 
 /** The same, with a route for a unit that works out the roads itself. */
 export function garminGpxOf(view) {
   const line = decodePolyline(view.routePolyline);
-  return gpx(view, [
-    route(view, garminPointsOf(view, line)),
-    track(view, thinned(line, GARMIN_TRACK_POINTS)),
-  ]);
+  return fileOf(view, {
+    routePoints: garminPointsOf(view, line),
+    line: thinned(line, GARMIN_TRACK_POINTS),
+  });
 }

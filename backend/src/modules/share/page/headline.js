@@ -1,39 +1,25 @@
 import {
-  DAY,
-  changeText,
-  finishText,
-  formatClock,
-  formatDay,
+  finishPartsOf,
   formatDistance,
   formatDuration,
-  formatWeekdayClock,
-  standingChanges,
-  toMillis,
+  formatRecent,
+  newsOf,
+  newsText,
 } from "#rules";
-import { markup } from "../markup.js";
+import { markup } from "../../../utils/markup.js";
 import { kickoffText } from "../wording.js";
 import { icon } from "./icons.js";
 
-const STATUS = {
-  upcoming: "It’s on",
-  underWay: "Under way",
-  finished: "Finished",
-  canceled: "Canceled",
-};
-
-export const heading = ({ view, progress }) => markup`<header>
-  <p class="badges"><span class="badge status">${STATUS[progress.phase]}</span>
+export const heading = ({ view, progress, reader }) => markup`<header>
+  <p class="badges"><span class="badge status">${progress.label}</span>
   ${view.sample && markup`<span class="badge">Sample ride</span>`}</p>
   <h1 dir="auto">${view.title}</h1>
-  <p class="when">${icon("calendar")}<time datetime="${view.kickoffAt}">${kickoffText(view)}</time></p>
+  <p class="when">${icon("calendar")}<time datetime="${view.kickoffAt}">${kickoffText(view, reader)}</time></p>
   <p class="where">${icon("pin")}From <bdi>${view.startPoint.name}</bdi></p>
   </header>`;
 
-/** A weekday alone would be ambiguous after a week. */
-const pastTimeText = (time, { view: { zone }, now }) =>
-  now - toMillis(time) < 6 * DAY
-    ? formatWeekdayClock(time, zone)
-    : `${formatDay(time, zone)} ${formatClock(time, zone)}`;
+const pastTimeText = (time, { view, now, reader }) =>
+  formatRecent(time, now, view.zone, reader);
 
 function stateNotice(page) {
   const { view, progress } = page;
@@ -50,9 +36,9 @@ export function notices(page) {
   const { view, progress } = page;
   const state = stateNotice(page);
   const isOver = ["finished", "canceled"].includes(progress.phase);
-  const changes = (isOver ? [] : standingChanges(view.changes)).map(
-    (change) =>
-      markup`<p>Updated ${pastTimeText(change.at, page)}: ${changeText(change, view.zone)}</p>`,
+  const changes = (isOver ? [] : newsOf(view, page.reader)).map(
+    (news) =>
+      markup`<p><bdi>${newsText(news)}</bdi> <small>Updated ${pastTimeText(news.at, page)}</small></p>`,
   );
   return [
     state && markup`<div class="notice state">${state}</div>`,
@@ -60,12 +46,12 @@ export function notices(page) {
   ];
 }
 
-export function figures({ view, units }) {
-  const [, finishLabel, finishTime] = /^(.*about) (.*)$/.exec(finishText(view));
+export function figures({ view, reader }) {
+  const finish = finishPartsOf(view, reader);
   return markup`<p class="card figures">
-    <span><b>${formatDistance(view.distanceMeters, units)}</b> distance</span>
+    <span><b>${formatDistance(view.distanceMeters, reader)}</b> distance</span>
     <span><b>${formatDuration(view.durationSeconds)}</b> riding</span>
-    <span class="finish">${finishLabel} <b>${finishTime}</b></span>
+    <span class="finish">${finish.label} <b>${finish.time}</b></span>
     <span><b>${view.goingCount}</b> going</span>
     </p>`;
 }

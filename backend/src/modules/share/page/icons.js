@@ -1,4 +1,4 @@
-import { markup } from "../markup.js";
+import { markup } from "../../../utils/markup.js";
 
 const PATHS = {
   calendar: "M4 6h16v14H4zM4 10h16M8 3v4M16 3v4",

@@ -1,5 +1,5 @@
 import { PALETTE } from "#rules";
-import { markup, trusted } from "../markup.js";
+import { markup, trusted } from "../../../utils/markup.js";
 import { STYLES } from "./assets.js";
 
 const FAVICON = `data:image/svg+xml,${encodeURIComponent(

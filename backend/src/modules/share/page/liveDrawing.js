@@ -11,8 +11,8 @@ const sourceOf = (items, toFeature) => ({
   },
 });
 
-const lineFeature = ({ line, color }) => ({
-  properties: { color },
+const lineFeature = ({ line, color, width }) => ({
+  properties: { color, width },
   geometry: { type: "LineString", coordinates: line.map(position) },
 });
 
@@ -21,13 +21,13 @@ const markerFeature = (marker) => ({
   geometry: { type: "Point", coordinates: position(marker) },
 });
 
-const lineLayer = (id, source, color, width) => ({
-  id,
-  source,
+const LINE_LAYER = {
+  id: "route",
+  source: "route",
   type: "line",
   layout: { "line-join": "round", "line-cap": "round" },
-  paint: { "line-color": color, "line-width": width },
-});
+  paint: { "line-color": ["get", "color"], "line-width": ["get", "width"] },
+};
 
 const LABEL_LAYERS = [
   {
@@ -65,15 +65,10 @@ export default function liveDrawingOf(view) {
     markers,
     arrows,
     sources: {
-      route: sourceOf([drawing], lineFeature),
-      warnings: sourceOf(drawing.stretches, lineFeature),
+      route: sourceOf(drawing.strokes, lineFeature),
       stops: sourceOf(markers, markerFeature),
     },
-    lineLayers: [
-      lineLayer("route-warnings", "warnings", ["get", "color"], 13),
-      lineLayer("route-casing", "route", drawing.casingColor, 8),
-      lineLayer("route", "route", drawing.lineColor, 5),
-    ],
+    lineLayers: [LINE_LAYER],
     labelLayers: LABEL_LAYERS,
   };
 }

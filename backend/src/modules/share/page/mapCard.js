@@ -1,5 +1,5 @@
 import { placesOfRide } from "#rules";
-import { markup } from "../markup.js";
+import { markup } from "../../../utils/markup.js";
 import { PICTURES } from "../pictures/kinds.js";
 import { icon } from "./icons.js";
 

@@ -1,5 +1,5 @@
 import { PRODUCT_NAME, updateUrlOf } from "#rules";
-import { markup } from "../markup.js";
+import { markup } from "../../../utils/markup.js";
 import { PICTURES } from "../pictures/kinds.js";
 import { cancelText, kickoffText, marked, summaryText } from "../wording.js";
 

@@ -1,5 +1,5 @@
 import { MESSAGES } from "#rules";
-import { markup } from "../markup.js";
+import { markup } from "../../../utils/markup.js";
 import layout from "./layout.js";
 
 const TRY_AGAIN = { href: "", action: "Try again" };

@@ -1,5 +1,5 @@
 import { encode } from "uqr";
-import { markup } from "../markup.js";
+import { markup } from "../../../utils/markup.js";
 
 /** A QR code as SVG, with one stroke for each run of dark modules. */
 export default function qrCode(url) {

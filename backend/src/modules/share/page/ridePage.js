@@ -1,5 +1,5 @@
-import { MAP_CREDIT, PRODUCT_NAME } from "#rules";
-import { markup } from "../markup.js";
+import { MAP_CREDIT, PRODUCT_NAME, progressOf } from "#rules";
+import { markup } from "../../../utils/markup.js";
 import { SCRIPT_URL } from "./assets.js";
 import { figures, heading, notices } from "./headline.js";
 import { icon } from "./icons.js";
@@ -8,7 +8,6 @@ import mapCard from "./mapCard.js";
 import { mapsLink } from "./mapsLinks.js";
 import { headlineOf, previewTags } from "./previewTags.js";
 import printFitOf from "./printFit.js";
-import { progressOf } from "./progress.js";
 import qrCode from "./qrCode.js";
 import roadCard from "./roadCard.js";
 import timetableCard from "./timetableCard.js";
@@ -63,14 +62,14 @@ const footer = ({ view, platform }) => markup`<footer>
   </footer>`;
 
 /**
- * The page for a public view at the time `now`. `units` and `platform` are the
- * reader's, and `pictures` gives each kind's `file` name.
+ * The page for a public view at the time `now`. `reader` and `platform` describe
+ * who asks, and `pictures` gives each kind's `file` name.
  */
 export default function ridePage(input) {
   const page = {
     ...input,
     path: `/r/${input.view.shareSlug}`,
-    progress: progressOf(input.view, input.now),
+    progress: progressOf(input.view, input.now, input.reader),
   };
   return layout({
     title: headlineOf(page.view),

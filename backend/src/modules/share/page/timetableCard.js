@@ -1,16 +1,12 @@
-import {
-  formatClockAfter,
-  formatDistance,
-  formatDuration,
-  timetableOf,
-} from "#rules";
-import { markup } from "../markup.js";
+import { formatMinutes, legTextsOf, rideClockOf, timetableOf } from "#rules";
+import { markup } from "../../../utils/markup.js";
 import { placeLabelsOf } from "../wording.js";
 import { icon } from "./icons.js";
 import { mapsLink } from "./mapsLinks.js";
 
-export default function timetableCard({ view, units, platform, progress }) {
-  const clock = (time) => formatClockAfter(time, view.kickoffAt, view.zone);
+export default function timetableCard({ view, reader, platform, progress }) {
+  const clock = rideClockOf(view, reader);
+  const legs = legTextsOf(view.legs, reader);
   const labels = placeLabelsOf(view);
   const rows = timetableOf(view);
 
@@ -18,17 +14,17 @@ export default function timetableCard({ view, units, platform, progress }) {
     if (!arriveAt) return "Start";
     if (!leaveAt) return "Finish";
     return place.pauseMinutes > 0
-      ? `${formatDuration(place.pauseMinutes * 60)} stop, leave ${clock(leaveAt)}`
+      ? `${formatMinutes(place.pauseMinutes)} stop, leave ${clock(leaveAt)}`
       : "No pause";
   };
   const item = (row, i) => {
-    const onward = rows[i + 1]?.leg;
+    const onward = legs[i];
     return markup`<li${i === progress.next && markup` aria-current="step"`}>
       <b class="clock">${clock(row.arriveAt ?? row.leaveAt)}</b>
       <span class="marker marker-${labels[i]}">${labels[i]}</span>
       <span class="place"><b dir="auto">${row.place.name}</b> <small>${detailOf(row)}</small></span>
       <a class="go" href="${mapsLink(row.place, platform)}" aria-label="Navigate to ${row.place.name}">${icon("navigate")}</a>
-      ${onward && markup`<small class="leg">${formatDistance(onward.distanceMeters, units)} · ${formatDuration(onward.durationSeconds)}</small>`}
+      ${onward && markup`<small class="leg">${onward.distance} · ${onward.duration}</small>`}
       </li>`;
   };
   return markup`<section class="card timetable">

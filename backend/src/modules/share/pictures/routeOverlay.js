@@ -8,6 +8,8 @@ const MARKER = 22;
 const ARROW = 13;
 const ARROW_GAP = 3;
 const TRACE_STEP = 4;
+/** A picture is smaller than a live map. */
+const STROKE_SCALE = 0.8;
 
 const stroke = (path, color, width) =>
   `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linejoin="round" stroke-linecap="round"/>`;
@@ -75,7 +77,6 @@ function traceOf(pixels) {
 export async function routeOverlay(drawing, frame) {
   const pixelsOf = (line) => line.map((point) => toPixel(frame, point));
   const pixels = pixelsOf(drawing.line);
-  const path = svgPath(pixels);
   const markers = placeMarkers(drawing.markers, frame);
   const taken = markers.map(({ box }) => box);
 
@@ -87,12 +88,9 @@ export async function routeOverlay(drawing, frame) {
     arrows.push(arrowSvg(box, arrow.bearing, PALETTE.deep));
   }
   const svg = [
-    // Warnings outline the line, which in amber would pass for a motorway.
-    drawing.stretches.map(({ line, color }) =>
-      stroke(svgPath(pixelsOf(line)), color, 10.5),
+    drawing.strokes.map(({ line, color, width }) =>
+      stroke(svgPath(pixelsOf(line)), color, width * STROKE_SCALE),
     ),
-    stroke(path, drawing.casingColor, 7),
-    stroke(path, drawing.lineColor, 4),
     arrows,
     markers.map(leaderSvg),
     await Promise.all(markers.map(markerSvg)),

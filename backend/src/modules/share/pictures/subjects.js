@@ -15,7 +15,7 @@ const wordsOf = (view) => ({
   kickoff: kickoffText(view),
   start: `From ${view.startPoint.name}`,
   distance: ["km", "mi"]
-    .map((units) => formatDistance(view.distanceMeters, units))
+    .map((units) => formatDistance(view.distanceMeters, { units }))
     .join(" · "),
   riding: `${formatDuration(view.durationSeconds)} riding`,
 });

@@ -1,0 +1,3 @@
+import { routeSchema } from "#rules";
+
+export const route = { body: routeSchema };

@@ -1,0 +1,14 @@
+import { flag, shape, text, user } from "../../lib/replyShapes.js";
+
+export const OPERATIONS = {
+  "GET /auth/methods": ["Which ways of signing in are on", "Methods"],
+  "POST /auth/code": ["Mail a sign-in code", "Done", { status: 202 }],
+  "POST /auth/verify": ["Trade a code for a session", "Session"],
+  "POST /auth/apple": ["Trade Apple's identity token for a session", "Session"],
+  "POST /auth/sign-out": ["Revoke this token", "Done"],
+};
+
+export const REPLIES = {
+  Methods: shape({ apple: flag, mail: flag }),
+  Session: shape({ token: text, user }),
+};

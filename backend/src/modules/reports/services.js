@@ -1,0 +1,5 @@
+export const USES = ["db", "clock", "config", "mailer", "logger", "rides"];
+
+export default function createReportsService() {
+  return {};
+}

@@ -1,0 +1,118 @@
+import {
+  changeOf,
+  lineKeyOf,
+  minutesOutOf,
+  planOfRide,
+  rideFieldsOfPlan,
+  toLocalText,
+  whyNotKickoff,
+  withChange,
+} from "#rules";
+import { kickoffOf, zoneOf } from "../../lib/timeZones.js";
+import { newId, newSlug } from "../../utils/ids.js";
+import { refuse } from "../../utils/refusals.js";
+
+const NO_SUCH_LEG = {
+  status: 400,
+  code: "badInput",
+  message: "A shaping point names a leg that this ride doesn't have",
+};
+
+/** What a request sets directly, and how a new ride has each. */
+const OWN_FIELDS = { title: "", notes: "", audience: "nearby", meetMinutes: 0 };
+
+const ownFieldsOf = (ride, body = {}) =>
+  Object.fromEntries(
+    Object.keys(OWN_FIELDS).map((key) => [key, body[key] ?? ride[key]]),
+  );
+
+const contentOf = (ride) =>
+  JSON.stringify([ownFieldsOf(ride), ride.plan.points, lineKeyOf(ride.plan)]);
+
+function planAfter(before, body) {
+  const was = before.plan
+    ? rideFieldsOfPlan(before.plan)
+    : { stops: [], shapingPoints: [] };
+  const fields = { ...was, ...body };
+  // The old shaping points' legs mean nothing among a different number of stops.
+  if (!body.shapingPoints && fields.stops.length !== was.stops.length) {
+    fields.shapingPoints = [];
+  }
+  if (fields.shapingPoints.some(({ leg }) => leg > fields.stops.length)) {
+    refuse(NO_SUCH_LEG);
+  }
+  return planOfRide(fields);
+}
+
+function kickoffAfter(before, body, timezone) {
+  const was = before.kickoffAt;
+  // The same wall clock is the same kickoff, even in an hour that comes twice.
+  const sameClock =
+    was &&
+    timezone === before.route.timezone &&
+    body.kickoffLocal === toLocalText(was, zoneOf(timezone, was, was));
+  const asked = sameClock ? was : kickoffOf(body, timezone);
+  return asked === undefined ? was : asked;
+}
+
+/** Works out the record that a request asks for. It routes, but stores nothing. */
+export default function createBuilding({ routing, clock, viewOf }) {
+  async function apply(before, body) {
+    const plan = planAfter(before, body);
+    const route =
+      before.plan && lineKeyOf(before.plan) === lineKeyOf(plan)
+        ? before.route
+        : await routing.route(plan, { accountId: before.organizerId });
+    const kickoffAt = kickoffAfter(before, body, route.timezone);
+    if (kickoffAt !== before.kickoffAt) {
+      refuse(whyNotKickoff(kickoffAt, clock.now()));
+    }
+    return {
+      ...before,
+      ...ownFieldsOf(before, body),
+      plan,
+      route,
+      kickoffAt,
+      durationSeconds: route.durationSeconds,
+      warnings: await routing.warningsOn(route, plan, kickoffAt),
+      updatedAt: clock.now(),
+    };
+  }
+
+  return {
+    /** @returns {Promise<import("./store.js").RideRecord>} */
+    async newRide(organizerId, body) {
+      const blank = {
+        ...OWN_FIELDS,
+        id: newId(),
+        organizerId,
+        requestId: body.requestId ?? null,
+        shareSlug: newSlug(),
+        revision: 1,
+        goingCount: 0,
+        canceledAt: null,
+        cancelReason: null,
+        changes: [],
+      };
+      const ride = await apply(blank, body);
+      return { ...ride, createdAt: ride.updatedAt };
+    },
+
+    /** `{ride, change}`, or null when the edit leaves everything as it was. */
+    async editedRide(before, body) {
+      const ride = await apply(before, body);
+      const [was, is] = [viewOf(before), viewOf(ride)];
+      const toldMinutes = before.toldMinutes ?? minutesOutOf(was);
+      const change = changeOf(was, is, {
+        at: ride.updatedAt,
+        message: body.message,
+        toldMinutes,
+      });
+      if (!change && contentOf(before) === contentOf(ride)) return null;
+      ride.revision += 1;
+      ride.toldMinutes = change?.finishWas ? minutesOutOf(is) : toldMinutes;
+      if (change) ride.changes = withChange(ride.changes, change, ride.notes);
+      return { ride, change };
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export const USES = ["region", "places", "routing", "fitting", "clock"];
+
+export default function createSuggestionsService() {
+  return {};
+}

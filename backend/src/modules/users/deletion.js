@@ -1,0 +1,60 @@
+import { MESSAGES } from "#rules";
+import lockActiveUser from "../../lib/database/activeUser.js";
+import { emptyLog, transact } from "../../lib/database/index.js";
+
+/** Deletes accounts, and everything that would tell of them afterwards. */
+export default function createDeletion(deps) {
+  const { db, clock, mailer, logger, rides } = deps;
+  const keepers = [deps.noticeQueue, deps.pages, deps.savedRoutes];
+  let hasTraces = false;
+
+  async function eraseRides(trx, id) {
+    await rides.eraseRidesOf(trx, id);
+    await trx("users").where({ id }).update({ erasedAt: clock.now() });
+  }
+
+  const isInUse = async (email) =>
+    Boolean(
+      (await db("users").where({ email }).first("id")) ??
+      (await db("signInCodes").where({ email }).first("id")),
+    );
+
+  /** What the rows leave behind outside the database's tables. */
+  async function wipeTraces() {
+    hasTraces = true;
+    await mailer.keepOnly?.(isInUse);
+    hasTraces = !(await emptyLog(db));
+  }
+
+  return {
+    async remove(id) {
+      await transact(db, async (trx) => {
+        const { email } = await lockActiveUser(trx, id);
+        await rides.withdrawUser(trx, id);
+        await eraseRides(trx, id);
+        for (const keeper of keepers) await keeper.forgetUser(trx, id);
+        await trx("sessions").where({ userId: id }).delete();
+        if (email) await trx("signInCodes").where({ email }).delete();
+        await trx("users").where({ id }).update({
+          email: null,
+          appleSubject: null,
+          displayName: MESSAGES.formerRider,
+          deletedAt: clock.now(),
+        });
+      });
+      await wipeTraces().catch((error) =>
+        logger.warn("Wiping traces was put off", { error: error.message }),
+      );
+    },
+
+    /** Finishes deletions: those in data from an earlier release, and any that a fault cut short. */
+    async finishDeletions() {
+      const ids = await db("users")
+        .whereNotNull("deletedAt")
+        .whereNull("erasedAt")
+        .pluck("id");
+      for (const id of ids) await transact(db, (trx) => eraseRides(trx, id));
+      if (ids.length > 0 || hasTraces) await wipeTraces();
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import Database from "better-sqlite3";
+import {
+  GRAPHS,
+  REGION_FILES,
+  currentRegionDir,
+  readRegionJson,
+} from "./files.js";
+import { openGraph } from "./valhalla.js";
+
+/** Opens an imported region's folder, read-only. */
+export async function openRegion(dir) {
+  const [placesDb, mapDb] = [REGION_FILES.places, REGION_FILES.map].map(
+    (name) => new Database(path.join(dir, name), { readonly: true }),
+  );
+  placesDb.pragma(`mmap_size = ${2 ** 30}`);
+  return {
+    dir,
+    info: readRegionJson(dir, "info"),
+    graphs: Object.fromEntries(
+      GRAPHS.map((name) => [name, openGraph(path.join(dir, name))]),
+    ),
+    roads: await readFile(path.join(dir, REGION_FILES.roads)),
+    closures: readRegionJson(dir, "closures"),
+    placesDb,
+    mapDb,
+    close() {
+      placesDb.close();
+      mapDb.close();
+    },
+  };
+}
+
+export async function openCurrentRegion(dataDir) {
+  const dir = currentRegionDir(dataDir);
+  if (!dir) throw new Error(`No region has been imported into ${dataDir}.`);
+  return openRegion(dir);
+}

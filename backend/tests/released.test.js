@@ -1,0 +1,154 @@
+import { copyFile, readFile } from "node:fs/promises";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+import Database from "better-sqlite3";
+import knex from "knex";
+import { HOUR, MINUTE } from "#rules";
+import { restore } from "../scripts/operator/backups.js";
+import { loadConfig } from "../src/config/settings.js";
+import { postgresSettings } from "../src/lib/database/postgres.js";
+import migrationSource, { TABLES } from "../src/migrations/index.js";
+import { closeAfterEach, tempDirFor } from "./support/cleanup.js";
+import { bodyOf, clientOf } from "./support/client.js";
+import { createTestClock } from "./support/clock.js";
+import { describeOnBoth } from "./support/postgres.js";
+import { createStraightLineRouting } from "./support/straightLineRouting.js";
+import { startTestServer } from "./support/testServer.js";
+
+// Release 0.1.0 wrote this data in the sample region, and gave these replies for it.
+const released = (name) =>
+  fileURLToPath(new URL(`released/0.1.0/${name}`, import.meta.url));
+const DATA = released("rides.sqlite");
+const before = JSON.parse(await readFile(released("replies.json"), "utf8"));
+const [loop, closed] = Object.values(before.replies).filter(
+  (reply) => reply.attendees,
+);
+
+/** Lays the data out as that release had it: its SQLite file, or the same rows in PostgreSQL. */
+async function layOut({ DATA_DIR, DATABASE_URL }) {
+  const file = path.join(
+    DATA_DIR,
+    DATABASE_URL ? "source.sqlite" : "rides.sqlite",
+  );
+  await copyFile(DATA, file);
+  if (!DATABASE_URL) return;
+  const [from, to] = [new Database(file), knex(postgresSettings(DATABASE_URL))];
+  await to.migrate.up({ migrationSource });
+  for (const table of TABLES) {
+    if (!(await to.schema.hasTable(table))) continue;
+    for (const row of from.prepare(`select * from "${table}"`).all()) {
+      await to(table).insert(row);
+    }
+  }
+  from.close();
+  await to.destroy();
+}
+
+const WAYS_IN = [
+  ["its data folder", layOut],
+  ["its backup", (env) => restore(DATA, loadConfig(env), {})],
+];
+
+describeOnBoth("Data of release 0.1.0", (database) => {
+  const keep = closeAfterEach();
+
+  async function open(load, overrides) {
+    const env = {
+      ...(await database()),
+      DATA_DIR: await tempDirFor(keep),
+      PUBLIC_URL: "http://127.0.0.1:4000",
+    };
+    await load(env);
+    const clock = createTestClock(before.now);
+    const server = await keep(startTestServer({ env, clock, overrides }));
+    const [a, b] = Object.values(before.tokens).map((token) =>
+      clientOf(server.url, token),
+    );
+    return { server, a, b };
+  }
+
+  test.each(WAYS_IN)("%s gives every field that it gave", async (_, load) => {
+    const { b } = await open(load);
+    for (const [address, reply] of Object.entries(before.replies)) {
+      expect(await bodyOf(b.get(address))).toMatchObject(reply);
+    }
+    const { marks } = await bodyOf(b.get(`/rides/${loop.id}`));
+    expect(marks.map((mark) => mark.lineIndex)).toEqual(before.lineIndexes);
+  });
+
+  test("riders still get what they were owed, and an edit leaves the line alone", async () => {
+    const { server, a, b } = await open(layOut);
+    const { notices, reminders } = await bodyOf(b.get("/me/notices"));
+    const idsOf = (list) => list.map(({ id }) => id);
+    expect(idsOf(reminders)).toEqual(idsOf(before.notices.reminders));
+    expect(notices.filter(({ kind }) => kind === "cancel")).toEqual(
+      before.notices.notices.filter(({ kind }) => kind === "cancel"),
+    );
+    expect(notices.filter(({ kind }) => kind === "change")).toMatchObject([
+      {
+        body: expect.stringMatching(
+          /^Now leaves 09:30, was 09:00\nThe notes changed\n/,
+        ),
+      },
+    ]);
+    server.clock.advance(MINUTE);
+    await server.services.notices.deliverDue();
+    expect(server.mails.map(({ subject }) => subject)).toContain(
+      "Updated: Loop over the pass",
+    );
+
+    server.clock.advance(HOUR);
+    for (const { id, routePolyline, stops, shapingPoints } of [loop, closed]) {
+      const edited = await bodyOf(
+        a.patch(`/rides/${id}`, { stops, message: "Still on" }),
+      );
+      expect(edited).toMatchObject({ routePolyline, shapingPoints });
+      expect(Object.keys(edited.changes[0])).toEqual([
+        "at",
+        "kickoffAt",
+        "message",
+      ]);
+    }
+  });
+
+  test("a ride gains its roads and turns once, with no new revision", async () => {
+    const cues = [{ atMeters: 9, lat: 1, lng: 2, turn: "left", road: "B3" }];
+    const asked = [];
+    const withDirections = async (route) => {
+      asked.push(route.polyline);
+      return {
+        ...route,
+        cues,
+        legs: route.legs.map((leg) => ({ ...leg, roads: ["B3"] })),
+      };
+    };
+    const { server, b } = await open(layOut, {
+      routing: { ...createStraightLineRouting(), withDirections },
+    });
+    await server.services.rides.addDirections();
+    const { going } = await bodyOf(b.get("/me/rides"));
+    expect(going[0].legs[0].roads).toEqual(["B3"]);
+    asked.length = 0;
+    expect(await bodyOf(b.get(`/rides/${loop.id}`))).toMatchObject({
+      ...loop,
+      cues,
+    });
+    expect(asked).toEqual([]);
+  });
+
+  test.each(WAYS_IN)(
+    "in %s, the ride of an account that was already deleted is erased",
+    async (_, load) => {
+      const settlementAt = () => ({ name: "Mockford", lat: 46.3, lng: 3 });
+      const { b } = await open(load, { places: { settlementAt } });
+      const ride = await bodyOf(
+        b.get(`/rides/${before.deletedAccountsRide.id}`),
+      );
+      expect(ride).toMatchObject({
+        title: "Ride from Mockford",
+        routePolyline: "",
+      });
+      expect(JSON.stringify(ride)).not.toMatch(/house|555|Aunt/);
+    },
+  );
+});

@@ -1,0 +1,5 @@
+export default () => ({
+  "POST /auth/code": { body: { email: "rider-z@example.test" } },
+  "POST /auth/verify": { body: { email: "rider-z@example.test", code: "1" } },
+  "POST /auth/apple": { body: { identityToken: "a.b.c" } },
+});

@@ -1,0 +1,131 @@
+import { isSamePlace } from "./geo.js";
+import { MINUTE } from "./limits.js";
+import { placesOfRide } from "./ride.js";
+import { finishTimeOf } from "./timetable.js";
+import { toIso, toMillis } from "./zone.js";
+
+/**
+ * What one edit means for riders. It has a field for each kind of news in it.
+ *
+ * @typedef {object} Change
+ * @property {string} at
+ * @property {string} kickoffAt The kickoff after the edit.
+ * @property {string} [kickoffWas]
+ * @property {string} [startWas] The meeting point's name, before it was moved or renamed.
+ * @property {true} [startMoved]
+ * @property {number} [meetMinutesWas]
+ * @property {string} [message] The organizer's words to the riders.
+ * @property {true} [route]
+ * @property {string} [finishWas]
+ * @property {true} [notes]
+ * @property {string[]} [newWords] The sentences that the notes gained, and still have.
+ */
+
+/** The fields that each hold one kind of news. */
+const NEWS = [
+  "kickoffWas",
+  "startWas",
+  "startMoved",
+  "meetMinutesWas",
+  "message",
+  "route",
+  "finishWas",
+  "notes",
+];
+
+export const CHANGE_FIELDS = ["at", "kickoffAt", ...NEWS, "newWords"];
+
+export const hasNews = (change, key) => change[key] !== undefined;
+
+const FINISH_NEWS_MINUTES = 15;
+const LATEST_KEPT = 10;
+
+/** From kickoff to the finish, pauses included. */
+export const minutesOutOf = (ride) =>
+  (finishTimeOf(ride) - toMillis(ride.kickoffAt)) / MINUTE;
+
+/** Lines, each cut after its full stops. */
+export const sentencesOf = (text) =>
+  text
+    .replace(/([.!?] |[。！？])/g, "$1\n")
+    .split("\n")
+    .map((sentence) => sentence.trim())
+    .filter(Boolean);
+
+const positionsOf = (ride) =>
+  String(placesOfRide(ride).map(({ lat, lng }) => [lat, lng]));
+
+function startNews({ startPoint: before }, { startPoint: after }) {
+  const startMoved = !isSamePlace(before, after);
+  return (
+    (startMoved || before.name !== after.name) && {
+      startWas: before.name,
+      ...(startMoved && { startMoved }),
+    }
+  );
+}
+
+function notesNews(before, after) {
+  const known = new Set(sentencesOf(before.notes));
+  const newWords = sentencesOf(after.notes).filter((each) => !known.has(each));
+  return before.notes !== after.notes && { notes: true, newWords };
+}
+
+/**
+ * What riders should be told of an edit, or null. `toldMinutes` is the length
+ * of the day as they last heard it, so that small changes to it add up.
+ *
+ * @returns {?Change}
+ */
+export function changeOf(before, after, { at, message, toldMinutes }) {
+  const kickoff = toMillis(before.kickoffAt);
+  const news = {
+    ...(kickoff !== toMillis(after.kickoffAt) && {
+      kickoffWas: toIso(kickoff),
+    }),
+    ...startNews(before, after),
+    ...(before.meetMinutes !== after.meetMinutes && {
+      meetMinutesWas: before.meetMinutes,
+    }),
+    ...(message && { message }),
+    ...((before.routePolyline !== after.routePolyline ||
+      positionsOf(before) !== positionsOf(after)) && { route: true }),
+    ...(Math.abs(minutesOutOf(after) - toldMinutes) >= FINISH_NEWS_MINUTES && {
+      finishWas: toIso(kickoff + toldMinutes * MINUTE),
+    }),
+    ...notesNews(before, after),
+  };
+  return Object.keys(news).length > 0
+    ? { at: toIso(at), kickoffAt: toIso(after.kickoffAt), ...news }
+    : null;
+}
+
+/** Whether a rider who missed it would be at the wrong place, or at the wrong time. */
+export const movesMeeting = (change) =>
+  ["kickoffWas", "startMoved", "meetMinutesWas"].some((key) =>
+    hasNews(change, key),
+  );
+
+/**
+ * A ride's changes, newest first, with another. Beyond the latest few, it keeps
+ * only those that riders may still need. Words taken out of the notes go from
+ * the history too.
+ */
+export function withChange(changes, change, notes) {
+  const present = new Set(sentencesOf(notes));
+  const all = [change, ...changes].map((each) =>
+    each.newWords
+      ? { ...each, newWords: each.newWords.filter((s) => present.has(s)) }
+      : each,
+  );
+  const needed = NEWS.flatMap((key) => {
+    const having = all.filter((each) => hasNews(each, key));
+    return [...having.slice(0, 3), having[having.length - 1]];
+  });
+  return all.filter(
+    (each, i) =>
+      i < LATEST_KEPT ||
+      needed.includes(each) ||
+      (i < 4 * LATEST_KEPT && each.newWords?.length > 0),
+  );
+}

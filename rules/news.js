@@ -1,0 +1,146 @@
+import { hasNews, sentencesOf } from "./changes.js";
+import { formatClock, formatDayClock, isSameDay } from "./format.js";
+import { clipText, textLength } from "./text.js";
+import {
+  finishPartsOf,
+  finishTimeOf,
+  meetText,
+  rideClockOf,
+} from "./timetable.js";
+import { toMillis } from "./zone.js";
+
+/**
+ * One thing about a ride that has changed and still stands.
+ *
+ * @typedef {object} News
+ * @property {"kickoff" | "start" | "meet" | "message" | "route" | "finish" | "notes"} kind
+ * @property {string} at When it last changed.
+ * @property {string} text
+ * @property {string} [quote] The organizer's own words, which `text` leads into.
+ */
+
+const MESSAGES_SHOWN = 3;
+const LONGEST_QUOTE = 300;
+
+/** The values that a field had, oldest first, less the one that it has now. */
+const formerOf = (changes, key, isPresent) =>
+  changes
+    .map((change) => change[key])
+    .filter((value) => value !== undefined && !isPresent(value))
+    .reverse();
+
+function kickoffWords({ kickoffAt, zone }, changes, reader) {
+  const former = formerOf(
+    changes,
+    "kickoffWas",
+    (time) => toMillis(time) === toMillis(kickoffAt),
+  );
+  const otherDay = former.find((time) => !isSameDay(time, kickoffAt, zone));
+  const say = (time) =>
+    (otherDay ? formatDayClock : formatClock)(time, zone, reader);
+  return (
+    former.length > 0 && {
+      text: `Now leaves ${say(kickoffAt)}, was ${say(otherDay ?? former[0])}`,
+    }
+  );
+}
+
+function startWords({ startPoint: { name } }, changes) {
+  const [was] = formerOf(changes, "startWas", (each) => each === name);
+  if (!was) return { text: `The meeting point at ${name} has moved` };
+  return changes.some((change) => change.startMoved)
+    ? { text: `Now starts at ${name}, was ${was}` }
+    : { text: `The meeting point is now called “${name}”, was “${was}”` };
+}
+
+function meetWords(ride, changes, reader) {
+  const text = meetText(ride, reader);
+  if (text) return { text };
+  return (
+    changes.some((change) => hasNews(change, "meetMinutesWas")) && {
+      text: `No earlier meeting time now: be ready to leave at ${formatClock(ride.kickoffAt, ride.zone, reader)}`,
+    }
+  );
+}
+
+function finishWords(ride, changes, reader) {
+  const finish = finishTimeOf(ride);
+  // A finish on a day that the ride has since left is no use to compare with.
+  const [was] = formerOf(
+    changes.filter((change) =>
+      isSameDay(
+        change.kickoffWas ?? change.kickoffAt,
+        ride.kickoffAt,
+        ride.zone,
+      ),
+    ),
+    "finishWas",
+    (time) => toMillis(time) === finish,
+  );
+  const { label, time } = finishPartsOf(ride, reader);
+  const before = was ? `, was ${rideClockOf(ride, reader)(was)}` : "";
+  return { text: `Now ${label.toLowerCase()} ${time}${before}` };
+}
+
+function notesWords({ notes }, changes) {
+  if (!notes) return { text: "The notes were removed" };
+  const present = new Set(sentencesOf(notes));
+  const words = [...new Set(changes.flatMap((each) => each.newWords ?? []))]
+    .filter((sentence) => present.has(sentence))
+    .reduce(
+      (text, next) =>
+        `${text}${/(^|[.!?。！？])$/.test(text) ? "" : " ·"} ${next}`,
+      "",
+    )
+    .trim();
+  if (!words) return { text: "The notes changed" };
+  const isLong = textLength(words) > LONGEST_QUOTE;
+  return {
+    text: "New in the notes",
+    quote: isLong ? `${clipText(words, LONGEST_QUOTE).trim()}…` : words,
+  };
+}
+
+const routeWords = () => ({
+  text: "The route changed: download the GPX again",
+});
+
+/**
+ * Every change of a ride that still stands, the gravest first. The app, the
+ * page, notices and shared text all say this and nothing else. The latest few
+ * messages stand, and any from `untoldSince` on.
+ *
+ * @param {import("./ride.js").Ride} ride
+ * @returns {News[]}
+ */
+export function newsOf(ride, reader, untoldSince = Infinity) {
+  const having = (...keys) =>
+    (ride.changes ?? []).filter((change) =>
+      keys.some((key) => hasNews(change, key)),
+    );
+  function news(kind, wordsOf, changes) {
+    const words = changes.length > 0 && wordsOf(ride, changes, reader);
+    return words ? [{ kind, at: changes[0].at, ...words }] : [];
+  }
+  const messages = having("message")
+    .filter(({ at }, i) => i < MESSAGES_SHOWN || toMillis(at) >= untoldSince)
+    .map(({ at, message }, i) => ({
+      kind: "message",
+      at,
+      text: i === 0 ? "From the organizer" : "Earlier from the organizer",
+      quote: message,
+    }));
+  return [
+    ...news("kickoff", kickoffWords, having("kickoffWas")),
+    ...news("start", startWords, having("startWas")),
+    ...news("meet", meetWords, having("meetMinutesWas", "kickoffWas")),
+    ...messages,
+    ...news("route", routeWords, having("route")),
+    ...news("finish", finishWords, having("finishWas")),
+    ...news("notes", notesWords, having("notes")),
+  ];
+}
+
+/** A piece of news on one line. */
+export const newsText = ({ text, quote }) =>
+  quote ? `${text}: “${quote}”` : text;

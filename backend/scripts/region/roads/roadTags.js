@@ -147,6 +147,19 @@ export function roadOf(tags) {
   };
 }
 
+const OPEN_ROADS = /^(trunk|primary|secondary|tertiary|unclassified)$/;
+
+/** Whether a road's bends count: never in a town, an estate or a junction. */
+export const isGoodToRide = (road) =>
+  OPEN_ROADS.test(road.roadClass) &&
+  !(
+    road.unpaved ||
+    road.inTown ||
+    road.link ||
+    road.roundabout ||
+    road.localOnly
+  );
+
 /** The tags that the engine needs on a node, or null. */
 export function nodeTagsForEngine(tags) {
   if (tags.highway === "traffic_signals") return { highway: tags.highway };

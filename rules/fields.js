@@ -2,6 +2,7 @@ import Joi from "joi";
 import { AUDIENCES, LIMITS } from "./limits.js";
 import { MESSAGES } from "./messages.js";
 import {
+  clipText,
   isStorableText,
   textLength,
   tidyLine,
@@ -73,6 +74,15 @@ const displayName = text("Name", LIMITS.displayName).custom((name, helpers) =>
     : name,
 );
 
+const HAS_LINK = /https?:\/\/|\w\.[a-z]{2,}\//i;
+
+/** As much of a search as the server takes. */
+export const clipQuery = (typed) =>
+  clipText(
+    typed.trim(),
+    LIMITS[HAS_LINK.test(typed) ? "pastedLink" : "query"].max,
+  );
+
 const wholeUpTo = (max) => Joi.number().integer().min(0).max(max);
 
 /** Single fields, for forms and for the validators that the server builds. */
@@ -97,7 +107,10 @@ export const FIELDS = {
   placeDetail: text("A place's street and town", LIMITS.placeDetail),
   routeName: text("A route's name", LIMITS.routeName),
   requestId: text("requestId", { min: 1, max: 100 }),
-  query: text("A search", LIMITS.query),
+  query: Joi.alternatives().conditional(Joi.string().pattern(HAS_LINK), {
+    then: text("A link", LIMITS.pastedLink),
+    otherwise: text("A search", LIMITS.query),
+  }),
   pauseMinutes: wholeUpTo(LIMITS.pauseMinutes),
   meetMinutes: wholeUpTo(LIMITS.meetMinutes),
   revision: wholeUpTo(2 ** 31 - 1),

@@ -12,6 +12,7 @@ export const LIMITS = {
   placeDetail: { min: 0, max: 200 },
   routeName: { min: 1, max: 60 },
   query: { min: 0, max: 200 },
+  pastedLink: { min: 0, max: 3000 },
   stops: 8,
   shapingPoints: 60,
   avoidRoads: 20,

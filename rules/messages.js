@@ -7,7 +7,7 @@ export const MESSAGES = {
   tooManyShapingPoints: `A ride can have up to ${LIMITS.shapingPoints} shaping points`,
   tooManyAvoidedRoads: `A ride can avoid up to ${LIMITS.avoidRoads} roads`,
   tooManySavedRoutes: `You can keep up to ${LIMITS.savedRoutes} routes. Remove one first`,
-  gpxTooLarge: `This file is over ${LIMITS.gpxBytes / 2 ** 20} MB, the limit for a GPX import`,
+  gpxTooLarge: `This file is over ${LIMITS.gpxBytes / 2 ** 20} MB, the limit for an import`,
   kickoffTooSoon: `Kickoff must be at least ${LIMITS.kickoffMinMinutes} minutes from now`,
   kickoffTooFar: `Kickoff must be within ${LIMITS.kickoffMaxDays} days`,
   kickoffSkipped: "The clocks skip that time on this date. Choose another time",

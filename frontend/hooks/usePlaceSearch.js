@@ -4,42 +4,60 @@ import { searchPlaces } from "@/api/places";
 
 const DEBOUNCE_MS = 250;
 const MIN_LENGTH = 2;
-const IDLE = { results: null, loading: false, error: null };
+
+const queryOf = (typed) =>
+  textLength(typed) >= MIN_LENGTH
+    ? clipText(typed.trim(), LIMITS.query.max)
+    : "";
 
 /**
- * `{results, loading, error}` for what is typed. `results` is null until there
- * is something to show, and the last ones stay while the next load.
+ * `{results, loading, error, submit, retry}` for what is typed. `results` is
+ * null until there is something to show, and the last ones stay while the next
+ * load. `submit` gives `onPick` the best match, once it is in for that text.
  */
-export default function usePlaceSearch(typed, near) {
-  const query =
-    textLength(typed) >= MIN_LENGTH
-      ? clipText(typed.trim(), LIMITS.query.max)
-      : "";
+export default function usePlaceSearch(typed, near, onPick) {
+  const query = queryOf(typed);
   const [answer, setAnswer] = useState(null);
+  const [submitted, setSubmitted] = useState(null);
   if (!query && answer) setAnswer(null);
+  if (submitted !== null && submitted !== query) setSubmitted(null);
 
-  const search = useEffectEvent((signal) =>
+  const isAnswered = answer?.query === query;
+  const loading = Boolean(query) && !isAnswered;
+
+  const hear = useEffectEvent((outcome) => {
+    setAnswer(outcome);
+    setSubmitted(null);
+    const best = outcome.query === submitted && outcome.results?.[0];
+    if (best) onPick(best);
+  });
+
+  const search = useEffectEvent((signal) => {
+    const keep = (outcome) => signal.aborted || hear({ query, ...outcome });
     searchPlaces(query, near && { lat: near.lat, lng: near.lng }, signal).then(
-      (results) => setAnswer({ query, results }),
-      (error) => error.canceled || setAnswer({ query, error }),
-    ),
-  );
+      (results) => keep({ results }),
+      (error) => keep({ error }),
+    );
+  });
 
   useEffect(() => {
-    if (!query) return undefined;
+    if (!loading) return undefined;
     const request = new AbortController();
     const timer = setTimeout(() => search(request.signal), DEBOUNCE_MS);
     return () => {
       clearTimeout(timer);
       request.abort();
     };
-  }, [query]);
+  }, [query, loading]);
 
-  if (!query) return IDLE;
-  const loading = answer?.query !== query;
-  return {
-    results: answer?.results ?? null,
-    loading,
-    error: (!loading && answer.error) || null,
-  };
+  const error = (isAnswered && answer.error) || null;
+  const retry = () => setAnswer(null);
+
+  function submit() {
+    if (loading || error) setSubmitted(query);
+    if (error) retry();
+    else if (isAnswered && answer.results[0]) onPick(answer.results[0]);
+  }
+
+  return { results: answer?.results ?? null, loading, error, submit, retry };
 }

@@ -25,7 +25,7 @@ export default function FromToBox({
     query: search?.field === field ? search.query : null,
     onFocus: () => onSearch(field, ""),
     onChange: (query) => onSearch(field, query),
-    onSubmit: () => search?.submit(),
+    onSubmit: () => search?.suggestions.submit(),
     onClear: () => onClear(field),
     onEscape: onBack,
   });

@@ -24,8 +24,25 @@ const KIND_ICONS = {
 };
 
 /** Shows what `usePlaceSearch` returns. */
-export default function PlaceSuggestions({ results, loading, error, onPick }) {
-  if (error) return <Banner tone="danger" text={error.message} />;
+export default function PlaceSuggestions({
+  results,
+  loading,
+  error,
+  retry,
+  onPick,
+}) {
+  if (error) {
+    // A refusal says what to type instead, and would only be given again.
+    const isRefusal = [400, 422].includes(error.status);
+    return (
+      <Banner
+        tone={isRefusal ? "info" : "danger"}
+        text={error.message}
+        actionLabel={isRefusal ? undefined : "Retry"}
+        onAction={retry}
+      />
+    );
+  }
   if (!results?.length) {
     if (loading) {
       return (

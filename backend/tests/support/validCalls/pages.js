@@ -1,0 +1,3 @@
+export default () => ({
+  "PUT /me/page": { body: { title: "Sunday riders" } },
+});

@@ -1,11 +1,39 @@
+import pLimit from "p-limit";
 import createGpxImports from "./gpx/imports.js";
+import { pinsByRoads, pinsByShape } from "./pins/pins.js";
+import planAlong from "./planAlong.js";
+
+export { pinsByShape };
+
+const MOST_PINNED_AT_ONCE = 2;
+const MOST_WAITING = 8;
 
 export const USES = ["region", "places", "routing"];
 
 /** Finds the few points that make our router follow a given line. */
 export default function createFittingService({ region, places, routing }) {
   const imports = createGpxImports(region.dir);
+  const inTurn = pLimit(MOST_PINNED_AT_ONCE);
+
   return {
+    planAlong,
+
+    /**
+     * `places` are the ride's start, stops and finish, each with a `lineIndex`.
+     *
+     * @returns {Promise<import("./pins/pins.js").Pins>}
+     */
+    async pinsOf(ride) {
+      const stopgap = () => ({ ...pinsByShape(ride), basis: "busy" });
+      if (inTurn.pendingCount >= MOST_WAITING) return stopgap();
+      try {
+        return await inTurn(pinsByRoads, ride, routing.plannerFor({}));
+      } catch (error) {
+        if (error.code !== "busy") throw error;
+        return stopgap();
+      }
+    },
+
     async importFile(bytes) {
       const found = await imports.run(bytes);
       return {

@@ -1,6 +1,6 @@
 import { LIMITS, isSamePlace, metersBetween } from "#rules";
 import { isNearRegion } from "../../routing/services.js";
-import { SAMPLE_METERS } from "./likeness.js";
+import { SAMPLE_METERS } from "../likeness.js";
 import { badFile } from "./readGpx.js";
 
 const ON_ROAD_METERS = 50;

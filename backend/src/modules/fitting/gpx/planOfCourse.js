@@ -1,18 +1,29 @@
 import {
   LIMITS,
+  ROUTE_STYLES,
+  optionsOf,
   clipText,
   decodePolyline,
   distancesAlong,
   simplifyLine,
 } from "#rules";
-import { isNearRegion, spurBetween } from "../../routing/services.js";
+import { isNearRegion } from "../../routing/services.js";
 import anchorsOf, { stopsThatFit } from "./anchors.js";
-import fitTrack from "./fitting.js";
-import { SAMPLE_METERS, differenceOf, runsOf, samplesOf } from "./likeness.js";
+import { fittedSpans, pointsOfSpans } from "../planAlong.js";
+import createPicker, { totalOf } from "../picker.js";
+import Track from "../track.js";
+import {
+  SAMPLE_METERS,
+  differenceOf,
+  matchedShareOf,
+  runsOf,
+  samplesOf,
+} from "../likeness.js";
 import { badFile } from "./readGpx.js";
 
 const LONGEST_KM = 3000;
-const TURNAROUND_METERS = 40;
+const FITTING_MS = 6000;
+const PROBES = 12;
 const DEPARTURE_METERS = 60;
 const MOST_DEPARTURES = 20;
 
@@ -62,20 +73,22 @@ async function pointsOfRoute({ points, notes }, planner) {
     );
 }
 
-/** Where the track turns round, a shaping point's spur would be cut off, so it becomes a stop. */
-function pointsOfFit({ spans }, fixedCount) {
-  let room = LIMITS.stops + 2 - fixedCount;
-  const between = spans.slice(1).map((span, i) => {
-    const { point } = span.from;
-    const [before, after] = [spans[i].segment, span.segment];
-    const turnsRound =
-      point.shaping &&
-      before &&
-      after &&
-      spurBetween(before, after).meters > TURNAROUND_METERS;
-    return turnsRound && room-- > 0 ? { ...point, shaping: false } : point;
-  });
-  return [spans[0].from.point, ...between, spans.at(-1).to.point].map(rounded);
+/** The style that keeps to the track best with no help, and failing that with even help. */
+async function spansInBestStyle(track, picker, fixed) {
+  const evenly = Array.from({ length: PROBES + 1 }, (_, i) =>
+    picker.anchorAt((i * track.meters) / PROBES),
+  );
+  const probes = (await Promise.all(evenly)).filter(Boolean);
+  let best;
+  for (const style of ROUTE_STYLES) {
+    const through = (anchors) =>
+      picker.spansThrough(anchors, () => optionsOf({ style }));
+    const spans = await through(fixed);
+    if (totalOf(spans) <= picker.toleranceMeters) return spans;
+    const meters = totalOf(await through(probes)) + totalOf(spans) / 100;
+    if (!best || meters < 0.9 * best.meters) best = { spans, meters };
+  }
+  return best.spans;
 }
 
 function departuresOf(samples, missed) {
@@ -97,19 +110,32 @@ async function planOfLine(course, planner, bounds) {
       422,
     );
   }
-  const samples = samplesOf(course.line);
-  const fixed = await anchorsOf(course, samples, planner, bounds);
-  const fit = await fitTrack(samples, fixed, planner);
-  const plan = { points: pointsOfFit(fit, fixed.length), style: fit.style };
-  const { polyline } = await planner.trace(plan);
-  const { missed, share } = differenceOf(
-    samples,
-    samplesOf(decodePolyline(polyline)),
+  const deadline = performance.now() + FITTING_MS;
+  const track = new Track(course.line);
+  const { samples } = track;
+  const picker = createPicker(track, planner, { shaping: true });
+  const fixed = (await anchorsOf(course, samples, planner, bounds)).map(
+    ({ index, point, spot }) => ({
+      meters: track.metersAtSample(index),
+      spot,
+      place: rounded(point),
+    }),
   );
+  const spans = await fittedSpans(
+    picker,
+    await spansInBestStyle(track, picker, fixed),
+    () => performance.now() > deadline,
+  );
+  const plan = {
+    points: pointsOfSpans(track, spans),
+    style: spans[0].options.style,
+  };
+  const { polyline } = await planner.trace(plan);
+  const difference = differenceOf(samples, samplesOf(decodePolyline(polyline)));
   return {
     ...plan,
-    matchedShare: Math.floor(share * 1000) / 1000,
-    departures: departuresOf(samples, missed),
+    matchedShare: Math.floor(matchedShareOf([difference]) * 1000) / 1000,
+    departures: departuresOf(samples, difference.missed),
   };
 }
 

@@ -1,0 +1,86 @@
+import { distancesAlong, projectOnStep, resample } from "#rules";
+import PointGrid from "../../utils/PointGrid.js";
+
+export const SAMPLE_METERS = 20;
+const NEAR_METERS = 25;
+
+/** A line's evenly spaced points, its last one included. */
+export const samplesOf = (line, along = distancesAlong(line)) => [
+  ...resample(line, SAMPLE_METERS, along),
+  line.at(-1),
+];
+
+/** For each of `points`, whether it lies away from the line through `samples`. */
+function straysFrom(points, samples) {
+  const grid = new PointGrid(4 * NEAR_METERS);
+  for (let i = 1; i < samples.length; i++) {
+    grid.add({
+      lat: samples[i].lat,
+      lng: samples[i].lng,
+      before: samples[i - 1],
+    });
+  }
+  return points.map(
+    (point) =>
+      !grid.someAround(
+        point,
+        NEAR_METERS + SAMPLE_METERS,
+        (step) =>
+          projectOnStep(point, step.before, step).offMeters <= NEAR_METERS,
+      ),
+  );
+}
+
+/** The unbroken runs of true in a list, as `{first, last}`, longest first. */
+export function runsOf(flags) {
+  const runs = [];
+  flags.forEach((flag, i) => {
+    if (!flag) return;
+    if (flags[i - 1]) runs.at(-1).last = i;
+    else runs.push({ first: i, last: i });
+  });
+  return runs.sort((a, b) => b.last - b.first - (a.last - a.first));
+}
+
+/**
+ * How a line that was got differs from the one wanted.
+ *
+ * @typedef {object} Difference
+ * @property {boolean[]} missed For each sample of the wanted line, whether the other stays away.
+ * @property {number} missedMeters
+ * @property {number} extraMeters Ridden away from the wanted line.
+ * @property {number} meters The two together.
+ */
+
+/**
+ * Compares two sampled lines. A lap ridden once instead of twice strays
+ * nowhere, so a difference in length counts too.
+ *
+ * @returns {Difference}
+ */
+export function differenceOf(wanted, got) {
+  const missed = straysFrom(wanted, got);
+  const count = (flags) => flags.reduce((sum, flag) => sum + flag, 0);
+  const [missedCount, extraCount] = [missed, straysFrom(got, wanted)].map(
+    count,
+  );
+  const shortfall = wanted.length - missedCount - (got.length - extraCount);
+  const beyondSlack = (steps) => Math.max(0, steps - 3 - 0.03 * wanted.length);
+  const missedMeters = (missedCount + beyondSlack(shortfall)) * SAMPLE_METERS;
+  const extraMeters = (extraCount + beyondSlack(-shortfall)) * SAMPLE_METERS;
+  return {
+    missed,
+    missedMeters,
+    extraMeters,
+    meters: missedMeters + extraMeters,
+  };
+}
+
+/** The lesser of the shares of each line that keep to the other, over the differences of its parts. */
+export function matchedShareOf(differences) {
+  const total = (of) => differences.reduce((sum, each) => sum + of(each), 0);
+  const wanted = total(({ missed }) => missed.length) * SAMPLE_METERS;
+  const kept = wanted - total(({ missedMeters }) => missedMeters);
+  const ridden = kept + total(({ extraMeters }) => extraMeters);
+  return kept / Math.max(wanted, ridden);
+}

@@ -9,7 +9,7 @@ export const GRAPHS = ["direct", "twisty"];
 export const REGION_FILES = {
   info: "region.json",
   source: "source.osm.pbf",
-  roads: "roads.bin",
+  roads: "roads.sqlite",
   closures: "closures.json",
   places: "places.sqlite",
   map: "map.sqlite",

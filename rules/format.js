@@ -25,6 +25,10 @@ export function formatDistance(meters, reader = ANY_READER) {
   return say(Math.round(meters / stepMeters));
 }
 
+/** A distance as a trip meter shows it: in tenths, with no unit. */
+export const tripMeterOf = (meters, { units } = ANY_READER) =>
+  Math.round((10 * meters) / UNITS[units].long[1]) / 10;
+
 /** Parts of a whole in whole steps. The running total is rounded, so they add up to it. */
 export function wholeStepsOf(parts, step) {
   let total = 0;

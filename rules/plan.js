@@ -9,6 +9,7 @@ import { MESSAGES } from "./messages.js";
  * @property {number} lng
  * @property {true} [shaping] Pulls the line onto a road, and is no stop.
  * @property {string} [name]
+ * @property {true} [ownName] The organizer typed the name, so it stays when the point moves.
  * @property {string} [detail] Its street and town.
  * @property {string} [purpose] What a stop is for.
  * @property {number} [pauseMinutes]
@@ -55,6 +56,7 @@ export const PLAN_OPTIONS = {
 /** The options of one point, and the roles that can have each. */
 export const POINT_OPTIONS = {
   name: { schema: FIELDS.placeName, roles: PLACE },
+  ownName: { schema: Joi.boolean(), roles: PLACE },
   detail: { schema: FIELDS.placeDetail, roles: PLACE },
   purpose: { schema: Joi.string().valid(...STOP_PURPOSES), roles: ["stop"] },
   pauseMinutes: { schema: FIELDS.pauseMinutes, roles: ["stop"], fallback: 0 },

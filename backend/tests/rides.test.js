@@ -157,6 +157,20 @@ describeOnBoth("Rides", (database) => {
     expect(await listed()).toBe(1);
   });
 
+  test("a user's role in a ride follows their RSVP", async () => {
+    const [ride, b] = [await a.postRide(), await server.signIn()];
+    const roleOf = ({ id }, slug = ride.shareSlug) =>
+      server.services.rides.roleOf(slug, id);
+    await b.join(ride);
+    expect([await roleOf(a), await roleOf(b), await roleOf(b, "?")]).toEqual([
+      "organizer",
+      "going",
+      null,
+    ]);
+    await b.leave(ride);
+    expect(await roleOf(b)).toBeNull();
+  });
+
   test("saving with nothing changed is not an edit", async () => {
     const ride = await a.postRide();
     clock.advance(HOUR);

@@ -50,6 +50,14 @@ function prepareReads(db) {
         .select("revision", "goingCount", "rides.updatedAt", "pages.title")
         .where("shareSlug", arg("slug")),
     ),
+    role: prepareRead(db, (arg) =>
+      db("rides")
+        .leftJoin("rsvps", (join) =>
+          join.on("rsvps.rideId", "rides.id").onVal("userId", arg("userId")),
+        )
+        .select("organizerId", "state")
+        .where("shareSlug", arg("slug")),
+    ),
     pageStamp: prepareRead(db, (arg) =>
       onPageOf(db("rides"), arg)
         .select("id", "revision", "goingCount")
@@ -91,6 +99,13 @@ export default function createReading({ db, clock, viewOf, withDirections }) {
     async stampOf(slug) {
       const row = isSlug(slug) && (await read.stamp({ slug }))[0];
       return row ? Object.values(row).join(".") : null;
+    },
+
+    /** What a user is to the ride behind a link: "organizer", "going" or null. */
+    async roleOf(slug, userId) {
+      const row = isSlug(slug) && (await read.role({ slug, userId }))[0];
+      if (row?.organizerId === userId) return "organizer";
+      return row?.state === "going" ? "going" : null;
     },
 
     /** Rides with their notes and changes, but no line. */

@@ -42,7 +42,7 @@ function failureOf(error) {
 /** Reports the route's pattern and the status only: never an id, a query or a body. */
 function reportFailedCall({ config, response, code }) {
   const pattern = config.url.replace(
-    /^\/(rides|r)\/(by-slug\/)?[^/]+/,
+    /^\/(rides|r|me\/routes)\/(by-slug\/)?[^/]+/,
     "/$1/$2:id",
   );
   const outcome = response?.status ?? code;
@@ -81,6 +81,13 @@ http.interceptors.response.use(
 
 /** A call's reply body. */
 export const bodyOf = async (call) => (await call).data;
+
+/** `{name, text}` of a GPX file. */
+export async function fetchGpxAt(path) {
+  const { data, headers } = await http.get(path, { responseType: "text" });
+  const name = /filename="?([\w.-]+)/.exec(headers["content-disposition"])?.[1];
+  return { name: name ?? "route.gpx", text: data };
+}
 
 /** Rejects with an Error that has `{status, code, message, data, offline, timedOut, canceled}`. */
 export default http;

@@ -1,4 +1,4 @@
-import http, { bodyOf } from "./http";
+import http, { bodyOf, fetchGpxAt } from "./http";
 
 const ridePath = (id) => `/rides/${encodeURIComponent(id)}`;
 
@@ -22,11 +22,4 @@ export const putRsvp = (id, going) =>
     http.put(`${ridePath(id)}/rsvp`, { state: going ? "going" : "canceled" }),
   );
 
-/** `{name, text}` of the ride's GPX file. */
-export async function fetchGpx(slug) {
-  const { data, headers } = await http.get(`/r/${slug}/route.gpx`, {
-    responseType: "text",
-  });
-  const name = /filename="?([\w.-]+)/.exec(headers["content-disposition"])?.[1];
-  return { name: name ?? "route.gpx", text: data };
-}
+export const fetchGpx = (slug) => fetchGpxAt(`/r/${slug}/route.gpx`);

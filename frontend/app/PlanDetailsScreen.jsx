@@ -1,5 +1,9 @@
-import DayPlan from "@/components/planner/DayPlan";
-import KickoffField from "@/components/planner/KickoffField";
+import { StyleSheet } from "react-native";
+import RouteCanvas from "@/components/map/RouteCanvas";
+import AudienceField from "@/components/posting/AudienceField";
+import DayPlan from "@/components/posting/DayPlan";
+import KickoffField from "@/components/posting/KickoffField";
+import MeetField from "@/components/posting/MeetField";
 import RouteWarnings from "@/components/ride/RouteWarnings";
 import Banner from "@/components/shared/Banner";
 import Button from "@/components/shared/Button";
@@ -9,6 +13,7 @@ import Screen from "@/components/shared/Screen";
 import TextField from "@/components/shared/TextField";
 import usePlan from "@/hooks/planner/usePlan";
 import useRideForm from "@/hooks/planner/useRideForm";
+import useIsWide from "@/hooks/useIsWide";
 import useRequireSignIn from "@/hooks/useRequireSignIn";
 import { previewOf, titleOf } from "@/stores/planner/draft";
 import { pauseAt, setFields } from "@/stores/planner/drafts";
@@ -19,22 +24,32 @@ export default function PlanDetailsScreen({ navigation }) {
   const plan = usePlan();
   const region = useRegionStore((state) => state.region);
   const requireSignIn = useRequireSignIn();
+  const isWide = useIsWide();
   const { draft, route, status, error } = plan;
   const isEdit = Boolean(draft.original);
 
-  const form = useRideForm(plan, ({ id }) => {
+  const form = useRideForm(plan, ({ ride: { id }, hasNews }) => {
     // The stack keeps its keys, so that a browser drops both steps from its history.
     const stack = navigation.getState();
-    const detail = { name: "RideDetail", params: { id, offerUpdate: isEdit } };
+    const detail = { name: "RideDetail", params: { id, offerUpdate: hasNews } };
     navigation.reset({ ...stack, index: 1, routes: [stack.routes[0], detail] });
   });
-  const { errors, problem } = form;
+  const { errors, banner } = form;
 
   const toRoute = () => navigation.popTo("PlanRoute");
   const frame = {
     title: "Ride details",
     subtitle: "Step 2 of 2",
     onBack: toRoute,
+    map: isWide && (
+      <RouteCanvas
+        interactive
+        controls
+        drawing={plan.drawing}
+        region={region}
+        style={StyleSheet.absoluteFill}
+      />
+    ),
   };
 
   // Step 2 has an address of its own, so it can open before there is a route.
@@ -67,14 +82,7 @@ export default function PlanDetailsScreen({ navigation }) {
   const ride = previewOf(draft, route);
   const footer = (
     <>
-      {problem && (
-        <Banner
-          tone="danger"
-          text={problem.text}
-          actionLabel={problem.onReload && "Reload"}
-          onAction={problem.onReload}
-        />
-      )}
+      {banner && <Banner {...banner} />}
       <Button
         label={isEdit ? "Save" : "Post"}
         disabled={!form.canSave}
@@ -101,6 +109,10 @@ export default function PlanDetailsScreen({ navigation }) {
           error={errors.kickoff}
           onChange={(kickoffLocal) => setFields({ kickoffLocal })}
         />
+        <MeetField
+          ride={ride}
+          onChange={(meetMinutes) => setFields({ meetMinutes })}
+        />
         <RouteWarnings ride={ride} />
         {error && (
           <Banner
@@ -115,18 +127,31 @@ export default function PlanDetailsScreen({ navigation }) {
           multiline
           value={draft.notes}
           placeholder="Pace, what to bring, where to park"
-          hint="The start, the route and the notes are public."
+          hint="Anyone who opens the ride can read them."
           error={errors.notes}
           onChangeText={(notes) => setFields({ notes })}
         />
       </Card>
       {isEdit && (
-        <Banner text="Riders who are going are told when the kickoff, route or notes change." />
+        <Card>
+          <TextField
+            label="Message to riders (optional)"
+            value={draft.message}
+            placeholder="Frost is forecast, so we leave later"
+            hint="Those going are told of a new time, start, route or notes. This goes with it, and shows on the link."
+            error={errors.message}
+            onChangeText={(message) => setFields({ message })}
+          />
+        </Card>
       )}
+      <AudienceField
+        value={draft.audience}
+        onChange={(audience) => setFields({ audience })}
+      />
       <DayPlan
         ride={ride}
         rows={plan.rows}
-        drawing={plan.drawing}
+        drawing={isWide ? null : plan.drawing}
         region={region}
         onPause={pauseAt}
       />

@@ -3,18 +3,18 @@ import { MESSAGES } from "#rules";
 import useNow from "@/hooks/useNow";
 import { useNetworkStore } from "@/stores/network";
 import { comingSundayMorning, errorsOf } from "@/stores/planner/draft";
-import { setFields, startOver } from "@/stores/planner/drafts";
+import { reloadEdit, setFields } from "@/stores/planner/drafts";
 import { saveDraft } from "@/stores/planner/posting";
 
 /**
  * Step 2's checks and its save. `errors` is null until the route and a kickoff
- * are there. `problem` is `{text, onReload?}`, for the banner over the button.
+ * are there. `banner` is the props of one to show over the button, if any.
  */
 export default function useRideForm({ draft, route, isReady }, onSaved) {
   const now = useNow();
   const online = useNetworkStore((state) => state.online);
   const [isSaving, setSaving] = useState(false);
-  const [failure, setFailure] = useState(null);
+  const [outcome, setOutcome] = useState(null);
 
   const zone = isReady && draft.kickoffLocal === null ? route.zone : null;
   useEffect(() => {
@@ -24,25 +24,34 @@ export default function useRideForm({ draft, route, isReady }, onSaved) {
 
   async function save() {
     setSaving(true);
-    setFailure(null);
+    setOutcome(null);
     try {
       onSaved(await saveDraft());
     } catch (error) {
       // A 401 has opened Sign-in, which says so itself.
-      if (error.status !== 401) setFailure(error);
+      if (error.status !== 401) fail(error);
       setSaving(false);
     }
   }
 
-  const reload = () => startOver().then(() => setFailure(null), setFailure);
+  const reload = () =>
+    reloadEdit().then(
+      (text) => setOutcome(text && { tone: "caution", text }),
+      fail,
+    );
+
+  function fail({ code, message }) {
+    const stale = code === "staleEdit" && {
+      title: message,
+      text: "What you changed here is kept.",
+      actionLabel: "Reload",
+      onAction: reload,
+    };
+    setOutcome({ tone: "danger", text: message, ...stale });
+  }
 
   const errors = isReady && !zone ? errorsOf(draft, route, now) : null;
-  const problem = !online
-    ? { text: MESSAGES.offline }
-    : failure && {
-        text: failure.message,
-        onReload: failure.code === "staleEdit" ? reload : undefined,
-      };
+  const banner = online ? outcome : { tone: "danger", text: MESSAGES.offline };
   const isValid = errors !== null && !Object.values(errors).some(Boolean);
-  return { errors, problem, isSaving, canSave: isValid && online, save };
+  return { errors, banner, isSaving, canSave: isValid && online, save };
 }

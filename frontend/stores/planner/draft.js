@@ -9,18 +9,38 @@ import {
   fromLocalText,
   isLocalText,
   optionsOf,
-  planOfRide,
   rideFieldsOfPlan,
   toLocalText,
   wallClock,
   whyNotKickoff,
 } from "#rules";
-import { NO_POINTS, isLoop, nameOf, nameUnnamed, pointsFrom } from "./points";
+import {
+  contentOfRide,
+  isSameContent,
+  keysOf,
+  originalOf,
+} from "./draftContent";
+import { NO_POINTS, hasEnds, isLoop, nameOf, nameUnnamed } from "./points";
 
-// A draft is a `plan` (`{points, style, avoid, title?}`) with its undo history, and the
-// fields of step 2. `title` and `kickoffLocal` are null until the rider sets
-// them. `original` names the ride being edited, and is null for a new one.
-// `unanswered` is the body of a Post whose outcome is not known.
+export { editablePlanOf } from "./draftContent";
+
+/**
+ * A ride in the making: a plan with its undo history, and the fields of step 2.
+ *
+ * @typedef {object} Draft
+ * @property {import("#rules").Plan & {title?: string}} plan Each point has an `id`, and either end may be null.
+ * @property {?string} title Null until the rider sets it.
+ * @property {?string} kickoffLocal Likewise.
+ * @property {number} meetMinutes
+ * @property {string} notes
+ * @property {string} audience
+ * @property {string} message For an edit, to its riders.
+ * @property {?object} original The ride being edited, as `originalOf` gives it.
+ * @property {?{id: string, name: string, planKey: string}} savedRoute The one that its plan came from.
+ * @property {string} requestId Names the draft, and makes its tries one request.
+ * @property {import("./draftContent").ContentKeys[]} unanswered What was sent with no word back.
+ * @property {import("./draftContent").ContentKeys} [copied] What it held when it was copied from a ride.
+ */
 
 const UNDO_STEPS = 100;
 const USUAL_KICKOFF = "09:00";
@@ -29,37 +49,31 @@ export const EMPTY_PLAN = { points: NO_POINTS, ...optionsOf({}) };
 
 export const NO_HISTORY = { past: [], future: [], run: null };
 
+/** @returns {Draft} */
 export const emptyDraft = (requestId) => ({
   plan: EMPTY_PLAN,
   ...NO_HISTORY,
   title: null,
   kickoffLocal: null,
+  meetMinutes: 0,
   notes: "",
+  audience: "nearby",
+  message: "",
   original: null,
+  savedRoute: null,
   requestId,
-  unanswered: null,
-});
-
-/** Any plan, ready to edit. */
-export const editablePlanOf = (plan) => ({
-  points: pointsFrom(plan.points),
-  ...optionsOf(plan),
+  unanswered: [],
 });
 
 const copyOf = (ride, requestId) => ({
   ...emptyDraft(requestId),
-  plan: editablePlanOf(planOfRide(ride)),
-  title: ride.title,
-  kickoffLocal: toLocalText(ride.kickoffAt, ride.zone),
-  notes: ride.notes,
+  ...contentOfRide(ride),
 });
 
-export function draftToEdit(ride, requestId) {
-  const draft = copyOf(ride, requestId);
-  const { id, revision, timezone } = ride;
-  const { kickoffLocal } = draft;
-  return { ...draft, original: { id, revision, timezone, kickoffLocal } };
-}
+export const draftToEdit = (ride, requestId) => ({
+  ...copyOf(ride, requestId),
+  original: originalOf(ride),
+});
 
 /** The same weekday and wall-clock time, in the first later week still to come. */
 export function draftToRepeat(ride, requestId, now) {
@@ -71,18 +85,18 @@ export function draftToRepeat(ride, requestId, now) {
   let { kickoffLocal } = draft;
   do kickoffLocal = addLocalDays(kickoffLocal, 7);
   while (kickoffLocal <= soonest);
-  return { ...draft, kickoffLocal };
+  const repeat = { ...draft, kickoffLocal };
+  return { ...repeat, copied: keysOf(repeat) };
 }
+
+/** Whether it holds nothing but what another "Ride this again" would give. */
+export const isUntouched = (draft) =>
+  Boolean(draft.copied) && isSameContent(keysOf(draft), draft.copied);
 
 export const isBlank = ({ plan, title, notes }) =>
   !plan.points.some(Boolean) && !title && !notes;
 
 export const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
-
-export const hasSameContent = (a, b) =>
-  ["plan", "title", "kickoffLocal", "notes"].every((field) =>
-    isSame(a[field], b[field]),
-  );
 
 /**
  * One undoable step. Steps in a row that name the same `run`, such as the
@@ -156,6 +170,12 @@ function suggestedTitle(points) {
 export const titleOf = ({ title, plan }) =>
   title ?? plan.title ?? suggestedTitle(plan.points);
 
+/** The draft's content as it would be sent. */
+export const sendableKeysOf = (draft) =>
+  keysOf(
+    hasEnds(draft.plan.points) ? { ...draft, title: titleOf(draft) } : draft,
+  );
+
 /** The kickoff that step 2 starts from. */
 export function comingSundayMorning(zone, now) {
   const today = wallClock(now, zone);
@@ -186,21 +206,25 @@ export const errorsOf = (draft, route, now) => ({
   title: check(FIELDS.title, titleOf(draft)).message,
   kickoff: kickoffError(draft, route, now),
   notes: check(FIELDS.notes, draft.notes).message,
+  message: check(FIELDS.message, draft.message).message,
 });
 
-/** The body of `POST /rides`, or of `PATCH /rides/:id` for an edit. */
+/** The body of `POST /rides`, or of `PATCH /rides/:id` for an edit, less its revision. */
 export const rideBodyOf = (draft, route) => ({
   title: titleOf(draft),
   notes: draft.notes,
+  meetMinutes: draft.meetMinutes,
+  audience: draft.audience,
   ...(setsKickoff(draft, route) && { kickoffLocal: draft.kickoffLocal }),
   ...rideFieldsOfPlan(draft.plan),
   requestId: draft.requestId,
-  ...(draft.original && { revision: draft.original.revision }),
+  ...(draft.message && { message: draft.message }),
 });
 
 /** The draft in a ride's shape, for the parts that show a ride. */
 export const previewOf = (draft, route) => ({
   ...route,
   ...rideFieldsOfPlan(draft.plan),
+  meetMinutes: draft.meetMinutes,
   kickoffAt: kickoffOf(draft, route.zone) ?? null,
 });

@@ -1,62 +1,38 @@
-import { create } from "zustand";
-import { whyNotPlan } from "#rules";
+import { DAY, whyNotPlan } from "#rules";
 import { randomId } from "@/platform/ids";
 import { loadRide } from "@/stores/rides";
 import { showFailure } from "@/stores/toast";
+import { draftToEdit, emptyDraft, withPlan } from "./draft";
+import { hasUnsavedChanges, rebaseText, rebased } from "./draftContent";
+import { loadDrafts } from "./draftOwner";
 import {
-  draftToEdit,
-  draftToRepeat,
-  emptyDraft,
-  hasSameContent,
-  withPlan,
-} from "./draft";
+  currentDraft,
+  keepDrafts,
+  updateDraft,
+  useDraftStore,
+} from "./draftStore";
 import { renamePoint, setPause } from "./points";
-import { readDrafts, writeDrafts } from "./storedDrafts";
+import { learnIfPosted } from "./unansweredPost";
 
-const noDrafts = () => ({
-  fresh: emptyDraft(randomId()),
-  edit: null,
-  isEditing: false,
-});
+export { forgetDrafts } from "./draftOwner";
+export {
+  currentDraft,
+  selectDraft,
+  updateDraft,
+  useDraftStore,
+} from "./draftStore";
 
-/**
- * What the rider has asked for. A new ride (`fresh`) and an edit are separate
- * drafts, so that opening one never costs the other.
- */
-export const useDraftStore = create(() => ({
-  ...noDrafts(),
-  isRestored: false,
-}));
-
-const { getState, setState } = useDraftStore;
-
-export const selectDraft = (state) =>
-  state.isEditing ? state.edit : state.fresh;
-
-export const currentDraft = () => selectDraft(getState());
-
-function keep(changes) {
-  setState(changes);
-  writeDrafts(getState());
-}
+/** How long the planner waits to hear whether its draft is already a ride. */
+const LEARN_WAIT_MS = 2000;
 
 export async function restoreDrafts() {
-  if (getState().isRestored) return;
-  const stored = await readDrafts();
-  if (!getState().isRestored) setState({ ...stored, isRestored: true });
-}
-
-/** For signing out: the next rider on this device starts clean. */
-export const forgetDrafts = () => keep({ ...noDrafts(), isRestored: true });
-
-/** Changes the open draft, or the one with that `requestId` if it is still kept. */
-export function updateDraft(change, requestId = currentDraft().requestId) {
-  for (const slot of ["fresh", "edit"]) {
-    const draft = getState()[slot];
-    if (draft?.requestId !== requestId) continue;
-    const changed = change(draft);
-    if (changed !== draft) keep({ [slot]: changed });
-  }
+  await loadDrafts();
+  let timer;
+  await Promise.race([
+    learnIfPosted(),
+    new Promise((resolve) => (timer = setTimeout(resolve, LEARN_WAIT_MS))),
+  ]);
+  clearTimeout(timer);
 }
 
 export const setFields = (fields) =>
@@ -87,24 +63,40 @@ const editInRun = (edit, run) => (index, value) => {
 export const renameAt = editInRun(renamePoint, "name");
 export const pauseAt = editInRun(setPause, "pause");
 
-export const openFresh = () => keep({ isEditing: false });
+export const openFresh = () => keepDrafts({ editingId: null });
 
-export const openRepeat = (ride) =>
-  keep({
-    fresh: draftToRepeat(ride, randomId(), Date.now()),
-    isEditing: false,
-  });
+const isWorthKeeping = (edit) =>
+  hasUnsavedChanges(edit) &&
+  Date.parse(edit.original.kickoffLocal) > Date.now() - 2 * DAY;
 
-/** Returns true when it carries on from unsaved changes to that ride. */
+/** Opens a whole ride to edit. Returns what to tell the organizer of unsaved changes, or null. */
 export function openEdit(ride) {
-  const clean = draftToEdit(ride, randomId());
-  const { edit } = getState();
-  const resumes =
-    edit?.original?.id === ride.id &&
-    edit.original.revision === ride.revision &&
-    !hasSameContent(edit, clean);
-  keep({ edit: resumes ? edit : clean, isEditing: true });
-  return resumes;
+  const { [ride.id]: earlier, ...others } = useDraftStore.getState().edits;
+  const carried = earlier && rebased(earlier, ride);
+  const resumes = carried && hasUnsavedChanges(carried.draft);
+  const kept = Object.entries(others).filter(([, edit]) =>
+    isWorthKeeping(edit),
+  );
+  keepDrafts({
+    edits: {
+      ...Object.fromEntries(kept),
+      [ride.id]: resumes ? carried.draft : draftToEdit(ride, randomId()),
+    },
+    editingId: ride.id,
+  });
+  if (!resumes) return null;
+  return ["Your unsaved changes are back", rebaseText(carried)]
+    .filter(Boolean)
+    .join(". ");
+}
+
+/** Carries the open edit over to the ride as the server now has it, and says what that did. */
+export async function reloadEdit() {
+  const { original, requestId } = currentDraft();
+  const ride = await loadRide({ id: original.id });
+  let carried;
+  updateDraft((edit) => (carried = rebased(edit, ride)).draft, requestId);
+  return carried ? rebaseText(carried) : null;
 }
 
 /** Starts again: from nothing, or from the ride as the server now has it. */
@@ -114,10 +106,4 @@ export async function startOver() {
     ? draftToEdit(await loadRide({ id: original.id }), randomId())
     : emptyDraft(randomId());
   updateDraft(() => clean, requestId);
-}
-
-export function closeDraft({ requestId }) {
-  const { fresh, edit } = getState();
-  if (edit?.requestId === requestId) keep({ edit: null, isEditing: false });
-  if (fresh.requestId === requestId) keep({ fresh: emptyDraft(randomId()) });
 }

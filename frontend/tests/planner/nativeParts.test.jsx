@@ -1,14 +1,11 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import MapView, { Marker, Polyline } from "react-native-maps";
 import { MAP_CREDIT, PALETTE, drawingOf, encodePolyline } from "#rules";
 import RouteCanvas from "@/components/map/RouteCanvas";
-import KickoffPicker from "@/components/planner/KickoffPicker";
 import { DOUGLAS, LAXEY, PEEL, RAMSEY } from "./fixtures";
 import { camera } from "./mapsMock";
 
 jest.mock("react-native-maps", () => require("./mapsMock"));
-jest.mock("@react-native-community/datetimepicker", () => () => null);
 jest.mock("expo-haptics");
 
 const POINTS = [DOUGLAS, PEEL, RAMSEY];
@@ -127,20 +124,5 @@ describe("the phone's map", () => {
     map().onLongPress(eventAt(LAXEY));
     expect(onMarkerMove.mock.calls).toEqual([[1, laxey]]);
     expect(onLongPress.mock.calls).toEqual([[laxey]]);
-  });
-});
-
-describe("the phone's kickoff picker", () => {
-  const picker = () => propsOfAll(DateTimePicker)[0];
-
-  test("shows and returns the wall clock, whatever the phone's zone", () => {
-    const onChange = jest.fn();
-    render(<KickoffPicker value="2027-03-28T01:30" onChange={onChange} />);
-    expect(picker()).toMatchObject({
-      timeZoneName: "UTC",
-      value: new Date("2027-03-28T01:30:00Z"),
-    });
-    picker().onValueChange({}, new Date("2027-04-04T10:15:00Z"));
-    expect(onChange).toHaveBeenCalledWith("2027-04-04T10:15");
   });
 });

@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
 import RouteCanvas from "@/components/map/RouteCanvas";
+import PauseRow from "@/components/planner/PauseRow";
 import RouteFigures from "@/components/ride/RouteFigures";
 import Timetable from "@/components/ride/Timetable";
 import Card from "@/components/shared/Card";
 import { radius } from "@/constants/theme";
-import PauseRow from "./PauseRow";
 
-/** Step 2's view of the day: the timetable, the pauses that shape it, and the route. */
+/** Step 2's view of the day: the timetable, the pauses that shape it, and the route, drawn if there is a `drawing`. */
 export default function DayPlan({ ride, rows, drawing, region, onPause }) {
   const stops = rows.filter(({ role }) => role === "stop");
   return (
@@ -29,7 +29,9 @@ export default function DayPlan({ ride, rows, drawing, region, onPause }) {
         </Card>
       )}
       <Card title="Route">
-        <RouteCanvas drawing={drawing} region={region} style={styles.map} />
+        {drawing && (
+          <RouteCanvas drawing={drawing} region={region} style={styles.map} />
+        )}
         <RouteFigures ride={ride} />
       </Card>
     </>

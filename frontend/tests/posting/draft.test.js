@@ -25,7 +25,7 @@ import {
 } from "@/stores/planner/draft";
 import { drawingOfPlan } from "@/stores/planner/planView";
 import { pointsFrom } from "@/stores/planner/points";
-import { DOUGLAS, PEEL, RAMSEY, RIDE, SEEDED, ZONE } from "./fixtures";
+import { DOUGLAS, PEEL, RAMSEY, RIDE, SEEDED, ZONE } from "../planner/fixtures";
 
 const ROUTE = { zone: ZONE, timezone: ZONE.name };
 const NOW = Date.parse("2027-03-17T12:00:00Z");
@@ -116,7 +116,15 @@ describe("riding again", () => {
 
   test("posts the same route, pauses and options as a new ride", () => {
     const body = rideBodyOf(draftToRepeat(RIDE, "r", NOW), ROUTE);
-    const { id: _id, revision: _r, kickoffAt, zone, timezone, ...same } = RIDE;
+    const {
+      id: _id,
+      revision: _r,
+      changes,
+      kickoffAt,
+      zone,
+      timezone,
+      ...same
+    } = RIDE;
     expect(body).toEqual({
       ...same,
       kickoffLocal: "2027-03-28T09:00",
@@ -156,7 +164,6 @@ describe("step 2", () => {
     const elsewhere = { ...ROUTE, timezone: "Europe/Paris" };
     expect(rideBodyOf(draft, elsewhere)).toMatchObject({
       kickoffLocal: "2027-03-21T09:00",
-      revision: 3,
     });
   });
 

@@ -1,0 +1,61 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { useNetworkStore } from "@/stores/network";
+import {
+  currentDraft,
+  editPlan,
+  forgetDrafts,
+  restoreDrafts,
+  useDraftStore,
+} from "@/stores/planner/drafts";
+import { pointsFrom } from "@/stores/planner/points";
+import { watchRoute } from "@/stores/planner/routing";
+import { noteSitting } from "@/stores/planner/unansweredPost";
+import { useSessionStore } from "@/stores/session";
+import { useToastStore } from "@/stores/toast";
+import { holdServer, settle } from "../planner/heldServer";
+
+let heldCalls;
+
+export const callsTo = (name) => heldCalls(name);
+export const lastCall = async (name) => (await callsTo(name)).at(-1);
+export const answerRoute = async () =>
+  (await lastCall("POST /route")).answerRoute();
+export const plan = (...places) => editPlan({ points: pointsFrom(places) });
+export const names = () =>
+  currentDraft().plan.points.map((point) => point?.name);
+export const lastToast = () => useToastStore.getState().toasts.at(-1)?.text;
+
+export async function signInAs(id) {
+  useSessionStore.setState(
+    id
+      ? { token: `token-${id}`, user: { id, displayName: id } }
+      : { token: null, user: null },
+  );
+  await settle();
+}
+
+/** Starts the stores again from what is stored, or from what `tamper` makes of that. */
+export async function restart(tamper = (stored) => stored) {
+  await settle();
+  const stored = await AsyncStorage.getItem("drafts");
+  forgetDrafts();
+  noteSitting(null);
+  await AsyncStorage.setItem("drafts", tamper(stored));
+  useDraftStore.setState({ isRestored: false });
+  return { restored: restoreDrafts() };
+}
+
+/** Each test gets rider A with no drafts, and a server that answers when told. */
+export function setUpDrafts() {
+  let stopWatching;
+  beforeEach(async () => {
+    heldCalls = holdServer();
+    await signInAs(null);
+    await AsyncStorage.clear();
+    forgetDrafts();
+    await signInAs("rider-a");
+    useNetworkStore.setState({ online: true });
+    stopWatching = watchRoute();
+  });
+  afterEach(() => stopWatching());
+}

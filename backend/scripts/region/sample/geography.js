@@ -23,14 +23,27 @@ export const TOWNS = {
   "Mirage Quay": town("village", [27, 3], "SA7 7GG"),
   "Far Shore": town("village", [43, 3], "SA8 8HH"),
   Whimsy: town("hamlet", [4, 46], "SA9 9JJ"),
+  Folly: town("village", [3.6, 21], "SA10 1KK"),
+  Nevermore: town("village", [5.5, 32], "SA11 2LL"),
+  Reverie: town("village", [19, 24], "SA12 3MM"),
+  Moonshine: town("village", [29, 35], "SA13 4NN"),
+  Folklore: town("village", [42.5, 26.5], "SA14 5PP"),
+  "Rumour Mill": town("village", [44, 35], "SA15 6QQ"),
+  Pipedream: town("village", [52, 29], "SA16 7RR"),
+  "Nether Fib": town("village", [8, 4], "SA17 8SS"),
 };
 
 /** No road reaches it. */
 export const ISLAND = { name: "Nowhere Isle", at: [35, -0.6] };
 export const LAKE = { name: "Lake Mirage", at: [35, 1], radii: [7, 5] };
-export const PASS = {
-  name: "Tall Tale Pass",
-  between: ["Figment", "High Yarn"],
+export const RIVER = {
+  name: "River Babble",
+  course: [
+    [41, 40],
+    [39, 29],
+    [37.5, 17],
+    [35.5, 5.9],
+  ],
 };
 
 export const WOODS = [
@@ -41,102 +54,20 @@ export const WOODS = [
   { at: [16, 3], radii: [4, 2.5] },
 ];
 
-/** From, to, how winding it is (0 to 1), and the road's tags. */
-export const ROADS = [
-  [
-    "Sampleton",
-    "Mockford",
-    0,
-    {
-      highway: "motorway",
-      ref: "M1",
-      oneway: "no",
-      toll: "yes",
-      maxspeed: "130",
-    },
-  ],
-  [
-    "Sampleton",
-    "Fable Cross",
-    0.1,
-    { highway: "primary", ref: "A2", name: "Fable Road" },
-  ],
-  [
-    "Fable Cross",
-    "Mockford",
-    0.1,
-    { highway: "primary", ref: "A2", name: "Mockford Road" },
-  ],
-  [
-    "Sampleton",
-    "Figment",
-    0.5,
-    { highway: "secondary", ref: "B3", name: "Figment Road" },
-  ],
-  [
-    "Figment",
-    "High Yarn",
-    1,
-    { highway: "secondary", ref: "B3", name: "Tall Tale Road" },
-  ],
-  [
-    "High Yarn",
-    "Make-Believe",
-    0.8,
-    { highway: "secondary", ref: "B3", name: "Ridge Road" },
-  ],
-  [
-    "Make-Believe",
-    "Mockford",
-    0.3,
-    { highway: "primary", ref: "A4", name: "Valley Road" },
-  ],
-  [
-    "Fable Cross",
-    "High Yarn",
-    0.7,
-    {
-      highway: "tertiary",
-      name: "Yarn Climb",
-      "motorcycle:conditional": "no @ (Dec-Feb)",
-    },
-  ],
-  [
-    "Fable Cross",
-    "Figment",
-    0.6,
-    { highway: "tertiary", name: "Drovers Lane" },
-  ],
-  [
-    "Sampleton",
-    "Mirage Quay",
-    0.4,
-    { highway: "secondary", ref: "B5", name: "Lake Road" },
-  ],
-  [
-    "Mirage Quay",
-    "Far Shore",
-    0,
-    {
-      route: "ferry",
-      name: "Lake Mirage Ferry",
-      motor_vehicle: "yes",
-      duration: "0:35",
-    },
-  ],
-  [
-    "Far Shore",
-    "Mockford",
-    0.7,
-    { highway: "secondary", ref: "B5", name: "Shore Road" },
-  ],
-  [
-    "Figment",
-    "Whimsy",
-    0.6,
-    { highway: "unclassified", name: "Whimsy Track", surface: "gravel" },
-  ],
+export const MOORS = [
+  { name: "Moonshine Moor", at: [29.5, 29], radii: [4.5, 3] },
+  { name: "Rumour Heath", at: [48, 36], radii: [5.5, 3.2] },
+  { name: "Reverie Common", at: [17.5, 29], radii: [4, 3] },
 ];
+
+/** Each peak's position and height in metres. */
+export const PEAKS = {
+  "Old Exaggeration": [[28, 43.5], 912],
+  "Moonshine Fell": [[30.5, 29.5], 640],
+  "Whopper Hill": [[48.5, 35.5], 587],
+  "Castle-in-the-Air": [[9, 27], 455],
+  "Little White Lie": [[12, 7], 310],
+};
 
 const placeOf = (name, at) => ({ name, ...pointOf(at) });
 

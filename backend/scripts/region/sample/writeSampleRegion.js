@@ -2,12 +2,16 @@ import OsmWriter from "../osm/OsmWriter.js";
 import {
   ISLAND,
   LAKE,
-  PASS,
-  ROADS,
+  MOORS,
+  PEAKS,
+  RIVER,
   TOWNS,
   WOODS,
   pointOf,
 } from "./geography.js";
+import { CROSSROADS, ROADS } from "./roads.js";
+import { courseOf, outlineOf, range, shifted } from "./shapes.js";
+import { BY_THE_ROAD, ON_THE_ROAD } from "./wayside.js";
 
 const BLOCK_KM = 0.2;
 const BLOCKS_EACH_WAY = { city: 5, town: 3, village: 2, hamlet: 1 };
@@ -25,44 +29,9 @@ const STREETS = [
   "Juniper",
 ];
 
-const range = (count) => Array.from({ length: count }, (_, i) => i);
-const shifted = ([x, y], dx, dy) => [x + dx, y + dy];
-
-/** A road's course: wide sweeps, with tighter bends the more `winding` it is. */
-function courseOf(from, to, winding) {
-  const [dx, dy] = [to[0] - from[0], to[1] - from[1]];
-  const km = Math.hypot(dx, dy);
-  const steps = Math.round(km * (4 + 46 * winding));
-  return range(steps + 1).map((step) => {
-    const share = step / steps;
-    const at = share * km;
-    const aside =
-      Math.sin(Math.PI * share) ** 0.7 *
-      ((0.3 + winding) * Math.sin(at / 3.7 + km) +
-        winding * 0.3 * Math.sin(at * 1.3) +
-        winding * 0.09 * Math.sin(at * 11 + 2 * Math.sin(at)));
-    return shifted(
-      from,
-      dx * share - (dy / km) * aside,
-      dy * share + (dx / km) * aside,
-    );
-  });
-}
-
-const outlineOf = ({ at, radii }) =>
-  range(61).map((step) => {
-    const angle = ((step % 60) * Math.PI) / 30;
-    const reach =
-      1 + 0.07 * Math.sin(3 * angle + at[0]) + 0.04 * Math.sin(7 * angle);
-    return shifted(
-      at,
-      radii[0] * reach * Math.cos(angle),
-      radii[1] * reach * Math.sin(angle),
-    );
-  });
-
-/** The end of a town's main street that faces another town. */
+/** The end of a town's main street that faces another town. A crossroads has no streets. */
 function gateOf({ place, at }, toward) {
+  if (!place) return at;
   const edge = BLOCKS_EACH_WAY[place] * BLOCK_KM;
   const [dx, dy] = [toward.at[0] - at[0], toward.at[1] - at[1]];
   return Math.abs(dx) > Math.abs(dy)
@@ -110,6 +79,42 @@ function drawTown(name, { place, at, postcode }, { node, way }) {
     });
 }
 
+function drawRoads({ node, way }) {
+  const courses = new Map();
+  const spotOn = (road, share) => {
+    const course = courses.get(road);
+    return course[Math.floor(course.length * share)];
+  };
+  for (const [from, to, winding, tags] of ROADS) {
+    const [a, b] = [from, to].map(
+      (name) => TOWNS[name] ?? { at: spotOn(...CROSSROADS[name]) },
+    );
+    const course = courseOf(gateOf(a, b), gateOf(b, a), winding);
+    courses.set(tags.name, course);
+    way(course, tags);
+  }
+  for (const [name, where] of Object.entries(CROSSROADS))
+    node(shifted(spotOn(...where), 0.03, 0.03), { place: "hamlet", name });
+  for (const [road, share, tags] of ON_THE_ROAD)
+    node(spotOn(road, share), tags);
+  for (const [road, share, tags] of BY_THE_ROAD)
+    node(shifted(spotOn(road, share), 0.02, -0.02), tags);
+}
+
+function drawCountry({ node, way }) {
+  for (const wood of WOODS) way(outlineOf(wood), { natural: "wood" });
+  for (const moor of MOORS)
+    way(outlineOf(moor), { natural: "heath", name: moor.name });
+  for (const [name, [at, meters]] of Object.entries(PEAKS))
+    node(at, { natural: "peak", name, ele: String(meters) });
+  RIVER.course.slice(1).forEach((to, i) =>
+    way(courseOf(RIVER.course[i], to, 0.5), {
+      waterway: "river",
+      name: RIVER.name,
+    }),
+  );
+}
+
 /** Writes the made-up sample region as an ordinary `.osm.pbf`. */
 export default function writeSampleRegion(file) {
   const nodes = new Map();
@@ -129,18 +134,8 @@ export default function writeSampleRegion(file) {
 
   for (const [name, town] of Object.entries(TOWNS))
     drawTown(name, town, { node, way });
-  for (const [from, to, winding, tags] of ROADS) {
-    const [a, b] = [TOWNS[from], TOWNS[to]];
-    const course = courseOf(gateOf(a, b), gateOf(b, a), winding);
-    way(course, tags);
-    if (from !== PASS.between[0] || to !== PASS.between[1]) continue;
-    node(course[course.length >> 1], { mountain_pass: "yes", name: PASS.name });
-    node(course[course.length >> 2], {
-      tourism: "viewpoint",
-      name: "Daydream View",
-    });
-  }
-  for (const wood of WOODS) way(outlineOf(wood), { natural: "wood" });
+  drawRoads({ node, way });
+  drawCountry({ node, way });
   node(ISLAND.at, { place: "locality", name: ISLAND.name });
   const members = [
     ["outer", LAKE],

@@ -9,6 +9,16 @@ import { PALETTE } from "./palette.js";
 import { decodePolyline } from "./polyline.js";
 import { WARNING_LABELS } from "./warnings.js";
 
+export * from "./mapChoices.js";
+export * from "./mapLayout.js";
+export * from "./mapSources.js";
+export * from "./mapView.js";
+
+/** The base map's roads, from some bends to the most. */
+export const BEND_COLORS = ["#f2b3a2", "#ea8580", "#d4537a"];
+export const DIMMED_OPACITY = 0.35;
+export const MARKER_RADIUS = 15;
+
 const ARROWS = 9;
 const MARKER_COLORS = {
   start: PALETTE.success,
@@ -91,3 +101,14 @@ export function drawingOf({ points, polyline, warnings = [], faultyIndex }) {
     bounds: everything.length > 0 ? boundsOf(everything) : null,
   };
 }
+
+/** The thin lines from things that `spreadOut` moved aside to where they belong. */
+export const leadersOf = (placed) =>
+  placed
+    .filter(({ shownAt }) => shownAt)
+    .map(({ lat, lng, shownAt, color = PALETTE.slate }) => ({
+      kind: "leader",
+      color,
+      width: 2,
+      line: [{ lat, lng }, shownAt],
+    }));

@@ -1,11 +1,13 @@
 import { StyleSheet, Text, View } from "react-native";
+import { MARKER_RADIUS } from "#rules";
 import { colors } from "@/constants/theme";
+import BadgeTarget from "./BadgeTarget";
 
 /** One marker of a drawing, in the middle of a thumb-sized target. */
 export default function PointBadge({ marker, selected = false }) {
   const { kind, label, color, faulty } = marker;
   return (
-    <View style={[styles.target, selected && styles.selected]}>
+    <BadgeTarget style={selected && styles.selected}>
       {kind === "shaping" && !faulty ? (
         <View style={[styles.disc, styles.shaping, { borderColor: color }]} />
       ) : (
@@ -15,23 +17,16 @@ export default function PointBadge({ marker, selected = false }) {
           </Text>
         </View>
       )}
-    </View>
+    </BadgeTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    width: 44,
-    height: 44,
-    borderRadius: 22,
-    alignItems: "center",
-    justifyContent: "center",
-  },
   selected: { backgroundColor: `${colors.primary}40` },
   disc: {
-    width: 30,
-    height: 30,
-    borderRadius: 15,
+    width: 2 * MARKER_RADIUS,
+    height: 2 * MARKER_RADIUS,
+    borderRadius: MARKER_RADIUS,
     borderWidth: 2.5,
     borderColor: colors.ground,
     alignItems: "center",

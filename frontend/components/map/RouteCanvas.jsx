@@ -1,27 +1,19 @@
 import * as Haptics from "expo-haptics";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { Fragment, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { Marker, Polyline } from "react-native-maps";
-import { METERS_PER_DEGREE } from "#rules";
+import { fromPixel } from "#rules";
 import { colors } from "@/constants/theme";
 import DirectionArrow from "./DirectionArrow";
-import MapCredit from "./MapCredit";
-import PointBadge from "./PointBadge";
-import SpotBadge from "./SpotBadge";
-import {
-  CREDIT_HEIGHT,
-  DIMMED_OPACITY,
-  NO_INSETS,
-  describeMarker,
-  frameOf,
-  framePadding,
-  liftFor,
-} from "./canvasLook";
+import MapFurniture from "./MapFurniture";
+import { CREDIT_HEIGHT } from "./canvasLook";
+import { withDefaults } from "./canvasProps";
 import { answerHold, answerTap } from "./mapTouches";
-import useUncover from "./useUncover";
+import useFraming, { useFrame } from "./useFraming";
+import useScene from "./useScene";
 
 const CENTRED = { x: 0.5, y: 0.5 };
-const DIMMED_ALPHA = Math.round(DIMMED_OPACITY * 255).toString(16);
+const SCALE_HEIGHT = 20;
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const toPosition = ({ latitude, longitude }) => ({
@@ -29,190 +21,197 @@ const toPosition = ({ latitude, longitude }) => ({
   lng: longitude,
 });
 
-const viewOf = ([west, south, east, north]) => ({
+const regionOfBounds = ([west, south, east, north]) => ({
   latitude: (south + north) / 2,
   longitude: (west + east) / 2,
   latitudeDelta: north - south,
   longitudeDelta: east - west,
 });
 
+function regionOfView(view) {
+  const latAt = (y) => fromPixel(view, { x: 0, y }).lat;
+  return {
+    ...toCoordinate(view.center),
+    latitudeDelta: latAt(0) - latAt(view.height),
+    longitudeDelta: (360 * view.width) / view.worldPixels,
+  };
+}
+
+const viewOfRegion = (region, { width, height }) => ({
+  width,
+  height,
+  center: toPosition(region),
+  worldPixels: (360 * width) / region.longitudeDelta,
+});
+
+const alphaOf = (opacity = 1) =>
+  opacity < 1 ? Math.round(opacity * 255).toString(16) : "";
+
+const polylinesOf = (strokes) =>
+  strokes.map(({ line, color, width, opacity }, i) => (
+    <Polyline
+      key={i}
+      coordinates={line.map(toCoordinate)}
+      strokeColor={color + alphaOf(opacity)}
+      strokeWidth={width}
+      lineCap="round"
+      lineJoin="round"
+    />
+  ));
+
 /**
- * Draws a route (`drawing`, from rules' `drawingOf`). The web twin takes the
- * same props, and all but `drawing` are optional.
- *
- * - `interactive` lets the reader pan and zoom, and `onTouch` says that they did.
- * - The camera keeps `frame` (bounds) in view. It is the drawing's by default,
- *   and null leaves the camera where it is.
- * - `insets` are the heights of what covers the map: `{top, bottom}`, and any
- *   `buttons` floating above the bottom one.
- * - The marker at `selectedIndex` is lifted from under the bottom inset.
- * - `spots` are `{id, lat, lng, icon, label}`, drawn beside the route.
- * - Markers can be dragged when there is an `onMarkerMove(index, position)`.
+ * Apple Maps has no order for lines: the last one added or changed lies on top.
+ * So when any changes, all are made anew, bottom first.
  */
-export default function RouteCanvas(props) {
-  const {
-    drawing,
-    region,
-    interactive = false,
-    dimmed = false,
-    insets = NO_INSETS,
-    spots = [],
-    selectedIndex,
-    selectedSpotId,
-    style,
-    onTouch,
-    onCenterChange,
-    onMarkerPress,
-    onMarkerMove,
-    onSpotPress,
-  } = props;
-  const frame = frameOf(props);
-  const map = useRef(null);
-  const hasFramed = useRef(false);
-  const [initialView] = useState(() => (frame ? viewOf(frame) : undefined));
-  const view = useRef(initialView);
-  const [isReady, setReady] = useState(false);
-  const [height, setHeight] = useState(0);
-
-  const [west, south, east, north] = frame ?? [];
-  const { top, bottom, buttons } = insets;
-  useEffect(() => {
-    if (!isReady || height === 0 || west === undefined) return;
-    const corners = [
-      { latitude: south, longitude: west },
-      { latitude: north, longitude: east },
-    ];
-    map.current.fitToCoordinates(corners, {
-      edgePadding: framePadding({ top, bottom, buttons }),
-      animated: hasFramed.current,
-    });
-    hasFramed.current = true;
-  }, [isReady, height, west, south, east, north, top, bottom, buttons]);
-
-  const degreesPerPixel = () =>
-    (view.current?.latitudeDelta ?? 0) / (height || 1);
-
-  useUncover(props, (marker) => {
-    if (!view.current) return;
-    const { latitude, longitude } = view.current;
-    const y = height / 2 + (latitude - marker.lat) / degreesPerPixel();
-    const lift = liftFor(y, height, insets) * degreesPerPixel();
-    if (lift === 0) return;
-    map.current.animateCamera({
-      center: { latitude: latitude - lift, longitude },
-    });
-  });
-
-  const touchOf = ({ nativeEvent }) => ({
-    position: toPosition(nativeEvent.coordinate),
-    metersPerPixel: degreesPerPixel() * METERS_PER_DEGREE,
-  });
-
-  function handleLongPress(event) {
-    Haptics.selectionAsync();
-    answerHold(props, touchOf(event));
-  }
-
-  function handleViewChange(shown) {
-    view.current = shown;
-    onCenterChange?.(toPosition(shown));
-  }
-
-  const lines = useMemo(
-    () =>
-      drawing.strokes.map((layer) => ({
-        ...layer,
-        line: layer.line.map(toCoordinate),
-      })),
-    [drawing],
+function Strokes({ strokes }) {
+  const [drawn, setDrawn] = useState({ strokes, edition: 0 });
+  if (drawn.strokes !== strokes)
+    setDrawn({ strokes, edition: drawn.edition + 1 });
+  return useMemo(
+    () => <Fragment key={drawn.edition}>{polylinesOf(drawn.strokes)}</Fragment>,
+    [drawn],
   );
-  const aboveCredit = { left: 10, bottom: bottom + CREDIT_HEIGHT };
+}
+
+function Pin({ pin, onDragStart }) {
+  const { label, layer, badge, onPress, onMove } = pin;
+  return (
+    <Marker
+      coordinate={toCoordinate(pin.shownAt ?? pin)}
+      anchor={CENTRED}
+      zIndex={layer}
+      draggable={Boolean(onMove)}
+      stopPropagation
+      onPress={() => onPress?.()}
+      onDragStart={() => onDragStart?.()}
+      onDragEnd={({ nativeEvent }) =>
+        onMove(toPosition(nativeEvent.coordinate))
+      }
+    >
+      {/* The marker's own view is never put on the screen, so a label there is lost. */}
+      <View
+        accessible
+        collapsable={false}
+        role={onPress ? "button" : "img"}
+        aria-label={label}
+        onAccessibilityTap={onPress && (() => onPress())}
+      >
+        {badge}
+      </View>
+    </Marker>
+  );
+}
+
+/**
+ * Draws a route on Apple Maps.
+ *
+ * @param {import("./canvasProps").CanvasProps} given
+ */
+export default function RouteCanvas(given) {
+  const props = withDefaults(given);
+  const { drawing, interactive, insets, onTouch } = props;
+  const frame = useFrame(props);
+  const map = useRef(null);
+  const [initialRegion] = useState(() =>
+    frame ? regionOfBounds(frame) : undefined,
+  );
+  const [isReady, setReady] = useState(false);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [settled, setSettled] = useState(null);
+  const [moving, setMoving] = useState(null);
+  const viewOf = (region) =>
+    region && size.width > 0 ? viewOfRegion(region, size) : null;
+  const view = viewOf(settled);
+
+  const camera = {
+    view: () => view,
+    fit: ([west, south, east, north], edgePadding, animated) =>
+      map.current.fitToCoordinates(
+        [
+          { latitude: south, longitude: west },
+          { latitude: north, longitude: east },
+        ],
+        { edgePadding, animated },
+      ),
+    moveTo: (next) => map.current.animateToRegion(regionOfView(next)),
+  };
+  useFraming(props, frame, size, isReady ? camera : null);
+  const { strokes, leaders, pins } = useScene(props, view);
+
+  const answer = (how, { nativeEvent }) =>
+    view &&
+    how(props, pins, {
+      position: toPosition(nativeEvent.coordinate),
+      view,
+      isMouse: false,
+    });
+
+  function handleSettled(region) {
+    setSettled(region);
+    setMoving(null);
+    props.onCenterChange?.(toPosition(region));
+  }
+
+  const aboveNotes = {
+    left: insets.left + 10,
+    bottom: insets.bottom + CREDIT_HEIGHT + (props.controls ? SCALE_HEIGHT : 0),
+  };
 
   return (
     <View
-      style={[styles.canvas, !interactive && styles.still, style]}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      onTouchStart={onTouch}
+      style={[styles.canvas, !interactive && styles.still, props.style]}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       testID="route-map"
     >
-      <MapView
-        ref={map}
-        style={StyleSheet.absoluteFill}
-        initialRegion={initialView}
-        scrollEnabled={interactive}
-        zoomEnabled={interactive}
-        rotateEnabled={false}
-        pitchEnabled={false}
-        toolbarEnabled={false}
-        moveOnMarkerPress={false}
-        userInterfaceStyle="light"
-        appleLogoInsets={aboveCredit}
-        legalLabelInsets={{ ...aboveCredit, left: 70 }}
-        onMapReady={() => setReady(true)}
-        onRegionChangeComplete={handleViewChange}
-        onPress={(event) => answerTap(props, touchOf(event))}
-        onLongPress={handleLongPress}
-      >
-        {lines.map(({ line, color, width }, layer) => (
-          <Polyline
-            key={layer}
-            coordinates={line}
-            strokeColor={dimmed ? color + DIMMED_ALPHA : color}
-            strokeWidth={width}
-            lineCap="round"
-            lineJoin="round"
-            zIndex={layer}
-          />
-        ))}
-        {!dimmed &&
-          drawing.arrows.map((arrow, i) => (
-            <Marker
-              key={`arrow ${i}`}
-              coordinate={toCoordinate(arrow)}
-              anchor={CENTRED}
-              tappable={false}
-              accessible={false}
-            >
-              <DirectionArrow bearing={arrow.bearing} color={colors.primary} />
-            </Marker>
-          ))}
-        {spots.map((spot) => (
-          <Marker
-            key={`spot ${spot.id}`}
-            coordinate={toCoordinate(spot)}
-            anchor={CENTRED}
-            zIndex={1}
-            accessibilityLabel={spot.label}
-            stopPropagation
-            onPress={() => onSpotPress?.(spot)}
-          >
-            <SpotBadge spot={spot} selected={spot.id === selectedSpotId} />
-          </Marker>
-        ))}
-        {drawing.markers.map((marker) => (
-          <Marker
-            // A dragged marker stays where it fell until it is made anew.
-            key={`${marker.index} ${marker.lat} ${marker.lng}`}
-            coordinate={toCoordinate(marker)}
-            anchor={CENTRED}
-            zIndex={marker.kind === "shaping" ? 2 : 3}
-            accessibilityLabel={describeMarker(marker)}
-            draggable={Boolean(onMarkerMove)}
-            stopPropagation
-            onPress={() => onMarkerPress?.(marker.index)}
-            onDragStart={onTouch}
-            onDragEnd={({ nativeEvent }) =>
-              onMarkerMove(marker.index, toPosition(nativeEvent.coordinate))
-            }
-          >
-            <PointBadge
-              marker={marker}
-              selected={marker.index === selectedIndex}
+      <View style={StyleSheet.absoluteFill} onTouchStart={() => onTouch?.()}>
+        <MapView
+          ref={map}
+          style={StyleSheet.absoluteFill}
+          initialRegion={initialRegion}
+          scrollEnabled={interactive}
+          zoomEnabled={interactive}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          toolbarEnabled={false}
+          moveOnMarkerPress={false}
+          userInterfaceStyle="light"
+          appleLogoInsets={aboveNotes}
+          legalLabelInsets={{ ...aboveNotes, left: aboveNotes.left + 60 }}
+          onMapReady={() => setReady(true)}
+          onRegionChange={(region) => props.callout && setMoving(region)}
+          onRegionChangeComplete={handleSettled}
+          onPress={(event) => answer(answerTap, event)}
+          onLongPress={(event) =>
+            answer(answerHold, event) && Haptics.selectionAsync()
+          }
+        >
+          <Strokes strokes={strokes} />
+          {polylinesOf(leaders)}
+          {!props.dimmed &&
+            drawing.arrows.map((arrow, i) => (
+              <Marker
+                key={`arrow ${i}`}
+                coordinate={toCoordinate(arrow)}
+                anchor={CENTRED}
+              >
+                <DirectionArrow bearing={arrow.bearing} />
+              </Marker>
+            ))}
+          {pins.map((pin) => (
+            <Pin
+              // A dragged marker stays where it fell, and a pill keeps its size, until made anew.
+              key={`${pin.key} ${pin.lat} ${pin.lng} ${pin.stretch}`}
+              pin={pin}
+              onDragStart={onTouch}
             />
-          </Marker>
-        ))}
-      </MapView>
-      <MapCredit region={region} bottom={bottom} />
+          ))}
+        </MapView>
+      </View>
+      <MapFurniture
+        canvas={props}
+        view={viewOf(moving) ?? view}
+        camera={camera}
+      />
     </View>
   );
 }

@@ -1,140 +1,99 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { colors } from "@/constants/theme";
-import MapCredit from "./MapCredit";
-import PointBadge from "./PointBadge";
-import SpotBadge from "./SpotBadge";
-import {
-  NO_INSETS,
-  describeMarker,
-  frameOf,
-  framePadding,
-  liftFor,
-} from "./canvasLook";
-import { answerHold, answerTap } from "./mapTouches";
-import useUncover from "./useUncover";
+import MapFurniture, { cornersOf } from "./MapFurniture";
+import { withDefaults } from "./canvasProps";
+import useFraming, { useFrame } from "./useFraming";
+import useScene from "./useScene";
+import Gestures from "./web/Gestures";
 import MapPin from "./web/MapPin";
-import { drawRoute } from "./web/routeLayers";
+import { positionOf, useMapReading, viewOf } from "./web/mapCamera";
+import { useSceneSources } from "./web/sources";
 import useMapLibre from "./web/useMapLibre";
-import watchGestures from "./web/watchGestures";
 
-const FRAME_MAX_ZOOM = 15;
-const FRAME_MS = 450;
 // Isolated, so that no marker rises over the credit.
 const FILL = { position: "absolute", inset: 0, isolation: "isolate" };
+const ZOOM_STEP = 1 / 8;
 
-/** The twin of RouteCanvas.jsx, which describes the props, on our own base map. */
-export default function RouteCanvas(props) {
-  const {
-    drawing,
-    region,
-    interactive = false,
-    dimmed = false,
-    insets = NO_INSETS,
-    spots = [],
-    selectedIndex,
-    selectedSpotId,
-    style,
-    onMarkerPress,
-    onMarkerMove,
-    onSpotPress,
-  } = props;
-  const frame = frameOf(props);
+/** Pins are placed for a zoom a little short of the map's, and so hold until the next step. */
+const steppedZoomOf = (map) =>
+  Math.floor(map.getZoom() / ZOOM_STEP) * ZOOM_STEP;
+
+/** Only this follows the camera frame by frame. */
+function LiveFurniture({ gl, canvas }) {
+  return (
+    <MapFurniture
+      canvas={canvas}
+      view={useMapReading(gl?.map, viewOf)}
+      camera={gl?.camera}
+      hasBendsKey={Boolean(gl) && canvas.interactive}
+    />
+  );
+}
+
+/**
+ * Draws a route on our own base map.
+ *
+ * @param {import("./canvasProps").CanvasProps} given
+ */
+export default function RouteCanvas(given) {
+  const props = withDefaults(given);
+  const { drawing, region, interactive, insets } = props;
+  const frame = useFrame(props);
   const container = useRef(null);
-  const hasFramed = useRef(false);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const { gl, failed, retry } = useMapLibre(container, {
     interactive,
     bounds: frame ?? drawing.bounds ?? region?.bounds,
   });
+  const map = gl?.map;
+  useFraming(props, frame, size, gl?.camera);
 
-  useEffect(() => {
-    if (gl) drawRoute(gl.map, drawing, dimmed);
-  }, [gl, drawing, dimmed]);
-
-  const [west, south, east, north] = frame ?? [];
-  const { top, bottom, buttons } = insets;
-  useEffect(() => {
-    if (!gl || west === undefined) return;
-    const padding = framePadding({ top, bottom, buttons });
-    if (size.height <= padding.top + padding.bottom) return;
-    gl.map.resize().fitBounds([west, south, east, north], {
-      padding,
-      maxZoom: FRAME_MAX_ZOOM,
-      linear: true,
-      duration: hasFramed.current ? FRAME_MS : 0,
-    });
-    hasFramed.current = true;
-  }, [gl, size, west, south, east, north, top, bottom, buttons]);
-
-  useUncover(props, ({ lat, lng }) => {
-    const lift =
-      gl && liftFor(gl.map.project([lng, lat]).y, size.height, insets);
-    if (lift > 0) gl.map.panBy([0, lift], { duration: FRAME_MS });
-  });
-
-  const handleTouch = useEffectEvent(() => props.onTouch?.());
-  const handleTap = useEffectEvent((touch) => answerTap(props, touch));
-  const handleHold = useEffectEvent((touch) => answerHold(props, touch));
-  const handleMoved = useEffectEvent(({ lat, lng }) =>
-    props.onCenterChange?.({ lat, lng }),
+  const zoom = useMapReading(map, steppedZoomOf);
+  const view = useMemo(
+    () => (zoom === null ? null : viewOf(map, zoom)),
+    [map, zoom],
   );
-  useEffect(() => {
-    if (!gl) return undefined;
-    const { map } = gl;
-    const moved = map.on("moveend", () => handleMoved(map.getCenter().wrap()));
-    const stop = watchGestures(map, {
-      onTouch: () => handleTouch(),
-      onTap: (touch) => handleTap(touch),
-      onHold: (touch) => handleHold(touch),
-    });
-    return () => {
-      moved.unsubscribe();
-      stop();
-    };
-  }, [gl]);
+  const scene = useScene(props, view);
+  useSceneSources(map, scene);
 
+  const covered = JSON.stringify({ insets, corners: cornersOf(props) });
+  useEffect(() => gl?.cover(JSON.parse(covered)), [gl, covered]);
+
+  const handleMoved = useEffectEvent(() =>
+    props.onCenterChange?.(positionOf(map.getCenter())),
+  );
+  useEffect(() => map?.on("moveend", () => handleMoved()).unsubscribe, [map]);
+
+  const { buttons, ...sides } = insets;
   return (
     <View
-      style={[styles.canvas, style]}
+      style={[styles.canvas, props.style]}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       testID="route-map"
     >
       <div ref={container} style={FILL} />
       {gl &&
-        spots.map((spot) => (
+        scene.pins.map(({ key, label, layer, onPress, onMove, ...pin }) => (
           <MapPin
-            key={spot.id}
+            key={key}
             gl={gl}
-            position={spot}
-            label={spot.label}
-            layer={spot.id === selectedSpotId ? 4 : 1}
-            onPress={onSpotPress && (() => onSpotPress(spot))}
+            position={pin.shownAt ?? pin}
+            label={label}
+            layer={layer}
+            onPress={onPress}
+            onMove={onMove}
           >
-            <SpotBadge spot={spot} selected={spot.id === selectedSpotId} />
+            {pin.badge}
           </MapPin>
         ))}
-      {gl &&
-        drawing.markers.map((marker) => (
-          <MapPin
-            key={marker.index}
-            gl={gl}
-            position={marker}
-            label={describeMarker(marker)}
-            layer={marker.kind === "shaping" ? 2 : 3}
-            onPress={onMarkerPress && (() => onMarkerPress(marker.index))}
-            onMove={onMarkerMove && ((to) => onMarkerMove(marker.index, to))}
-          >
-            <PointBadge
-              marker={marker}
-              selected={marker.index === selectedIndex}
-            />
-          </MapPin>
-        ))}
+      {gl && interactive && (
+        <Gestures gl={gl} canvas={props} pins={scene.pins} />
+      )}
       {failed && (
         <Pressable
           role="button"
-          style={[styles.failure, { top, bottom }]}
+          style={[styles.failure, sides]}
           onPress={retry}
         >
           <Text style={styles.failureText}>
@@ -142,7 +101,7 @@ export default function RouteCanvas(props) {
           </Text>
         </Pressable>
       )}
-      <MapCredit region={region} bottom={bottom} />
+      <LiveFurniture gl={gl} canvas={props} />
     </View>
   );
 }
@@ -155,8 +114,6 @@ const styles = StyleSheet.create({
   },
   failure: {
     position: "absolute",
-    left: 0,
-    right: 0,
     alignItems: "center",
     justifyContent: "center",
   },

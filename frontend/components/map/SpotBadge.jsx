@@ -1,42 +1,40 @@
 import { StyleSheet, View } from "react-native";
-import { colors } from "@/constants/theme";
 import Icon from "@/components/shared/Icon";
+import { colors, radius, tones } from "@/constants/theme";
+import BadgeTarget from "./BadgeTarget";
+
+const SIDE = 26;
+/** Out to the tile's rounded corners. */
+export const SPOT_RADIUS = 15;
 
 /** Something beside the route that is not one of its points: a café, say. */
 export default function SpotBadge({ spot, selected = false }) {
+  const { icon, tone = "caution" } = spot;
+  const { color } = tones[tone];
   return (
-    <View style={styles.target}>
-      <View style={[styles.tile, selected && styles.selected]}>
-        <Icon
-          name={spot.icon}
-          size={16}
-          color={selected ? colors.ground : colors.cautionText}
-        />
+    <BadgeTarget>
+      <View
+        style={[
+          styles.tile,
+          { borderColor: colors[tone] },
+          selected && [styles.selected, { backgroundColor: color }],
+        ]}
+      >
+        <Icon name={icon} size={16} color={selected ? colors.ground : color} />
       </View>
-    </View>
+    </BadgeTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {
-    width: 44,
-    height: 44,
-    alignItems: "center",
-    justifyContent: "center",
-  },
   tile: {
-    width: 26,
-    height: 26,
-    borderRadius: 8,
+    width: SIDE,
+    height: SIDE,
+    borderRadius: radius.control,
     borderWidth: 1.5,
-    borderColor: colors.caution,
     backgroundColor: colors.ground,
     alignItems: "center",
     justifyContent: "center",
   },
-  selected: {
-    backgroundColor: colors.cautionText,
-    borderColor: colors.ground,
-    transform: [{ scale: 1.25 }],
-  },
+  selected: { borderColor: colors.ground, transform: [{ scale: 1.25 }] },
 });

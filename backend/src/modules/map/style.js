@@ -1,6 +1,13 @@
 import { MAP_CREDIT } from "#rules";
 import { MAX_TILE_ZOOM } from "../../region/tiles.js";
+import { ICONS } from "./icons.js";
 import { BASE_LAYERS } from "./layers.js";
+import {
+  ROUTE_ARROWS,
+  ROUTE_LINES,
+  ROUTE_SOURCES,
+  routeLabelsIn,
+} from "./routeLayers.js";
 
 // With no glyph server, MapLibre draws labels in the browser's own fonts.
 const fontOf = (bold) => [
@@ -55,17 +62,21 @@ const layerOf = (layer) => ({
   type: layer.type,
   source: layer.source && "region",
   "source-layer": layer.source,
+  metadata: layer.source === "towns" ? { kind: layer.id } : undefined,
   minzoom: layer.minZoom,
   filter: layer.classes && ["in", ["get", "class"], ["literal", layer.classes]],
   ...DRAWERS[layer.type](layer),
 });
 
+const isLabel = ({ type }) => type === "label";
+
 /** The layer table as a MapLibre style. */
 export default function styleOf({ regionId, libraryUrl }) {
   return {
     version: 8,
-    metadata: { libraryUrl },
+    metadata: { libraryUrl, icons: ICONS },
     sources: {
+      ...ROUTE_SOURCES,
       region: {
         type: "vector",
         tiles: [`/map/tiles/${regionId}/{z}/{x}/{y}`],
@@ -73,6 +84,12 @@ export default function styleOf({ regionId, libraryUrl }) {
         attribution: MAP_CREDIT,
       },
     },
-    layers: BASE_LAYERS.map(layerOf),
+    layers: [
+      ...BASE_LAYERS.filter((layer) => !isLabel(layer)).map(layerOf),
+      ...ROUTE_LINES,
+      ROUTE_ARROWS,
+      ...BASE_LAYERS.filter(isLabel).map(layerOf),
+      ...routeLabelsIn(fontOf(true)),
+    ],
   };
 }

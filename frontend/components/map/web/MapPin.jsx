@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { createPortal } from "react-dom";
+import { positionOf } from "./mapCamera";
 
 /** Holds `children` at a position on a MapLibre map. */
 export default function MapPin({
@@ -18,8 +19,7 @@ export default function MapPin({
   const isDraggable = Boolean(onMove);
 
   const handleDragEnd = useEffectEvent(() => {
-    const dropped = marker.getLngLat().wrap();
-    onMove({ lat: dropped.lat, lng: dropped.lng });
+    onMove(positionOf(marker.getLngLat()));
   });
   const handlePress = useEffectEvent(() => onPress?.());
 
@@ -63,8 +63,10 @@ export default function MapPin({
     marker.setDraggable(isDraggable);
     Object.assign(element.style, {
       zIndex: layer,
+      // The corners of its box belong to the map.
+      borderRadius: "22px",
       cursor: isDraggable ? "grab" : "pointer",
-      pointerEvents: isPressable ? "auto" : "none",
+      pointerEvents: isPressable || isDraggable ? "auto" : "none",
       webkitTouchCallout: "none",
     });
     element.setAttribute("aria-label", label);

@@ -1,7 +1,7 @@
 import { SERVER_URL } from "@/config/server";
 
 /** An address on our server, which serves the library, the style and the tiles. */
-export const onServer = (path) => new URL(path, SERVER_URL).href;
+const onServer = (path) => new URL(path, SERVER_URL).href;
 
 const loadStylesheet = (href) =>
   new Promise((onload, onerror) => {
@@ -19,17 +19,19 @@ async function load() {
   const folder = style.metadata.libraryUrl.replace(/\/?$/, "/");
   // A browser remembers a failed import, so a retry needs another address.
   const retry = attempts++ > 0 ? `?attempt=${attempts}` : "";
-  const [library] = await Promise.all([
-    import(/* @metro-ignore */ onServer(`${folder}maplibre-gl.mjs${retry}`)),
+  const importFile = (name) =>
+    import(/* @metro-ignore */ onServer(`${folder}${name}${retry}`));
+  const [library, { default: createMap }] = await Promise.all([
+    importFile("maplibre-gl.mjs"),
+    importFile("createMap.mjs"),
     loadStylesheet(onServer(`${folder}maplibre-gl.css`)),
   ]);
-  library.setWorkerUrl(onServer(`${folder}maplibre-gl-worker.mjs`));
-  return { library, style };
+  return { library, createMap, style };
 }
 
 let loading = null;
 
-/** `{library, style}`, fetched when the first map shows. A failure is not kept. */
+/** `{library, createMap, style}`, fetched when the first map shows. A failure is not kept. */
 export default function loadMapLibre() {
   loading ??= load().catch((error) => {
     loading = null;

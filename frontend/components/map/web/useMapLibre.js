@@ -1,33 +1,11 @@
 import { useEffect, useRef, useState } from "react";
-import loadMapLibre, { onServer } from "./loadMapLibre";
-
-/** A thumb wobbles. Within this many pixels it is still a tap or a hold. */
-export const STEADY_PIXELS = 7;
-
-function createMap({ library, style }, container, { interactive, bounds }) {
-  const map = new library.Map({
-    container,
-    style,
-    interactive,
-    bounds,
-    maxZoom: 18,
-    maxPitch: 0,
-    dragRotate: false,
-    touchPitch: false,
-    attributionControl: false,
-    clickTolerance: STEADY_PIXELS,
-    transformRequest: (url) => ({ url: onServer(url) }),
-  });
-  map.touchZoomRotate.disableRotation();
-  map.keyboard.disableRotation();
-  // A tile that fails leaves a blank square, and is asked for again on a move.
-  map.on("error", () => {});
-  return map;
-}
+import loadMapLibre from "./loadMapLibre";
+import { cameraOf } from "./mapCamera";
+import { STEADY_PIXELS } from "./watchGestures";
 
 /**
- * Puts a map in `container` (a ref). `gl` is `{library, map}` once its style
- * is ready. `bounds` are only where it starts.
+ * Puts a map in `container` (a ref). `gl` is `{library, map, camera, cover}`
+ * once its style is ready. `bounds` are only where it starts.
  */
 export default function useMapLibre(container, { interactive, bounds }) {
   const [gl, setGl] = useState(null);
@@ -43,11 +21,20 @@ export default function useMapLibre(container, { interactive, bounds }) {
     let map;
     let isGone = false;
     loadMapLibre()
-      .then((loaded) => {
+      .then(({ library, createMap, style }) => {
         if (isGone) return;
-        const options = { interactive, bounds: startBounds.current };
-        map = createMap(loaded, container.current, options);
-        map.once("style.load", () => setGl({ library: loaded.library, map }));
+        const made = createMap(library, {
+          container: container.current,
+          style,
+          interactive,
+          bounds: startBounds.current,
+          attributionControl: false,
+          clickTolerance: STEADY_PIXELS,
+        });
+        map = made.map;
+        map.once("style.load", () =>
+          setGl({ ...made, library, camera: cameraOf(map) }),
+        );
       })
       .catch(() => isGone || setFailed(true));
     return () => {

@@ -1,74 +1,64 @@
-import { PALETTE, drawingOf } from "#rules";
+import {
+  MARKER_RADIUS,
+  drawingOf,
+  leadersOf,
+  pinFeaturesOf,
+  spreadOut,
+  strokeFeaturesOf,
+  worldPixelsAt,
+} from "#rules";
 import { routeOf } from "../pictures/subjects.js";
 
-const position = ({ lat, lng }) => [lng, lat];
+/** Markers are placed for each of these zooms, and hold until the next. */
+const ZOOMS = Array.from({ length: 29 }, (_, i) => 4 + i / 2);
 
-const sourceOf = (items, toFeature) => ({
-  type: "geojson",
-  data: {
-    type: "FeatureCollection",
-    features: items.map((item) => ({ type: "Feature", ...toFeature(item) })),
-  },
-});
-
-const lineFeature = ({ line, color, width }) => ({
-  properties: { color, width },
-  geometry: { type: "LineString", coordinates: line.map(position) },
-});
-
-const markerFeature = (marker) => ({
-  properties: { name: marker.name },
-  geometry: { type: "Point", coordinates: position(marker) },
-});
-
-const LINE_LAYER = {
-  id: "route",
-  source: "route",
-  type: "line",
-  layout: { "line-join": "round", "line-cap": "round" },
-  paint: { "line-color": ["get", "color"], "line-width": ["get", "width"] },
-};
-
-const LABEL_LAYERS = [
-  {
-    id: "stop-names",
-    source: "stops",
-    type: "symbol",
-    layout: {
-      "text-field": ["get", "name"],
-      "text-size": 13,
-      "text-variable-anchor": ["left", "right", "top", "bottom"],
-      "text-radial-offset": 1.3,
+function placingAt(markers, zoom) {
+  const view = {
+    width: 0,
+    height: 0,
+    center: markers[0],
+    worldPixels: worldPixelsAt(zoom),
+  };
+  const standing = markers.map((marker) => ({
+    ...marker,
+    title: marker.name,
+    radius: MARKER_RADIUS,
+  }));
+  const pins = spreadOut(view, [standing]).sort((a, b) => a.index - b.index);
+  return {
+    fromZoom: zoom,
+    positions: pins.map(({ lat, lng, shownAt }) => shownAt ?? { lat, lng }),
+    data: {
+      "route-pins": pinFeaturesOf(pins),
+      "route-leaders": strokeFeaturesOf(leadersOf(pins)),
     },
-    paint: {
-      "text-color": PALETTE.slate,
-      "text-halo-color": PALETTE.ground,
-      "text-halo-width": 2,
-    },
-  },
-  // Unseen text the size of a marker, so that no town's name is put under one.
-  {
-    id: "stop-spaces",
-    source: "stops",
-    type: "symbol",
-    layout: { "text-field": "M", "text-size": 16, "text-allow-overlap": true },
-    paint: { "text-opacity": 0 },
-  },
-];
+  };
+}
 
-/** What the interactive map draws, with the sources and layers that it adds to the style. */
+/**
+ * What the page's interactive map draws. `data` fills the style's sources by
+ * name. Each of `placings` holds from its zoom on: the `positions` of the
+ * markers, where none hides another, and more `data` that goes with them.
+ */
 export default function liveDrawingOf(view) {
-  const drawing = drawingOf(routeOf(view));
-  const { bounds, markers, arrows } = drawing;
+  const { bounds, markers, strokes } = drawingOf(routeOf(view));
+  const placings = ZOOMS.map((zoom) => placingAt(markers, zoom));
+  const isSame = (a, b) =>
+    JSON.stringify(a.positions) === JSON.stringify(b?.positions);
+  const data = {
+    route: strokeFeaturesOf(strokes),
+    "route-course": strokeFeaturesOf(
+      strokes.filter(({ kind }) => kind === "route"),
+    ),
+  };
   return {
     bounds,
     markers,
-    arrows,
-    sources: {
-      route: sourceOf(drawing.strokes, lineFeature),
-      stops: sourceOf(markers, markerFeature),
-    },
-    lineLayers: [LINE_LAYER],
-    labelLayers: LABEL_LAYERS,
+    data,
+    placings: placings.filter((one, i) => !isSame(one, placings[i - 1])),
+    arrows: [],
+    sources: { route: { type: "geojson", data: data.route } },
+    lineLayers: [],
+    labelLayers: [],
   };
 }

@@ -1,5 +1,5 @@
 // What the page's 70 KB leaves for a map, after the longest text and the script.
-const WEBP = { format: "webp", extension: "webp", maxBytes: 54_000 };
+const WEBP = { format: "webp", extension: "webp", maxBytes: 50_000 };
 const JPEG = { format: "jpeg", extension: "jpg", maxBytes: 280_000 };
 
 /** Each picture's size in layout pixels, which `scale` multiplies. */

@@ -1,0 +1,61 @@
+import { StyleSheet, Text, View } from "react-native";
+import { metersPerPixelOf } from "#rules";
+import { READER } from "@/config/reader";
+import { colors } from "@/constants/theme";
+
+export const SCALE_WIDTH = 100;
+
+/** The units of a bar, the longest first, with their metres and the fewest worth showing. */
+const UNITS = {
+  km: [
+    ["km", 1000, 1],
+    ["m", 1, 0],
+  ],
+  mi: [
+    ["mi", 1609.344, 0.2],
+    ["yd", 0.9144, 0],
+  ],
+};
+
+/** The longest round distance that fits the bar: `{width, text}`. */
+export function scaleBarOf(metersPerPixel, { units }) {
+  const most = SCALE_WIDTH * metersPerPixel;
+  const [unit, meters] = UNITS[units].find(
+    ([, length, fewest]) => most >= length * fewest,
+  );
+  const power = 10 ** Math.floor(Math.log10(most / meters));
+  const count = [5, 2, 1]
+    .map((digit) => digit * power)
+    .find((round) => round <= most / meters);
+  return {
+    width: (count * meters) / metersPerPixel,
+    text: `${count} ${unit}`,
+  };
+}
+
+export default function MapScale({ view }) {
+  const { width, text } = scaleBarOf(metersPerPixelOf(view), READER);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Scale: ${text}`}
+      style={[styles.bar, { width }]}
+    >
+      <Text style={styles.text} numberOfLines={1} allowFontScaling={false}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingLeft: 3,
+    borderWidth: 1.5,
+    borderTopWidth: 0,
+    borderColor: colors.slate,
+    backgroundColor: `${colors.ground}cc`,
+  },
+  text: { fontSize: 10, lineHeight: 14, color: colors.slate },
+});

@@ -4,7 +4,8 @@ import { asImportError } from "./osm/blocks.js";
 import { NodeCollector } from "./osm/NodeStore.js";
 import readOsm from "./osm/readOsm.js";
 import { isPlaceOfInterest } from "./places/placeTags.js";
-import { nodeTagsForEngine, restrictionOf } from "./roads/roadTags.js";
+import roadNodeOf from "./roads/nodeTags.js";
+import { restrictionOf } from "./roads/restrictions.js";
 
 /**
  * The first pass: what the builders need in hand before they read the ways. It
@@ -16,7 +17,9 @@ export default async function survey(file, progress) {
     declaredBounds: null,
     settlements: [],
     roadNodeTags: new Map(),
+    roadHazards: new Map(),
     restrictions: [],
+    states: new Set(),
     areas: [],
   };
   await readOsm(file, {
@@ -29,11 +32,13 @@ export default async function survey(file, progress) {
         const population = parseInt(tags.population) || 0;
         found.settlements.push({ name, kind, population, lat, lng });
       }
-      const engineTags = nodeTagsForEngine(tags);
-      if (engineTags) found.roadNodeTags.set(id, engineTags);
+      const roadNode = roadNodeOf(tags);
+      if (roadNode) found.roadNodeTags.set(id, roadNode.tags);
+      if (roadNode?.hazard) found.roadHazards.set(id, roadNode.hazard);
     },
     way() {},
     relation({ tags, members }) {
+      if (tags.admin_level === "4" && tags.name) found.states.add(tags.name);
       const restriction = restrictionOf(tags);
       if (restriction) found.restrictions.push({ restriction, members });
       else if (

@@ -1,7 +1,7 @@
+import { createRequire } from "node:module";
 import dayjs from "dayjs";
 import timezone from "dayjs/plugin/timezone.js";
 import utc from "dayjs/plugin/utc.js";
-import { find } from "geo-tz/all";
 import { LRUCache } from "lru-cache";
 import { DAY, MINUTE, fromLocalText, toMillis } from "#rules";
 
@@ -69,7 +69,16 @@ const years = new LRUCache({
   memoMethod: (_key, _stale, { context }) => spansOfYear(...context),
 });
 
-export const timezoneAt = ({ lat, lng }) => find(lat, lng)[0];
+let zoneMap;
+
+/** The zones' map loads on demand, and keeps only the last few of its squares. */
+export function timezoneAt({ lat, lng }) {
+  if (!zoneMap) {
+    zoneMap = createRequire(import.meta.url)("geo-tz/all");
+    zoneMap.setCache({ store: new LRUCache({ max: 100 }) });
+  }
+  return zoneMap.find(lat, lng)[0];
+}
 
 /** A zone as `rules/zone.js` reads it, right for any time from `from` to `to`. */
 export function zoneOf(name, from, to) {

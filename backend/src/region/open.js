@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import path from "node:path";
 import Database from "better-sqlite3";
 import {
@@ -7,27 +6,29 @@ import {
   currentRegionDir,
   readRegionJson,
 } from "./files.js";
+import { readRoadTable } from "./roadTable.js";
 import { openGraph } from "./valhalla.js";
 
 /** Opens an imported region's folder, read-only. */
 export async function openRegion(dir) {
-  const [placesDb, mapDb] = [REGION_FILES.places, REGION_FILES.map].map(
-    (name) => new Database(path.join(dir, name), { readonly: true }),
+  const [placesDb, mapDb, roadsDb] = ["places", "map", "roads"].map(
+    (name) =>
+      new Database(path.join(dir, REGION_FILES[name]), { readonly: true }),
   );
-  placesDb.pragma(`mmap_size = ${2 ** 30}`);
+  for (const db of [placesDb, roadsDb]) db.pragma(`mmap_size = ${2 ** 30}`);
   return {
     dir,
     info: readRegionJson(dir, "info"),
     graphs: Object.fromEntries(
       GRAPHS.map((name) => [name, openGraph(path.join(dir, name))]),
     ),
-    roads: await readFile(path.join(dir, REGION_FILES.roads)),
-    closures: readRegionJson(dir, "closures"),
+    roads: readRoadTable(roadsDb),
     placesDb,
     mapDb,
     close() {
       placesDb.close();
       mapDb.close();
+      roadsDb.close();
     },
   };
 }

@@ -1,14 +1,118 @@
-// The region's `roads` hold two bytes for each way of the graphs: km/h, then flags.
+import { decodePolyline, encodePolyline } from "#rules";
 
-/** `minor` is a drive, a car park's aisle or the like. The rest are kinds of warning. */
-export const ROAD_FLAGS = {
-  unpaved: 1,
-  motorway: 2,
-  toll: 4,
-  ferry: 8,
-  minor: 16,
-};
-export const WARNED_KINDS = ["unpaved", "motorway", "toll", "ferry"];
+/**
+ * One exception to a road's usual state.
+ *
+ * @typedef {object} ClosureRule
+ * @property {?boolean} open Null when the map's word for it can't be read.
+ * @property {string} when
+ * @property {string} [text] The whole rule as mapped. The first release kept none.
+ */
 
-export const speedOfWay = (roads, way) => roads[2 * way];
-export const flagsOfWay = (roads, way) => roads[2 * way + 1];
+/**
+ * When a road or a gate is shut. Stored routes hold these.
+ *
+ * @typedef {object} Closure
+ * @property {boolean} closed Its usual state.
+ * @property {ClosureRule[]} rules The last one that holds wins.
+ */
+
+/**
+ * Up to about a kilometre of one road, under the number that the graphs know it by.
+ *
+ * @typedef {object} Way
+ * @property {number} id
+ * @property {number} speed A group's km/h where it is straight.
+ * @property {number} flags Of `ROAD_FLAGS`.
+ * @property {number} rank Its place in `ROAD_RANKS`.
+ * @property {string} label Its number, or else its name, or "".
+ * @property {?object} hazards `closures` as `{direction, closure}`, and the
+ *   gates and fords on it as `spots`: `{lat, lng, ford, closures}`.
+ * @property {import("#rules").Position[]} [line]
+ */
+
+export const WARNED_KINDS = [
+  "ford",
+  "unpaved",
+  "motorway",
+  "toll",
+  "ferry",
+  "narrow",
+];
+
+/** `forward` and `backward` are the directions of its line that can be ridden. */
+export const ROAD_FLAGS = Object.fromEntries(
+  [
+    ...WARNED_KINDS,
+    "forward",
+    "backward",
+    "inTown",
+    "link",
+    "roundabout",
+    "numbered",
+  ].map((name, bit) => [name, 1 << bit]),
+);
+
+/** The classes of road, the greatest first. */
+export const ROAD_RANKS = [
+  "motorway",
+  "trunk",
+  "primary",
+  "secondary",
+  "tertiary",
+  "ferry",
+  "unclassified",
+  "road",
+  "residential",
+  "living_street",
+  "service",
+  "track",
+];
+
+export const hasFlag = (way, name) => (way.flags & ROAD_FLAGS[name]) !== 0;
+
+/** A drive, a car park's aisle, a farm track or the like. */
+export const isMinor = (way) => way.rank >= ROAD_RANKS.indexOf("service");
+
+export const ROAD_SCHEMA = `
+  CREATE TABLE ways (id INTEGER PRIMARY KEY, speed, flags, rank, label, hazards);
+  CREATE VIRTUAL TABLE shapes USING rtree(id, west, east, south, north, +line);
+  CREATE TABLE states (name)`;
+
+/** A line to six decimals, as the engine keeps its shapes. */
+export const encodeShape = (line) =>
+  encodePolyline(
+    line.map(({ lat, lng }) => ({ lat: 10 * lat, lng: 10 * lng })),
+  );
+export const decodeShape = (text) => decodePolyline(text, 6);
+
+const parsed = (row) =>
+  Object.assign(
+    row,
+    row.hazards && { hazards: JSON.parse(row.hazards) },
+    row.line && { line: decodeShape(row.line) },
+  );
+
+/** Reads the ways that the importer wrote beside the graphs. */
+export function readRoadTable(db) {
+  const byIds = db.prepare(
+    "SELECT * FROM ways WHERE id IN (SELECT value FROM json_each(?))",
+  );
+  const within = db.prepare(
+    `SELECT ways.*, line FROM shapes JOIN ways USING (id)
+     WHERE east >= ? AND north >= ? AND west <= ? AND south <= ? ORDER BY id`,
+  );
+  const lineOf = db.prepare("SELECT line FROM shapes WHERE id = ?").pluck();
+  return {
+    /** The names of the states and provinces that the region touches. */
+    states: db.prepare("SELECT name FROM states").pluck().all(),
+    /** @returns {Map<number, Way>} Without their lines. */
+    byIds: (ids) =>
+      new Map(
+        byIds.all(JSON.stringify(ids)).map((row) => [row.id, parsed(row)]),
+      ),
+    lineOf: (id) => decodeShape(lineOf.get(id)),
+    /** @returns {Way[]} Those whose boxes touch some bounds, with their lines. */
+    within: (bounds) => within.all(bounds).map(parsed),
+  };
+}

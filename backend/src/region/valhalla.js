@@ -1,15 +1,11 @@
 import { createRequire } from "node:module";
 import path from "node:path";
 import { Actor, GraphId } from "@valhallajs/valhallajs";
-import pLimit from "p-limit";
-import { decodePolyline, pointBetween } from "#rules";
-import { MOST_LOCATIONS, valhallaConfig } from "./valhallaConfig.js";
+import { decodeShape, encodeShape } from "./roadTable.js";
+import { MOST_REACH, valhallaConfig } from "./valhallaConfig.js";
 
 const NO_PATH_CODES = new Set([170, 171, 154, 442, 443]);
-
-// Calls run on libuv's pool of four and cannot be canceled. Some of the pool is
-// left for files and compression.
-const inTurn = pLimit(2);
+const PIECES = 16;
 
 // An Actor made after another was collected can answer from that one's graph.
 // So none is ever let go. They hang on the addon itself, which outlives this
@@ -39,11 +35,31 @@ const locationOf = ({ lat, lng, ...options }) => ({
   ...options,
 });
 
-/** One routing graph. */
+/** The indexes of the lines on which the engine lost its way, and which it left out. */
+const lostLinesOf = (reply) =>
+  (reply?.trip.warnings ?? [])
+    .filter(({ text }) => text.startsWith("Failed to edge walk"))
+    .flatMap(({ text }) => text.match(/\d+/g).map(Number));
+
+/** A line cut up, so that only the piece with the fault is lost. */
+function piecesOf({ line, factor }) {
+  const steps = Math.ceil((line.length - 1) / PIECES);
+  return Array.from(
+    { length: Math.ceil((line.length - 1) / steps) },
+    (_, i) => ({
+      line: line.slice(i * steps, (i + 1) * steps + 1),
+      factor,
+    }),
+  );
+}
+
+/**
+ * One routing graph. Its calls run on libuv's pool and can't be canceled, so
+ * whoever makes many must bound them.
+ */
 export function openGraph(tileDir) {
-  const actor = actorFor(tileDir);
   const ask = (action, request) =>
-    inTurn(() => actor[action]({ costing: "motorcycle", ...request }));
+    actorFor(tileDir)[action]({ costing: "motorcycle", ...request });
 
   /** For each location, the nearest spots on roads: `[{lat, lng, way}]`. */
   async function locate(locations) {
@@ -61,56 +77,74 @@ export function openGraph(tileDir) {
     );
   }
 
-  /** Quick, but it loses its way on a few shapes, such as ones with a very short edge. */
-  async function edgesByWalking(shape, line) {
+  /** How many junctions can be ridden both to and from a spot on a road, up to `MOST_REACH`. */
+  async function reachOf({ lat, lng }) {
+    const [{ edges }] = await ask("locate", {
+      verbose: true,
+      locations: [
+        locationOf({
+          lat,
+          lng,
+          minimum_reachability: MOST_REACH,
+          search_cutoff: 5,
+        }),
+      ],
+    });
+    const reaches = (edges ?? []).map((edge) =>
+      Math.min(edge.inbound_reach, edge.outbound_reach),
+    );
+    return Math.max(0, ...reaches);
+  }
+
+  /**
+   * The best path, as `{shape, line}`, or null when no road joins the two.
+   * `dearer` lists `{line, factor}`: roads that cost more in that direction.
+   */
+  async function route(from, to, costing, dearer = []) {
+    const askWith = (lines) =>
+      ask("route", {
+        costing_options: { motorcycle: costing },
+        locations: [from, to].map(locationOf),
+        directions_type: "none",
+        linear_cost_factors: lines.map(({ line, factor }) => ({
+          shape: encodeShape(line),
+          factor,
+        })),
+      }).catch((error) => {
+        if (!NO_PATH_CODES.has(error.code)) throw error;
+      });
+    let reply = await askWith(dearer);
+    const lost = lostLinesOf(reply);
+    if (lost.length > 0) {
+      reply = await askWith(
+        dearer.flatMap((each, i) => (lost.includes(i) ? piecesOf(each) : each)),
+      );
+    }
+    if (!reply) return null;
+    const { shape } = reply.trip.legs[0];
+    return { shape, line: decodeShape(shape) };
+  }
+
+  /**
+   * A path's `[{way, forward, endIndex}]`. Null for the few shapes on which the
+   * engine loses its way, such as some with a very short edge.
+   */
+  async function edgesOf({ shape, line }) {
     const { edges } = await ask("traceAttributes", {
       encoded_polyline: shape,
       shape_match: "edge_walk",
       filters: {
         action: "include",
-        attributes: ["edge.way_id", "edge.end_shape_index"],
+        attributes: ["edge.way_id", "edge.forward", "edge.end_shape_index"],
       },
     }).catch(() => ({}));
     if (edges?.at(-1)?.end_shape_index !== line.length - 1) return null;
     return edges.map((edge) => ({
       way: edge.way_id,
+      forward: edge.forward,
       endIndex: edge.end_shape_index,
     }));
   }
 
-  async function edgesByLocating(line) {
-    const middles = line
-      .slice(1)
-      .map((point, i) => pointBetween(line[i], point, 0.5));
-    const edges = [];
-    while (edges.length < middles.length) {
-      for (const [spot] of await locate(
-        middles.slice(edges.length, edges.length + MOST_LOCATIONS),
-      )) {
-        edges.push({ way: spot.way, endIndex: edges.length + 1 });
-      }
-    }
-    return edges;
-  }
-
-  /** `{line, edges: [{way, endIndex}]}`, or null when no road joins the two. */
-  async function route(from, to, costing) {
-    const reply = await ask("route", {
-      costing_options: { motorcycle: costing },
-      locations: [from, to].map(locationOf),
-      directions_type: "none",
-    }).catch((error) => {
-      if (!NO_PATH_CODES.has(error.code)) throw error;
-    });
-    if (!reply) return null;
-    const { shape } = reply.trip.legs[0];
-    const line = decodePolyline(shape, 6);
-    return {
-      line,
-      edges:
-        (await edgesByWalking(shape, line)) ?? (await edgesByLocating(line)),
-    };
-  }
-
-  return { locate, route };
+  return { locate, reachOf, route, edgesOf };
 }

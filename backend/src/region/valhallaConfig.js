@@ -1,11 +1,16 @@
 // Valhalla's own generator for this needs Python, which a user may not have.
+import path from "node:path";
 
 const FAR = 5_000_000;
-export const MOST_LOCATIONS = 100;
+export const MOST_REACH = 5000;
+/** The search memory that each engine thread keeps for each graph between calls. */
+const KEPT_LABELS = 20_000;
+
+export const tileArchiveOf = (tileDir) => path.join(tileDir, "tiles.tar");
 
 const limits = {
   max_distance: FAR,
-  max_locations: MOST_LOCATIONS,
+  max_locations: 100,
   max_matrix_distance: 0,
   max_matrix_location_pairs: 0,
 };
@@ -15,9 +20,7 @@ export const valhallaConfig = (tileDir) => ({
   logging: { type: "" },
   mjolnir: {
     tile_dir: tileDir,
-    // Each engine thread keeps a cache of this size for each graph.
-    max_cache_size: 128 * 2 ** 20,
-    use_lru_mem_cache: true,
+    tile_extract: tileArchiveOf(tileDir),
     id_table_size: 1_000_000,
     hierarchy: true,
     shortcuts: true,
@@ -41,7 +44,11 @@ export const valhallaConfig = (tileDir) => ({
       mvt_max_age: "0",
     },
   },
-  thor: { source_to_target_algorithm: "select_optimal" },
+  thor: {
+    source_to_target_algorithm: "select_optimal",
+    max_reserved_labels_count_astar: KEPT_LABELS,
+    max_reserved_labels_count_bidir_astar: KEPT_LABELS,
+  },
   meili: {
     mode: "auto",
     customizable: [],
@@ -73,10 +80,12 @@ export const valhallaConfig = (tileDir) => ({
     },
     max_exclude_locations: 0,
     max_exclude_polygons_length: 0,
-    max_reachability: 100,
+    max_reachability: MOST_REACH,
     max_radius: 200,
     max_timedep_distance: FAR,
     max_alternates: 0,
+    min_linear_cost_factor: 1,
+    max_linear_cost_edges: 1_000_000,
     allow_hard_exclusions: true,
   },
 });

@@ -61,9 +61,15 @@ async function preview(request) {
     ...point,
     ...(!point.shaping && { name: point.name || "Dropped pin" }),
     lineIndex,
+    offMeters: 0,
   }));
   const zone = zoneOf(reply.timezone, now, now + 200 * DAY);
-  return { ...reply, points, zone };
+  const avoided = (request.avoidRoads ?? []).map(() => ({
+    road: "",
+    polylines: [],
+    isRidden: false,
+  }));
+  return { ...reply, points, zone, avoided };
 }
 
 /** The routing service's shapes, with straight lines for roads. */

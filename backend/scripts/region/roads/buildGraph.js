@@ -6,6 +6,7 @@ import { graphBuilderPath } from "../../../src/region/valhalla.js";
 import { valhallaConfig } from "../../../src/region/valhallaConfig.js";
 import ImportError from "../ImportError.js";
 import { graphSourceOf } from "./extractRoads.js";
+import packTiles from "./packTiles.js";
 
 /** Runs Valhalla's own builder. Its npm wrapper exits 0 when the builder aborts. */
 export async function runGraphBuilder(source, tileDir) {
@@ -26,6 +27,7 @@ export async function runGraphBuilder(source, tileDir) {
       `Building the road graph failed (${signal ?? `exit ${code}`}). Check free memory and disk. ${complaint}`.trim(),
     );
   }
+  await packTiles(tileDir);
 }
 
 export default async function buildGraph(dir, graph) {

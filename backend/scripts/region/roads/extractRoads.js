@@ -1,30 +1,24 @@
 import { createReadStream, createWriteStream } from "node:fs";
-import { copyFile, rm, writeFile } from "node:fs/promises";
+import { copyFile, rm } from "node:fs/promises";
 import path from "node:path";
 import { pipeline } from "node:stream/promises";
+import { driveSide } from "@rapideditor/country-coder";
 import { boundsOf, distancesAlong } from "#rules";
 import { GRAPHS, REGION_FILES } from "../../../src/region/files.js";
-import { ROAD_FLAGS } from "../../../src/region/roadTable.js";
 import { paceOf } from "../../../src/region/ridingTime.js";
 import ImportError from "../ImportError.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import OsmWriter from "../osm/OsmWriter.js";
 import readOsm from "../osm/readOsm.js";
-import { drivingSideAt } from "./drivingSide.js";
 import { engineTagsOf } from "./engineTags.js";
+import { renumberRestrictions } from "./restrictions.js";
+import RoadTableWriter from "./RoadTableWriter.js";
 import { ferrySpeedOf, roadOf } from "./roadTags.js";
 
 const PROOF_ROADS = 5;
 const PART_METERS = 1000;
 
 export const graphSourceOf = (dir, graph) => path.join(dir, `${graph}.osm.pbf`);
-
-const flagsOf = (road) =>
-  (road.unpaved && ROAD_FLAGS.unpaved) |
-  (road.ferry && ROAD_FLAGS.ferry) |
-  (road.toll && ROAD_FLAGS.toll) |
-  (/^(service|track)$/.test(road.roadClass) && ROAD_FLAGS.minor) |
-  (road.roadClass === "motorway" && ROAD_FLAGS.motorway);
 
 /** A long road in parts, so that each is judged by its own bends. */
 function partsOf(run, nodes) {
@@ -53,25 +47,18 @@ function writeNodes(file, nodes, used, roadNodeTags) {
   writer.close();
 }
 
-function renumberRestrictions(restrictions, nodes, wayNumbers) {
-  const renumber = ({ type, ref }) =>
-    type === "way" ? wayNumbers.get(ref) : nodes.indexOf(ref) + 1;
-  return restrictions
-    .map(({ restriction, members }, i) => ({
-      id: i + 1,
-      tags: { type: "restriction", restriction },
-      members: members
-        .filter(({ role }) => /^(from|via|to)$/.test(role))
-        .map((member) => ({ ...member, ref: renumber(member) })),
-    }))
-    .filter(({ members }) => members.every(({ ref }) => ref > 0));
-}
-
 /**
  * Writes the roads that a motorcycle may use as one sorted PBF for each graph,
  * with ways numbered from 1, and the road table that those numbers index.
+ * `onRoad({id, run, road, tags})` hears of each way as it is written.
  */
-export default async function extractRoads({ file, dir, found, progress }) {
+export default async function extractRoads({
+  file,
+  dir,
+  found,
+  progress,
+  onRoad,
+}) {
   const nodes = new NodeStore(found.nodes);
   const used = new Uint8Array(nodes.ids.length);
   const waysFile = (graph) => path.join(dir, `${graph}.ways`);
@@ -86,8 +73,11 @@ export default async function extractRoads({ file, dir, found, progress }) {
       tags.barrier === "toll_booth" ? [id] : [],
     ),
   );
-  const table = [0, 0];
-  const closures = {};
+  const table = new RoadTableWriter(
+    path.join(dir, REGION_FILES.roads),
+    found.states,
+  );
+  let id = 0;
   let corners = [];
   let longest = [];
   let drivingSide;
@@ -110,14 +100,16 @@ export default async function extractRoads({ file, dir, found, progress }) {
     const along = distancesAlong(line);
     const meters = along.at(-1);
     const speed = road.ferry ? ferrySpeedOf(way.tags, meters) : road.speed;
-    const id =
-      table.push(Math.max(3, Math.round(speed)), flagsOf(road)) / 2 - 1;
-    if (road.closure) closures[id] = road.closure;
+    const spots = run.flatMap((index, i) => {
+      const hazard = found.roadHazards.get(nodes.ids[index]);
+      return hazard ? [{ ...line[i], ...hazard }] : [];
+    });
+    table.add(++id, road, way.tags, { line, speed, spots });
     if (wayNumbers.has(way.id)) wayNumbers.set(way.id, id);
     if (!road.ferry) noteExtent(line, meters);
     for (const index of run) used[index] = 1;
 
-    drivingSide ??= drivingSideAt(line[0]);
+    drivingSide ??= driveSide([line[0].lng, line[0].lat]) ?? "right";
     const tags = engineTagsOf(road, way.tags, {
       ...(road.ferry ? { pace: speed } : paceOf(line, along, speed)),
       drivingSide,
@@ -126,6 +118,9 @@ export default async function extractRoads({ file, dir, found, progress }) {
     GRAPHS.forEach((graph, i) =>
       writers[i].way({ id, refs, tags: tags[graph] }),
     );
+    const ford = road.ford || spots.some((spot) => spot.ford);
+    const dated = [road, ...spots].some(({ closures }) => closures.length > 0);
+    onRoad?.({ id, run, road: { ...road, ford, dated }, tags });
   }
 
   await readOsm(file, {
@@ -143,6 +138,7 @@ export default async function extractRoads({ file, dir, found, progress }) {
       }
     },
   });
+  table.close();
   const relations = renumberRestrictions(found.restrictions, nodes, wayNumbers);
   for (const writer of writers) {
     for (const relation of relations) writer.relation(relation);
@@ -165,11 +161,6 @@ export default async function extractRoads({ file, dir, found, progress }) {
     await rm(waysFile(graph));
   }
   await rm(nodesFile);
-  await writeFile(path.join(dir, REGION_FILES.roads), Uint8Array.from(table));
-  await writeFile(
-    path.join(dir, REGION_FILES.closures),
-    JSON.stringify(closures),
-  );
   return {
     bounds: boundsOf(corners),
     proofLines: longest.map((road) => road.line),

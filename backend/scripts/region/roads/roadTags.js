@@ -1,4 +1,12 @@
 // What OpenStreetMap's tags mean for a motorcycle.
+import {
+  accessOf,
+  closuresOf,
+  flowOf,
+  hoursOf,
+  isNeverOpen,
+  readAccess,
+} from "./accessTags.js";
 
 /** A group's km/h on each class of road: in the open, and the most a limit can lift it to. */
 const CLASS_SPEEDS = new Map([
@@ -16,50 +24,20 @@ const CLASS_SPEEDS = new Map([
 ]);
 const LINK_SPEED = 55;
 const TOWN_SPEED = 48;
+const NARROW_SPEED = 38;
 const UNPAVED_SPEED = 30;
 const FERRY_SPEED = 20;
 const KM_PER_MILE = 1.609344;
 
-const MODES = ["motorcycle", "motor_vehicle", "vehicle", "access"];
-const OPEN = /^(yes|designated|permissive|public|official|unknown)$/;
-const LOCAL_ONLY = /^(destination|customers|discouraged)$/;
-const CLOSED =
-  /^(no|private|agricultural|forestry|delivery|permits?|emergency|military|psv|bus|residents|restricted|disabled)$/;
+const METERS_PER_FOOT = 0.3048;
+/** Two cars can't pass on less. */
+const SINGLE_TRACK_METERS = 4;
+
+const DIRECTIONS = ["forward", "backward"];
+const OPEN_ROADS = /^(trunk|primary|secondary|tertiary|unclassified)$/;
 const LOOSE_SURFACE =
   /^(unpaved|gravel|fine_gravel|compacted|dirt|earth|ground|grass|mud|sand|pebblestone|rock|clay|woodchips|salt|snow|ice)/;
-const WALLS =
-  /^(bollard|block|jersey_barrier|cycle_barrier|motorcycle_barrier|stile|kissing_gate|turnstile|debris|log|wall|fence|chain|planter)$/;
-
-/** "open", "local", "closed", or undefined for a value that says nothing. */
-function readAccess(value = "") {
-  const words = value.split(";").map((word) => word.trim());
-  if (words.some((word) => OPEN.test(word))) return "open";
-  if (words.some((word) => LOCAL_ONLY.test(word))) return "local";
-  return words.some((word) => CLOSED.test(word)) ? "closed" : undefined;
-}
-
-/**
- * `{access, rules}`, from the most specific mode that speaks. `rules` are the
- * dated exceptions, as `{open, when}`; the last one that holds wins.
- */
-function accessOf(tags) {
-  const rules = [];
-  for (const mode of MODES) {
-    const conditional = tags[`${mode}:conditional`];
-    if (conditional) {
-      const parts = conditional.matchAll(/([\w;]+)\s*@\s*(\([^)]*\)|[^;]*);?/g);
-      rules.unshift(
-        ...Array.from(parts, ([, value, when]) => ({
-          open: readAccess(value) === "open",
-          when: when.replace(/[()]/g, "").trim(),
-        })),
-      );
-    }
-    const access = readAccess(tags[mode]);
-    if (access) return { access, rules };
-  }
-  return { access: undefined, rules };
-}
+const ROUGH = /^(very_bad|horrible|very_horrible)$/;
 
 function speedLimitOf({ maxspeed = "" }) {
   if (/:(urban|zone)/.test(maxspeed)) return 50;
@@ -69,7 +47,7 @@ function speedLimitOf({ maxspeed = "" }) {
 }
 
 /** Hours in `1:55`, `45` (minutes) or `PT1H30M`; NaN for anything else. */
-function hoursOf(duration = "") {
+function durationOf(duration = "") {
   const [, hours = 0, minutes = 0] =
     /^(?:(\d+):)?(\d+)(?::\d+)?$/.exec(duration) ??
     /^PT(?:(\d+)H)?(?:(\d+)M)?$/.exec(duration) ??
@@ -78,7 +56,7 @@ function hoursOf(duration = "") {
 }
 
 export const ferrySpeedOf = (tags, meters) =>
-  Math.min(80, meters / 1000 / hoursOf(tags.duration)) || FERRY_SPEED;
+  Math.min(80, meters / 1000 / durationOf(tags.duration)) || FERRY_SPEED;
 
 /** "motorway" to "track", or null for what is no motor road. */
 export function roadClassOf(tags) {
@@ -86,26 +64,61 @@ export function roadClassOf(tags) {
   return CLASS_SPEEDS.has(name) && tags.area !== "yes" ? name : null;
 }
 
+const needsFourWheelDrive = (tags) =>
+  tags["4wd_only"] === "yes" || /horrible$/.test(tags.smoothness);
+
+/** Loose, or too rough for a road bike whatever it is made of. */
 export const isUnpaved = (tags) =>
-  tags.surface
+  ROUGH.test(tags.smoothness) ||
+  /^(yes|recommended)$/.test(tags["4wd_only"]) ||
+  (tags.surface
     ? LOOSE_SURFACE.test(tags.surface)
     : /^grade[2-5]/.test(tags.tracktype) ||
-      (tags.highway === "track" && tags.tracktype !== "grade1");
+      (tags.highway === "track" && tags.tracktype !== "grade1"));
 
-function ferryAccess(tags, access) {
-  if (access) return access;
-  const forPeopleOnly = tags.motorcar
-    ? readAccess(tags.motorcar) === "closed"
-    : Boolean(tags.foot || tags.bicycle);
-  return forPeopleOnly ? "closed" : "open";
+export const isFord = (tags) =>
+  (tags.ford ?? "no") !== "no" || tags.highway === "ford";
+
+const isNoRoadInSummer = (tags) =>
+  tags.ice_road === "yes" ||
+  tags.winter_road === "yes" ||
+  tags.seasonal === "winter";
+
+function isSingleTrack(tags) {
+  const width = tags.width ?? tags.est_width ?? "";
+  const meters =
+    parseFloat(width.replace(",", ".")) *
+    (/'|ft/.test(width) ? METERS_PER_FOOT : 1);
+  return tags.lanes
+    ? Number(tags.lanes) < 1.5
+    : meters < SINGLE_TRACK_METERS ||
+        tags.narrow === "yes" ||
+        tags.passing_places === "yes";
 }
 
-function directionOf(tags) {
-  const oneway = tags["oneway:motorcycle"] ?? tags.oneway;
-  if (oneway) return oneway;
-  const implied =
-    tags.highway === "motorway" || /roundabout|circular/.test(tags.junction);
-  return implied ? "yes" : "no";
+const isForPeopleOnly = (ferry) =>
+  ferry.motorcar
+    ? readAccess(ferry.motorcar) === "closed"
+    : Boolean(ferry.foot || ferry.bicycle);
+
+/** Each direction that can ever be ridden, as `{direction, localOnly, closures}`. */
+function directionsOf(tags, usual) {
+  return DIRECTIONS.flatMap((direction) => {
+    const { access = usual, rules } = accessOf(tags, direction);
+    const passages = [
+      { access, rules },
+      flowOf(tags, direction),
+      ...hoursOf(tags),
+    ];
+    if (passages.some(isNeverOpen)) return [];
+    const closures = closuresOf(passages);
+    return [{ direction, localOnly: access === "local", closures }];
+  });
+}
+
+function onewayOf([{ direction }, other]) {
+  if (other) return "no";
+  return direction === "forward" ? "yes" : "-1";
 }
 
 /** What a way is to a motorcycle, or null when it may never use it. */
@@ -113,13 +126,13 @@ export function roadOf(tags) {
   const ferry = tags.route === "ferry" || tags.route === "shuttle_train";
   const roadClass = ferry ? "ferry" : roadClassOf(tags);
   if (!roadClass || tags.smoothness === "impassable") return null;
-  if (tags.service === "emergency_access") return null;
-
-  const { access: tagged, rules } = accessOf(tags);
-  const access = ferry ? ferryAccess(tags, tagged) : (tagged ?? "open");
-  const closed = access === "closed";
-  if (closed && !rules.some((rule) => rule.open)) return null;
-  const dated = closed || rules.some((rule) => !rule.open);
+  if (tags.service === "emergency_access" || isNoRoadInSummer(tags))
+    return null;
+  const directions = directionsOf(
+    tags,
+    ferry && isForPeopleOnly(tags) ? "closed" : "open",
+  );
+  if (directions.length === 0) return null;
 
   const limit = speedLimitOf(tags);
   const unpaved = !ferry && isUnpaved(tags);
@@ -127,27 +140,40 @@ export function roadOf(tags) {
   const isFast = roadClass === "motorway" || roadClass === "trunk";
   const inTown = limit ? limit <= 50 : tags.lit === "yes" && !isFast;
   const link = Boolean(tags.highway?.endsWith("_link"));
+  const oneway = onewayOf(directions);
+  const narrow =
+    OPEN_ROADS.test(roadClass) &&
+    oneway === "no" &&
+    !link &&
+    isSingleTrack(tags);
   return {
     roadClass,
     link,
-    roundabout: /roundabout|circular/.test(tags.junction),
+    roundabout: /^(roundabout|circular)$/.test(tags.junction),
+    motorway: roadClass === "motorway" || tags.motorroad === "yes",
     ferry,
+    ford: isFord(tags),
     unpaved,
+    narrow,
     inTown,
-    localOnly: access === "local",
-    toll: (tags["toll:motorcycle"] ?? tags.toll) === "yes",
-    oneway: directionOf(tags),
-    closure: dated ? { closed, rules } : null,
+    localOnly: directions.some(({ localOnly }) => localOnly),
+    lastResort: needsFourWheelDrive(tags) || tags.oneway === "reversible",
+    toll:
+      (tags["toll:motorcycle"] ?? tags["toll:motor_vehicle"] ?? tags.toll) ===
+      "yes",
+    oneway,
+    closures: directions.flatMap(({ direction, closures }) =>
+      closures.map((closure) => ({ direction, closure })),
+    ),
     speed: Math.min(
       limit ? Math.min(limit * 0.95, most) : usual,
       inTown ? TOWN_SPEED : Infinity,
       link ? LINK_SPEED : Infinity,
+      narrow ? NARROW_SPEED : Infinity,
       unpaved ? UNPAVED_SPEED : Infinity,
     ),
   };
 }
-
-const OPEN_ROADS = /^(trunk|primary|secondary|tertiary|unclassified)$/;
 
 /** Whether a road's bends count: never in a town, an estate or a junction. */
 export const isGoodToRide = (road) =>
@@ -157,26 +183,11 @@ export const isGoodToRide = (road) =>
     road.inTown ||
     road.link ||
     road.roundabout ||
-    road.localOnly
+    road.motorway ||
+    road.localOnly ||
+    road.lastResort
   );
 
-/** The tags that the engine needs on a node, or null. */
-export function nodeTagsForEngine(tags) {
-  if (tags.highway === "traffic_signals") return { highway: tags.highway };
-  if (!tags.barrier) return null;
-  const { access, rules } = accessOf(tags);
-  const blocked = access ? access === "closed" : WALLS.test(tags.barrier);
-  if (blocked && rules.length === 0) return { barrier: "gate", access: "no" };
-  if (tags.barrier === "toll_booth") return { barrier: "toll_booth" };
-  return /gate$/.test(tags.barrier) ? { barrier: "gate", access: "yes" } : null;
-}
-
-/** The turn restriction that a relation puts on motorcycles, or null. */
-export function restrictionOf(tags) {
-  if (!tags.type?.startsWith("restriction")) return null;
-  if (/motorcycle|motor_vehicle/.test(tags.except)) return null;
-  const general = /^restriction(:motorcycle)?$/.test(tags.type);
-  return (
-    tags["restriction:motorcycle"] ?? ((general && tags.restriction) || null)
-  );
-}
+/** What a sign calls a road: its number, or else its name. */
+export const labelOf = (tags) =>
+  (tags.ref?.split(";")[0] || tags.name || "").trim();

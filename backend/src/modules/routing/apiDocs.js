@@ -1,4 +1,5 @@
 import {
+  flag,
   listOf,
   marks,
   point,
@@ -20,7 +21,19 @@ export const REPLIES = {
     ...routeSummary,
     ...routeDetails,
     marks,
-    points: listOf(point.keys({ lineIndex: whole.required() })),
+    points: listOf(
+      point.keys({
+        lineIndex: whole.required(),
+        offMeters: whole.required().description("From the point to the line"),
+      }),
+    ),
+    avoided: listOf(
+      shape({
+        road: text,
+        polylines: listOf(text).description("The stretch that is kept off"),
+        isRidden: flag.description("No other way leads past the spot"),
+      }),
+    ).description("One for each of `avoidRoads`"),
     kickoffAt: time
       .optional()
       .description("Given back when a kickoff was sent"),

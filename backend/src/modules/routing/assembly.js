@@ -1,5 +1,6 @@
 import { encodePolyline, metersBetween, pointAlong } from "#rules";
 import { totalAt } from "../../region/ridingTime.js";
+import legRoadsOf from "./legRoads.js";
 
 const FERRY_BOARDING_SECONDS = 15 * 60;
 /** Slowing to park, and getting a group moving again. */
@@ -18,15 +19,37 @@ function encodePiece({ segment, from, to }, lastPoint) {
   };
 }
 
+const runsOf = ({ segment: { ways, along }, from, to }) =>
+  ways.map((run) => ({
+    label: run.way.label,
+    meters: Math.max(
+      0,
+      along[Math.min(run.to, to)] - along[Math.max(run.from, from)],
+    ),
+  }));
+
+/** Riding seconds to any distance, from the `clocks` set at each piece's start and on each ferry. */
+const timerOf = (clocks) => (meters) => {
+  const clock = clocks.findLast((each) => each.meters <= meters) ?? clocks[0];
+  const [then, now] = [0, meters - clock.meters].map((since) =>
+    totalAt(clock.totals, clock.offset + since),
+  );
+  return clock.seconds + now - then;
+};
+
 /**
- * Joins the pieces between a route's points into one line. `marks` says where
- * each point falls on it, and `stretches` where the roads worth a warning do.
+ * Joins the pieces between a route's points into one `line`, with the metres
+ * `along` it. `marks` says where each point falls on it, and `stretches` where
+ * the roads worth a warning do.
  */
 export default function assemble(pieces, points) {
   const legs = [];
   const stretches = [];
   const marks = [{ lineIndex: 0, meters: 0 }];
+  const clocks = [];
+  const whole = { line: [], along: [] };
   let polyline = "";
+  let legRuns = [];
   let lastPoint;
   let [lineIndex, meters, seconds, bendMeters] = [-1, 0, 0, 0];
   let legStart = { meters, seconds };
@@ -40,20 +63,27 @@ export default function assemble(pieces, points) {
     polyline += text;
     if (!joins) lineIndex++;
     if (lastPoint) meters += metersBetween(lastPoint, line[from]);
+    const setClock = (index) =>
+      clocks.push({
+        meters: meters + along[index] - along[from],
+        seconds: seconds + between(segment.seconds, index),
+        totals: segment.seconds,
+        offset: along[index],
+      });
+    setClock(from);
 
-    for (const { kind, closure, ...range } of segment.stretches) {
+    for (const { kind, closure, at, ...range } of segment.stretches) {
       const [start, end] = [Math.max(range.from, from), Math.min(range.to, to)];
-      if (start >= end) continue;
+      if (start >= end || at < from || at > to) continue;
       const isSameCrossing =
         stretches.findLast((other) => other.kind === "ferry")?.toIndex ===
         lineIndex + start - from;
-      if (kind === "ferry" && !isSameCrossing)
+      if (kind === "ferry" && !isSameCrossing) {
         seconds += FERRY_BOARDING_SECONDS;
-      const { lat, lng } = pointAlong(
-        line,
-        (along[start] + along[end]) / 2,
-        along,
-      );
+        setClock(start);
+      }
+      const { lat, lng } =
+        line[at] ?? pointAlong(line, (along[start] + along[end]) / 2, along);
       stretches.push({
         kind,
         closure,
@@ -69,6 +99,11 @@ export default function assemble(pieces, points) {
       });
     }
 
+    for (let index = joins ? from + 1 : from; index <= to; index++) {
+      whole.line.push(line[index]);
+      whole.along.push(meters + along[index] - along[from]);
+    }
+    legRuns.push(...runsOf(piece));
     lineIndex += to - from;
     meters += along[to] - along[from];
     seconds += between(segment.seconds, to);
@@ -80,12 +115,14 @@ export default function assemble(pieces, points) {
     legs.push({
       distanceMeters: Math.round(meters) - Math.round(legStart.meters),
       durationSeconds: Math.round(seconds) - Math.round(legStart.seconds),
-      roads: [],
+      roads: legRoadsOf(legRuns),
     });
+    legRuns = [];
     legStart = { meters, seconds };
   });
 
   return {
+    ...whole,
     polyline,
     distanceMeters: Math.round(meters),
     durationSeconds: Math.round(seconds),
@@ -93,5 +130,6 @@ export default function assemble(pieces, points) {
     bendShare: Math.round((1000 * bendMeters) / meters) / 1000,
     marks,
     stretches,
+    secondsAt: timerOf(clocks),
   };
 }

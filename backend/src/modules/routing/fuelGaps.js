@@ -1,18 +1,10 @@
-import { decodePolyline, distancesAlong } from "#rules";
-
 const FUEL_RANGE_METERS = 150_000;
 const FUEL_REACH_METERS = 2000;
 
 /** Each run of 150 km or more with no fuel station near the line. */
-export default function fuelGapsOf({ polyline, distanceMeters }, places) {
+export default function fuelGapsOf({ line, along, distanceMeters }, places) {
   if (distanceMeters < FUEL_RANGE_METERS) return [];
-  const line = decodePolyline(polyline);
-  const stations = places.along(
-    line,
-    distancesAlong(line),
-    ["fuel"],
-    FUEL_REACH_METERS,
-  );
+  const stations = places.along(line, along, ["fuel"], FUEL_REACH_METERS);
   const fills = [
     0,
     ...stations.map((station) => station.alongMeters),

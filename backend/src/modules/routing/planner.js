@@ -1,6 +1,15 @@
-import { MESSAGES, hopOptionsOf, isSamePlace, metersBetween } from "#rules";
+import {
+  MESSAGES,
+  hopOptionsOf,
+  isSamePlace,
+  metersBetween,
+  nearestOnLine,
+} from "#rules";
 import HttpError from "../../utils/HttpError.js";
 import assemble from "./assembly.js";
+import createAvoidedRoads from "./avoidedRoads.js";
+import createEngineQueue from "./engineQueue.js";
+import withoutRetracing from "./retracing.js";
 import createSegments from "./segments.js";
 import createSnapping, { isNearRegion } from "./snapping.js";
 import withoutSpurs from "./spurs.js";
@@ -16,10 +25,25 @@ const noRoute = (details) =>
     ...details,
   });
 
-/** The point to blame for the first break: the start, if the rest holds together. */
-function strandedIndex(segments) {
-  const broken = segments.indexOf(null);
-  return broken === 0 && segments[1] ? 0 : broken + 1;
+const tooShort = (points) =>
+  isSamePlace(points[0], points.at(-1))
+    ? noRoute({ code: "loopNeedsStop", message: MESSAGES.loopNeedsStop })
+    : noRoute();
+
+/** The point to blame for the first break in a route. */
+async function strandedIndex(hops, between, reachOf) {
+  const broken = hops.findIndex(({ segment }) => !segment);
+  if (broken > 0) return broken + 1;
+  const [first, second] = hops;
+  if (second?.segment) return 0;
+  const isSkippable =
+    second &&
+    !isSamePlace(first.from, second.to) &&
+    (await between({ ...first, to: second.to }));
+  if (isSkippable) return 1;
+  // With no third point to judge by, the one with fewer roads around it is cut off.
+  const [start, next] = await Promise.all([first.from, first.to].map(reachOf));
+  return start < next ? 0 : 1;
 }
 
 const hasGap = (arriving, leaving) =>
@@ -46,52 +70,82 @@ async function closeGaps(hops, between) {
   }
 }
 
-/** Turns points into a line on the region's roads. It knows nothing of places or dates. */
-export default function createPlanner(region) {
-  const snap = createSnapping(region);
-  const segmentBetween = createSegments(region);
+const passes = ({ segment: { line, ways }, from, to }, { spot, wayIds }) =>
+  to > from &&
+  ways.some(({ way }) => wayIds.has(way.id)) &&
+  nearestOnLine(spot, line.slice(from, to + 1)).offMeters < GAP_METERS;
 
-  async function snapAll(points) {
-    const spots = await Promise.all(points.map(snap));
-    const pointIndex = spots.indexOf(null);
-    if (pointIndex < 0) return spots;
-    const inside = isNearRegion(points[pointIndex], region.info.bounds);
-    throw noRoute({
-      pointIndex,
-      reason: inside ? "noRoadNear" : "outsideRegion",
-    });
-  }
+/**
+ * Returns `plannerFor(caller)`, which turns points into a line on the region's
+ * roads, in that caller's share of the engine. It knows nothing of places or dates.
+ */
+export function createPlanners(region) {
+  const turnsOf = createEngineQueue();
+  const snapInTurn = createSnapping(region);
+  const avoidInTurn = createAvoidedRoads(region);
+  const segmentsFor = createSegments(region);
 
-  async function trace(plan) {
-    const { points } = plan;
-    const options = hopOptionsOf(plan);
-    const between = (hop) => segmentBetween(hop.from, hop.to, hop.options);
-    const spots = await snapAll(points);
-    const ends = options.map((each, i) => ({
-      from: spots[i],
-      to: spots[i + 1],
-      options: each,
-    }));
-    const segments = await Promise.all(ends.map(between));
-    if (segments.includes(null)) {
+  return function plannerFor(caller) {
+    const inTurn = turnsOf(caller);
+    const snap = (point) => snapInTurn(point, inTurn);
+    const avoidedRoadsOf = (spots = []) => avoidInTurn(spots, inTurn);
+    const { segmentBetween, lineBetween } = segmentsFor(inTurn, avoidedRoadsOf);
+    const between = ({ from, to, options, keepOff }) =>
+      segmentBetween(from, to, options, keepOff);
+    const reachOf = (spot) => inTurn(() => region.graphs.direct.reachOf(spot));
+
+    async function snapAll(points) {
+      const spots = await Promise.all(points.map(snap));
+      const pointIndex = spots.indexOf(null);
+      if (pointIndex < 0) return spots;
+      const inside = isNearRegion(points[pointIndex], region.info.bounds);
       throw noRoute({
-        pointIndex: strandedIndex(segments),
+        pointIndex,
+        reason: inside ? "noRoadNear" : "outsideRegion",
+      });
+    }
+
+    async function hopsOf(plan) {
+      const spots = await snapAll(plan.points);
+      const hops = await Promise.all(
+        hopOptionsOf(plan).map(async (options, i) => {
+          const hop = { from: spots[i], to: spots[i + 1], options };
+          return { ...hop, segment: await between(hop) };
+        }),
+      );
+      if (hops.every(({ segment }) => segment)) return hops;
+      throw noRoute({
+        pointIndex: await strandedIndex(hops, between, reachOf),
         reason: "notConnected",
       });
     }
-    const hops = segments.map((segment, i) => ({ ...ends[i], segment }));
-    await closeGaps(hops, between);
-    const pieces = await withoutSpurs(hops, points, between);
-    const route = assemble(pieces, points);
-    if (route.distanceMeters >= SHORTEST_RIDE_METERS) return route;
-    throw isSamePlace(points[0], points.at(-1))
-      ? new HttpError({
-          status: 422,
-          code: "loopNeedsStop",
-          message: MESSAGES.loopNeedsStop,
-        })
-      : noRoute();
-  }
 
-  return { snap, segmentBetween, trace };
+    async function trace(plan) {
+      const { points } = plan;
+      const avoided = await avoidedRoadsOf(plan.avoidRoads);
+      let hops = await hopsOf(plan);
+      if (plan.noRetrace) hops = await withoutRetracing(hops, between);
+      await closeGaps(hops, between);
+      const pieces = await withoutSpurs(hops, points, between);
+      const route = assemble(pieces, points);
+      if (route.distanceMeters < SHORTEST_RIDE_METERS) throw tooShort(points);
+      return {
+        ...route,
+        avoided: avoided.map((road) => ({
+          road: road.label,
+          polylines: road.polylines,
+          isRidden: pieces.some((piece) => passes(piece, road)),
+        })),
+      };
+    }
+
+    /** The numbers of the ways that some spots keep a plan off. */
+    const waysAvoided = async (spots) =>
+      (await avoidedRoadsOf(spots)).flatMap(({ wayIds }) => [...wayIds]);
+
+    return { snap, segmentBetween, lineBetween, trace, waysAvoided, inTurn };
+  };
 }
+
+/** A planner for a process that has the region to itself. */
+export const createPlanner = (region) => createPlanners(region)();

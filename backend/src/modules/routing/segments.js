@@ -1,128 +1,121 @@
-import { LRUCache } from "lru-cache";
-import { distancesAlong, encodePolyline } from "#rules";
-import { rideProfile } from "../../region/ridingTime.js";
-import {
-  ROAD_FLAGS,
-  WARNED_KINDS,
-  flagsOfWay,
-  speedOfWay,
-} from "../../region/roadTable.js";
+import { distancesAlong } from "#rules";
+import { hasFlag } from "../../region/roadTable.js";
+import { digestOf } from "../../utils/ids.js";
+import { costingsOf, factorFor, graphNameOf } from "./costing.js";
+import describe, { onGrid } from "./describe.js";
+import createKeptResults from "./keptResults.js";
+import { edgesUnder } from "./matching.js";
 
-const CACHED_POINTS = 400_000;
-
-const SHUNNING = {
-  motorways: { firm: { exclude_highways: true }, soft: { use_highways: 0 } },
-  tolls: { firm: { exclude_tolls: true }, soft: { use_tolls: 0 } },
-  ferries: { firm: { exclude_ferries: true }, soft: { use_ferry: 0 } },
-};
-
-/**
- * The engine's options, in the order to try them. Avoided roads are ruled out;
- * where that leaves no way, the fewest kinds are let back in, as a last resort.
- */
-function costingsOf({ style, avoid }) {
-  const shunned = style === "fastest" ? avoid : ["motorways", ...avoid];
-  const always = {
-    use_trails: 0,
-    use_tracks: 0,
-    service_factor: style === "twisty" ? 3 : 1,
-  };
-  const allowing = (allowed) =>
-    Object.assign(
-      { ...always },
-      ...shunned.map(
-        (kind) => SHUNNING[kind][allowed.includes(kind) ? "soft" : "firm"],
-      ),
-    );
-  const singly = shunned.map((kind) => [kind]);
-  return [[], ...singly, ...(shunned.length > 1 ? [shunned] : [])].map(
-    allowing,
-  );
-}
-
-/** The engine's path on the precision-5 grid that rides are stored in, with no repeated points. */
-function onGrid({ line: fine, edges }) {
-  const line = [];
-  const indexes = new Uint32Array(fine.length);
-  fine.forEach((point, i) => {
-    const lat = Math.round(point.lat * 1e5) / 1e5;
-    const lng = Math.round(point.lng * 1e5) / 1e5;
-    const last = line[line.length - 1];
-    if (last?.lat !== lat || last.lng !== lng) line.push({ lat, lng });
-    indexes[i] = line.length - 1;
-  });
-  return {
-    line,
-    edges: edges.map(({ way, endIndex }) => ({ way, to: indexes[endIndex] })),
-  };
-}
-
-function stretchesOf(edges, { roads, closures }) {
-  const stretches = [];
-  const latest = {};
-  let from = 0;
-  for (const { way, to } of edges) {
-    const flags = flagsOfWay(roads, way);
-    if (closures[way])
-      stretches.push({ kind: "closed", from, to, closure: closures[way] });
-    for (const kind of flags ? WARNED_KINDS : []) {
-      if (!(flags & ROAD_FLAGS[kind])) continue;
-      if (latest[kind]?.to === from) latest[kind].to = to;
-      else stretches.push((latest[kind] = { kind, from, to }));
-    }
-    from = to;
-  }
-  return stretches;
-}
-
-function describe(path, region) {
-  const { line, edges } = onGrid(path);
-  const along = distancesAlong(line);
-  let edge = 0;
-  const speedAt = (meters) => {
-    while (edge < edges.length - 1 && along[edges[edge].to] <= meters) edge++;
-    return speedOfWay(region.roads, edges[edge].way);
-  };
-  return {
-    line,
-    along,
-    ...rideProfile(line, along, speedAt),
-    stretches: stretchesOf(edges, region),
-    encodedTail: encodePolyline(line.slice(1), line[0]),
-  };
-}
+/** About 70 bytes each. */
+const KEPT_POINTS = 120_000;
+/** Dearer still, and a route would dodge a high street through the estates beside it. */
+const MOST_TOWN_FACTOR = 2;
 
 const locationOf = ({ lat, lng, heading }) => ({ lat, lng, heading });
 
+const sizeOf = (segment) =>
+  segment
+    ? 30 +
+      segment.line.length +
+      2 * segment.ways.length +
+      segment.seconds.length / 8
+    : 5;
+
+/** A segment's roads, both ways, as lines that cost more. */
+function dearerLinesOf({ line, ways }, factor) {
+  const runs = [];
+  for (const { way, from, to } of ways) {
+    const own = hasFlag(way, "inTown")
+      ? Math.min(factor, MOST_TOWN_FACTOR)
+      : factor;
+    if (runs.at(-1)?.factor === own) runs.at(-1).to = to;
+    else runs.push({ from, to, factor: own });
+  }
+  return runs.flatMap(({ from, to, factor }) => {
+    const part = line.slice(from, to + 1);
+    return part.length > 1
+      ? [part, part.toReversed()].map((each) => ({ line: each, factor }))
+      : [];
+  });
+}
+
 /**
- * Returns `segmentBetween(from, to, options)`: the road between two snapped
- * points, measured and timed, or null. Each is kept, so an edit to a route
- * costs only the segments it touches. A point may carry a `heading` to keep to.
+ * Returns `segmentsFor(inTurn, avoidedRoadsOf)`, which finds roads for one caller.
+ * Each segment is kept, so an edit to a route costs only those that it touches.
  */
-export default function createSegments(region) {
-  async function find({ from, to, options }) {
-    const graph =
-      region.graphs[options.style === "twisty" ? "twisty" : "direct"];
+export default function createSegments({ graphs, roads }) {
+  const kept = createKeptResults(KEPT_POINTS, sizeOf);
+
+  async function pathBetween(from, to, options, dearer) {
+    const ends = [from, to].map(locationOf);
     for (const costing of costingsOf(options)) {
-      const path = await graph.route(locationOf(from), locationOf(to), costing);
-      if (path) return describe(path, region);
+      const graph = graphs[graphNameOf(options)];
+      const path = await graph.route(...ends, costing, dearer);
+      if (path) return path;
     }
     return null;
   }
 
-  const cache = new LRUCache({
-    maxSize: CACHED_POINTS,
-    sizeCalculation: ({ segment }) =>
-      (30 + (segment ? segment.line.length + segment.seconds.length / 10 : 0)) |
-      0,
-    ignoreFetchAbort: true,
-    fetchMethod: async (_key, _stale, { context }) => ({
-      segment: await find(context),
-    }),
-  });
+  async function find(from, to, options, avoided, { segments, factor }) {
+    const path = await pathBetween(from, to, options, [
+      ...avoided
+        .flatMap((road) => road.dearer)
+        .map((each) => ({ ...each, factor: factorFor(options, each.factor) })),
+      ...segments.flatMap((segment) => dearerLinesOf(segment, factor)),
+    ]);
+    if (!path) return null;
+    const edges =
+      (await graphs[graphNameOf(options)].edgesOf(path)) ??
+      edgesUnder(path.line, roads);
+    return describe(path.line, edges, roads);
+  }
 
-  return async function segmentBetween(from, to, options) {
-    const key = JSON.stringify([locationOf(from), locationOf(to), options]);
-    return (await cache.fetch(key, { context: { from, to, options } })).segment;
+  return function segmentsFor(inTurn, avoidedRoadsOf) {
+    /**
+     * The segment between two snapped points, or null. A point may carry a
+     * `heading` to keep to. `keepOff` makes the roads of other `segments` dearer
+     * by a `factor`.
+     *
+     * @returns {Promise<?import("./describe.js").Segment>}
+     */
+    async function segmentBetween(
+      from,
+      to,
+      options,
+      keepOff = { segments: [] },
+    ) {
+      const avoiding = (avoided) => {
+        const key = JSON.stringify([
+          [from, to].map(locationOf),
+          [options.style, options.avoid, keepOff.factor],
+          avoided.map(({ spot }) => spot),
+          keepOff.segments.map(({ line, encodedTail }) => [
+            line[0],
+            encodedTail,
+          ]),
+        ]);
+        return kept(digestOf(key), inTurn, () =>
+          find(from, to, options, avoided, keepOff),
+        );
+      };
+      // An avoided road changes nothing for a segment that would not have used it.
+      const usual = await avoiding([]);
+      const avoided = await avoidedRoadsOf(options.avoidRoads);
+      const isOnOne = avoided.some(({ wayIds }) =>
+        usual?.ways.some(({ way }) => wayIds.has(way.id)),
+      );
+      return isOnOne ? avoiding(avoided) : usual;
+    }
+
+    /** Only the `{line, along}` of that segment, which is quicker, and is not kept. */
+    async function lineBetween(from, to, options) {
+      if (options.avoidRoads?.length) return segmentBetween(from, to, options);
+      const path = await inTurn(() => pathBetween(from, to, options));
+      if (!path) return null;
+      const { line } = onGrid(path.line);
+      return { line, along: distancesAlong(line) };
+    }
+
+    return { segmentBetween, lineBetween };
   };
 }

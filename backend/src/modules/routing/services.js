@@ -1,45 +1,40 @@
 import { LRUCache } from "lru-cache";
-import { DAY, placesOfPlan, toIso, whyNotOnTheClock } from "#rules";
+import {
+  DAY,
+  metersBetween,
+  placesOfPlan,
+  toIso,
+  whyNotOnTheClock,
+} from "#rules";
 import { kickoffOf, timezoneAt, zoneOf } from "../../lib/timeZones.js";
 import { refuse } from "../../utils/refusals.js";
-import closedStretches from "./closures.js";
+import {
+  closedStretches,
+  unreadableStretches,
+  verdictDuring,
+} from "./closures.js";
+import withDirections from "./directions.js";
 import fuelGapsOf from "./fuelGaps.js";
-import createPlanner from "./planner.js";
+import { createPlanners } from "./planner.js";
 import { keyOfPoint } from "./snapping.js";
 import { warningsOf } from "./warnings.js";
 
-export { createPlanner };
+export { default as legRoadsOf } from "./legRoads.js";
+export { createPlanner } from "./planner.js";
 export { isNearRegion } from "./snapping.js";
 export { spurBetween } from "./spurs.js";
 
-const MOST_AT_ONCE = 24;
 const PLANNING_DAYS = 200;
-
-const BUSY = {
-  status: 503,
-  code: "busy",
-  message: "The route planner is busy. Try again in a moment",
-};
 
 export const USES = ["region", "places", "clock"];
 
 export default function createRoutingService({ region, places, clock }) {
-  const planner = createPlanner(region);
+  const { roads } = region;
+  const plannerFor = createPlanners(region);
   const placed = (spot) => ({ ...spot, place: places.townAt(spot) });
   const names = new LRUCache({
     max: 3000,
     memoMethod: (_key, _stale, { context }) => places.nameAt(context),
-  });
-  let underWay = 0;
-
-  /** The planner on one caller's behalf: `{accountId, signal}`. */
-  const plannerFor = (_caller) => ({
-    ...planner,
-    async trace(plan) {
-      if (underWay >= MOST_AT_ONCE) refuse(BUSY);
-      underWay++;
-      return planner.trace(plan).finally(() => underWay--);
-    },
   });
 
   const named = (point) =>
@@ -47,20 +42,25 @@ export default function createRoutingService({ region, places, clock }) {
       ? point
       : { ...point, name: names.memo(keyOfPoint(point), { context: point }) };
 
-  /** @returns {Promise<import("#rules").Route>} */
-  async function route(plan, caller) {
-    const { stretches, ...traced } = await plannerFor(caller).trace(plan);
+  /** What is kept of a traced plan. @returns {import("#rules").Route} */
+  function routeOf(traced, plan) {
+    const { line, along, stretches, avoided, secondsAt, ...figures } = traced;
     return {
-      ...traced,
-      warnings: warningsOf(stretches.filter((stretch) => !stretch.closure)).map(
+      ...figures,
+      warnings: warningsOf(stretches.filter(({ closure }) => !closure)).map(
         placed,
       ),
-      closures: stretches.filter((stretch) => stretch.closure),
+      closures: stretches.filter(({ closure }) => closure),
       fuelGaps: fuelGapsOf(traced, places),
       timezone: timezoneAt(plan.points[0]),
       cues: null,
     };
   }
+
+  const withClosed = (closed, warnings) => [
+    ...warningsOf(closed).map(placed),
+    ...warnings,
+  ];
 
   /** A route's warnings for one kickoff, and the pauses of its plan. */
   async function warningsOn({ warnings, closures, timezone }, plan, kickoffAt) {
@@ -71,34 +71,59 @@ export default function createRoutingService({ region, places, clock }) {
       kickoffAt,
       pauses,
       timezone,
+      states: roads.states,
     });
-    return [...warningsOf(closed).map(placed), ...warnings];
+    return withClosed(closed, warnings);
   }
 
   /** The reply to `POST /route`. */
   async function preview(request, caller) {
-    const found = await route(request, caller);
+    const traced = await plannerFor(caller).trace(request);
+    const found = routeOf(traced, request);
     const { closures, cues, ...reply } = found;
     const now = clock.now();
     reply.zone = zoneOf(found.timezone, now - DAY, now + PLANNING_DAYS * DAY);
-    reply.points = request.points.map((point, i) => ({
-      ...named(point),
-      lineIndex: found.marks[i].lineIndex,
-    }));
+    reply.avoided = traced.avoided;
+    reply.points = request.points.map((point, i) => {
+      const { lineIndex } = found.marks[i];
+      const offMeters = Math.round(
+        metersBetween(point, traced.line[lineIndex]),
+      );
+      return { ...named(point), lineIndex, offMeters };
+    });
     const kickoffAt = kickoffOf(request, found.timezone);
-    if (kickoffAt === undefined) return reply;
+    if (kickoffAt === undefined) {
+      const doubtful = await unreadableStretches(closures);
+      return { ...reply, warnings: withClosed(doubtful, found.warnings) };
+    }
     refuse(whyNotOnTheClock(kickoffAt));
     const warnings = await warningsOn(found, request, kickoffAt);
     return { ...reply, warnings, kickoffAt: toIso(kickoffAt) };
   }
 
+  /** Whether a way or a gate on it is shut, or may be, in either direction at any time of a span. */
+  async function isShutDuring(wayId, { from, to, timezone }) {
+    const { hazards } = roads.byIds([wayId]).get(wayId);
+    const closures = [
+      ...(hazards?.closures.map(({ closure }) => closure) ?? []),
+      ...(hazards?.spots.flatMap((spot) => spot.closures) ?? []),
+    ];
+    const place = { ...roads.lineOf(wayId)[0], timezone, states: roads.states };
+    for (const closure of closures)
+      if (await verdictDuring(closure, from, to, place)) return true;
+    return false;
+  }
+
   return {
-    route,
+    route: async (plan, caller) =>
+      routeOf(await plannerFor(caller).trace(plan), plan),
     warningsOn,
     preview,
     plannerFor,
     named,
+    isShutDuring,
     /** A stored route with its `cues` and its legs' `roads`, or null where the region lacks its line. */
-    withDirections: async (_route) => null,
+    withDirections: (route) =>
+      withDirections(route, { roads, places, inTurn: plannerFor().inTurn }),
   };
 }

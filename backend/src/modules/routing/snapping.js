@@ -1,6 +1,6 @@
-import { LRUCache } from "lru-cache";
 import { boundsAround, metersBetween } from "#rules";
-import { ROAD_FLAGS, flagsOfWay } from "../../region/roadTable.js";
+import { hasFlag, isMinor } from "../../region/roadTable.js";
+import createKeptResults from "./keptResults.js";
 
 const REACH_METERS = 1000;
 const REGION_MARGIN_METERS = 5000;
@@ -9,6 +9,7 @@ const ON_ROAD_METERS = 3;
 const BESIDE_ROAD_METERS = 25;
 /** How much farther a proper road may be than a track or motorway, and still be meant. */
 const PREFER_METERS = 150;
+const KEPT_SPOTS = 3000;
 
 // Nobody stops at sea or underground: a pin on a pass means the pass, not its tunnel.
 const IN_THE_OPEN = { exclude_ferry: true, exclude_tunnel: true };
@@ -27,7 +28,7 @@ export function isNearRegion(point, [west, south, east, north]) {
   );
 }
 
-/** Returns `snap(point)`: the spot on a road that a pin means, with `offMeters`, or null. */
+/** Returns `snap(point, inTurn)`: the spot on a road that a pin means, with `offMeters`, or null. */
 export default function createSnapping({ graphs, roads, info }) {
   async function nearest(point, searches) {
     const { lat, lng } = point;
@@ -56,10 +57,10 @@ export default function createSnapping({ graphs, roads, info }) {
       return covered;
     if (!any || any.offMeters <= ON_ROAD_METERS) return any ?? null;
 
-    const flags = flagsOfWay(roads, any.way);
-    const awkward = flags & (ROAD_FLAGS.unpaved | ROAD_FLAGS.motorway);
-    if (!awkward && !(flags & ROAD_FLAGS.minor)) return any;
-    if (flags & ROAD_FLAGS.motorway && point.shaping) return any;
+    const way = roads.byIds([any.way]).get(any.way);
+    const awkward = hasFlag(way, "unpaved") || hasFlag(way, "motorway");
+    if (!awkward && !isMinor(way)) return any;
+    if (hasFlag(way, "motorway") && point.shaping) return any;
     const leeway =
       awkward && any.offMeters > BESIDE_ROAD_METERS
         ? PREFER_METERS
@@ -68,17 +69,9 @@ export default function createSnapping({ graphs, roads, info }) {
     return proper?.offMeters <= any.offMeters + leeway ? proper : any;
   }
 
-  const cache = new LRUCache({
-    max: 3000,
-    ignoreFetchAbort: true,
-    fetchMethod: async (_key, _stale, { context }) => ({
-      spot: await choose(context),
-    }),
-  });
-  return async (point) =>
-    (
-      await cache.fetch(`${keyOfPoint(point)} ${Boolean(point.shaping)}`, {
-        context: point,
-      })
-    ).spot;
+  const kept = createKeptResults(KEPT_SPOTS);
+  return (point, inTurn) =>
+    kept(`${keyOfPoint(point)} ${Boolean(point.shaping)}`, inTurn, () =>
+      choose(point),
+    );
 }

@@ -1,43 +1,49 @@
 import { WARNING_LABELS } from "#rules";
 
 const KIND_ORDER = Object.keys(WARNING_LABELS);
-const SHORTEST_METERS = 15;
+const SHORTEST_METERS = { unpaved: 15, narrow: 200 };
 /** Stretches of one kind with less than this between them are one warning. */
 const JOIN_METERS = 1000;
+
+const endOf = ({ fromMeters, distanceMeters }) => fromMeters + distanceMeters;
+
+function warningOf(group) {
+  const { kind, lat, lng, rule } = group.reduce((a, b) =>
+    b.distanceMeters > a.distanceMeters ? b : a,
+  );
+  // A gate may stand on a road that is shut too, and is not counted twice.
+  let [meters, end] = [0, 0];
+  for (const stretch of group) {
+    meters += Math.max(0, endOf(stretch) - Math.max(end, stretch.fromMeters));
+    end = Math.max(end, endOf(stretch));
+  }
+  return {
+    kind,
+    distanceMeters: Math.round(meters),
+    lat,
+    lng,
+    fromIndex: group[0].fromIndex,
+    toIndex: Math.max(...group.map(({ toIndex }) => toIndex)),
+    ...(rule && { rule }),
+  };
+}
 
 /** Stretches, in riding order, as the API's warnings: the gravest kind first. */
 export function warningsOf(stretches) {
   const groups = [];
-  const latest = {};
+  const latest = new Map();
   for (const stretch of stretches) {
-    const last = latest[stretch.kind]?.at(-1);
-    if (
-      last &&
-      stretch.fromMeters - last.fromMeters - last.distanceMeters < JOIN_METERS
-    ) {
-      latest[stretch.kind].push(stretch);
-    } else groups.push((latest[stretch.kind] = [stretch]));
+    const key = `${stretch.kind} ${stretch.rule}`;
+    const group = latest.get(key);
+    if (group && stretch.fromMeters - endOf(group.at(-1)) < JOIN_METERS) {
+      group.push(stretch);
+    } else groups.push(latest.set(key, [stretch]).get(key));
   }
   return groups
-    .map((group) => {
-      const { kind, lat, lng } = group.reduce((a, b) =>
-        b.distanceMeters > a.distanceMeters ? b : a,
-      );
-      const distanceMeters = Math.round(
-        group.reduce((sum, each) => sum + each.distanceMeters, 0),
-      );
-      return {
-        kind,
-        distanceMeters,
-        lat,
-        lng,
-        fromIndex: group[0].fromIndex,
-        toIndex: group.at(-1).toIndex,
-      };
-    })
+    .map(warningOf)
     .filter(
       ({ kind, distanceMeters }) =>
-        kind !== "unpaved" || distanceMeters >= SHORTEST_METERS,
+        distanceMeters >= (SHORTEST_METERS[kind] ?? 0),
     )
     .sort((a, b) => KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind));
 }

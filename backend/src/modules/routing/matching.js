@@ -1,0 +1,82 @@
+import {
+  RADIANS,
+  bearingBetween,
+  boundsAround,
+  boundsOf,
+  metersBetween,
+  pointBetween,
+  projectOnStep,
+} from "#rules";
+
+const REACH_METERS = 15;
+const STEPS_AT_ONCE = 16;
+/** A way at right angles counts as this much farther off, or the step's length if that is less. */
+const CROSSWISE_METERS = 10;
+const STAYING_METERS = 0.5;
+
+function paddedBoundsOf(points) {
+  const [west, south, east, north] = boundsOf(points);
+  return [
+    ...boundsAround({ lat: south, lng: west }, REACH_METERS).slice(0, 2),
+    ...boundsAround({ lat: north, lng: east }, REACH_METERS).slice(2),
+  ];
+}
+
+/** The steps of the ways that pass some points, as `{way, index, a, b}`. */
+function wayStepsAround(points, roads) {
+  const bounds = paddedBoundsOf(points);
+  const [west, south, east, north] = bounds;
+  const steps = [];
+  for (const way of roads.within(bounds)) {
+    for (let index = 0; index < way.line.length - 1; index++) {
+      const [a, b] = [way.line[index], way.line[index + 1]];
+      const isOutside =
+        Math.max(a.lng, b.lng) < west ||
+        Math.min(a.lng, b.lng) > east ||
+        Math.max(a.lat, b.lat) < south ||
+        Math.min(a.lat, b.lat) > north;
+      if (!isOutside) steps.push({ way, index, a, b });
+    }
+  }
+  return steps;
+}
+
+function bestMatchOf(from, to, near, lastWay) {
+  const middle = pointBetween(from, to, 0.5);
+  const crosswise = Math.min(CROSSWISE_METERS, metersBetween(from, to));
+  let best = { cost: Infinity, way: null };
+  for (const { way, a, b } of near) {
+    const { offMeters } = projectOnStep(middle, a, b);
+    if (offMeters > REACH_METERS) continue;
+    const angle = (bearingBetween(a, b) - bearingBetween(from, to)) * RADIANS;
+    const cost =
+      offMeters +
+      crosswise * Math.abs(Math.sin(angle)) -
+      (way.id === lastWay?.id ? STAYING_METERS : 0);
+    if (cost < best.cost) best = { cost, way, forward: Math.cos(angle) > 0 };
+  }
+  return best;
+}
+
+/**
+ * Lays a line on the region's ways by its shape alone, whatever their rules now
+ * are. Yields, for each step, the `way` under it (null for none), whether it runs
+ * `forward`, and the steps of all the ways `near`.
+ */
+export function* matchSteps(line, roads) {
+  let [near, way, forward] = [];
+  for (let i = 0; i < line.length - 1; i++) {
+    if (i % STEPS_AT_ONCE === 0)
+      near = wayStepsAround(line.slice(i, i + STEPS_AT_ONCE + 1), roads);
+    ({ way, forward } = bestMatchOf(line[i], line[i + 1], near, way));
+    yield { way, forward, near };
+  }
+}
+
+/** The engine's own line as its `edgesOf` would give it, a step to each edge. */
+export const edgesUnder = (line, roads) =>
+  Array.from(matchSteps(line, roads), ({ way, forward }, i) => ({
+    way: way.id,
+    forward,
+    endIndex: i + 1,
+  }));

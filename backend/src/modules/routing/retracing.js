@@ -1,0 +1,87 @@
+import { boundsAround, pointAlong } from "#rules";
+import { totalAt } from "../../region/ridingTime.js";
+import { factorFor } from "./costing.js";
+
+/** The way into a café and out again is no reason to look for another. */
+const SLIGHT_METERS = 500;
+/** How much dearer ridden roads are made, in the order tried. */
+const FACTORS = [4, 2];
+/** Another way is reasonable if each minute not ridden twice costs at most this many more. */
+const MOST_EXTRA_EACH = 1.5;
+const UNWANTED = ["unpaved", "ford", "ferry"];
+
+const runKeys = new WeakMap();
+
+/** For each of a segment's runs, a key that is the same in both directions. */
+function runKeysOf(segment) {
+  if (!runKeys.has(segment)) {
+    const { line, ways } = segment;
+    const keyOf = ({ way, from, to }) =>
+      `${way.id} ${line[from].lat + line[to].lat} ${line[from].lng + line[to].lng}`;
+    runKeys.set(segment, ways.map(keyOf));
+  }
+  return runKeys.get(segment);
+}
+
+function weigh(segment, ridden) {
+  const { along, ways, stretches } = segment;
+  const secondsAt = (index) => totalAt(segment.seconds, along[index]);
+  const metersOf = (runs) =>
+    runs.reduce((sum, { from, to }) => sum + along[to] - along[from], 0);
+  const keys = runKeysOf(segment);
+  const again = ways.filter((_, i) => ridden.has(keys[i]));
+  const secondsAgain = again.reduce(
+    (sum, { from, to }) => sum + secondsAt(to) - secondsAt(from),
+    0,
+  );
+  return {
+    metersAgain: metersOf(again),
+    price: secondsAt(along.length - 1) + MOST_EXTRA_EACH * secondsAgain,
+    unwanted: metersOf(stretches.filter(({ kind }) => UNWANTED.includes(kind))),
+  };
+}
+
+/** Those segments that another way for this one might meet. The rest would only slow the search. */
+function withinReach(segments, { line, along }) {
+  const meters = along.at(-1);
+  const [west, south, east, north] = boundsAround(
+    pointAlong(line, meters / 2, along),
+    1.5 * meters,
+  );
+  return segments.filter((other) =>
+    other.line.some(
+      ({ lat, lng }) => lng > west && lng < east && lat > south && lat < north,
+    ),
+  );
+}
+
+async function freshHop(hop, earlier, ridden, segmentOf) {
+  const usual = weigh(hop.segment, ridden);
+  if (usual.metersAgain <= SLIGHT_METERS) return hop;
+  const segments = withinReach(earlier, hop.segment);
+  for (const factor of FACTORS) {
+    const keepOff = { segments, factor: factorFor(hop.options, factor) };
+    const segment = await segmentOf({ ...hop, keepOff });
+    if (!segment) continue;
+    const other = weigh(segment, ridden);
+    if (other.metersAgain >= usual.metersAgain) break;
+    if (other.price <= usual.price && other.unwanted <= usual.unwanted)
+      return { ...hop, keepOff, segment };
+  }
+  return hop;
+}
+
+/**
+ * The hops, each kept off the roads of those before it where there is a
+ * reasonable other way. One that repeats little or nothing stays as it is.
+ */
+export default async function withoutRetracing(hops, segmentOf) {
+  const settled = [];
+  const ridden = new Set();
+  for (const hop of hops) {
+    const earlier = settled.map(({ segment }) => segment);
+    settled.push(await freshHop(hop, earlier, ridden, segmentOf));
+    for (const key of runKeysOf(settled.at(-1).segment)) ridden.add(key);
+  }
+  return settled;
+}

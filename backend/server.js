@@ -11,7 +11,12 @@ import createSockets from "./src/lib/socket.js";
 import createGuards from "./src/middleware/guards.js";
 import { closeServices, createServices } from "./src/services.js";
 
-const jobsOf = ({ auth, notices, rides, users }) => [
+const jobsOf = ({ auth, notices, rides, users }, mailer) => [
+  {
+    name: "Checking the mail server",
+    everyMs: 5000,
+    run: async () => mailer.checkRelay?.(),
+  },
   { name: "Mailing notices", everyMs: 5000, run: notices.deliverDue },
   { name: "Mailing codes", everyMs: 5000, run: auth.deliverDue },
   { name: "Pruning notices", everyMs: HOUR, run: notices.prune },
@@ -44,10 +49,10 @@ async function start(options, onClose) {
   const sockets = createSockets({ db, config });
   onClose(sockets.close);
 
-  const mailer = options.mailer ?? createMailer(config);
+  const mailer = options.mailer ?? createMailer(config, { clock, logger });
   const deps = { db, region, sockets, mailer, config, clock, logger };
   const services = createServices(deps, overrides);
-  const stops = jobsOf(services).map((job) => repeat(job, logger));
+  const stops = jobsOf(services, mailer).map((job) => repeat(job, logger));
   onClose(() =>
     Promise.all([...stops.map((stop) => stop()), closeServices(services)]),
   );

@@ -175,10 +175,11 @@ describeOnBoth("With the app closed, through SMTP", (database) => {
   });
 
   test("an address refused for good is not retried, and not logged", async () => {
-    smtp.unknown.add(a.email);
+    smtp.refusalOf = (command, to) =>
+      command === "RCPT" && `550 5.1.1 <${to}>: User unknown`;
     await b.join(ride);
     await mailedAfter(MINUTE, a);
-    smtp.unknown.clear();
+    smtp.refusalOf = () => null;
     expect(await mailedAfter(30 * MINUTE, a)).toEqual([]);
     expect(server.logs).toMatchObject([{ responseCode: 550 }]);
     expect(JSON.stringify(server.logs)).not.toContain(a.email);

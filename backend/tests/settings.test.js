@@ -27,6 +27,16 @@ test.each([
     { PUBLIC_URL: "https://rides.example.test", SMTP_URL },
     { mailFrom: "Ride Organizer <rides@rides.example.test>" },
   ],
+  [{ PUBLIC_URL: "https://club.local" }, { trustProxy: 1 }],
+  [
+    { PUBLIC_URL: "https://club.local", TRUST_PROXY: "off" },
+    { trustProxy: false },
+  ],
+  ...[
+    "rides@localhost",
+    "Club Mòto <rides@example.test>",
+    '"Club, The" <a@example.test>',
+  ].map((mailFrom) => [{ MAIL_FROM: mailFrom }, { mailFrom }]),
   [{ TRUST_PROXY: "2" }, { trustProxy: 2 }],
   [
     { TRUST_PROXY: "loopback, 10.0.0.0/8" },
@@ -53,6 +63,16 @@ test.each([
   ],
   [{ TRUST_PROXY: "true" }, "hop count"],
   [{ TRUST_PROXY: "0.0.0.0/0" }, "hop count"],
+  ...[
+    "Our Club",
+    "rides@",
+    " ",
+    "Club <rides@example.test",
+    "Club <>",
+    "a@example.test,b@example.test",
+    "a@example.test, B <b@example.test>",
+    "Club\r\nBcc: <a@example.test>",
+  ].map((MAIL_FROM) => [{ MAIL_FROM }, "Set MAIL_FROM"]),
   [{ RATE_LIMITS: "no" }, "on, off"],
   [{ DATA_DIR: "/srv/node_modules/x" }, "outside node_modules"],
 ])("%j is refused, naming the cure", (env, cure) => {

@@ -1,6 +1,8 @@
 import { BlockList, isIP } from "node:net";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import Joi from "joi";
+import parseAddresses from "nodemailer/lib/addressparser";
 import { PRODUCT_NAME } from "#rules";
 
 const DEFAULT_WEB_APP = fileURLToPath(
@@ -8,6 +10,9 @@ const DEFAULT_WEB_APP = fileURLToPath(
 );
 const LOG_LEVELS = ["error", "warn", "info", "http"];
 const PROXY_NAMES = ["loopback", "linklocal", "uniquelocal"];
+const SENDER = Joi.string()
+  .email({ tlds: false, minDomainSegments: 1 })
+  .required();
 
 /** A test of whether a host is one of some names or lies in one of some subnets. */
 function hostTest(names, subnets) {
@@ -22,7 +27,7 @@ function hostTest(names, subnets) {
   };
 }
 
-const isLoopback = hostTest(/^localhost$/i, ["127.0.0.0/8", "::1/128"]);
+export const isLoopback = hostTest(/^localhost$/i, ["127.0.0.0/8", "::1/128"]);
 const isOnLan = hostTest(/\.local$/i, [
   "10.0.0.0/8",
   "172.16.0.0/12",
@@ -81,13 +86,31 @@ function isSubnet(text) {
   return PROXY_NAMES.includes(text) || (bits >= 1 && bits <= widest);
 }
 
-function readTrustProxy({ TRUST_PROXY }) {
-  if (!TRUST_PROXY || TRUST_PROXY === "off") return false;
+function readTrustProxy({ TRUST_PROXY }, publicUrl) {
+  // The server itself speaks only plain HTTP, so https means a proxy.
+  if (!TRUST_PROXY) return publicUrl.startsWith("https:") ? 1 : false;
+  if (TRUST_PROXY === "off") return false;
   if (/^\d+$/.test(TRUST_PROXY)) return Number(TRUST_PROXY);
   const subnets = TRUST_PROXY.split(",").map((each) => each.trim());
   if (subnets.every(isSubnet)) return subnets;
   throw new Error(
     "Set TRUST_PROXY to a hop count like 1, or a subnet like 10.0.0.0/8.",
+  );
+}
+
+function readMailFrom({ MAIL_FROM }, publicUrl) {
+  const { hostname } = new URL(publicUrl);
+  const domain = /^[\d.]+$|:/.test(hostname) ? "localhost" : hostname;
+  if (!MAIL_FROM) return `${PRODUCT_NAME} <rides@${domain}>`;
+  // The parser mends what it can, such as a missing bracket, and would hide a slip.
+  const isWellFormed = /^([^<>\p{Cc}]*<[^<>\s]+>|[^<>\s]+)$/u.test(
+    MAIL_FROM.trim(),
+  );
+  const [sender, ...others] = parseAddresses(MAIL_FROM);
+  const { error } = SENDER.validate(sender?.address);
+  if (isWellFormed && !error && others.length === 0) return MAIL_FROM.trim();
+  throw new Error(
+    `Set MAIL_FROM to one address, like rides@example.org or Our Club <rides@example.org>, not ${JSON.stringify(MAIL_FROM)}.`,
   );
 }
 
@@ -105,8 +128,6 @@ export function loadConfig(env) {
   const host = env.HOST || "127.0.0.1";
   const port = readPort(env);
   const publicUrl = readPublicUrl(env, host, port);
-  const { hostname } = new URL(publicUrl);
-  const mailDomain = /^[\d.]+$|:/.test(hostname) ? "localhost" : hostname;
   return {
     host,
     port,
@@ -116,11 +137,11 @@ export function loadConfig(env) {
     webAppDir: path.resolve(workDir, env.WEB_APP_DIR || DEFAULT_WEB_APP),
     databaseUrl: readUrl(env, "DATABASE_URL", ["postgres", "postgresql"]),
     smtpUrl: readUrl(env, "SMTP_URL", ["smtps", "smtp"]),
-    mailFrom: env.MAIL_FROM || `${PRODUCT_NAME} <rides@${mailDomain}>`,
+    mailFrom: readMailFrom(env, publicUrl),
     appleClientId: env.APPLE_CLIENT_ID || null,
     appleAppId: env.APPLE_APP_ID || null,
     appleKeysUrl: "https://appleid.apple.com/auth/keys",
-    trustProxy: readTrustProxy(env),
+    trustProxy: readTrustProxy(env, publicUrl),
     rateLimits: readChoice(env, "RATE_LIMITS", ["on", "off"], "on") === "on",
     logLevel: readChoice(env, "LOG_LEVEL", LOG_LEVELS, "info"),
   };

@@ -1,5 +1,6 @@
 import pLimit from "p-limit";
 import { MINUTE } from "#rules";
+import { faultOf, logFieldsOf } from "./mail/refusals.js";
 
 const AT_ONCE = 4;
 const BATCH = 40;
@@ -7,19 +8,18 @@ const BACKLOG = 1000;
 // Longer than a send can take, and how long a killed sender's mail waits.
 const CLAIM_MS = 2 * MINUTE;
 
-export const retryDelay = (tries) => Math.min(15_000 * 2 ** tries, 15 * MINUTE);
-
-const isAddressRefused = (error) =>
-  error.command === "RCPT TO" && error.responseCode >= 550;
+export const FIRST_RETRY_MS = 15_000;
 
 /**
  * Mails the rows of a table with `id`, `mailAt` and `mailTries` columns, each at
  * least once, whichever server gets there first. `compose(row)` gives the mail,
- * or null when none is wanted any more.
+ * or null when none is wanted any more. Only that, or an address that will never
+ * take mail, ends the retries.
  */
 export default function createOutbox({
   table,
   compose,
+  longestRetryMs = 15 * MINUTE,
   db,
   mailer,
   clock,
@@ -30,15 +30,16 @@ export default function createOutbox({
   const running = new Set();
   let closed = false;
 
+  const retryDelay = (tries) =>
+    Math.min(FIRST_RETRY_MS * 2 ** tries, longestRetryMs);
+
   async function trySending(mail) {
     try {
       await mailer.send(mail);
       return true;
     } catch (error) {
-      // A mail server's own words tend to quote the address.
-      const { code, command, responseCode } = error;
-      logger.warn("A mail was not sent", { code, command, responseCode });
-      return isAddressRefused(error);
+      logger.warn("A mail was not sent", logFieldsOf(error));
+      return faultOf(error) === "noMailbox";
     }
   }
 
@@ -51,7 +52,8 @@ export default function createOutbox({
       .returning("*");
     if (!row) return true;
     const mail = await compose(row);
-    const done = !mail || (await trySending(mail));
+    const done =
+      !mail || (await trySending({ ...mail, isRetry: mailTries > 0 }));
     await db(table)
       .where(claim)
       .update({ mailAt: done ? null : clock.now() + retryDelay(mailTries) });

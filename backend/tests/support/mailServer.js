@@ -20,28 +20,57 @@ function readMail(raw, to) {
 
 /**
  * A real SMTP server on loopback. `mails` is what it has read. Set `accept` to
- * a function that waits or throws, to stall or refuse a mail once read, and add
- * to `unknown` the addresses to refuse for good.
+ * a function that waits or throws, to stall or refuse a mail once read. Set
+ * `refusalOf(command, address)` to give a reply such as "550 5.1.1 No such user"
+ * to a "MAIL", a "RCPT" or a "DATA". With a `password` it needs a login, and
+ * lists each one in `logins`. With a `certificate` it offers STARTTLS, or speaks
+ * only TLS if `secure`.
  */
-export async function startMailServer() {
+export async function startMailServer({ password, certificate, secure } = {}) {
   let smtp;
   let port = 0;
   const codesRead = new Set();
+  function errorOf(command, address) {
+    const reply = server.refusalOf(command, address);
+    return (
+      reply &&
+      Object.assign(new Error(reply.slice(4)), {
+        responseCode: parseInt(reply),
+      })
+    );
+  }
   const server = {
     mails: [],
-    unknown: new Set(),
+    logins: [],
+    refusalOf: () => null,
     accept: async () => {},
 
     async start() {
       smtp = new SMTPServer({
-        disabledCommands: ["AUTH", "STARTTLS"],
+        disabledCommands: [
+          !password && "AUTH",
+          !certificate && "STARTTLS",
+        ].filter(Boolean),
+        ...certificate,
+        secure,
+        allowInsecureAuth: true,
         disableReverseLookup: true,
         closeTimeout: 1,
+        onAuth(login, session, done) {
+          server.logins.push({ encrypted: Boolean(session.secure) });
+          if (login.password === password) done(null, { user: login.username });
+          else done(new Error("Wrong password"));
+        },
+        onMailFrom: ({ address }, _session, done) =>
+          done(errorOf("MAIL", address)),
         onRcptTo: ({ address }, _session, done) =>
-          done(server.unknown.has(address) ? new Error(`No ${address}`) : null),
+          done(errorOf("RCPT", address)),
         async onData(stream, { envelope }, done) {
           const to = envelope.rcptTo.map(({ address }) => address).join();
-          server.mails.push(readMail(await text(stream), to));
+          const mail = readMail(await text(stream), to);
+          const refusal = errorOf("DATA", to);
+          if (refusal) return done(refusal);
+          server.mails.push(mail);
           server.accept().then(() => done(), done);
         },
       });
@@ -49,7 +78,8 @@ export async function startMailServer() {
       smtp.on("error", () => {});
       await once(smtp.listen(port, "127.0.0.1"), "listening");
       port = smtp.server.address().port;
-      server.url = `smtp://127.0.0.1:${port}`;
+      const login = password ? `club:${encodeURIComponent(password)}@` : "";
+      server.url = `${secure ? "smtps" : "smtp"}://${login}127.0.0.1:${port}`;
     },
 
     close: () => new Promise((resolve) => smtp.close(resolve)),

@@ -10,12 +10,13 @@ const SHARED_DIR = path.resolve(
 );
 export const sharedFile = (name) => path.join(SHARED_DIR, name);
 
-/** A program's full path, or undefined. Debian keeps PostgreSQL's off the PATH. */
+/** A program's full path, or undefined. Debian keeps servers off a user's PATH. */
 export function findProgram(name) {
   const postgres = existsSync(POSTGRES_ROOT) ? readdirSync(POSTGRES_ROOT) : [];
   return [
     ...postgres.map((version) => path.join(POSTGRES_ROOT, version, "bin")),
     ...process.env.PATH.split(path.delimiter),
+    "/usr/sbin",
   ]
     .map((folder) => path.join(folder, name))
     .find(existsSync);
@@ -30,7 +31,12 @@ export const findBrowser = () =>
 const NEEDS = {
   browser: [findBrowser, "Chromium on the PATH or in CHROMIUM"],
   postgres: [() => findProgram("initdb"), "PostgreSQL's server programs"],
-  gpsbabel: [() => findProgram("gpsbabel"), "gpsbabel on the PATH"],
+  ...Object.fromEntries(
+    ["gpsbabel", "nginx", "openssl", "osmium"].map((name) => [
+      name,
+      [() => findProgram(name), `${name} on the PATH`],
+    ]),
+  ),
   shared: [
     () => existsSync(sharedFile("data/osm")),
     "the map extracts and cases in SHARED_DIR",

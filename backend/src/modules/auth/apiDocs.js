@@ -2,7 +2,11 @@ import { flag, shape, text, user } from "../../lib/replyShapes.js";
 
 export const OPERATIONS = {
   "GET /auth/methods": ["Which ways of signing in are on", "Methods"],
-  "POST /auth/code": ["Mail a sign-in code", "Done", { status: 202 }],
+  "POST /auth/code": [
+    "Mail a sign-in code. It is a 503, for every address, while all mail is failing",
+    "Done",
+    { status: 202 },
+  ],
   "POST /auth/verify": ["Trade a code for a session", "Session"],
   "POST /auth/apple": ["Trade Apple's identity token for a session", "Session"],
   "POST /auth/sign-out": ["Revoke this token", "Done"],

@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from "node:crypto";
 import { DAY, MINUTE, PRODUCT_NAME } from "#rules";
 import { locking, transact } from "../../lib/database/index.js";
-import createOutbox, { retryDelay } from "../../lib/outbox.js";
+import createOutbox, { FIRST_RETRY_MS } from "../../lib/outbox.js";
 import { newId, randomText } from "../../utils/ids.js";
 
 const LIFE_MINUTES = 10;
@@ -66,7 +66,12 @@ export default function createCodes(deps) {
     return stored ? codeMail(email, code) : null;
   }
 
-  const outbox = createOutbox({ ...deps, table: "signInCodes", compose });
+  const outbox = createOutbox({
+    ...deps,
+    table: "signInCodes",
+    compose,
+    longestRetryMs: MINUTE,
+  });
 
   async function renew(trx, email) {
     const now = clock.now();
@@ -84,7 +89,7 @@ export default function createCodes(deps) {
       tries: 0,
       expiresAt: now + LIFE_MINUTES * MINUTE,
       mailedTimes: withTime(row.mailedTimes, now, MAILS_A_DAY),
-      mailAt: now + retryDelay(0),
+      mailAt: now + FIRST_RETRY_MS,
       mailTries: 0,
     };
     await trx("signInCodes").where({ email }).update(renewed);

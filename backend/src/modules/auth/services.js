@@ -9,11 +9,17 @@ const WRONG_CODE = {
   code: "wrongCode",
   message: "That code is wrong or has expired. Check it, or ask for a new one",
 };
+const MAIL_FAILING = {
+  status: 503,
+  code: "mailFailing",
+  message:
+    "This server can't send e-mail just now. Try again in a few minutes, and tell your club if it goes on",
+};
 
 export const USES = ["db", "clock", "config", "mailer", "logger", "users"];
 
 export default function createAuthService(deps) {
-  const { db, users, config } = deps;
+  const { db, users, config, mailer } = deps;
   const codes = createCodes(deps);
   const sessions = createSessions(deps);
   const checkAppleToken = createAppleCheck(deps);
@@ -28,7 +34,14 @@ export default function createAuthService(deps) {
       apple: Boolean(config.appleClientId),
       mail: Boolean(config.smtpUrl),
     }),
-    requestCode: codes.request,
+
+    async requestCode(email) {
+      // Read first, so that this address has no say in the answer. Its mail is
+      // still tried, which is how a relay that refused everything is seen to work.
+      const isMailFailing = mailer.isFailing?.();
+      await codes.request(email);
+      if (isMailFailing) refuse(MAIL_FAILING);
+    },
 
     async signInWithCode({ email, code }) {
       // Refused outside the transaction, which must commit to count the try.

@@ -2,16 +2,18 @@ import { HOUR } from "#rules";
 import createApp from "./src/app.js";
 import { httpUrlOf } from "./src/config/settings.js";
 import { openDatabase } from "./src/lib/database/index.js";
+import { keepReserve } from "./src/lib/database/reserve.js";
 import { drain, listen } from "./src/lib/httpServer.js";
 import createLogger from "./src/lib/logger.js";
 import createMailer from "./src/lib/mailer.js";
-import { openCurrentRegion } from "./src/region/open.js";
 import repeat from "./src/lib/repeat.js";
 import createSockets from "./src/lib/socket.js";
 import createGuards from "./src/middleware/guards.js";
+import { holdRegion } from "./src/region/inUse.js";
+import { openCurrentRegion } from "./src/region/open.js";
 import { closeServices, createServices } from "./src/services.js";
 
-const jobsOf = ({ auth, notices, rides, users }, mailer) => [
+const jobsOf = ({ auth, notices, rides, users }, { mailer, config }) => [
   {
     name: "Checking the mail server",
     everyMs: 5000,
@@ -23,6 +25,11 @@ const jobsOf = ({ auth, notices, rides, users }, mailer) => [
   { name: "Pruning sessions", everyMs: HOUR, run: auth.prune },
   { name: "Finishing deletions", everyMs: 10_000, run: users.finishDeletions },
   { name: "Adding directions", everyMs: HOUR, run: rides.addDirections },
+  {
+    name: "Reserving disk space",
+    everyMs: HOUR,
+    run: async () => config.databaseUrl ?? keepReserve(config.dataDir),
+  },
 ];
 
 /** Opens each part in turn, and tells `onClose` how to close it. */
@@ -35,7 +42,13 @@ async function start(options, onClose) {
 
   const region =
     options.region ?? (await openCurrentRegion(options.config.dataDir));
-  if (!options.region) onClose(() => region?.close());
+  if (!options.region) {
+    onClose(holdRegion(region.dir));
+    onClose(() => region.close());
+  }
+
+  const sockets = await createSockets({ db, config: options.config });
+  onClose(sockets.close);
 
   // Nothing is awaited between this and the request handler, so none is missed.
   const server = await listen(options.config);
@@ -46,13 +59,10 @@ async function start(options, onClose) {
   const publicUrl = options.config.publicUrl.replace(/:0$/, `:${port}`);
   const config = { ...options.config, port, publicUrl };
 
-  const sockets = createSockets({ db, config });
-  onClose(sockets.close);
-
   const mailer = options.mailer ?? createMailer(config, { clock, logger });
   const deps = { db, region, sockets, mailer, config, clock, logger };
   const services = createServices(deps, overrides);
-  const stops = jobsOf(services, mailer).map((job) => repeat(job, logger));
+  const stops = jobsOf(services, deps).map((job) => repeat(job, logger));
   onClose(() =>
     Promise.all([...stops.map((stop) => stop()), closeServices(services)]),
   );

@@ -38,6 +38,9 @@ async function main(args) {
   await serve(loadConfig(process.env), values.region);
 }
 
+// A log that can't be written, as on a full disk, loses lines and stops nothing.
+for (const log of [process.stdout, process.stderr]) log.on("error", () => {});
+
 main(process.argv.slice(2)).catch((error) => {
   // A plain Error is a message written for the operator; any other is a fault of ours.
   console.error(error.name === "Error" || error.code ? error.message : error);

@@ -1,32 +1,9 @@
 import path from "node:path";
 import { PRODUCT_NAME } from "#rules";
 import { startServer } from "../server.js";
-import { currentRegionDir } from "../src/region/files.js";
-import ImportError from "./region/ImportError.js";
-import importRegion from "./region/importRegion.js";
+import { isDatabaseFault } from "../src/lib/database/faults.js";
+import prepareRegion from "./prepareRegion.js";
 import refreshSampleRides from "./region/sample/sampleRides.js";
-import { locateSource } from "./region/source.js";
-import showProgress from "./showProgress.js";
-
-async function prepareRegion({ dataDir, workDir }, wanted) {
-  const source =
-    wanted === undefined ? undefined : locateSource(wanted, workDir);
-  const what = source ?? "the region";
-  const progress = showProgress(
-    `Building maps, search and routing from ${what}`,
-  );
-  try {
-    return await importRegion(dataDir, { source, progress });
-  } catch (error) {
-    if (!(error instanceof ImportError)) throw error;
-    const kept = currentRegionDir(dataDir)
-      ? "\nThe previous region is untouched. Start without --region to serve it."
-      : "";
-    throw new Error(`Couldn't import ${what}: ${error.message}${kept}`);
-  } finally {
-    progress.end();
-  }
-}
 
 function bannerOf({ publicUrl, smtpUrl, dataDir }, region) {
   const lines = [
@@ -46,7 +23,16 @@ export default async function serve(config, wantedRegion) {
   const region = await prepareRegion(config, wantedRegion);
   const server = await startServer({
     config,
-    prepare: ({ rides }) => refreshSampleRides(rides, region, Date.now()),
+    // A database that can't be written, as on a full disk, can still be served.
+    prepare: ({ rides }) =>
+      refreshSampleRides(rides, region, Date.now()).catch((error) => {
+        if (!isDatabaseFault(error)) throw error;
+      }),
+  }).catch((error) => {
+    if (wantedRegion && error.cause?.code === "EADDRINUSE") {
+      error.message += `\n${region.name} is imported. If that port is this installation's server, restart it to serve the new region.`;
+    }
+    throw error;
   });
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, () => server.close().then(() => process.exit(0)));

@@ -1,10 +1,12 @@
-import { readdirSync, writeFileSync } from "node:fs";
+import { copyFileSync, readdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { damagedFilesOf } from "../scripts/region/manifest.js";
 import { bodyOf, clientOf, signInHelper } from "./support/client.js";
 import runCommand from "./support/command.js";
 import { writeExtract } from "./support/madeUpRegion.js";
 import { SAMPLE_PLACES } from "./support/regions.js";
 import { makeTempDir, removeDir } from "./support/testServer.js";
+import { waitFor } from "./support/waitFor.js";
 
 // One installation's life, step by step.
 describe("the start command", () => {
@@ -87,6 +89,35 @@ describe("the start command", () => {
     });
     // The pointer, the region and the one before it: the killed import is gone.
     expect(readdirSync(path.join(cwd, "data/regions"))).toHaveLength(3);
+  });
+
+  test("imports beside a live server, good or failed, leave it the folder that it serves", async () => {
+    const { get, region } = await start();
+    const beside = (env, ...args) => runCommand({ cwd, args, env }).exited;
+    const { port } = new URL(await command.ready());
+    for (const name of ["a.osm.pbf", "tiny-latest.osm.pbf"]) {
+      copyFileSync(path.join(cwd, "tiny.osm.pbf"), path.join(cwd, name));
+    }
+    writeFileSync(path.join(cwd, "bad.osm.pbf"), "no extract");
+
+    expect(
+      (await beside({ PORT: port }, "--region", "a.osm.pbf")).stderr,
+    ).toMatch(/is in use[^]*A is imported.*restart it/);
+    expect((await beside({}, "--region", "bad.osm.pbf")).code).toBe(1);
+    expect(
+      (await beside({}, "import-region", "tiny-latest.osm.pbf")).stdout,
+    ).toContain("Tiny is imported");
+    const served = path.join(cwd, "data/regions", region.id);
+    expect(await damagedFilesOf(served, { thorough: true })).toEqual([]);
+    expect(await get("/health")).toEqual({ status: "ok" });
+
+    await removeDir(served);
+    await waitFor(() =>
+      get("/health").then(
+        () => false,
+        (error) => /503.*regionLost/.test(error.message),
+      ),
+    );
   });
 
   test("later starts keep that region, and read .env", async () => {

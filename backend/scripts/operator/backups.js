@@ -11,6 +11,7 @@ import {
 import path from "node:path";
 import Database from "better-sqlite3";
 import { sqliteFileIn } from "../../src/lib/database/sqlite.js";
+import { isDiskFull } from "../../src/utils/diskFull.js";
 import { copyData, hasAccounts, summaryOf } from "./copyData.js";
 import { requireInstallation, withDatabase } from "./opening.js";
 
@@ -34,11 +35,22 @@ const copyPostgres = (config, dataDir) =>
     withDatabase({ dataDir }, (copy) => copyData(db, copy)),
   );
 
-// Read-only, so that a full disk can still be backed up to another.
-function copySqlite(config, dataDir) {
-  const db = new Database(sqliteFileIn(config.dataDir), { readonly: true });
+async function copySqlite(config, dataDir) {
+  const [from, to] = [config.dataDir, dataDir].map(sqliteFileIn);
+  const db = new Database(from, { readonly: true });
   try {
-    db.prepare("vacuum into ?").run(sqliteFileIn(dataDir));
+    db.pragma("schema_version");
+  } catch (error) {
+    db.close();
+    if (!isDiskFull(error)) throw error;
+    // There is no room for the index that every reader and writer shares. So
+    // nothing has the files open, and they can be copied as they are.
+    await copyFile(from, to);
+    if (existsSync(`${from}-wal`)) await copyFile(`${from}-wal`, `${to}-wal`);
+    return;
+  }
+  try {
+    db.prepare("vacuum into ?").run(to);
   } finally {
     db.close();
   }
@@ -51,13 +63,19 @@ export async function backUp(file, config) {
   return withScratchDir(path.dirname(file), async (dataDir) => {
     const partial = sqliteFileIn(dataDir);
     if (config.databaseUrl) await copyPostgres(config, dataDir);
-    else copySqlite(config, dataDir);
+    else await copySqlite(config, dataDir);
     const summary = await withDatabase({ dataDir }, summaryOf);
     await chmod(partial, 0o600);
     await flush(partial);
     await rename(partial, file);
     await flush(path.dirname(file));
     return `Backed up to ${file} (${summary}).`;
+  }).catch((cause) => {
+    if (!isDiskFull(cause) && !isDiskFull(cause.cause)) throw cause;
+    throw new Error(
+      `There is no room for ${file}. Name a file on another disk.`,
+      { cause },
+    );
   });
 }
 

@@ -1,4 +1,5 @@
 import path from "node:path";
+import prepareRegion from "../prepareRegion.js";
 import { backUp, restore } from "./backups.js";
 import { block, takeDown, unblock } from "./moderation.js";
 import moveToPostgres from "./moveToPostgres.js";
@@ -23,6 +24,12 @@ function command(usage, summary, act) {
 }
 
 export const COMMANDS = {
+  "import-region": command(
+    "import-region FILE_OR_URL",
+    "Import an .osm.pbf extract, which the server uses from its next start",
+    async ({ word, config }) =>
+      `${(await prepareRegion(config, word)).name} is imported. Restart the server to serve it.`,
+  ),
   backup: command(
     "backup FILE",
     "Copy all ride data into one file, while serving",

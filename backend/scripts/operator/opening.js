@@ -26,7 +26,7 @@ export function requireInstallation({ databaseUrl, dataDir }) {
 export function withServices(config, work) {
   requireInstallation(config);
   return withDatabase(config, async (db) => {
-    const sockets = createSockets({ db, config });
+    const sockets = await createSockets({ db, config });
     const clock = { now: Date.now };
     const logger = createLogger(config);
     const routing = { withDirections: async () => null };

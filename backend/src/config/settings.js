@@ -44,6 +44,12 @@ function readPort({ PORT }) {
   throw new Error(`Set PORT to a number up to 65535, not "${PORT}".`);
 }
 
+function readMegabytes(env, name) {
+  if (!env[name]) return undefined;
+  if (/^[1-9]\d*$/.test(env[name])) return Number(env[name]);
+  throw new Error(`Set ${name} to a number of megabytes, not "${env[name]}".`);
+}
+
 function readChoice(env, name, choices, fallback) {
   if (!env[name] || choices.includes(env[name])) return env[name] || fallback;
   throw new Error(`Set ${name} to one of ${choices.join(", ")}.`);
@@ -142,6 +148,7 @@ export function loadConfig(env) {
     appleAppId: env.APPLE_APP_ID || null,
     appleKeysUrl: "https://appleid.apple.com/auth/keys",
     trustProxy: readTrustProxy(env, publicUrl),
+    importMemoryMb: readMegabytes(env, "IMPORT_MEMORY_MB"),
     rateLimits: readChoice(env, "RATE_LIMITS", ["on", "off"], "on") === "on",
     logLevel: readChoice(env, "LOG_LEVEL", LOG_LEVELS, "info"),
   };

@@ -14,6 +14,11 @@ const THRIFTY_HEAP = ["--max-semi-space-size=2", "--heap-growing-percent=30"];
 /** A helper's process died, or was stopped, before it answered. */
 export class HelperEnded extends Error {
   name = "HelperEnded";
+
+  constructor(how) {
+    super(`A helper process ended (${how}).`);
+    this.how = how;
+  }
 }
 
 /**
@@ -21,17 +26,26 @@ export class HelperEnded extends Error {
  * for `idleMs`. It starts at the first `ask(job)`, and again after it ends.
  * `file` is the URL of a module that calls `answerJobs`. Jobs may overlap, and
  * one that outlasts `timeLimitMs` ends the process, and so the others too.
+ * Unless `thrifty` is false, it gives up a little speed to hold less memory.
  */
 export function createHelper(file, options) {
-  const { args = [], idleMs, timeLimitMs, heapMb = 512 } = options;
+  const {
+    args = [],
+    idleMs,
+    timeLimitMs,
+    heapMb = 512,
+    thrifty = true,
+  } = options;
   let current = null;
   let idleTimer;
   let jobCount = 0;
 
   function start() {
     const child = fork(fileURLToPath(file), args, {
-      env: { ...THRIFTY_MALLOC, ...process.env },
-      execArgv: [...THRIFTY_HEAP, `--max-old-space-size=${heapMb}`],
+      env: { ...(thrifty && THRIFTY_MALLOC), ...process.env },
+      execArgv: thrifty
+        ? [...THRIFTY_HEAP, `--max-old-space-size=${heapMb}`]
+        : [],
       serialization: "advanced",
     });
     const jobs = new Map();
@@ -42,7 +56,7 @@ export function createHelper(file, options) {
       )
       .then((how) => {
         if (current?.child === child) current = null;
-        const error = new HelperEnded(`A helper process ended (${how}).`);
+        const error = new HelperEnded(how);
         for (const { reject } of jobs.values()) reject(error);
       });
     child.on("message", ({ id, result, fault }) =>

@@ -1,6 +1,5 @@
 import { Server } from "socket.io";
 import { isId } from "../utils/ids.js";
-import createSocketAdapter from "./database/socketAdapter.js";
 
 const MAX_SOCKETS = 10_000;
 const MAX_ROOMS = 32;
@@ -15,9 +14,10 @@ function followRides(socket) {
 }
 
 /** Tells open apps that something changed. They ask over HTTP what it was. */
-export default function createSockets({ db, config }) {
+export default async function createSockets({ db, config: { databaseUrl } }) {
   const shared =
-    config.databaseUrl && createSocketAdapter(db, config.databaseUrl);
+    databaseUrl &&
+    (await import("./database/socketAdapter.js")).default(db, databaseUrl);
   const io = new Server({
     ...(shared && { adapter: shared.adapter }),
     serveClient: false,

@@ -8,9 +8,10 @@ export const GRAPHS = ["direct", "twisty"];
 
 export const REGION_FILES = {
   info: "region.json",
+  manifest: "manifest.json",
+  inUse: "in-use.lock",
   source: "source.osm.pbf",
   roads: "roads.sqlite",
-  closures: "closures.json",
   places: "places.sqlite",
   map: "map.sqlite",
 };
@@ -24,7 +25,7 @@ export const pointerFileOf = (dataDir) =>
 export function currentRegionDir(dataDir) {
   const pointer = pointerFileOf(dataDir);
   return existsSync(pointer)
-    ? path.join(regionsDirOf(dataDir), readFileSync(pointer, "utf8"))
+    ? path.join(regionsDirOf(dataDir), readFileSync(pointer, "utf8").trim())
     : null;
 }
 

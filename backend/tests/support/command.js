@@ -8,10 +8,18 @@ const BIN = path.join(ROOT, "bin/ride-organizer.js");
 /**
  * Runs the product's command on a free port. `printed(pattern)` waits for its
  * standard output to match and gives the first group; `ready()` gives its
- * address; `exited` gives `{code, stdout, stderr}`.
+ * address; `exited` gives `{code, stdout, stderr}`. `via` is a command line to
+ * put in front of it.
  */
-export default function runCommand({ args = [], env, cwd, bin = BIN }) {
-  const child = spawn(process.execPath, [bin, ...args], {
+export default function runCommand({
+  args = [],
+  env,
+  cwd,
+  bin = BIN,
+  via = [],
+}) {
+  const [program, ...rest] = [...via, process.execPath, bin, ...args];
+  const child = spawn(program, rest, {
     cwd,
     env: { ...process.env, INIT_CWD: cwd, PORT: "0", ...env },
     stdio: ["ignore", "pipe", "pipe"],

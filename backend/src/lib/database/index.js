@@ -1,13 +1,21 @@
 import { randomBytes } from "node:crypto";
 import knex from "knex";
 import migrationSource from "../../migrations/index.js";
-import { postgresSettings } from "./postgres.js";
+import { isDiskFull } from "../../utils/diskFull.js";
+import { spendReserve } from "./reserve.js";
 import { sqliteSettings } from "./sqlite.js";
 
 const MIGRATION_LOCK = 7_433_001;
 const DEADLOCK = "40P01";
 
 export const isPostgres = (db) => db.client.dialect === "postgresql";
+
+/** Asked without writing, so that a server can start on a full disk. */
+async function isMigrated(db) {
+  if (!(await db.schema.hasTable("knex_migrations"))) return false;
+  const done = await db("knex_migrations").orderBy("id").pluck("name");
+  return String(done) === String(await migrationSource.getMigrations());
+}
 
 // One transaction, so that a kill leaves no half schema and no stuck lock, and
 // servers that start together take turns.
@@ -25,20 +33,28 @@ const migrate = (db) =>
 
 /** A migrated knex on PostgreSQL when `databaseUrl` is set, otherwise on SQLite. */
 export async function openDatabase({ databaseUrl, dataDir }) {
+  const settings = databaseUrl
+    ? (await import("./postgres.js")).postgresSettings(databaseUrl)
+    : sqliteSettings(dataDir);
   const db = knex({
-    ...(databaseUrl ? postgresSettings(databaseUrl) : sqliteSettings(dataDir)),
+    ...settings,
     acquireConnectionTimeout: 20_000,
     // Errors are logged by whoever catches them, and without riders' data.
     compileSqlOnError: false,
     log: { warn() {}, error() {} },
   });
   try {
-    await migrate(db);
+    if (!(await isMigrated(db))) await migrate(db);
     return db;
   } catch (cause) {
     await db.destroy();
+    if (isDiskFull(cause) && (await spendReserve(dataDir))) {
+      return openDatabase({ databaseUrl, dataDir });
+    }
     const where = databaseUrl ? "at DATABASE_URL" : `in ${dataDir}`;
-    const why = cause.message || cause.code;
+    const why = isDiskFull(cause)
+      ? "the disk is full."
+      : cause.message || cause.code;
     throw new Error(`Can't open the database ${where}: ${why}`, { cause });
   }
 }

@@ -7,6 +7,15 @@ import { markingFaults, rethrowAsFault } from "./faults.js";
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, "rides.sqlite");
 
+const PRAGMAS = [
+  "journal_mode = WAL",
+  // A commit reaches the disk before it is acknowledged.
+  "synchronous = FULL",
+  // A deleted account's address is overwritten, not just unlinked.
+  "secure_delete = ON",
+  `journal_size_limit = ${2 ** 25}`,
+];
+
 // An operator command may write while the server does. A transaction that
 // starts as a reader would then fail, where one that starts as a writer waits.
 class WriteTransaction extends KnexTransaction {
@@ -18,12 +27,12 @@ class WriteTransaction extends KnexTransaction {
 class SqliteClient extends markingFaults(KnexClient) {
   async acquireRawConnection() {
     const connection = new Database(this.connectionSettings.filename);
-    connection.pragma("journal_mode = WAL");
-    // A commit reaches the disk before it is acknowledged.
-    connection.pragma("synchronous = FULL");
-    // A deleted account's address is overwritten, not just unlinked.
-    connection.pragma("secure_delete = ON");
-    connection.pragma(`journal_size_limit = ${2 ** 25}`);
+    try {
+      for (const pragma of PRAGMAS) connection.pragma(pragma);
+    } catch (error) {
+      connection.close();
+      throw error;
+    }
     return connection;
   }
 

@@ -19,3 +19,6 @@ export const cellWordsAround = ({ lat, lng }) =>
       [column - 1, column].map((x) => cellWord(level, y, x)),
     );
   });
+
+/** Streets hold this word too, so that a junction's look-up finds nothing else. */
+export const STREET_WORD = "§street";

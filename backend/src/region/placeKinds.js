@@ -7,38 +7,95 @@ export const SETTLEMENT_REACH = {
   suburb: 0,
 };
 
-const kind = (label, importance, words = "") => ({ label, importance, words });
+const kind = (label, importance, rest) => ({
+  label,
+  importance,
+  words: "",
+  beside: "",
+  ...rest,
+});
 
-/** Each kind of place: its label, its head start in a search, and the words that ask for it. */
+/**
+ * Each kind of place: its label and its head start in a search. `words` ask for
+ * it, and those `beside` may go with them. `purpose` is why a group would stop there.
+ */
 export const KINDS = {
   city: kind("City", 36),
   town: kind("Town", 32),
   village: kind("Village", 26),
+  airport: kind("Airport", 20, { words: "airport" }),
   suburb: kind("District", 19),
   hamlet: kind("Hamlet", 17),
-  pass: kind("Pass", 17, "pass passes mountain"),
+  pass: kind("Pass", 17, {
+    words: "pass passes",
+    beside: "mountain",
+    purpose: "view",
+  }),
   postcode: kind("Postal code", 14),
-  fuel: kind("Fuel", 12, "fuel petrol gas filling station"),
-  cafe: kind("Café", 12, "cafe cafes coffee"),
-  viewpoint: kind("Viewpoint", 12, "viewpoint viewpoints view"),
-  ferry: kind("Ferry terminal", 11, "ferry terminal"),
-  sight: kind("Sight", 10),
+  fuel: kind("Fuel", 12, {
+    words: "fuel petrol gas filling",
+    beside: "station stations",
+    purpose: "fuel",
+  }),
+  cafe: kind("Café", 12, {
+    words: "cafe cafes coffee",
+    beside: "shop",
+    purpose: "food",
+  }),
+  viewpoint: kind("Viewpoint", 12, {
+    words: "viewpoint viewpoints view",
+    purpose: "view",
+  }),
+  ferry: kind("Ferry terminal", 11, { words: "ferry terminal" }),
+  sight: kind("Sight", 10, { purpose: "view" }),
   locality: kind("Locality", 9),
   street: kind("Street", 8),
-  food: kind("Food and drink", 8, "food restaurant pub"),
-  lodging: kind("Place to stay", 7, "hotel lodging"),
-  parking: kind("Parking", 6, "parking"),
-  shop: kind("Shop", 6, "shop"),
+  food: kind("Food and drink", 8, {
+    words: "food restaurant restaurants",
+    purpose: "food",
+  }),
+  pub: kind("Pub", 8, { words: "food pub pubs", purpose: "food" }),
+  lodging: kind("Place to stay", 7, { words: "hotel hotels lodging" }),
+  parking: kind("Parking", 6, {
+    words: "parking",
+    beside: "car park lot",
+    purpose: "meet",
+  }),
+  shop: kind("Shop", 6, { words: "shop" }),
   place: kind("Place", 5),
   address: kind("Address", 0),
+  junction: kind("Junction", 0),
+  pin: kind("Dropped pin", 0),
   coordinates: kind("Coordinates", 0),
 };
 
+/** The kinds that a route offers as stops. */
+export const WAYSIDE_KINDS = ["fuel", "cafe", "food", "pub", "viewpoint"];
+
+/** The kinds that can be looked up by position. */
+export const LANDMARK_KINDS = [
+  ...Object.keys(SETTLEMENT_REACH),
+  ...WAYSIDE_KINDS,
+  "pass",
+  "ferry",
+];
+
 export const isSettlement = (name) => Object.hasOwn(SETTLEMENT_REACH, name);
 
-/** A stored row as the API gives it. */
-export function placeOfRow({ name, lat, lng, kind: kindName, town }) {
-  const near = isSettlement(kindName) && kindName !== "suburb" ? "near " : "";
-  const detail = KINDS[kindName].label + (town ? ` · ${near}${town}` : "");
-  return { name, lat, lng, detail, kind: kindName };
+/**
+ * @typedef {object} Place
+ * @property {string} name
+ * @property {number} lat
+ * @property {number} lng
+ * @property {string} kind A key of `KINDS`.
+ * @property {string} address Its street and town, as far as they are known.
+ * @property {string} detail Its kind and address, for a list.
+ * @property {string} [purpose]
+ */
+
+/** @returns {Place} */
+export function placeOfRow({ name, lat, lng, kind: kindName, address }) {
+  const { label, purpose } = KINDS[kindName];
+  const detail = address ? `${label} · ${address}` : label;
+  return { name, lat, lng, detail, kind: kindName, address, purpose };
 }

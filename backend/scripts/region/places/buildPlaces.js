@@ -1,22 +1,34 @@
 import path from "node:path";
 import { REGION_FILES } from "../../../src/region/files.js";
-import { cellWordsOf } from "../../../src/region/placeCells.js";
+import { STREET_WORD, cellWordsOf } from "../../../src/region/placeCells.js";
 import { foldWords, spellingsOf } from "../../../src/region/folding.js";
-import { KINDS } from "../../../src/region/placeKinds.js";
+import {
+  KINDS,
+  LANDMARK_KINDS,
+  isSettlement,
+} from "../../../src/region/placeKinds.js";
+import { addressText } from "../../../src/region/placeNames.js";
+import createStreetFinder from "../../../src/region/placeStreets.js";
+import { roundedOf } from "../../../src/utils/positions.js";
 import openScratchDatabase from "../scratchDatabase.js";
 import collectPlaces from "./collectPlaces.js";
 
+// A place's `own` words are its names and what it is. Its `context` is
+// where it is: its street, then its town and postal code.
 const SCHEMA = `
-  CREATE TEMP TABLE found (same, weight, importance, kind, name, aliases, town, context, lat, lng);
-  CREATE TABLE places (id INTEGER PRIMARY KEY, name, kind, town, lat, lng, key, names);
+  CREATE TEMP TABLE found (same, weight, importance, kind, name, aliases, typeWords,
+    street, town, within, context, hours, lat, lng);
+  CREATE TABLE places (id INTEGER PRIMARY KEY, name, kind, town, address, hours, lat, lng,
+    key, names, typeWords, context);
   CREATE VIRTUAL TABLE place_words USING fts5(
-    words, content='', columnsize=0, detail=none, tokenize=ascii, prefix='1 2 3');
-  CREATE VIRTUAL TABLE streets USING rtree(id, west, east, south, north, +name, +line)`;
+    own, context, content='', columnsize=0, detail=column, tokenize=ascii, prefix='1 2 3');
+  CREATE VIRTUAL TABLE streets USING rtree(id, west, east, south, north, +name, +ref, +line);
+  CREATE VIRTUAL TABLE landmarks USING rtree(id, west, east, south, north, +kind)`;
 
 // SQLite takes the plain columns from the row that holds max(). A postal code
 // lies amid the places that use it.
 const MERGED = `
-  SELECT kind, name, aliases, town, context, max(weight),
+  SELECT kind, name, aliases, typeWords, street, town, within, context, hours, max(weight),
     iif(kind = 'postcode', avg(lat), lat) AS lat,
     iif(kind = 'postcode', avg(lng), lng) AS lng
   FROM found GROUP BY same ORDER BY importance DESC, sum(weight) DESC`;
@@ -24,18 +36,25 @@ const MERGED = `
 const FINISH = `
   CREATE INDEX places_by_key ON places (key);
   CREATE INDEX places_by_kind ON places (kind);
+  INSERT INTO landmarks SELECT id, lng, lng, lat, lat, kind FROM places
+    WHERE kind IN ('${LANDMARK_KINDS.join("', '")}');
   INSERT INTO place_words (place_words) VALUES ('optimize');
   CREATE VIRTUAL TABLE temp.vocabulary USING fts5vocab(main, place_words, row);
   CREATE TABLE words AS
     SELECT term AS word, doc AS count FROM vocabulary WHERE term NOT LIKE '§%';
   COMMIT`;
 
-const round = (degrees) => Math.round(degrees * 1e6) / 1e6;
-
 const foldAll = (texts) =>
   [...new Set(texts.flatMap(spellingsOf))].map((text) =>
     foldWords(text).join(" "),
   );
+
+const wordsOf = (text) =>
+  [...new Set(foldAll([text]).join(" ").split(" "))].join(" ");
+
+const standsOnAStreet = (kind) =>
+  !isSettlement(kind) &&
+  !["street", "address", "postcode", "locality"].includes(kind);
 
 /** Builds the place index, and returns its best-known place, if it has any. */
 export default async function buildPlaces({ file, dir, found, progress }) {
@@ -46,35 +65,44 @@ export default async function buildPlaces({ file, dir, found, progress }) {
     progress: (share) => progress(share / 2),
   });
 
+  const streetAt = createStreetFinder(db);
   const insertPlace = db.prepare(
-    "INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?)",
+    "INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
   );
   const insertWords = db.prepare(
-    "INSERT INTO place_words (rowid, words) VALUES (?, ?)",
+    "INSERT INTO place_words (rowid, own, context) VALUES (?, ?, ?)",
   );
   const total = db.prepare("SELECT count(*) FROM found").pluck().get();
   let id = 0;
   for (const row of db.prepare(MERGED).iterate()) {
-    const { name, kind, town, lat, lng } = row;
+    const { name, kind, town, within, typeWords } = row;
     const names = [
       ...new Set(foldAll([name, ...row.aliases.split("\n")])),
     ].filter(Boolean);
     if (names.length === 0) continue;
-    const key = names[0].replaceAll(" ", "");
+    const { lat, lng } = roundedOf(row);
+    const street = standsOnAStreet(kind) && (row.street || streetAt(row));
+    const context = [street || "", `${town} ${row.context}`].map(wordsOf);
     insertPlace.run(
       ++id,
       name,
       kind,
       town,
-      round(lat),
-      round(lng),
-      key,
+      addressText(street, town && { name: town, within }),
+      row.hours,
+      lat,
+      lng,
+      names[0].replaceAll(" ", ""),
       names.join("|"),
+      typeWords,
+      context.join("|"),
     );
-    const context = foldAll([`${town} ${row.context}`]);
+    const { words, beside } = KINDS[kind];
+    const marks = kind === "street" ? [STREET_WORD] : [];
     insertWords.run(
       id,
-      [...names, ...context, KINDS[kind].words, ...cellWordsOf(row)].join(" "),
+      [...names, words, typeWords].join(" "),
+      [...context, beside, ...marks, ...cellWordsOf(row)].join(" "),
     );
     if (id % 10_000 === 0) progress(0.5 + id / total / 2);
   }

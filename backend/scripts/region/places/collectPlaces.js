@@ -6,18 +6,24 @@ import {
   simplifyLine,
 } from "#rules";
 import { foldWords } from "../../../src/region/folding.js";
-import { KINDS, isSettlement } from "../../../src/region/placeKinds.js";
+import {
+  KINDS,
+  WAYSIDE_KINDS,
+  isSettlement,
+} from "../../../src/region/placeKinds.js";
+import { tidyName } from "../../../src/region/placeNames.js";
 import Settlements from "../../../src/region/Settlements.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import readOsm from "../osm/readOsm.js";
 import { roadClassOf } from "../roads/roadTags.js";
 import {
   addressOf,
+  hoursOf,
   isPlaceOfInterest,
   namedPlaceOf,
   otherNamesOf,
   postcodeOf,
-  tidyName,
+  streetOf,
 } from "./placeTags.js";
 
 // Copies of one name are merged within a cell of this many degrees. A street's
@@ -37,10 +43,10 @@ export default async function collectPlaces(db, { file, found, progress }) {
   const settlements = new Settlements(found.settlements);
   const settlementNames = new Set(found.settlements.map(({ name }) => name));
   const insertPlace = db.prepare(
-    "INSERT INTO found VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+    "INSERT INTO found VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
   );
   const insertStreet = db.prepare(
-    "INSERT INTO streets VALUES (NULL, ?, ?, ?, ?, ?, ?)",
+    "INSERT INTO streets VALUES (NULL, ?, ?, ?, ?, ?, ?, ?)",
   );
   const areaTags = new Map(
     found.areas.map(({ tags, ways }) => [
@@ -49,26 +55,33 @@ export default async function collectPlaces(db, { file, found, progress }) {
     ]),
   );
 
-  function add({ kind, name: rawName, point, tags, aliases = [], weight = 0 }) {
-    const name = tidyName(rawName);
+  /** A place's town as `{name, within}`, and the `nearest`, which may be another. */
+  function townOf({ kind, name, point, tags }) {
+    if (kind === "city" || kind === "town") return { name: "" };
+    const nearest = settlements.around(point, isSettlement(kind) && name);
+    const tagged = !isSettlement(kind) && tags["addr:city"];
+    const standsApart = kind === "village" || kind === "hamlet";
+    return {
+      name: tidyName(tagged || nearest?.name || ""),
+      within: tagged || (nearest?.within && !standsApart),
+      nearest: nearest?.name,
+    };
+  }
+
+  function add(place) {
+    const { kind, point, tags, aliases = [], weight = 0 } = place;
+    const name = tidyName(place.name);
     if (!name) return;
     const settlement = isSettlement(kind);
-    const isTown = kind === "city" || kind === "town";
-    const nearest = isTown
-      ? null
-      : settlements.around(point, settlement && name)?.name;
-    const town = tidyName((!settlement && tags["addr:city"]) || nearest || "");
+    const town = townOf({ ...place, name });
     const degrees = settlement ? SAME_SETTLEMENT_DEGREES : SAME_PLACE_DEGREES;
     const cell = `${Math.round(point.lat / degrees)} ${Math.round(point.lng / degrees)}`;
     const sameAs =
       {
         postcode: () => foldWords(name).join(""),
-        street: () => `${name}|${town}`,
+        street: () => `${name}|${town.name}`,
       }[kind]?.() ?? `${name}|${cell}`;
-    const context =
-      settlement || kind === "postcode"
-        ? []
-        : [tags["addr:street"], postcodeOf(tags)];
+    const postcode = settlement || kind === "postcode" ? "" : postcodeOf(tags);
     insertPlace.run(
       `${kind}|${sameAs}`,
       weight,
@@ -77,8 +90,12 @@ export default async function collectPlaces(db, { file, found, progress }) {
       kind,
       name,
       aliases.join("\n"),
-      town,
-      [...context, nearest].join(" "),
+      place.typeWords ?? "",
+      tidyName(addressOf(tags) ?? streetOf(tags) ?? ""),
+      town.name,
+      town.within ? 1 : 0,
+      [postcode, town.nearest].join(" "),
+      WAYSIDE_KINDS.includes(kind) ? hoursOf(tags) : null,
       point.lat,
       point.lng,
     );
@@ -107,7 +124,15 @@ export default async function collectPlaces(db, { file, found, progress }) {
     for (let i = 0; i < shape.length - 1; i += STEPS_PER_PIECE) {
       const piece = shape.slice(i, i + STEPS_PER_PIECE + 1);
       const [west, south, east, north] = boundsOf(piece);
-      insertStreet.run(west, east, south, north, name, encodePolyline(piece));
+      insertStreet.run(
+        west,
+        east,
+        south,
+        north,
+        name,
+        tags.ref,
+        encodePolyline(piece),
+      );
     }
   }
 

@@ -1,8 +1,9 @@
 import { LIMITS, hopOptionsOf, planOf } from "#rules";
+import { roundedOf } from "../../utils/positions.js";
 import { spurBetween } from "../routing/services.js";
 import { matchedShareOf } from "./likeness.js";
 import createPicker, { anchorsOf } from "./picker.js";
-import Track, { roundedOf } from "./track.js";
+import Track from "./track.js";
 
 const MOST_TRIED_SPANS = 2 * LIMITS.shapingPoints;
 const TURNAROUND_METERS = 40;

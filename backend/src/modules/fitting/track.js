@@ -4,12 +4,6 @@ import { SAMPLE_METERS, samplesOf } from "./likeness.js";
 const JUNCTION_REACH_METERS = 60;
 const TURN_METERS = 60;
 
-/** A position to a tenth of a metre. */
-export const roundedOf = ({ lat, lng }) => ({
-  lat: Math.round(lat * 1e6) / 1e6,
-  lng: Math.round(lng * 1e6) / 1e6,
-});
-
 /** A line to be followed. Spots on it go by their metres from its start. */
 export default class Track {
   #samples;

@@ -1,11 +1,38 @@
-import { listOf, position, shape, text } from "../../lib/replyShapes.js";
+import { STOP_PURPOSES } from "#rules";
+import {
+  listOf,
+  oneOf,
+  point,
+  position,
+  shape,
+  text,
+} from "../../lib/replyShapes.js";
 
 export const OPERATIONS = {
-  "GET /geocode": ["Search the region's places", "Places"],
+  "GET /geocode": [
+    "Search the region's places, or read coordinates, a Plus Code or a map's link",
+    "Places",
+  ],
   "GET /geocode/reverse": ["Name a position", "Place"],
 };
 
+const place = {
+  name: text,
+  ...position,
+  kind: text,
+  detail: text.description("A label for a list"),
+  address: text.description("Its street and town, to keep as a point's detail"),
+  purpose: oneOf(STOP_PURPOSES).optional(),
+};
+
 export const REPLIES = {
-  Place: shape({ name: text, ...position }),
-  Places: listOf(shape({ name: text, ...position, detail: text, kind: text })),
+  Place: shape(place),
+  Places: listOf(
+    shape({
+      ...place,
+      points: listOf(point)
+        .optional()
+        .description('The plan of a directions link, whose kind is "route"'),
+    }),
+  ),
 };

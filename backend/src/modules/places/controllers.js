@@ -6,8 +6,7 @@ export default function createPlacesControllers({ places }) {
     },
 
     reverse(req, res) {
-      const { lat, lng } = req.valid.query;
-      res.json({ name: places.nameAt({ lat, lng }), lat, lng });
+      res.json(places.placeAt(req.valid.query));
     },
   };
 }

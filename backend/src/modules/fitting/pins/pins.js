@@ -1,7 +1,8 @@
 import { decodePolyline, isSamePlace, metersBetween, optionsOf } from "#rules";
+import { roundedOf } from "../../../utils/positions.js";
 import { matchedShareOf } from "../likeness.js";
 import createPicker, { anchorsOf } from "../picker.js";
-import Track, { roundedOf } from "../track.js";
+import Track from "../track.js";
 import filledByShape from "./byShape.js";
 
 /**

@@ -1,0 +1,97 @@
+import {
+  boundsAround,
+  boundsOf,
+  indexAtMost,
+  metersBetween,
+  nearestOnLine,
+  resample,
+} from "#rules";
+import { placeOfRow } from "../../region/placeKinds.js";
+import PointGrid from "../../utils/PointGrid.js";
+
+const STEP_METERS = 250;
+const STEPS_PER_LOOK = 60;
+const SAME_VISIT_METERS = 5000;
+
+function boundsNear(points, meters) {
+  const [west, south, east, north] = boundsOf(points);
+  return [
+    ...boundsAround({ lat: south, lng: west }, meters).slice(0, 2),
+    ...boundsAround({ lat: north, lng: east }, meters).slice(2),
+  ];
+}
+
+/** Where a line comes nearest to a place, within a step of `meters` along it. */
+function passOf(place, line, distances, meters) {
+  const first = indexAtMost(distances, meters - STEP_METERS);
+  const from = Math.min(first, line.length - 2);
+  const to = indexAtMost(distances, meters + STEP_METERS) + 2;
+  const spot = nearestOnLine(place, line.slice(from, to));
+  const index = from + spot.index;
+  return {
+    alongMeters: Math.round(
+      distances[index] + metersBetween(line[index], spot),
+    ),
+    offMeters: Math.round(spot.offMeters),
+  };
+}
+
+/** Finds places of the `LANDMARK_KINDS` by position. They stay on disk, however many. */
+export default function createLandmarks(db) {
+  const rowsIn = db.prepare(
+    `SELECT id, name, places.kind, address, hours, lat, lng
+     FROM landmarks CROSS JOIN places USING (id)
+     WHERE east >= ? AND north >= ? AND west <= ? AND south <= ? AND instr(?, landmarks.kind || ' ')`,
+  );
+  const within = (bounds, kinds) => rowsIn.all(bounds, `${kinds.join(" ")} `);
+
+  return {
+    /** The places of some kinds within `meters` of a point, nearest first. */
+    near: (point, kinds, meters) =>
+      within(boundsAround(point, meters), kinds)
+        .map((row) => ({ row, off: metersBetween(point, row) }))
+        .filter(({ off }) => off <= meters)
+        .sort((a, b) => a.off - b.off)
+        .map(({ row }) => placeOfRow(row)),
+
+    /**
+     * Those within `meters` of a line, in riding order, with `alongMeters`,
+     * `offMeters` and any `hours`. One that is passed twice is listed twice,
+     * each time with an `id` of its own.
+     */
+    along(line, distances, kinds, meters) {
+      const steps = resample(line, STEP_METERS, distances);
+      const reach = meters + STEP_METERS;
+      const visitsById = new Map();
+      function pass(row, step) {
+        const off = metersBetween(steps[step], row);
+        if (off > reach) return;
+        const visits = visitsById.get(row.id) ?? [];
+        const last = visits.at(-1);
+        if (!last || (step - last.step) * STEP_METERS > SAME_VISIT_METERS)
+          visitsById.set(row.id, [...visits, { row, step, off }]);
+        else if (off < last.off) Object.assign(last, { step, off });
+      }
+      for (let first = 0; first < steps.length; first += STEPS_PER_LOOK) {
+        const some = steps.slice(first, first + STEPS_PER_LOOK);
+        const rows = within(boundsNear(some, reach), kinds);
+        if (rows.length === 0) continue;
+        const grid = new PointGrid(2 * reach, rows);
+        some.forEach((point, i) =>
+          grid.someAround(point, reach, (row) => pass(row, first + i)),
+        );
+      }
+      return [...visitsById.values()]
+        .flatMap((visits) =>
+          visits.map(({ row, step }, i) => ({
+            id: `${row.id}-${i + 1}`,
+            ...placeOfRow(row),
+            hours: row.hours ?? undefined,
+            ...passOf(row, line, distances, step * STEP_METERS),
+          })),
+        )
+        .filter((visit) => visit.offMeters <= meters)
+        .sort((a, b) => a.alongMeters - b.alongMeters);
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { cellWordsAround } from "../../../region/placeCells.js";
+import Vocabulary, { INDEXED_PREFIX } from "./Vocabulary.js";
+import { synonymsOf } from "./words.js";
+
+const CANDIDATES = 10;
+
+/**
+ * A typed word, with the words of the index that it may stand for.
+ *
+ * @typedef {import("./query.js").Typed & {open: boolean, synonyms: string[], corrections: string[], match: string}} Term
+ */
+
+// Folded words hold only letters and digits, so quoting makes them plain text to FTS5.
+const anyOf = (words, extra = []) =>
+  `(${[...words.map((word) => `"${word}"`), ...extra].join(" OR ")})`;
+
+/** Every term, and at least one of them in the place's own name or kind. */
+function matchOf(terms) {
+  const each = terms.map((term) => term.match);
+  const own = `own: (${each.join(" OR ")})`;
+  return each.length > 1 ? `${each.join(" AND ")} AND ${own}` : own;
+}
+
+/** Looks words up in the region's text index. */
+export default function openPlaceIndex(db) {
+  const vocabulary = new Vocabulary(
+    db.prepare("SELECT word, count FROM words").raw().iterate(),
+  );
+  // Ids rise as importance falls, so the first matches are the best-known.
+  const matching = db
+    .prepare(
+      `SELECT rowid FROM place_words WHERE place_words MATCH ? LIMIT ${CANDIDATES}`,
+    )
+    .pluck();
+  const named = db
+    .prepare(
+      `SELECT id FROM places WHERE key BETWEEN ? AND ? ORDER BY key, id LIMIT 4`,
+    )
+    .pluck();
+  const rows = db.prepare(
+    `SELECT id, name, kind, address, lat, lng, names, typeWords, context FROM places
+     WHERE id IN (SELECT value FROM json_each(?))`,
+  );
+
+  /** An `open` word may be unfinished, and a `forgiven` one misspelt. @returns {Term} */
+  function termOf(typed, { open: mayBeOpen, forgiven }) {
+    const { word, light, later } = typed;
+    const open = mayBeOpen && /^[a-z0-9]+$/.test(word);
+    const synonyms = synonymsOf(word);
+    const corrections = forgiven ? vocabulary.correctionsOf(word) : [];
+    const indexed = open && word.length <= INDEXED_PREFIX;
+    const completions = open && !indexed ? vocabulary.completionsOf(word) : [];
+    const match = anyOf(
+      [...synonyms, ...corrections, ...completions],
+      [indexed ? `"${word}"*` : `"${word}"`],
+    );
+    return { word, light, later, open, synonyms, corrections, match };
+  }
+
+  /** The best-known places that have every term (and `mark`), and the nearest. */
+  function idsWith(terms, near, mark) {
+    const match = matchOf(terms) + (mark ? ` AND "${mark}"` : "");
+    const ids = matching.all(match);
+    if (near && ids.length === CANDIDATES) {
+      for (const cells of cellWordsAround(near)) {
+        const local = matching.all(`${match} AND ${anyOf(cells)}`);
+        ids.push(...local);
+        if (local.length === CANDIDATES) break;
+      }
+    }
+    return ids;
+  }
+
+  return {
+    vocabulary,
+    termOf,
+    idsWith,
+    /** By the whole name run together, which forgives spaces and hyphens in the wrong place. */
+    idsNamed: (key) =>
+      named.all(key, key.length > INDEXED_PREFIX ? `${key}~` : key),
+    rowsOf: (ids) => (ids.length > 0 ? rows.all(JSON.stringify(ids)) : []),
+  };
+}

@@ -1,0 +1,78 @@
+import { metersBetween } from "#rules";
+import { foldWords } from "../../../region/folding.js";
+import { STREET_WORD } from "../../../region/placeCells.js";
+import { placeOfRow } from "../../../region/placeKinds.js";
+import { addressText, tidyName } from "../../../region/placeNames.js";
+import { roundedOf } from "../../../utils/positions.js";
+import createJunctions, { streetPairsIn } from "./junctions.js";
+import { RESULTS, matchEveryWord, matchSomeWords } from "./matching.js";
+import openPlaceIndex from "./placeIndex.js";
+import { respaced, typedOf } from "./query.js";
+import { ranked } from "./ranking.js";
+
+const hasWhole = (hits) => hits.some((hit) => hit.whole);
+
+/** Returns `search(text, near)`: the places that some words name, the likeliest first. */
+export default function createSearch(db, regionName, settlements) {
+  const regionWords = foldWords(regionName);
+  const index = openPlaceIndex(db);
+  const junctionsOf = createJunctions(db);
+
+  function hitsFor(typed, near) {
+    // A place that has all of an address's words may only share its street.
+    const isSettled = (hits) =>
+      typed.some(({ later }) => later) ? hasWhole(hits) : hits.length > 0;
+    const hits = matchEveryWord(index, typed, near);
+    if (isSettled(hits)) return hits;
+    const other = respaced(typed, index.vocabulary);
+    if (other) hits.push(...matchEveryWord(index, other, near));
+    if (isSettled(hits) || typed.length === 1) return ranked(hits);
+    for (const reading of other ? [typed, other] : [typed])
+      hits.push(...matchSomeWords(index, reading, near));
+    return ranked(hits);
+  }
+
+  function streetsNamed(text, near) {
+    const typed = typedOf(text, regionWords);
+    const hits =
+      typed.length > 0 ? matchEveryWord(index, typed, near, STREET_WORD) : [];
+    const best = hits.filter((hit) => hit.whole || !hasWhole(hits));
+    return { text, rows: best.map(({ row }) => row) };
+  }
+
+  function junctionsIn(text, bias) {
+    const [streets, ...where] = text.split(",");
+    const pairs = streetPairsIn(streets);
+    if (pairs.length === 0) return [];
+    const near = placesNamed(where.join(), bias)[0] ?? bias;
+    const away = (spot) => (near ? metersBetween(near, spot) : 0);
+    return pairs
+      .map((pair) => pair.map((side) => streetsNamed(side, near)))
+      .filter((sides) => sides.every(({ rows }) => rows.length > 0))
+      .flatMap((sides) => junctionsOf(...sides))
+      .sort((a, b) => away(a) - away(b))
+      .map((spot) => ({
+        ...roundedOf(spot),
+        name: tidyName(spot.name),
+        kind: "junction",
+        address: addressText("", settlements.around(spot)),
+      }));
+  }
+
+  function placesNamed(text, near, orJunctions) {
+    const typed = typedOf(text, regionWords);
+    if (typed.length === 0) return [];
+    const hits = hitsFor(typed, near);
+    const isFound = hits[0]?.whole && hits[0].missing === 0;
+    const rows = hits.map(({ row }) => row);
+    const wantsHouse =
+      /\d/.test(text) || rows.every((row) => row.kind === "address");
+    return [
+      ...(orJunctions && !isFound ? junctionsIn(text, near) : []),
+      ...rows.filter((row) => wantsHouse || row.kind !== "address"),
+    ];
+  }
+
+  return (text, near) =>
+    placesNamed(text, near, true).slice(0, RESULTS).map(placeOfRow);
+}

@@ -1,5 +1,3 @@
-import { decodePolyline, distancesAlong } from "#rules";
-
 const OFFER_REACH_METERS = 1000;
 const MOST_OFFERS = 40;
 
@@ -18,19 +16,13 @@ function spreadOut(offers, distanceMeters) {
     .slice(0, MOST_OFFERS);
 }
 
-/** Fuel and cafés near the line, each with where it would go among the route's points. */
-export default function placesAlongRoute(
-  { polyline, distanceMeters, marks },
-  places,
-) {
-  const kinds = ["fuel", "cafe"];
-  const line = decodePolyline(polyline);
-  const found = places.along(
-    line,
-    distancesAlong(line),
-    kinds,
-    OFFER_REACH_METERS,
-  );
+/**
+ * The places of some kinds near a traced line, each with where it would go
+ * among the route's points and the riding time to it.
+ */
+export default function placesAlongRoute(traced, places, kinds) {
+  const { line, along, distanceMeters, marks, secondsAt } = traced;
+  const found = places.along(line, along, kinds, OFFER_REACH_METERS);
   return kinds
     .flatMap((kind) =>
       spreadOut(
@@ -41,6 +33,10 @@ export default function placesAlongRoute(
     .sort((a, b) => a.alongMeters - b.alongMeters)
     .map((place) => {
       const next = marks.findIndex((mark) => mark.meters > place.alongMeters);
-      return { ...place, insertAt: next < 0 ? marks.length - 1 : next };
+      return {
+        ...place,
+        insertAt: next < 0 ? marks.length - 1 : next,
+        ridingSeconds: Math.round(secondsAt(place.alongMeters)),
+      };
     });
 }

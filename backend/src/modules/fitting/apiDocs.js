@@ -3,6 +3,7 @@ import {
   listOf,
   number,
   oneOf,
+  plan,
   point,
   position,
   shape,
@@ -11,6 +12,10 @@ import {
 } from "../../lib/replyShapes.js";
 
 export const OPERATIONS = {
+  "POST /route/stop": [
+    "Add a stop to a plan, and keep its line",
+    "PlanWithStop",
+  ],
   "POST /route/gpx": [
     "Turn a GPX file into points",
     "ImportedPlan",
@@ -19,6 +24,10 @@ export const OPERATIONS = {
 };
 
 export const REPLIES = {
+  PlanWithStop: shape({
+    plan,
+    index: whole.description("Of the new stop among the plan's points"),
+  }),
   ImportedPlan: shape({
     points: listOf(point),
     style: oneOf(ROUTE_STYLES),

@@ -1,4 +1,10 @@
+import callerOf from "../../middleware/caller.js";
+
 export default ({ fitting }) => ({
+  async addStop(req, res) {
+    res.json(await fitting.withStop(req.valid.body, callerOf(req, res)));
+  },
+
   async importFile(req, res) {
     res.json(await fitting.importFile(req.body ?? Buffer.alloc(0)));
   },

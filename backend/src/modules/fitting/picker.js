@@ -15,7 +15,7 @@ import { SAMPLE_METERS, differenceOf, runsOf, samplesOf } from "./likeness.js";
 /**
  * The route between two anchors, and how it differs from the track.
  *
- * @typedef {import("./likeness.js").Difference & {from: Anchor, to: Anchor, options: object, segment: ?object}} Span
+ * @typedef {import("./likeness.js").Difference & {from: Anchor, to: Anchor, options: object, segment: ?{line: object[], along: Float64Array}}} Span
  */
 
 const TOLERANCE_METERS = 40;
@@ -83,7 +83,7 @@ export default function createPicker(
       track.sampleIndexAt(from.meters),
       track.sampleIndexAt(to.meters) + 1,
     );
-    const segment = await planner.segmentBetween(from.spot, to.spot, options);
+    const segment = await planner.lineBetween(from.spot, to.spot, options);
     const difference = segment
       ? differenceOf(wanted, samplesOf(segment.line, segment.along))
       : { ...differenceOf(wanted, []), meters: NO_ROUTE_METERS };

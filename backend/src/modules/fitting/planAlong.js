@@ -1,7 +1,7 @@
 import { LIMITS, hopOptionsOf, planOf } from "#rules";
 import { roundedOf } from "../../utils/positions.js";
 import { spurBetween } from "../routing/services.js";
-import { matchedShareOf } from "./likeness.js";
+import { differenceOf, matchedShareOf, samplesOf } from "./likeness.js";
 import createPicker, { anchorsOf } from "./picker.js";
 import Track from "./track.js";
 
@@ -85,9 +85,11 @@ export default async function planAlong(
     await picker.spansThrough(anchors, (i) => hops[i]),
   );
   const plan = planThrough(pointsOfSpans(track, spans));
+  const route = await planner.trace(plan);
+  const got = samplesOf(route.line, route.along);
   return {
     plan,
-    route: await planner.trace(plan),
-    matchedShare: matchedShareOf(spans),
+    route,
+    matchedShare: matchedShareOf([differenceOf(track.samples, got)]),
   };
 }

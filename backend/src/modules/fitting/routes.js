@@ -1,14 +1,18 @@
 import { Router } from "express";
+import validate from "../../middleware/validate.js";
 import createControllers from "./controllers.js";
-import { gpxBody } from "./validators.js";
+import { gpxBody, newStop } from "./validators.js";
 
-export default ({ services, guards: { signedIn, limit } }) => {
+export default ({ services, guards: { signedIn, limit, json } }) => {
   const fitting = createControllers(services);
-  return Router().post(
-    "/route/gpx",
-    signedIn,
-    limit("gpx"),
-    gpxBody,
-    fitting.importFile,
-  );
+  return Router()
+    .post(
+      "/route/stop",
+      signedIn,
+      limit("route"),
+      json,
+      validate(newStop),
+      fitting.addStop,
+    )
+    .post("/route/gpx", signedIn, limit("gpx"), gpxBody, fitting.importFile);
 };

@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import createGpxImports from "./gpx/imports.js";
 import { pinsByRoads, pinsByShape } from "./pins/pins.js";
 import planAlong from "./planAlong.js";
+import withStop from "./withStop.js";
 
 export { pinsByShape };
 
@@ -17,6 +18,8 @@ export default function createFittingService({ region, places, routing }) {
 
   return {
     planAlong,
+    withStop: (request, caller) =>
+      withStop(request, routing.plannerFor(caller)),
 
     /**
      * `places` are the ride's start, stops and finish, each with a `lineIndex`.

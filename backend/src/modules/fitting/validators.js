@@ -1,6 +1,15 @@
 import express from "express";
-import { LIMITS, MESSAGES } from "#rules";
+import Joi from "joi";
+import { LIMITS, MESSAGES, planSchema, pointSchema } from "#rules";
 import HttpError from "../../utils/HttpError.js";
+
+export const newStop = {
+  body: Joi.object({
+    plan: planSchema.required(),
+    stop: pointSchema.keys({ shaping: Joi.valid(false) }).required(),
+    alongMeters: Joi.number().min(0).unsafe(),
+  }),
+};
 
 const TOO_LARGE = {
   status: 413,

@@ -30,9 +30,11 @@ needs("browser")("Accounts", () => {
     await enter("E-mail address", email, "Send code");
     await see(page, /Your code is in the terminal/);
     const code = stage.server.codeFor(email);
-    await enter("Code", code === "000000" ? "111111" : "000000", "Continue");
+    await enter("Code", "123", "Continue");
     await see(page, /^That code is wrong/);
-    await enter("Code", ` ${code} `, "Continue");
+    await field(page, "Code").fill(code === "000000" ? "111111" : "000000");
+    await see(page, /^That code is wrong/);
+    await field(page, "Code").fill(` ${code} `);
     await enter("Display name", " C ", "Save name");
     await see(page, "Name must be 2 to 30 characters");
     await enter("Display name", "Rider C", "Save name");
@@ -85,7 +87,8 @@ needs("browser")("Accounts", () => {
     await tap(page, "Sign out");
     await agree(page, "Sign out");
     await see(page, "You're browsing as a guest");
-    expect((await rider.get("/me")).status).toBe(401);
+    const isRevoked = async () => (await rider.get("/me")).status === 401;
+    expect(await waitFor(isRevoked)).toBe(true);
   });
 
   test("deleting an account cancels its ride on a rider's open screen", async () => {

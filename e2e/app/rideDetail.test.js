@@ -186,9 +186,10 @@ needs("browser")("Ride detail", () => {
   test("the GPX downloads, and the QR code scans to the link", async () => {
     const { ride } = await twoRiders(stage.server);
     const page = await openRide(stage, ride);
+    await tap(page, "TomTom", "radio");
     const [download] = await Promise.all([
       page.waitForEvent("download"),
-      tap(page, /Send GPX/),
+      tap(page, "Download the GPX track"),
     ]);
     expect(download.suggestedFilename()).toMatch(/-breakfast-run\.gpx$/);
     const { body: served } = await stage.server.guest.get(

@@ -25,7 +25,6 @@ export async function signIn(page, server, { email, name }) {
   await tap(page, "Send code");
   await field(page, "Code").waitFor();
   await field(page, "Code").fill(await server.codeFor(email));
-  await tap(page, "Continue");
   if (!name) return;
   await field(page, "Display name").fill(name);
   await tap(page, "Save name");

@@ -10,7 +10,10 @@ export const verifyCode = (email, code) =>
 export const verifyApple = (identityToken) =>
   bodyOf(http.post("/auth/apple", { identityToken }));
 
-export const revokeToken = () => http.post("/auth/sign-out");
+export const revokeToken = (token) =>
+  http.post("/auth/sign-out", undefined, {
+    headers: { Authorization: `Bearer ${token}` },
+  });
 
 export const fetchMe = () => bodyOf(http.get("/me"));
 
@@ -21,3 +24,7 @@ export const deleteMe = () => http.delete("/me");
 export const fetchMyRides = () => bodyOf(http.get("/me/rides"));
 
 export const fetchMyStats = () => bodyOf(http.get("/me/stats"));
+
+export const putMyPage = (title) => bodyOf(http.put("/me/page", { title }));
+
+export const deleteMyPage = () => http.delete("/me/page");

@@ -42,7 +42,7 @@ function failureOf(error) {
 /** Reports the route's pattern and the status only: never an id, a query or a body. */
 function reportFailedCall({ config, response, code }) {
   const pattern = config.url.replace(
-    /^\/(rides|r|me\/routes)\/(by-slug\/)?[^/]+/,
+    /^\/(rides|r|public\/rides|me\/routes)\/(by-slug\/)?[^/]+/,
     "/$1/$2:id",
   );
   const outcome = response?.status ?? code;

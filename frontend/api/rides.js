@@ -22,4 +22,8 @@ export const putRsvp = (id, going) =>
     http.put(`${ridePath(id)}/rsvp`, { state: going ? "going" : "canceled" }),
   );
 
-export const fetchGpx = (slug) => fetchGpxAt(`/r/${slug}/route.gpx`);
+/** `file` is one of the GPX files under a ride's link. */
+export const fetchGpx = (slug, file) => fetchGpxAt(`/r/${slug}/${file}`);
+
+export const fetchMapsLinks = async (slug, signal) =>
+  (await bodyOf(http.get(`/public/rides/${slug}`, { signal }))).mapsLinks;

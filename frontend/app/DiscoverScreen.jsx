@@ -1,10 +1,4 @@
-import {
-  MESSAGES,
-  RADII_KM,
-  formatDistance,
-  isUpcoming,
-  metersBetween,
-} from "#rules";
+import { MESSAGES, RADII_KM, formatDistance, metersBetween } from "#rules";
 import OriginBanner from "@/components/discover/OriginBanner";
 import TownSearch from "@/components/discover/TownSearch";
 import RideList from "@/components/ride/RideList";
@@ -19,21 +13,23 @@ import { READER } from "@/config/reader";
 import useOpenPlanner from "@/hooks/planner/useOpenPlanner";
 import useLiveLoad from "@/hooks/useLiveLoad";
 import useNow from "@/hooks/useNow";
-import useRides from "@/hooks/useRides";
 import {
   choosePlace,
   chooseRadius,
   loadDiscover,
   loadMoreRides,
   locate,
+  nearbyRidesOf,
   useDiscoverStore,
 } from "@/stores/discover";
 import { ifOnline, useNetworkStore } from "@/stores/network";
 import { useRegionStore } from "@/stores/region";
+import { useRidesStore } from "@/stores/rides";
 import { showFailure } from "@/stores/toast";
 
-const RADII = RADII_KM.map((value) => ({ value, label: `${value} km` }));
 const WIDEST_KM = Math.max(...RADII_KM);
+
+const radiusText = (km) => formatDistance(km * 1000, READER);
 
 function subtitleOf(origin) {
   if (!origin) return "Upcoming group rides";
@@ -48,8 +44,8 @@ function awayText(origin, ride) {
   return `${formatDistance(meters, READER)} ${origin.kind === "device" ? "away" : `from ${origin.name}`}`;
 }
 
-const emptyText = ({ origin, radiusKm }) =>
-  `Nothing is planned within ${radiusKm} km of ${origin.kind === "region" ? "the region's centre" : origin.name}. Start one, and share its link with your club.`;
+const emptyText = (origin, radiusKm) =>
+  `Nothing is planned within ${radiusText(radiusKm)} of ${origin.kind === "region" ? "the region's centre" : origin.name}. Start one, and share its link with your club.`;
 
 async function askForLocation() {
   if (await locate()) return;
@@ -67,7 +63,10 @@ export default function DiscoverScreen({ navigation }) {
   const online = useNetworkStore((state) => state.online);
   const { planNew } = useOpenPlanner();
   const now = useNow();
-  const rides = useRides(results?.ids).filter((ride) => isUpcoming(ride, now));
+  const byId = useRidesStore((state) => state.byId);
+  const rides = nearbyRidesOf(byId, results, now, radiusKm);
+  // Until a wider search is answered, only the last one's circle is known.
+  const knownKm = Math.min(radiusKm, results?.radiusKm ?? radiusKm);
   const status = useLiveLoad(loadDiscover, {
     rideIds: results?.ids,
     trigger: JSON.stringify([place ?? device, radiusKm]),
@@ -84,7 +83,7 @@ export default function DiscoverScreen({ navigation }) {
       />
       <Segments
         label="Search radius"
-        options={RADII}
+        options={RADII_KM.map((value) => ({ value, label: radiusText(value) }))}
         value={radiusKm}
         onChange={chooseRadius}
       />
@@ -92,6 +91,11 @@ export default function DiscoverScreen({ navigation }) {
         <SavedBanner
           online={online}
           error={status.error}
+          note={
+            knownKm < radiusKm
+              ? `Only rides within ${radiusText(knownKm)} were saved`
+              : null
+          }
           onRetry={status.refresh}
         />
       )}
@@ -103,13 +107,13 @@ export default function DiscoverScreen({ navigation }) {
     <EmptyState
       icon="compass-outline"
       title={MESSAGES.noRidesNearby}
-      text={emptyText(results)}
+      text={emptyText(results.origin, knownKm)}
       actionLabel="Post a ride"
       onAction={post}
     >
       {radiusKm < WIDEST_KM && (
         <Button
-          label={`Look within ${WIDEST_KM} km`}
+          label={`Look within ${radiusText(WIDEST_KM)}`}
           variant="quiet"
           onPress={() => chooseRadius(WIDEST_KM)}
         />

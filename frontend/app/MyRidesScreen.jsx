@@ -9,9 +9,9 @@ import SignInInvitation from "@/components/signIn/SignInInvitation";
 import useOpenPlanner from "@/hooks/planner/useOpenPlanner";
 import useLiveLoad from "@/hooks/useLiveLoad";
 import useNow from "@/hooks/useNow";
-import useRides from "@/hooks/useRides";
-import { loadMyRides, useMyRidesStore } from "@/stores/myRides";
+import { loadMyRides, myRidesOf, useMyRidesStore } from "@/stores/myRides";
 import { ifOnline, useNetworkStore } from "@/stores/network";
+import { useRidesStore } from "@/stores/rides";
 import { promptSignIn, selectRider, useSessionStore } from "@/stores/session";
 
 const HEADING = { title: "My rides", subtitle: "Posted by you, or joined" };
@@ -24,11 +24,15 @@ export default function MyRidesScreen({ navigation }) {
   const [shown, setShown] = useState("posted");
   const rider = useSessionStore(selectRider);
   const online = useNetworkStore((state) => state.online);
-  const ids = useMyRidesStore((state) => state.lists?.[shown]);
-  const rides = useRides(ids);
-  const status = useLiveLoad(loadMyRides, { rideIds: ids, trigger: rider?.id });
-  const { planNew } = useOpenPlanner();
+  const isLoaded = useMyRidesStore((state) => state.isLoaded);
+  const byId = useRidesStore((state) => state.byId);
   const now = useNow();
+  const rides = myRidesOf(byId, rider, now)[shown];
+  const status = useLiveLoad(loadMyRides, {
+    rideIds: rides.map(({ id }) => id),
+    trigger: rider?.id,
+  });
+  const { planNew } = useOpenPlanner();
   const post = () => ifOnline(planNew);
 
   if (!rider) {
@@ -73,7 +77,7 @@ export default function MyRidesScreen({ navigation }) {
               value={shown}
               onChange={setShown}
             />
-            {ids && (
+            {(isLoaded || rides.length > 0) && (
               <SavedBanner
                 online={online}
                 error={status.error}
@@ -83,7 +87,7 @@ export default function MyRidesScreen({ navigation }) {
           </>
         }
         empty={
-          ids ? (
+          isLoaded ? (
             <EmptyState {...emptyStates[shown]} />
           ) : (
             <LoadState {...status} />

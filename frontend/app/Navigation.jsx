@@ -9,8 +9,11 @@ import { PRODUCT_NAME } from "#rules";
 import CrashGuard from "@/components/shared/CrashGuard";
 import Loading from "@/components/shared/Loading";
 import { colors } from "@/constants/theme";
+import { followJoinIntent } from "@/stores/joinIntent";
 import { useNoticesStore } from "@/stores/notices";
-import { useSessionStore } from "@/stores/session";
+import { promptForRsvp } from "@/stores/rsvp";
+import { promptSignIn, useSessionStore } from "@/stores/session";
+import { interruptedSignIn } from "@/stores/signIn";
 import linking from "./linking";
 import RideDetailScreen from "./RideDetailScreen";
 import SignInScreen from "./SignInScreen";
@@ -46,6 +49,18 @@ const screenLayout = ({ children, navigation, route }) => (
   </CrashGuard>
 );
 
+/** Carries on with what the public page, or the last launch, left half done. */
+function resume({ name, params }) {
+  followJoinIntent(name === "RideDetail" ? params.slug : undefined);
+  const { joining, codeSent } = interruptedSignIn();
+  // A browser reloads at Sign-in's own address, and a phone starts again at Discover.
+  if (name !== "SignIn" && !(name === "Discover" && codeSent)) return;
+  if (!joining) return promptSignIn();
+  const routes = [{ name: "Tabs" }, { name: "RideDetail", params: joining }];
+  navigationRef.reset({ index: 1, routes });
+  promptForRsvp(joining, true);
+}
+
 export default function Navigation() {
   const [screen, setScreen] = useState(null);
   const ready = screen !== null;
@@ -69,7 +84,10 @@ export default function Navigation() {
       theme={theme}
       linking={linking}
       documentTitle={documentTitle}
-      onReady={noteScreen}
+      onReady={() => {
+        noteScreen();
+        resume(navigationRef.getCurrentRoute());
+      }}
       onStateChange={noteScreen}
     >
       <Stack.Navigator

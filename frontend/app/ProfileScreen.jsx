@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
+import { MESSAGES } from "#rules";
 import NotificationSettings from "@/components/profile/NotificationSettings";
+import PageCard from "@/components/profile/PageCard";
 import Avatar from "@/components/shared/Avatar";
 import Banner from "@/components/shared/Banner";
 import Card from "@/components/shared/Card";
@@ -21,15 +23,19 @@ import {
   useNoticesStore,
 } from "@/stores/notices";
 import { forgetDrafts } from "@/stores/planner/drafts";
+import { forgetRides } from "@/stores/rides";
 import {
   deleteAccount,
+  deletePage,
   promptSignIn,
   refreshUser,
+  savePage,
   selectRider,
   signOut,
   updateUser,
   useSessionStore,
 } from "@/stores/session";
+import { copyLink, sharePage } from "@/stores/sharing";
 import { showFailure, showToast } from "@/stores/toast";
 
 const HEADING = { title: "Profile", subtitle: "Your riding and your settings" };
@@ -48,20 +54,30 @@ async function askToSignOut() {
     confirmLabel: "Sign out",
   });
   if (!sure) return;
-  await signOut();
+  signOut();
   forgetDrafts();
 }
 
-async function askToDelete() {
+async function askToDeletePage() {
+  const sure = await confirm({
+    title: "Delete your page?",
+    message:
+      "Its address and its calendar feed stop working for good, wherever they are pinned. Your rides and their own links stay.",
+    confirmLabel: "Delete page",
+  });
+  if (sure) await deletePage().catch(showFailure);
+}
+
+async function askToDelete(rider) {
   const sure = await confirm({
     title: "Delete your account?",
-    message:
-      "Your upcoming rides are canceled, their riders are told, and your RSVPs are removed. This can't be undone.",
+    message: `Your coming rides are canceled, and their riders are told. Your name, address, RSVPs, saved routes and page are erased. Of each ride you posted, only the date, the town, the figures and who joined stay, under “${MESSAGES.formerRider}”. This can't be undone.`,
     confirmLabel: "Delete account",
   });
   if (!sure) return;
   try {
     await deleteAccount();
+    forgetRides(({ organizerId }) => organizerId === rider.id);
     forgetDrafts();
     showToast({ text: "Your account is deleted", tone: "success" });
   } catch (error) {
@@ -117,6 +133,15 @@ export default function ProfileScreen() {
           }))}
         />
       </Card>
+      {rider.page !== undefined && (
+        <PageCard
+          page={rider.page}
+          onSave={savePage}
+          onShare={() => sharePage(rider.page)}
+          onCopy={() => copyLink(rider.page.url)}
+          onDelete={() => ifOnline(askToDeletePage)}
+        />
+      )}
       <NotificationSettings
         enabled={rider.pushEnabled}
         permission={permission}
@@ -143,7 +168,7 @@ export default function ProfileScreen() {
             icon="trash-outline"
             label="Delete account"
             danger
-            onPress={() => ifOnline(askToDelete)}
+            onPress={() => ifOnline(() => askToDelete(rider))}
           />
         </View>
       </Card>

@@ -1,34 +1,55 @@
 import { useEffect, useState } from "react";
+import Button from "@/components/shared/Button";
 import Emblem from "@/components/shared/Emblem";
 import Screen from "@/components/shared/Screen";
 import AppleButton from "@/components/signIn/AppleButton";
 import CodeStep from "@/components/signIn/CodeStep";
 import EmailStep from "@/components/signIn/EmailStep";
+import JoiningRide from "@/components/signIn/JoiningRide";
 import NameForm from "@/components/signIn/NameForm";
+import useRide from "@/hooks/useRide";
 import {
-  dropPrompt,
-  fetchSignInMethods,
-  requestCode,
   selectRider,
   signInWithApple,
   signInWithCode,
   updateUser,
   useSessionStore,
 } from "@/stores/session";
+import {
+  changeAddress,
+  endSignIn,
+  fetchSignInMethods,
+  sendCode,
+  useSignInStore,
+} from "@/stores/signIn";
 import { showFailure, showToast } from "@/stores/toast";
+
+function Joining({ address }) {
+  const { ride, error } = useRide(address);
+  return (ride || !error) && <JoiningRide ride={ride} />;
+}
+
+// The server may hold a mail back, and answers every address alike.
+const resend = (email) =>
+  sendCode(email).then(
+    () =>
+      showToast({
+        text: "We've asked for a new code. If none comes, the last one may still work",
+      }),
+    showFailure,
+  );
 
 export default function SignInScreen({ navigation }) {
   const [methods, setMethods] = useState({ apple: false, mail: true });
-  const [email, setEmail] = useState("");
-  const [codeSent, setCodeSent] = useState(false);
+  const { email, codeSent } = useSignInStore();
   const verified = useSessionStore((state) => Boolean(state.user));
   const done = useSessionStore((state) => Boolean(selectRider(state)));
-  const reason = useSessionStore((state) => state.prompt?.reason);
+  const { reason, joining } = useSessionStore((state) => state.prompt) ?? {};
 
   useEffect(() => {
     // Without an answer the e-mail form still shows, and reports its own failures.
     fetchSignInMethods().then(setMethods, () => {});
-    return dropPrompt;
+    return endSignIn;
   }, []);
 
   useEffect(() => {
@@ -38,17 +59,8 @@ export default function SignInScreen({ navigation }) {
     prompt?.then?.();
   }, [done, navigation]);
 
-  async function sendCode(address) {
-    await requestCode(address);
-    setEmail(address);
-    setCodeSent(true);
-  }
-
-  const resend = () =>
-    requestCode(email).then(
-      () => showToast({ text: "A new code is on its way", tone: "success" }),
-      showFailure,
-    );
+  const heading = (icon) =>
+    joining ? <Joining address={joining} /> : <Emblem icon={icon} />;
 
   if (verified && !done) {
     return (
@@ -58,8 +70,13 @@ export default function SignInScreen({ navigation }) {
         subtitle="What should other riders call you?"
         onBack={navigation.goBack}
       >
-        <Emblem icon="happy-outline" />
+        {heading("happy-outline")}
         <NameForm onSubmit={(displayName) => updateUser({ displayName })} />
+        <Button
+          label="Use another address"
+          variant="quiet"
+          onPress={changeAddress}
+        />
       </Screen>
     );
   }
@@ -68,15 +85,15 @@ export default function SignInScreen({ navigation }) {
       <Screen
         key="code"
         title="Check your e-mail"
-        subtitle="Enter the code we sent"
-        onBack={() => setCodeSent(false)}
+        subtitle="Enter the code to sign in"
+        onBack={changeAddress}
       >
-        <Emblem icon="mail-open-outline" />
+        {heading("mail-open-outline")}
         <CodeStep
           email={email}
           mailed={methods.mail !== false}
           onSubmit={(code) => signInWithCode(email, code)}
-          onResend={resend}
+          onResend={() => resend(email)}
         />
       </Screen>
     );
@@ -87,7 +104,7 @@ export default function SignInScreen({ navigation }) {
       subtitle={reason ?? "New here? This makes your account too"}
       onBack={navigation.goBack}
     >
-      <Emblem icon="mail-outline" />
+      {heading("mail-outline")}
       <EmailStep email={email} onSubmit={sendCode} />
       {methods.apple && (
         <AppleButton onToken={signInWithApple} onFailure={showFailure} />

@@ -1,43 +1,23 @@
-import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast from "@/components/shared/Toast";
-import { column, size, space } from "@/constants/theme";
-import { openNotice } from "@/stores/notices";
-import { hideToast, useToastStore } from "@/stores/toast";
+import ToastStack from "@/components/shared/ToastStack";
+import { size, space } from "@/constants/theme";
+import useIsWide from "@/hooks/useIsWide";
 
-/** Clear of the screen's main action: the planner's fill its foot, and the lists' floats. */
-function placeOn(screen, insets) {
+const BESIDE_A_MAP = ["PlanRoute", "PlanDetails", "RideDetail"];
+const WITH_A_FLOATING_BUTTON = ["Discover", "MyRides"];
+
+/** Clear of the screen's main action: over the map where there is room, and otherwise above the foot, which the planner fills. */
+function placeOn(screen, isWide, insets) {
+  if (isWide && BESIDE_A_MAP.includes(screen)) {
+    return { left: size.panel, bottom: insets.bottom + size.tabBar };
+  }
   if (screen === "PlanRoute") return { top: insets.top + space.sm };
-  const floating = ["Discover", "MyRides"].includes(screen) ? size.control : 0;
+  const floating = WITH_A_FLOATING_BUTTON.includes(screen) ? size.control : 0;
   return { bottom: insets.bottom + size.tabBar + floating + space.xl };
 }
 
 export default function Toasts({ screen }) {
-  const insets = useSafeAreaInsets();
-  const toasts = useToastStore((state) => state.toasts);
-  // Notices take turns, and the answer to a tap never waits behind them.
-  const notice = toasts.find(({ rideId }) => rideId);
-  const shown = toasts.filter((toast) => toast === notice || !toast.rideId);
   return (
-    <View style={[styles.stack, placeOn(screen, insets)]}>
-      {shown.map((toast) => (
-        <Toast
-          key={toast.id}
-          toast={toast}
-          onOpen={openNotice}
-          onHide={hideToast}
-        />
-      ))}
-    </View>
+    <ToastStack place={placeOn(screen, useIsWide(), useSafeAreaInsets())} />
   );
 }
-
-const styles = StyleSheet.create({
-  stack: {
-    ...column,
-    maxWidth: 0.9 * size.column,
-    position: "absolute",
-    gap: space.sm,
-    pointerEvents: "box-none",
-  },
-});

@@ -4,6 +4,7 @@ import {
   getStateFromPath,
 } from "@react-navigation/native";
 import { createURL } from "expo-linking";
+import { tidyLinkPath } from "#rules";
 import { SERVER_URL } from "@/config/server";
 
 const WEB_BASE = "/app";
@@ -23,7 +24,7 @@ const config = {
 
 function stateOf(path, options) {
   const state = getStateFromPath(
-    path.replace(/^\/?app(?=[/?]|$)/, ""),
+    tidyLinkPath(path.replace(/^\/?app(?=[/?]|$)/, "")),
     options,
   );
   // The navigator would put this path, which has lost its base, in the address bar.

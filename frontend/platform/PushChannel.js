@@ -40,12 +40,11 @@ const PushChannel = {
   },
 };
 
-/** Resolves to whether the rider could see it. */
+/** Resolves to whether the system showed it. If not, an app that is in view is offered it. */
 export async function showNotice(notice) {
   if (await device.display(notice)) return true;
-  if (AppState.currentState !== "active") return false;
-  receive(notice);
-  return true;
+  if (AppState.currentState === "active") receive(notice);
+  return false;
 }
 
 /**

@@ -17,7 +17,7 @@ function permissionOf({ authorizationStatus }) {
     : "granted";
 }
 
-/** "granted", "denied" or "unasked". */
+/** "granted", "denied" or "unasked". A browser may also give "unavailable". */
 export const getPermission = async () =>
   permissionOf(await notifee.getNotificationSettings());
 

@@ -7,11 +7,19 @@ const PERMISSIONS = { granted: "granted", default: "unasked" };
 const triggers = new Map();
 let listener;
 
+/** Phone and tablet browsers notify only from a service worker, and none does over plain http. */
+const canNotify = () =>
+  Boolean(window.Notification) &&
+  window.isSecureContext &&
+  !window.matchMedia("(hover: none) and (pointer: coarse)").matches;
+
 export const getPermission = async () =>
-  PERMISSIONS[window.Notification?.permission] ?? "denied";
+  canNotify()
+    ? (PERMISSIONS[Notification.permission] ?? "denied")
+    : "unavailable";
 
 export async function requestPermission() {
-  await window.Notification?.requestPermission();
+  await Notification.requestPermission();
   return getPermission();
 }
 
@@ -32,7 +40,7 @@ export async function display(notice) {
     };
     return true;
   } catch {
-    // Phone browsers allow notifications only from a service worker.
+    // A phone with a mouse attached passes for a computer.
     return false;
   }
 }

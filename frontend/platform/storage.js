@@ -19,3 +19,12 @@ export async function readStored(key, schema) {
 
 export const writeStored = (key, value) =>
   AsyncStorage.setItem(key, JSON.stringify(value)).catch(ignore);
+
+export const removeStored = (key) => AsyncStorage.removeItem(key).catch(ignore);
+
+/** Reads a value that may be used only once. */
+export async function takeStored(key, schema) {
+  const stored = await readStored(key, schema);
+  await removeStored(key);
+  return stored;
+}

@@ -1,8 +1,14 @@
 import { create } from "zustand";
-import { DEFAULT_RADIUS_KM, MINUTE, isInBounds } from "#rules";
+import {
+  DEFAULT_RADIUS_KM,
+  MINUTE,
+  isInBounds,
+  isUpcoming,
+  metersBetween,
+} from "#rules";
 import { fetchNearbyRides } from "@/api/rides";
 import { currentPosition } from "@/platform/location";
-import { readDiscoverCache, writeDiscoverCache } from "./discoverCache";
+import byKickoff from "@/utils/byKickoff";
 import { loadRegion, useRegionStore } from "./region";
 import { keepRides, readFresh } from "./rides";
 
@@ -13,8 +19,8 @@ const POSITION_FRESH_MS = 10 * MINUTE;
 /**
  * A search starts from an origin, `{kind, name, lat, lng}`: the typed `place`,
  * or else the `device`, or else the middle of the region. `results` is the last
- * answer: `{origin, radiusKm, ids, next, outside}`, where `outside` is an origin
- * that the region does not reach.
+ * answer: `{origin, radiusKm, fetchedAt, ids, next, outside}`, where `outside` is
+ * an origin that the region does not reach.
  */
 export const useDiscoverStore = create(() => ({
   place: null,
@@ -29,21 +35,31 @@ let lastAsked = null;
 
 const originOf = (kind, name, { lat, lng }) => ({ kind, name, lat, lng });
 
-function showResults({ rides, ...results }) {
-  keepRides(rides);
-  setState({ results: { ...results, ids: rides.map(({ id }) => id) } });
+/** The rides that a search found, less those that it would not find by what is known of them now. */
+export function nearbyRidesOf(
+  byId,
+  results,
+  now,
+  radiusKm = results?.radiusKm,
+) {
+  const isFound = (ride) =>
+    ride?.audience === "nearby" &&
+    isUpcoming(ride, now) &&
+    metersBetween(results.origin, ride.startPoint) <= radiusKm * 1000;
+  return (results?.ids ?? [])
+    .map((id) => byId[id])
+    .filter(isFound)
+    .sort(byKickoff);
 }
 
-export async function restoreDiscover() {
-  const cache = await readDiscoverCache();
-  if (!cache) return;
-  const { origin, radiusKm, rides } = cache;
+export function restoreSearch(results) {
+  const { origin, radiusKm } = results;
   setState({
+    results,
     radiusKm,
     place: origin.kind === "place" ? origin : null,
     device: origin.kind === "device" ? origin : null,
   });
-  showResults({ origin, radiusKm, rides });
 }
 
 /** Resolves to whether the device gave its position. */
@@ -104,9 +120,10 @@ async function followDevice() {
 
 export async function loadDiscover() {
   await Promise.all([loadRegion(), followDevice()]);
-  const found = await readFresh(searchFromReader);
-  showResults(found);
-  writeDiscoverCache(found);
+  const { rides, ...results } = await readFresh(searchFromReader);
+  keepRides(rides);
+  const ids = rides.map(({ id }) => id);
+  setState({ results: { ...results, ids, fetchedAt: Date.now() } });
 }
 
 export async function loadMoreRides() {

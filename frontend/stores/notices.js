@@ -1,5 +1,6 @@
 import Joi from "joi";
 import { create } from "zustand";
+import { REMINDER_KINDS } from "#rules";
 import { acknowledge, fetchNotices } from "@/api/notices";
 import { randomId } from "@/platform/ids";
 import {
@@ -10,10 +11,12 @@ import {
 import PushChannel, { holdReminders, showNotice } from "@/platform/PushChannel";
 import { readStored, writeStored } from "@/platform/storage";
 import coalesce from "@/utils/coalesce";
-import { currentRider, useSessionStore } from "./session";
-import { showToast } from "./toast";
+import { refreshRides, useRidesStore } from "./rides";
+import { currentRider, onRiderChange, useSessionStore } from "./session";
+import { hideToast, replaceToasts, showToast, useToastStore } from "./toast";
 
 const DEVICE_KEY = "deviceToken";
+const GRAVEST_FIRST = ["cancel", "change", "join"];
 
 /** `opened` is the notice that the rider last tapped, for the navigator to follow. */
 export const useNoticesStore = create(() => ({
@@ -22,17 +25,52 @@ export const useNoticesStore = create(() => ({
 }));
 
 let registration = null;
-let shownIds = [];
+/** The notices that the rider was shown, for as long as the server lists them. */
+let shownIds = new Set();
 
 export const openNotice = ({ rideId }) =>
   useNoticesStore.setState({ opened: { rideId } });
 
+const isReminder = ({ kind }) => REMINDER_KINDS.includes(kind);
+
+/**
+ * One banner shows at a time. The rest wait on the server, which rewords or
+ * drops them as their rides change, so only a reminder ever waits here.
+ */
+function offerBanner(notice) {
+  const { toasts } = useToastStore.getState();
+  const others = toasts.map((toast) => toast.notice).filter(Boolean);
+  if (others.some(({ id }) => id === notice.id)) return;
+  const outdates = (other) =>
+    ["cancel", "change"].includes(notice.kind) &&
+    other?.rideId === notice.rideId;
+  if (isReminder(notice) || others.every(outdates)) {
+    const banner = { notice, title: notice.title, text: notice.body };
+    replaceToasts((toast) => outdates(toast.notice), banner);
+  } else {
+    replaceToasts((toast) => outdates(toast.notice));
+  }
+}
+
+/** For when a banner is on the screen. Only then is its notice acknowledged. */
+export function bannerShown(notice) {
+  if (isReminder(notice) || shownIds.has(notice.id)) return;
+  shownIds.add(notice.id);
+  syncQuietly();
+}
+
+/** Hides a toast, and after a banner asks the server for the next. */
+export function dismissToast({ id, notice }) {
+  hideToast(id);
+  if (notice) syncQuietly();
+}
+
+onRiderChange(() => replaceToasts(({ notice }) => notice));
+
 export function listenForNotices() {
-  PushChannel.onReceive((notice) => {
-    const { opened, rideId, title, body } = notice;
-    if (opened) openNotice(notice);
-    else showToast({ rideId, title, text: body });
-  });
+  PushChannel.onReceive((notice) =>
+    notice.opened ? openNotice(notice) : offerBanner(notice),
+  );
 }
 
 /** This installation's token, registered once for each session. */
@@ -48,27 +86,44 @@ async function registeredDevice() {
   return registration.token;
 }
 
+/** No screen may go on saying the opposite of a notice, so its ride is read first. */
+function catchUpWith(notices) {
+  const { byId } = useRidesStore.getState();
+  return refreshRides(
+    notices
+      .filter(({ kind, rideId }) => kind !== "join" && byId[rideId])
+      .map(({ rideId }) => rideId),
+  );
+}
+
+const gravity = ({ kind }) => GRAVEST_FIRST.indexOf(kind);
+
 /** Shows new notices, brings the device's reminders into line, and tells the server what it took. */
 export const syncNotices = coalesce(async () => {
   useNoticesStore.setState({ permission: await getPermission() });
-  if (!currentRider()) {
+  const rider = currentRider();
+  if (!rider) {
     await holdReminders([]);
     return;
   }
   const deviceToken = await registeredDevice();
   const { notices, reminders } = await fetchNotices();
-  const seen = [];
-  for (const notice of notices) {
-    // A notice comes again when its acknowledgement was lost.
-    if (shownIds.includes(notice.id) || (await showNotice(notice)))
-      seen.push(notice.id);
+  // A notice comes again until its acknowledgement gets through.
+  const isNew = ({ id }) => !shownIds.has(id);
+  await catchUpWith(notices.filter(isNew));
+  if (rider.id !== currentRider()?.id) return;
+  for (const notice of [...notices].sort((a, b) => gravity(a) - gravity(b))) {
+    if (isNew(notice) && (await showNotice(notice))) shownIds.add(notice.id);
   }
-  shownIds = seen;
-  await acknowledge(deviceToken, seen, await holdReminders(reminders));
+  const heldIds = await holdReminders(reminders);
+  shownIds = new Set(
+    notices.map(({ id }) => id).filter((id) => shownIds.has(id)),
+  );
+  await acknowledge(deviceToken, [...shownIds], heldIds);
 });
 
 /** A failed sync blocks nothing: the server mails what no device took, and the next ring tries again. */
-export const syncQuietly = () => syncNotices().catch(() => {});
+const syncQuietly = () => syncNotices().catch(() => {});
 
 /** Asks the system's question, unless it has been answered. */
 export async function offerNotifications() {

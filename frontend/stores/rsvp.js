@@ -1,8 +1,7 @@
 import { create } from "zustand";
 import { MESSAGES } from "#rules";
-import { putRsvp } from "@/api/rides";
 import { isOnline } from "./network";
-import { keepWritten, useRidesStore } from "./rides";
+import { findRide, loadRide, saveRsvp, useRidesStore } from "./rides";
 import { currentRider, promptSignIn } from "./session";
 import { showFailure, showToast } from "./toast";
 
@@ -16,16 +15,14 @@ const setWanted = (id, going) =>
     wanted: { ...wanted, [id]: going },
   }));
 
-export const isGoing = (ride, rider) =>
-  Boolean(ride.attendees?.some(({ id }) => id === rider?.id));
-
 /** The ride as it will be once the rider's last tap is saved. */
 export function withRsvp(ride, rider, going) {
-  if (!rider || going === undefined || going === isGoing(ride, rider))
+  if (!rider || going === undefined || going === Boolean(ride.isGoing))
     return ride;
   const others = (ride.attendees ?? []).filter(({ id }) => id !== rider.id);
   return {
     ...ride,
+    isGoing: going,
     attendees: going
       ? [...others, { id: rider.id, displayName: rider.displayName }]
       : others,
@@ -33,43 +30,53 @@ export function withRsvp(ride, rider, going) {
   };
 }
 
-async function sendUntilSettled(id) {
-  for (let sent; sent !== wantedFor(id);) {
-    sent = wantedFor(id);
-    const { goingCount, attendees } = await putRsvp(id, sent);
-    keepWritten({
-      ...useRidesStore.getState().byId[id],
-      goingCount,
-      attendees,
-    });
+/** Shows the tap at once, with one request in flight. Resolves to whether this call saved it. */
+async function send(id, going) {
+  const sending = wantedFor(id) !== undefined;
+  setWanted(id, going);
+  if (sending) return false;
+  try {
+    for (let sent; sent !== wantedFor(id);) {
+      sent = wantedFor(id);
+      await saveRsvp(id, sent);
+    }
+    return true;
+  } finally {
+    setWanted(id, undefined);
   }
 }
 
-/** Shows the tap at once and saves it, with one request in flight. A guest's tap waits for sign-in. */
-export async function setRsvp(id, going) {
-  if (!isOnline()) return showFailure({ message: MESSAGES.offline });
-  const afterSignIn = {
-    then: () => setRsvp(id, going),
-    reason: "Sign in to join this ride",
-  };
-  const rider = currentRider();
-  if (!rider) return promptSignIn(afterSignIn);
-  if (useRidesStore.getState().byId[id].organizerId === rider.id) return;
+/** Sign-in, and then the RSVP. A join is kept as `joining`, which can outlast a reload. */
+export const promptForRsvp = (address, going) =>
+  promptSignIn({
+    then: () => setRsvp(address, going),
+    reason: going ? "Sign in to join this ride" : "Sign in to cancel your RSVP",
+    joining: going ? address : undefined,
+  });
 
-  const sending = wantedFor(id) !== undefined;
-  setWanted(id, going);
-  if (sending) return;
+/**
+ * Sets whether the rider is going to the ride at `address`, an `{id}` or a
+ * `{slug}`. A guest's tap waits for sign-in. Resolves to whether it was saved.
+ */
+export async function setRsvp(address, going) {
+  const rider = currentRider();
   try {
-    await sendUntilSettled(id);
+    if (!isOnline()) showFailure({ message: MESSAGES.offline });
+    else if (!rider) promptForRsvp(address, going);
+    else {
+      const ride =
+        findRide(useRidesStore.getState().byId, address) ??
+        (await loadRide(address));
+      return ride.organizerId !== rider.id && (await send(ride.id, going));
+    }
   } catch (error) {
-    if (error.status === 401) promptSignIn(afterSignIn);
+    if (error.status === 401) promptForRsvp(address, going);
     else
       showToast({
         title: MESSAGES.rsvpFailed,
         text: error.message,
         tone: "danger",
       });
-  } finally {
-    setWanted(id, undefined);
   }
+  return false;
 }

@@ -17,7 +17,7 @@ const sessionSchema = Joi.object({
 
 const GUEST = { token: null, user: null };
 
-/** `prompt` is `{then?, reason?}` while Sign-in is wanted on screen. */
+/** `prompt` is `{then?, reason?, joining?}` while Sign-in is wanted on screen. */
 export const useSessionStore = create(() => ({ ...GUEST, prompt: null }));
 
 const { getState, setState } = useSessionStore;
@@ -26,6 +26,13 @@ const { getState, setState } = useSessionStore;
 export const selectRider = ({ user }) => (user?.displayName ? user : null);
 
 export const currentRider = () => selectRider(getState());
+
+/** Calls `handler` when someone signs in or out, for stores that hold what is theirs. */
+export const onRiderChange = (handler) =>
+  useSessionStore.subscribe(
+    (now, before) =>
+      selectRider(now)?.id !== selectRider(before)?.id && handler(),
+  );
 
 function keep(session) {
   setState(session);
@@ -55,8 +62,6 @@ export async function restoreSession() {
   setState({ token, user });
 }
 
-export { fetchSignInMethods, requestCode } from "@/api/account";
-
 export const signInWithCode = async (email, code) =>
   keep(await account.verifyCode(email, code));
 
@@ -69,15 +74,29 @@ export async function refreshUser() {
 
 export const updateUser = (changes) => keepUser(account.patchMe(changes));
 
-/** Signs this device out even when the server can't be told. */
-export async function signOut() {
-  await account.revokeToken().catch(() => {});
+const withPage = (page) => ({ ...getState().user, page });
+
+/** Makes or renames the organizer's page, which the user holds as `page`. */
+export const savePage = (title) =>
+  keepUser(account.putMyPage(title).then(withPage));
+
+export async function deletePage() {
+  // A 404 says that it has already gone.
+  const deleted = account.deleteMyPage().catch((error) => {
+    if (error.status !== 404) throw error;
+  });
+  await keepUser(deleted.then(() => withPage(null)));
+}
+
+/** Signs this device out at once, whether or not the server can be told. */
+export function signOut() {
+  account.revokeToken(getState().token).catch(() => {});
   keep(GUEST);
-  dropPrompt();
 }
 
 export async function deleteAccount() {
   await account.deleteMe();
   keep(GUEST);
+  // Another call may have met the deleted account first, and asked for Sign-in.
   dropPrompt();
 }

@@ -1,16 +1,24 @@
 import { create } from "zustand";
 import { disconnect, onSyncRing, reconnect } from "@/api/socket";
+import { refreshReader } from "@/config/reader";
 import { runInBackground } from "@/platform/backgroundTask";
 import { onForeground } from "@/platform/foreground";
-import { restoreDiscover } from "./discover";
+import { syncMyRides } from "./myRides";
 import { isOnline, useNetworkStore, watchNetwork } from "./network";
-import { listenForNotices, syncNotices, syncQuietly } from "./notices";
+import { listenForNotices, syncNotices } from "./notices";
 import { loadRegion, restoreRegion } from "./region";
 import { useRidesStore } from "./rides";
 import { restoreSession, useSessionStore } from "./session";
+import { restoreSignIn } from "./signIn";
+import { keepRidesStored, restoreRides } from "./storedRides";
 
 /** `ready` once what the device remembers has been read. */
 export const useStartupStore = create(() => ({ ready: false }));
+
+const sync = () => Promise.all([syncNotices(), syncMyRides()]);
+
+/** A failure blocks nothing, and the next ring tries again. */
+const syncQuietly = () => sync().catch(() => {});
 
 function goLive() {
   if (isOnline()) reconnect();
@@ -20,6 +28,7 @@ function goLive() {
 
 function followChanges() {
   onSyncRing(syncQuietly);
+  onForeground(refreshReader);
   onForeground(goLive);
   useNetworkStore.subscribe(goLive);
   useSessionStore.subscribe(({ token, user }, before) => {
@@ -34,12 +43,12 @@ function followChanges() {
 /** Runs as the bundle loads, since a background launch draws no screen. */
 export async function startApp() {
   const restored = Promise.all([
-    restoreSession(),
+    restoreSession().then(restoreRides).then(keepRidesStored),
+    restoreSignIn(),
     restoreRegion(),
-    restoreDiscover(),
     watchNetwork(),
   ]);
-  runInBackground(() => restored.then(syncNotices));
+  runInBackground(() => restored.then(sync));
   listenForNotices();
   await restored;
   useStartupStore.setState({ ready: true });

@@ -41,6 +41,7 @@ test.each([
   ["put", "/rides/a1b2c3/rsvp", "PUT /rides/:id/rsvp 500"],
   ["get", "/rides/by-slug/abcde12345", "GET /rides/by-slug/:id 500"],
   ["get", "/r/abcde12345/route.gpx", "GET /r/:id/route.gpx 500"],
+  ["get", "/public/rides/abcde12345", "GET /public/rides/:id 500"],
   ["get", "/rides", "GET /rides 500"],
   ["post", "/auth/verify", "POST /auth/verify 500"],
 ])(

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { AppState } from "react-native";
 import { AuthorizationStatus, EventType } from "@notifee/react-native";
 import fc from "fast-check";
@@ -5,6 +6,8 @@ import { HOUR, reminderIdOf, remindersOf, toIso } from "#rules";
 import * as api from "@/api/notices";
 import PushChannel from "@/platform/PushChannel";
 import {
+  bannerShown,
+  dismissToast,
   listenForNotices,
   syncNotices,
   useNoticesStore,
@@ -172,20 +175,99 @@ test("after any syncs the phone holds, and acknowledges, exactly the soonest 60"
 describe("with notifications denied", () => {
   beforeEach(() => phone.reset(AuthorizationStatus.DENIED));
 
-  test("the open app shows a notice itself, and leaves reminders to the mail", async () => {
-    const taken = await sync({
-      notices: [JOIN],
-      reminders: remindersFor("r1", 25),
-    });
-    expect(taken).toEqual({ noticeIds: ["n1"], reminderIds: [] });
-    expect(useToastStore.getState().toasts).toMatchObject([
-      { title: "B joined", rideId: "r1" },
-    ]);
+  const joinOf = (id) => ({ ...JOIN, id });
+  const banners = () => useToastStore.getState().toasts;
+  const bannerIds = () => banners().map(({ notice }) => notice.id);
+
+  test("the open app shows a banner, acknowledges it once drawn, and leaves reminders to the mail", async () => {
+    const listed = { notices: [JOIN], reminders: remindersFor("r1", 25) };
+    expect(await sync(listed)).toEqual({ noticeIds: [], reminderIds: [] });
+    expect(banners()).toMatchObject([{ title: "B joined", text: "1 going" }]);
+    bannerShown(JOIN);
+    expect(await sync(listed)).toEqual({ noticeIds: ["n1"], reminderIds: [] });
     expect(useNoticesStore.getState().permission).toBe("denied");
   });
+
+  test("a waiting notice that the server has since dropped never shows", async () => {
+    await sync({ notices: ["a", "b", "c"].map(joinOf) });
+    expect(bannerIds()).toEqual(["a"]);
+    bannerShown(joinOf("a"));
+    api.fetchNotices.mockResolvedValue({
+      notices: [joinOf("c")],
+      reminders: [],
+    });
+    dismissToast(banners()[0]);
+    await syncNotices();
+    expect(bannerIds()).toEqual(["c"]);
+  });
+
+  test("a cancel goes first, and takes the place of older news of its ride", async () => {
+    const change = { ...JOIN, id: "moved", kind: "change", rideId: "r2" };
+    await sync({ notices: [JOIN, change] });
+    expect(bannerIds()).toEqual(["moved"]);
+    await sync({ notices: [JOIN, { ...change, id: "off", kind: "cancel" }] });
+    expect(bannerIds()).toEqual(["off"]);
+  });
+
+  test("the next account sees none of the last one's banners", async () => {
+    await sync({ notices: [JOIN] });
+    useSessionStore.setState({ token: null, user: null });
+    expect(banners()).toEqual([]);
+  });
+
+  test("however notices come, go and are drawn, only those drawn are acknowledged, and none is missed", () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.constantFrom("arrive", "drop", "draw", "dismiss")),
+        async (steps) => {
+          const drawn = new Set();
+          let pending = [];
+          api.fetchNotices.mockImplementation(async () => ({
+            notices: pending,
+            reminders: [],
+          }));
+          api.acknowledge.mockImplementation(async (_token, ids) => {
+            pending = pending.filter(({ id }) => !ids.includes(id));
+          });
+          const owed = new Set();
+          const take = {
+            arrive() {
+              pending = [...pending, joinOf(randomUUID())];
+              owed.add(pending.at(-1).id);
+            },
+            drop() {
+              owed.delete(pending.at(-1)?.id);
+              pending = pending.slice(0, -1);
+            },
+            draw: () =>
+              banners().forEach(({ notice }) => {
+                drawn.add(notice.id);
+                bannerShown(notice);
+              }),
+            dismiss() {
+              take.draw();
+              banners().forEach(dismissToast);
+            },
+          };
+          api.acknowledge.mockClear();
+          for (const step of [...steps, ...steps.map(() => "dismiss")]) {
+            take[step]();
+            await syncNotices();
+            expect(banners().length).toBeLessThanOrEqual(1);
+            const acknowledged = api.acknowledge.mock.calls.flatMap(
+              ([, ids]) => ids,
+            );
+            expect(acknowledged.filter((id) => !drawn.has(id))).toEqual([]);
+          }
+          expect([...owed].filter((id) => !drawn.has(id))).toEqual([]);
+        },
+      ),
+      { seed: 5, numRuns: 40 },
+    ));
 
   test("a background sync leaves the notice to the mail", async () => {
     AppState.currentState = "background";
     expect((await sync({ notices: [JOIN] })).noticeIds).toEqual([]);
+    expect(banners()).toEqual([]);
   });
 });

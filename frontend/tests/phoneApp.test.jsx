@@ -1,14 +1,7 @@
-import { Alert, AppState, Linking, Share } from "react-native";
+import { files, launch, press, startPhone } from "./support/wholeApp";
+import { Alert, Linking, Share } from "react-native";
 import { AuthorizationStatus } from "@notifee/react-native";
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from "@testing-library/react-native";
-import axios from "axios";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { signInAsync } from "expo-apple-authentication";
 import { shareAsync } from "expo-sharing";
 import { defineTask } from "expo-task-manager";
@@ -16,111 +9,34 @@ import { DAY, toIso } from "#rules";
 import * as account from "@/api/account";
 import http from "@/api/http";
 import * as rides from "@/api/rides";
-import App from "@/app/App";
+import { writeStored } from "@/platform/storage";
 import { useSessionStore } from "@/stores/session";
-import { startApp } from "@/stores/startup";
-import { startFakeServer } from "./support/fakeServer";
+import { restoreSignIn } from "@/stores/signIn";
 import { phone } from "./support/notifeeMock";
 
-const mockFiles = {};
-
-jest.mock("axios", () => jest.requireActual("axios/dist/node/axios.cjs"));
-jest.mock("@/api/socket", () => ({
-  watchRides: () => () => {},
-  onSyncRing() {},
-  reconnect() {},
-  disconnect() {},
-}));
-jest.mock("@/components/map/RouteCanvas", () => () => null);
-jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-jest.mock("expo-background-task", () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async () => {},
-}));
-jest.mock("expo-haptics", () => ({ selectionAsync: async () => {} }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-network", () => ({
-  addNetworkStateListener() {},
-  getNetworkStateAsync: async () => ({ isConnected: true }),
-}));
-jest.mock("expo-location", () => ({
-  Accuracy: {},
-  requestForegroundPermissionsAsync: async () => ({ granted: true }),
-  getCurrentPositionAsync: async () => ({
-    coords: { latitude: 54.24, longitude: -4.48 },
-  }),
-}));
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache" },
-  File: function File(folder, name) {
-    const uri = `${folder}/${name}`;
-    return { uri, create() {}, write: (text) => (mockFiles[uri] = text) };
-  },
-}));
-jest.mock("expo-apple-authentication", () => {
-  const { Button } = require("react-native");
-  return {
-    ...jest.requireActual("expo-apple-authentication"),
-    AppleAuthenticationButton: ({ onPress }) => (
-      <Button title="Sign in with Apple" onPress={onPress} />
-    ),
-    signInAsync: jest.fn(),
-  };
-});
-jest.mock("@/api/places", () => ({
-  fetchRegion: async () => ({
-    name: "Test island",
-    bounds: [-5, 54, -4, 55],
-    center: { lat: 54.2, lng: -4.5 },
-  }),
-}));
-
-configure({ asyncUtilTimeout: 30_000 });
-
-let server, ride;
-
-async function press(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => void fireEvent.press(button));
-}
-
-async function sessionOf(email, displayName) {
-  const api = axios.create({ baseURL: server.url });
-  const { token } = (await api.post("/auth/verify", { email, code: "123456" }))
-    .data;
-  api.defaults.headers.common.Authorization = `Bearer ${token}`;
-  return { api, token, user: (await api.patch("/me", { displayName })).data };
-}
-
-function launch(url = null) {
-  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(url);
-  render(<App />);
-}
+let server, sessionOf, ride;
 
 beforeAll(async () => {
-  server = await startFakeServer();
-  http.defaults.baseURL = server.url;
-  AppState.currentState = "active";
+  server = await startPhone();
+  ({ sessionOf } = server);
   const { api } = await sessionOf("rider-a@example.test", "Rider A");
   ({ data: ride } = await api.post("/rides", {
     title: "Breakfast run",
     kickoffAt: toIso(Date.now() + DAY),
+    notes: "Menu at https://cafe.example/menu",
     startPoint: { name: "Douglas", lat: 54.15, lng: -4.48 },
     endPoint: { name: "Ramsey", lat: 54.32, lng: -4.38 },
   }));
-  await startApp();
 });
 
 beforeEach(() => {
-  // Replies and timers are real here, so the screens update outside act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   phone.reset();
   useSessionStore.setState({ token: null, user: null });
 });
 
 afterAll(() => server.close());
 
-test("a guest opens a nearby ride, and shares its link and its GPX", async () => {
+test("a guest opens a nearby ride, and shares its link and its GPX, and follows its links", async () => {
   const share = jest.spyOn(Share, "share").mockResolvedValue({});
   jest
     .spyOn(rides, "fetchGpx")
@@ -128,20 +44,33 @@ test("a guest opens a nearby ride, and shares its link and its GPX", async () =>
   launch();
   fireEvent.press(await screen.findByText("From Douglas · 10 km away"));
 
+  await screen.findByText("Notes");
   await press("Share");
   expect(share.mock.lastCall[0].message.split("\n")).toEqual([
     "Breakfast run",
     expect.stringMatching(/from Douglas$/),
     ride.shareUrl,
   ]);
-  await press(/Send GPX/);
+  await press("Garmin", "radio");
+  await press(/Download the GPX/);
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(
       "file:///cache/run.gpx",
       expect.anything(),
     ),
   );
-  expect(mockFiles).toEqual({ "file:///cache/run.gpx": "<gpx/>" });
+  expect(rides.fetchGpx).toHaveBeenCalledWith(ride.shareSlug, "garmin.gpx");
+  expect(files).toEqual({ "file:///cache/run.gpx": "<gpx/>" });
+
+  const open = jest.spyOn(Linking, "openURL").mockResolvedValue();
+  for (const name of ["Navigate", "Add to calendar", /cafe\.example/]) {
+    await press(name, "link");
+  }
+  expect(open.mock.calls.flat()).toEqual([
+    "https://maps.apple.com/?daddr=54.15000,-4.48000&dirflg=d",
+    `${ride.shareUrl}/ride.ics`,
+    "https://cafe.example/menu",
+  ]);
 });
 
 test("the public link opens the ride, and Apple sign-in completes a guest's RSVP", async () => {
@@ -192,4 +121,26 @@ test("the background task syncs with no screen drawn", async () => {
   const [[, task]] = defineTask.mock.calls;
   expect(await task()).toBe(1);
   expect(get).toHaveBeenCalledWith("/me/notices");
+});
+
+test("an app that was closed at the code step starts there again, and still joins", async () => {
+  const email = "rider-e@example.test";
+  await sessionOf(email, "Rider E");
+  await writeStored("signIn", {
+    email,
+    codeSent: true,
+    joining: { id: ride.id },
+    at: Date.now(),
+  });
+  await restoreSignIn();
+  launch();
+
+  fireEvent.changeText(await screen.findByLabelText("Code"), "123456");
+
+  await screen.findByText("Including you");
+  await waitFor(async () =>
+    expect((await rides.fetchRide(ride.id)).attendees).toContainEqual(
+      expect.objectContaining({ displayName: "Rider E" }),
+    ),
+  );
 });

@@ -15,6 +15,7 @@ const RIDE = {
   organizerId: "a",
   goingCount: 0,
   attendees: [],
+  isGoing: false,
 };
 
 let calls;
@@ -65,7 +66,7 @@ test("however taps and answers interleave, one request is in flight and the last
           await tick();
         };
         for (const step of steps) {
-          if (step === "tap") setRsvp("r", (wanted = !wanted));
+          if (step === "tap") setRsvp({ id: "r" }, (wanted = !wanted));
           else if (calls.length > 0) await answer();
           expect(calls.length).toBeLessThanOrEqual(1);
           expect(shown()).toMatchObject({
@@ -81,7 +82,7 @@ test("however taps and answers interleave, one request is in flight and the last
   ));
 
 test("a refusal rolls back with the message", async () => {
-  const saving = setRsvp("r", true);
+  const saving = setRsvp({ id: "r" }, true);
   expect(shown().goingCount).toBe(1);
   calls[0].reject({ status: 409, message: "This ride is canceled" });
   await saving;
@@ -91,14 +92,14 @@ test("a refusal rolls back with the message", async () => {
 
 test("offline, nothing is sent", async () => {
   useNetworkStore.setState({ online: false });
-  await setRsvp("r", true);
+  await setRsvp({ id: "r" }, true);
   expect(calls).toEqual([]);
   expect(messages()).toEqual(["You're offline"]);
 });
 
 test("a guest who turns out to be the organizer sends nothing", async () => {
   useSessionStore.setState({ token: null, user: null });
-  await setRsvp("r", true);
+  await setRsvp({ id: "r" }, true);
   useSessionStore.setState({
     token: "t",
     user: { id: "a", displayName: "Rider A" },

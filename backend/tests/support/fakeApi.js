@@ -20,7 +20,17 @@ function valid(schema, input) {
   return message ? fail(400, "badInput", message) : value;
 }
 
-function accountCalls({ users, sessions, iso }) {
+const NOT_ON_A_CARD = [
+  ...["routePolyline", "shapingPoints", "marks", "cues", "warnings"],
+  ...["fuelGaps", "notes", "changes", "attendees", "host"],
+];
+
+const without = (object, keys) =>
+  Object.fromEntries(
+    Object.entries(object).filter(([key]) => !keys.includes(key)),
+  );
+
+function accountCalls({ users, sessions, iso, url }) {
   return {
     "post /auth/code": (_req, res) => {
       res.status(202);
@@ -32,6 +42,7 @@ function accountCalls({ users, sessions, iso }) {
       const user = users.get(email) ?? {
         id: randomUUID(),
         displayName: null,
+        page: null,
         pushEnabled: Object.fromEntries(toggles),
         createdAt: iso(),
       };
@@ -51,6 +62,15 @@ function accountCalls({ users, sessions, iso }) {
       Object.assign(me().pushEnabled, pushEnabled);
       return me();
     },
+    "put /me/page": ({ me, body }) => {
+      const page = me().page ?? { url: `${url}/p/${newSlug()}` };
+      me().page = { ...page, title: valid(rules.FIELDS.title, body.title) };
+      return me().page;
+    },
+    "delete /me/page": ({ me }) => {
+      me().page = null;
+      return { success: true };
+    },
     "put /me/device": ({ me }) => ({ success: Boolean(me()) }),
     "get /me/notices": ({ me }) => me() && { notices: [], reminders: [] },
     "post /me/notices/ack": ({ me }) => ({ success: Boolean(me()) }),
@@ -60,13 +80,14 @@ function accountCalls({ users, sessions, iso }) {
 function rideCalls({ rides, users, sessions, clock, iso, url }) {
   const nameOf = ({ id, displayName }) => ({ id, displayName });
   const viewOf = (ride) => ({
-    ...ride,
+    ...without(ride, ["requestId", "lastEdit", "toldMinutes"]),
+    host: ride.organizer.page?.title ?? null,
     status: rules.rideStatus(ride, clock.now()),
     organizer: nameOf(ride.organizer),
     attendees: [...ride.attendees].map(nameOf),
     goingCount: ride.attendees.size,
   });
-  const cardOf = (ride) => ({ ...viewOf(ride), routePolyline: undefined });
+  const cardOf = (ride) => without(viewOf(ride), NOT_ON_A_CARD);
   const find = (key, value) =>
     rides.find((ride) => ride[key] === value) ?? fail(404, "rideNotFound");
   const upcoming = (list) =>
@@ -103,6 +124,26 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
     });
   }
 
+  async function edit(ride, body) {
+    const { message, requestId, ...fields } = body;
+    const lastEdit = requestId && JSON.stringify(body);
+    if (lastEdit && lastEdit === ride.lastEdit) return ride;
+    const after = await save({ ...ride }, fields);
+    const toldMinutes = ride.toldMinutes ?? rules.minutesOutOf(ride);
+    const change = rules.changeOf(ride, after, {
+      at: clock.now(),
+      message,
+      toldMinutes,
+    });
+    return Object.assign(ride, after, {
+      lastEdit,
+      toldMinutes: change?.finishWas ? rules.minutesOutOf(after) : toldMinutes,
+      changes: change
+        ? rules.withChange(ride.changes, change, after.notes)
+        : ride.changes,
+    });
+  }
+
   const cancel = (ride, reason = null) =>
     Object.assign(ride, {
       canceledAt: iso(),
@@ -116,7 +157,7 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
       ...{ id: randomUUID(), organizer, organizerId: organizer.id, shareSlug },
       ...{ shareUrl: `${url}/r/${shareSlug}`, revision: 0, createdAt: iso() },
       ...{ notes: "", stops: [], audience: "nearby", meetMinutes: 0 },
-      ...{ host: null, requestId: null },
+      ...{ requestId: null },
       ...{ changes: [], attendees: new Set(), sample: false },
       ...{ canceledAt: null, cancelReason: null },
     };
@@ -154,7 +195,7 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
       viewOf(find("shareSlug", params.slug)),
     "patch /rides/:id": async (req) => {
       const ride = allowed(req, rules.whyNotEdit);
-      return viewOf(await save(ride, valid(rules.rideEditSchema, req.body)));
+      return viewOf(await edit(ride, valid(rules.rideEditSchema, req.body)));
     },
     "post /rides/:id/cancel": (req) =>
       viewOf(cancel(allowed(req, rules.whyNotCancel), req.body?.reason)),
@@ -167,12 +208,24 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
     "get /public/rides/:slug": ({ params }) => {
       const ride = viewOf(find("shareSlug", params.slug));
       const { id, organizer, organizerId, attendees, ...view } = ride;
-      return view;
+      const points = rules.placesOfRide(ride).slice(0, 5);
+      const part = {
+        fromMeters: 0,
+        toMeters: ride.distanceMeters,
+        endsAt: ride.endPoint.name,
+      };
+      return {
+        ...view,
+        mapsLinks: [{ ...rules.directionsUrlsOf(points), ...part }],
+      };
     },
     "get /me/rides": ({ me }) => {
       const posted = postedBy(me());
       return {
-        posted: [...new Set([...upcoming(posted), ...posted])].map(cardOf),
+        posted: [...new Set([...upcoming(posted), ...posted])].map((ride) => ({
+          ...cardOf(ride),
+          requestId: ride.requestId,
+        })),
         going: upcoming(joinedBy(me())).map(cardOf),
       };
     },
@@ -188,6 +241,7 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
     "delete /me": ({ me, token }) => {
       upcoming(postedBy(me())).forEach((ride) => cancel(ride));
       rides.forEach((ride) => ride.attendees.delete(me()));
+      me().page = null;
       me().displayName = rules.MESSAGES.formerRider;
       return { success: users.delete(sessions.get(token)) };
     },

@@ -1,23 +1,62 @@
 import { useState } from "react";
-import { Linking, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
+import { AUDIENCE_TEXTS, LINK_REVEALS } from "#rules";
+import Address from "@/components/shared/Address";
 import Card from "@/components/shared/Card";
 import Row from "@/components/shared/Row";
 import Sheet from "@/components/shared/Sheet";
-import { colors, radius, space, type } from "@/constants/theme";
+import { space, type } from "@/constants/theme";
+import { linkTo } from "@/platform/links";
 import QrCode from "./QrCode";
 
-export default function LinkCard({ ride, onCopy, onShareUpdate, onSendGpx }) {
+const AUDIENCE_ICONS = {
+  nearby: "compass-outline",
+  page: "albums-outline",
+  link: "link-outline",
+};
+
+/** The organizer's choice, and what it comes to. */
+function Audience({ ride }) {
+  const { label, detail } = AUDIENCE_TEXTS[ride.audience];
+  const lacksPage = ride.audience === "page" && ride.host === null;
+  return (
+    <>
+      <Row
+        icon={AUDIENCE_ICONS[ride.audience]}
+        label={label}
+        detail={
+          lacksPage
+            ? "Listed nowhere until you make your page, in Profile"
+            : detail
+        }
+      />
+      <Text style={type.detail}>{LINK_REVEALS}</Text>
+    </>
+  );
+}
+
+const wordsForRiders = ({ audience }) =>
+  [
+    audience !== "nearby" &&
+      "The organizer has kept this ride out of Discover.",
+    "Anyone with the link can open it, with no app or account, and by tapping Join see who is going.",
+  ]
+    .filter(Boolean)
+    .join(" ");
+
+/** `onShareUpdate` is given while the ride has news. */
+export default function LinkCard({ ride, organizing, onCopy, onShareUpdate }) {
   const [showingCode, setShowingCode] = useState(false);
   return (
     <Card title="Public link">
-      <Text style={type.detail}>
-        Anyone can open it, with no app or account. It shows no names.
-      </Text>
-      <Text selectable style={styles.link}>
-        {ride.shareUrl}
-      </Text>
+      {organizing ? (
+        <Audience ride={ride} />
+      ) : (
+        <Text style={type.detail}>{wordsForRiders(ride)}</Text>
+      )}
+      <Address url={ride.shareUrl} />
       <View>
-        {ride.changes?.length > 0 && (
+        {onShareUpdate && (
           <Row
             icon="chatbubbles-outline"
             label="Share what changed"
@@ -28,18 +67,12 @@ export default function LinkCard({ ride, onCopy, onShareUpdate, onSendGpx }) {
         <Row
           icon="open-outline"
           label="Open the page"
-          onPress={() => Linking.openURL(ride.shareUrl)}
+          {...linkTo(ride.shareUrl)}
         />
         <Row
           icon="qr-code-outline"
           label="Show QR code"
           onPress={() => setShowingCode(true)}
-        />
-        <Row
-          icon="download-outline"
-          label="Send GPX"
-          detail="For a sat nav or another app"
-          onPress={onSendGpx}
         />
       </View>
       <Sheet
@@ -57,13 +90,5 @@ export default function LinkCard({ ride, onCopy, onShareUpdate, onSendGpx }) {
 }
 
 const styles = StyleSheet.create({
-  link: {
-    ...type.detail,
-    padding: space.md,
-    overflow: "hidden",
-    borderRadius: radius.control,
-    backgroundColor: colors.field,
-    color: colors.text,
-  },
   caption: { ...type.detail, paddingBottom: space.lg, textAlign: "center" },
 });

@@ -1,11 +1,4 @@
-import {
-  MESSAGES,
-  formatRecent,
-  isLive,
-  newsOf,
-  newsText,
-  progressOf,
-} from "#rules";
+import { MESSAGES, isErasedRide, progressOf } from "#rules";
 import Banner from "@/components/shared/Banner";
 import { READER } from "@/config/reader";
 
@@ -22,20 +15,14 @@ function statusBanner(ride, now) {
     : { tone: "success", icon: "flag-outline", title: label, text };
 }
 
-/** How far the ride has got, what has changed, and whether it is only a sample. */
+/** How far the ride has got, and whether it is erased or only a sample. */
 export default function RideBanners({ ride, now }) {
   const status = statusBanner(ride, now);
-  const news = isLive(ride, now) ? newsOf(ride, READER) : [];
   return (
     <>
       {status && <Banner {...status} />}
-      {news.length > 0 && (
-        <Banner
-          tone="caution"
-          icon="create-outline"
-          title={`Updated ${formatRecent(ride.changes[0].at, now, ride.zone, READER)}`}
-          text={news.map(newsText).join("\n")}
-        />
+      {isErasedRide(ride) && (
+        <Banner text="The organizer deleted their account, so the route and the notes are gone." />
       )}
       {ride.sample && (
         <Banner

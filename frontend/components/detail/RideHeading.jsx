@@ -1,11 +1,19 @@
 import { StyleSheet, Text, View } from "react-native";
-import { finishText, formatKickoff, isUpcoming } from "#rules";
+import {
+  finishText,
+  formatKickoff,
+  isErasedRide,
+  isUpcoming,
+  meetText,
+} from "#rules";
 import DateTile from "@/components/ride/DateTile";
 import Fact from "@/components/shared/Fact";
 import { READER } from "@/config/reader";
 import { colors, space, type } from "@/constants/theme";
 
 export default function RideHeading({ ride, now }) {
+  const isOff = Boolean(ride.canceledAt) || isErasedRide(ride);
+  const meeting = !isOff && meetText(ride, READER);
   return (
     <View style={styles.heading}>
       <DateTile ride={ride} faded={!isUpcoming(ride, now)} />
@@ -16,12 +24,17 @@ export default function RideHeading({ ride, now }) {
         <Text style={styles.kickoff}>
           {formatKickoff(ride.kickoffAt, ride.zone, READER)}
         </Text>
-        <Fact icon="location-outline" text={`From ${ride.startPoint.name}`} />
-        <Fact icon="flag-outline" text={finishText(ride, READER)} />
+        {meeting ? (
+          <Fact icon="time-outline" text={meeting} style={type.label} />
+        ) : null}
+        {!isOff && <Fact icon="flag-outline" text={finishText(ride, READER)} />}
         <Fact
           icon="person-outline"
           text={`Organized by ${ride.organizer.displayName}`}
         />
+        {ride.host ? (
+          <Fact icon="albums-outline" text={`Hosted by ${ride.host}`} />
+        ) : null}
       </View>
     </View>
   );

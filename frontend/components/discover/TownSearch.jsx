@@ -11,7 +11,7 @@ const LABEL = "Town or postal code";
 /** Where to look for rides. `onChoose` gets a place, or null when the box is cleared. */
 export default function TownSearch({ place, near, onChoose, onLocate }) {
   const [typed, setTyped] = useState(null);
-  const search = usePlaceSearch(typed ?? "", near);
+  const search = usePlaceSearch(typed ?? "", near, choose);
   const text = typed ?? place?.name ?? "";
 
   function choose(chosen) {
@@ -32,9 +32,7 @@ export default function TownSearch({ place, near, onChoose, onLocate }) {
           autoCorrect={false}
           enterKeyHint="search"
           onChangeText={setTyped}
-          onSubmitEditing={() =>
-            !search.loading && search.results?.[0] && choose(search.results[0])
-          }
+          onSubmitEditing={search.submit}
           style={styles.input}
         />
         {text || place ? (

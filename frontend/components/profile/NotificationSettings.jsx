@@ -8,7 +8,12 @@ import Toggle from "./Toggle";
 
 const KINDS = [
   ["joins", "person-add-outline", "Joins", "Someone joins your ride"],
-  ["changes", "create-outline", "Changes", "A new time, route or notes"],
+  [
+    "changes",
+    "create-outline",
+    "Changes",
+    "A change, or the organizer's message",
+  ],
   ["cancels", "close-circle-outline", "Cancellations", "A ride is called off"],
   ["reminders", "alarm-outline", "Reminders", "24 hours and 1 hour before"],
 ];
@@ -69,9 +74,9 @@ export default function NotificationSettings({
         })}
       </View>
       <Text style={type.detail}>
-        While the app is closed, news comes by e-mail instead, and a reminder
-        already on your phone can still show for a ride that was moved or
-        canceled.
+        {permission === "unavailable"
+          ? "This browser can't show notifications. News shows here while the app is open, and otherwise comes by e-mail."
+          : "While the app is closed, news comes by e-mail instead, and a reminder already on your phone can still show for a ride that was moved or canceled."}
       </Text>
     </Card>
   );

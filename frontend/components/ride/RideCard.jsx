@@ -47,6 +47,12 @@ export default function RideCard({ ride, now, away, onPress }) {
           {!upcoming && (
             <Tag label={label} tone={ride.canceledAt ? "danger" : "success"} />
           )}
+          {upcoming && ride.isGoing && (
+            <Tag label="You're going" tone="success" />
+          )}
+          {upcoming && ride.audience !== "nearby" && (
+            <Tag label="Not in Discover" />
+          )}
           {ride.sample && <Tag label="Sample" tone="caution" />}
         </View>
       </Card>

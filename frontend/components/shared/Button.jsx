@@ -8,6 +8,7 @@ const VARIANTS = {
   secondary: { ink: colors.deep, backgroundColor: colors.tint },
   danger: { ink: colors.dangerText, backgroundColor: colors.dangerTint },
   quiet: { ink: colors.deep },
+  quietDanger: { ink: colors.dangerText },
 };
 
 export default function Button({

@@ -13,7 +13,7 @@ export default function Row({
   children,
   ...props
 }) {
-  const Frame = onPress ? Touchable : View;
+  const Frame = onPress || props.href ? Touchable : View;
   return (
     <Frame onPress={onPress} style={styles.row} {...props}>
       <Icon name={icon} color={danger ? colors.dangerText : colors.primary} />

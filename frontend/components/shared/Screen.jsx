@@ -7,6 +7,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, size, space, type } from "@/constants/theme";
+import Footer from "./Footer";
 import Frame from "./Frame";
 import IconButton from "./IconButton";
 
@@ -59,16 +60,7 @@ export default function Screen({
         ) : (
           children
         )}
-        {footer ? (
-          <View
-            style={[
-              styles.footer,
-              { paddingBottom: Math.max(insets.bottom, space.md) },
-            ]}
-          >
-            <View style={styles.footerColumn}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </Frame>
   );
@@ -86,10 +78,4 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.xl,
   },
-  footer: {
-    paddingTop: space.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  footerColumn: { ...column, gap: space.sm },
 });

@@ -1,6 +1,5 @@
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -9,28 +8,36 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, radius, size, space, type } from "@/constants/theme";
+import useIsWide from "@/hooks/useIsWide";
+import Cover from "./Cover";
 import IconButton from "./IconButton";
 
-/** A panel from the foot of the screen. */
+/** A panel from the foot of the screen, or in the middle of a wide window. */
 export default function Sheet({ visible = true, title, onClose, children }) {
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <Cover transparent label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isWide && styles.centered]}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={[styles.outside, { minHeight: insets.top + space.xl }]}
+          style={StyleSheet.absoluteFill}
         />
         <View
-          style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }]}
+          style={[
+            styles.sheet,
+            {
+              marginTop: insets.top + space.xl,
+              paddingBottom: insets.bottom + space.lg,
+            },
+            isWide && styles.dialog,
+          ]}
         >
           <View style={styles.header}>
             <Text role="heading" aria-level={2} style={styles.title}>
@@ -52,13 +59,13 @@ export default function Sheet({ visible = true, title, onClose, children }) {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Cover>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  outside: { flexGrow: 1 },
+  scrim: { flex: 1, justifyContent: "flex-end", backgroundColor: colors.scrim },
+  centered: { justifyContent: "center" },
   sheet: {
     flexShrink: 1,
     width: "100%",
@@ -67,6 +74,11 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.ground,
+  },
+  dialog: {
+    marginBottom: space.xl,
+    paddingBottom: space.xl,
+    borderRadius: radius.sheet,
   },
   header: {
     flexDirection: "row",

@@ -1,5 +1,12 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, Text, View } from "react-native";
+import {
+  AccessibilityInfo,
+  ScrollView,
+  StyleSheet,
+  Text,
+  View,
+  useWindowDimensions,
+} from "react-native";
 import { colors, radius, shadow, space, tones, type } from "@/constants/theme";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
@@ -7,6 +14,8 @@ import Touchable from "./Touchable";
 
 const BRIEF_MS = 4000;
 const NOTICE_MS = 10_000;
+const MS_A_LETTER = 60;
+const MOST_OF_WINDOW = 0.4;
 
 const ICONS = {
   info: "notifications-outline",
@@ -14,45 +23,49 @@ const ICONS = {
   danger: "alert-circle-outline",
 };
 
-/** A passing message. One about a ride stays longer, and opens that ride. */
-export default function Toast({ toast, onOpen, onHide }) {
-  const { id, title, text, rideId, tone = "info" } = toast;
+/** A passing message, which stays long enough to be read. A notice's opens its ride. */
+export default function Toast({ toast, onShown, onOpen, onHide }) {
+  const { title, text, tone = "info" } = toast;
+  const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(
-      [title, text].filter(Boolean).join(". "),
+    const words = [toast.title, toast.text].filter(Boolean).join(". ");
+    AccessibilityInfo.announceForAccessibility(words);
+    onShown(toast);
+    const timer = setTimeout(
+      () => onHide(toast),
+      Math.max(toast.notice ? NOTICE_MS : BRIEF_MS, words.length * MS_A_LETTER),
     );
-    const timer = setTimeout(() => onHide(id), rideId ? NOTICE_MS : BRIEF_MS);
     return () => clearTimeout(timer);
-  }, [id, title, text, rideId, onHide]);
+  }, [toast, onShown, onHide]);
 
   function open() {
-    onHide(id);
-    if (rideId) onOpen(toast);
+    onHide(toast);
+    onOpen(toast);
   }
 
   return (
     <View role="alert" style={styles.toast}>
-      <Touchable onPress={open} style={styles.message}>
-        <Icon
-          name={ICONS[tone]}
-          size={22}
-          color={tones[tone].backgroundColor}
-        />
-        <View style={styles.words}>
-          {title ? (
-            <Text numberOfLines={2} style={[type.label, styles.ink]}>
-              {title}
-            </Text>
-          ) : null}
-          <Text style={[type.detail, styles.ink]}>{text}</Text>
-        </View>
-      </Touchable>
+      <ScrollView style={{ maxHeight }}>
+        <Touchable onPress={open} style={styles.message}>
+          <Icon name={ICONS[tone]} color={tones[tone].backgroundColor} />
+          <View style={styles.words}>
+            {title ? (
+              <Text style={[type.label, styles.ink]}>{title}</Text>
+            ) : null}
+            {text.split("\n").map((line, index) => (
+              <Text key={index} style={[type.detail, styles.ink]}>
+                {line}
+              </Text>
+            ))}
+          </View>
+        </Touchable>
+      </ScrollView>
       <IconButton
         icon="close"
         label="Dismiss"
         color={colors.border}
-        onPress={() => onHide(id)}
+        onPress={() => onHide(toast)}
       />
     </View>
   );
@@ -61,19 +74,16 @@ export default function Toast({ toast, onOpen, onHide }) {
 const styles = StyleSheet.create({
   toast: {
     flexDirection: "row",
-    alignItems: "center",
     borderRadius: radius.card,
     backgroundColor: colors.slate,
     ...shadow.raised,
   },
   message: {
-    flex: 1,
     flexDirection: "row",
-    alignItems: "center",
     gap: space.md,
     padding: space.md,
     paddingRight: 0,
   },
-  words: { flex: 1 },
+  words: { flex: 1, gap: space.xs },
   ink: { color: colors.ground },
 });

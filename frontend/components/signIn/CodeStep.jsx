@@ -10,9 +10,17 @@ const codeSchema = Joi.string()
   .replace(/\s/g, "")
   .messages({ "string.empty": "Enter the code from the e-mail" });
 
+/** The usual code. The long one, for an address under attack, waits for Continue. */
+const isComplete = (typed) => /^\s*(\d\s*){6}$/.test(typed);
+
 /** `mailed` is false on a server with no mail set up, which prints the code instead. */
 export default function CodeStep({ email, mailed, onSubmit, onResend }) {
-  const { field, busy, submit } = useFieldForm(codeSchema, onSubmit);
+  const { field, busy, submit } = useFieldForm(
+    codeSchema,
+    onSubmit,
+    "",
+    isComplete,
+  );
   return (
     <>
       {!mailed && (
@@ -24,7 +32,7 @@ export default function CodeStep({ email, mailed, onSubmit, onResend }) {
       <TextField
         {...field}
         label="Code"
-        hint={`For ${email}. It works for 10 minutes.`}
+        hint={`For ${email}. A code works for 10 minutes. If no new one comes, the last may still work.`}
         inputMode="numeric"
         autoComplete="one-time-code"
         enterKeyHint="done"

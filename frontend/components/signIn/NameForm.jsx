@@ -14,7 +14,7 @@ export default function NameForm({ name, onSubmit }) {
       <TextField
         {...field}
         label="Display name"
-        hint="Anyone who opens your rides in the app sees it, guests too. The public link never shows it."
+        hint="Anyone who opens a ride that you post or join can see it, guests too."
         autoComplete="nickname"
         autoCapitalize="words"
         enterKeyHint="done"

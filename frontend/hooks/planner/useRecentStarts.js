@@ -1,22 +1,20 @@
-import { useEffect } from "react";
 import { isInBounds, isSamePlace, toMillis } from "#rules";
-import useRides from "@/hooks/useRides";
-import { loadMyRides, useMyRidesStore } from "@/stores/myRides";
 import { useRegionStore } from "@/stores/region";
+import { useRidesStore } from "@/stores/rides";
+import { useSessionStore } from "@/stores/session";
 
 const MOST = 5;
 
 /** Where the rider's own rides in this region started, the latest posted first. */
 export default function useRecentStarts() {
-  const ids = useMyRidesStore((state) => state.lists?.posted);
+  const byId = useRidesStore((state) => state.byId);
+  const riderId = useSessionStore((state) => state.user?.id);
   const region = useRegionStore((state) => state.region);
-  // Without them, From is an ordinary search.
-  useEffect(() => void loadMyRides().catch(() => {}), []);
 
   const starts = [];
-  const latestFirst = useRides(ids).sort(
-    (a, b) => toMillis(b.createdAt) - toMillis(a.createdAt),
-  );
+  const latestFirst = Object.values(byId)
+    .filter((ride) => ride.organizerId === riderId)
+    .sort((a, b) => toMillis(b.createdAt) - toMillis(a.createdAt));
   for (const { startPoint } of latestFirst) {
     if (starts.length === MOST) break;
     const isOffered = starts.some((other) => isSamePlace(other, startPoint));

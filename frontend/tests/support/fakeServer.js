@@ -6,11 +6,11 @@ const FAKE_API = pathToFileURL(
   require.resolve("../../../backend/tests/support/fakeApi.js"),
 );
 
-/** The in-memory API in a process of its own, since this one imitates a phone. */
-export async function startFakeServer() {
+/** The in-memory API in a process of its own, since this one imitates a phone. Its clock stands at `time`. */
+export async function startFakeServer(time = Date.now()) {
   const program = `
     import { startFakeApi } from "${FAKE_API}";
-    console.log((await startFakeApi()).url);
+    console.log((await startFakeApi({ clock: { now: () => ${time} } })).url);
     process.stdin.resume().on("end", () => process.exit());`;
   const child = spawn(
     process.execPath,

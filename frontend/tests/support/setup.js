@@ -22,7 +22,8 @@ jest.mock("expo-constants", () => ({
   },
 }));
 jest.mock("expo-localization", () => ({
-  getLocales: () => [{ languageTag: "en-IE" }],
+  getLocales: jest.fn(() => [{ languageTag: "en-IE" }]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
 }));
 jest.mock("expo-crypto", () => ({
   getRandomBytes: require("node:crypto").randomBytes,

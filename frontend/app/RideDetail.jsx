@@ -1,0 +1,177 @@
+import { selectionAsync } from "expo-haptics";
+import { useEffect, useState } from "react";
+import { isLive, isUpcoming, newsOf, progressOf } from "#rules";
+import Attendees from "@/components/detail/Attendees";
+import CancelSheet from "@/components/detail/CancelSheet";
+import LinkCard from "@/components/detail/LinkCard";
+import MeetingPoint from "@/components/detail/MeetingPoint";
+import MessageSheet from "@/components/detail/MessageSheet";
+import NavigationChooser from "@/components/detail/NavigationChooser";
+import OrganizerActions from "@/components/detail/OrganizerActions";
+import RideBanners from "@/components/detail/RideBanners";
+import RideDay from "@/components/detail/RideDay";
+import RideHeading from "@/components/detail/RideHeading";
+import RideMap from "@/components/detail/RideMap";
+import RideNews from "@/components/detail/RideNews";
+import RouteOverview from "@/components/detail/RouteOverview";
+import RsvpBar from "@/components/detail/RsvpBar";
+import Banner from "@/components/shared/Banner";
+import Button from "@/components/shared/Button";
+import IconButton from "@/components/shared/IconButton";
+import SavedBanner from "@/components/shared/SavedBanner";
+import Screen from "@/components/shared/Screen";
+import { READER } from "@/config/reader";
+import useOpenPlanner from "@/hooks/planner/useOpenPlanner";
+import useIsWide from "@/hooks/useIsWide";
+import { ifOnline, useNetworkStore } from "@/stores/network";
+import { offerNotifications } from "@/stores/notices";
+import { useRegionStore } from "@/stores/region";
+import {
+  cancelRide,
+  messageRiders,
+  withWholeRide,
+  isWholeRide,
+} from "@/stores/rides";
+import { setRsvp } from "@/stores/rsvp";
+import { copyLink, sendGpx, shareRide, shareUpdate } from "@/stores/sharing";
+import { showToast } from "@/stores/toast";
+
+/** Ride detail, once there is a ride to show. `onTold` is called when its riders have been sent news. */
+export default function RideDetail(props) {
+  const { frame, ride, rider, going, now, status, offerUpdate, onTold } = props;
+  const [sheet, setSheet] = useState(null);
+  const region = useRegionStore((state) => state.region);
+  const online = useNetworkStore((state) => state.online);
+  const isWide = useIsWide();
+  const planner = useOpenPlanner();
+  const organizing = ride.organizerId === rider?.id;
+  const upcoming = isUpcoming(ride, now);
+  const progress = progressOf(ride, now, READER);
+  const news = isLive(ride, now) ? newsOf(ride, READER) : [];
+  const isLoading = online && !status.error;
+  const hasMap = isWholeRide(ride) || isLoading;
+  const expectsNews = (going || organizing) && upcoming;
+
+  useEffect(() => {
+    if (expectsNews) offerNotifications();
+  }, [expectsNews]);
+
+  const openSheet = (name) => () => ifOnline(() => setSheet(name));
+  const closeSheet = () => setSheet(null);
+  const openPlanner = (open) => () => ifOnline(() => withWholeRide(ride, open));
+
+  function rsvp(wanted) {
+    selectionAsync().catch(() => {});
+    setRsvp({ id: ride.id }, wanted);
+  }
+
+  async function cancel(reason) {
+    await cancelRide(ride.id, reason);
+    closeSheet();
+    onTold();
+  }
+
+  async function sendMessage(message) {
+    await messageRiders(ride.id, message);
+    closeSheet();
+    showToast({ text: "Message sent", tone: "success" });
+    onTold();
+  }
+
+  const footer = organizing ? (
+    <OrganizerActions
+      ride={ride}
+      now={now}
+      onEdit={openPlanner(planner.edit)}
+      onCancel={openSheet("cancel")}
+      onShare={() => shareRide(ride)}
+    />
+  ) : (
+    <RsvpBar
+      goingCount={ride.goingCount}
+      going={going}
+      isClosed={!upcoming}
+      isChecking={isLoading || status.refreshing}
+      onRsvp={rsvp}
+      onCheck={() => ifOnline(status.refresh)}
+    />
+  );
+
+  return (
+    <Screen
+      {...frame}
+      action={
+        !organizing && (
+          <IconButton
+            icon="share-outline"
+            label="Share"
+            onPress={() => shareRide(ride)}
+          />
+        )
+      }
+      map={
+        isWide && hasMap && <RideMap ride={ride} region={region} interactive />
+      }
+      footer={footer}
+    >
+      <SavedBanner
+        online={online}
+        error={status.error}
+        onRetry={status.refresh}
+      />
+      {organizing && offerUpdate ? (
+        <Banner
+          icon="chatbubbles-outline"
+          text="Let the club's chat know"
+          actionLabel="Share update"
+          onAction={() => shareUpdate(ride)}
+        />
+      ) : null}
+      <RideBanners ride={ride} now={now} />
+      <RideHeading ride={ride} now={now} />
+      {news.length > 0 && <RideNews ride={ride} news={news} now={now} />}
+      {organizing && upcoming && (
+        <Button
+          label="Message riders"
+          icon="chatbubble-ellipses-outline"
+          variant="secondary"
+          compact
+          onPress={openSheet("message")}
+        />
+      )}
+      <MeetingPoint ride={ride} progress={progress} />
+      {!isWide && hasMap && <RouteOverview ride={ride} region={region} />}
+      <RideDay ride={ride} progress={progress} />
+      <Attendees ride={ride} riderId={rider?.id} />
+      {!ride.canceledAt && (
+        <NavigationChooser
+          ride={ride}
+          onSendGpx={(url) => sendGpx(ride, url)}
+        />
+      )}
+      <LinkCard
+        ride={ride}
+        organizing={organizing}
+        onShareUpdate={news.length > 0 && (() => shareUpdate(ride))}
+        onCopy={() => copyLink(ride.shareUrl)}
+      />
+      <Button
+        label="Ride this again"
+        icon="repeat-outline"
+        variant="secondary"
+        onPress={openPlanner(planner.rideAgain)}
+      />
+      <MessageSheet
+        visible={organizing && sheet === "message"}
+        goingCount={ride.goingCount}
+        onSend={sendMessage}
+        onClose={closeSheet}
+      />
+      <CancelSheet
+        visible={organizing && sheet === "cancel"}
+        onCancelRide={cancel}
+        onClose={closeSheet}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { Modal } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space } from "@/constants/theme";
+import { useCover } from "@/hooks/useToasts";
+import TapShield from "./TapShield";
+import ToastStack from "./ToastStack";
+
+/** A modal. It would hide the toasts, so it draws them itself. */
+export default function Cover({ label, transparent, onClose, children }) {
+  const cover = useCover();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent={transparent}
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+      <TapShield />
+      <ToastStack cover={cover} place={{ top: insets.top + space.sm }} />
+    </Modal>
+  );
+}

@@ -1,0 +1,10 @@
+import { platformOf } from "#rules";
+
+export const MAPS_PLATFORM = platformOf(navigator.userAgent);
+
+/** A real anchor, which can be copied. A new tab keeps the app where it was. */
+export const linkTo = (url) => ({
+  role: "link",
+  href: url,
+  hrefAttrs: { target: "_blank", rel: "noopener noreferrer" },
+});

@@ -1,0 +1,25 @@
+import Joi from "joi";
+import { MINUTE } from "#rules";
+import { takeStored } from "@/platform/storage";
+import { setRsvp } from "./rsvp";
+import { showToast } from "./toast";
+
+/** The public page writes this as "Join this ride" is tapped. No address can. */
+const KEY = "joinIntent";
+/** Long enough for the app to load over a poor link. */
+const LIFE_MS = 2 * MINUTE;
+
+const intentSchema = Joi.object({
+  slug: Joi.string().required(),
+  at: Joi.number().required(),
+});
+
+/** Spends the intent, and joins if it is a fresh one for the ride that the app opened on. */
+export async function followJoinIntent(slug) {
+  const intent = await takeStored(KEY, intentSchema);
+  if (!intent || intent.slug !== slug) return;
+  if (Math.abs(Date.now() - intent.at) > LIFE_MS) return;
+  if (await setRsvp({ slug }, true)) {
+    showToast({ text: "You're going", tone: "success" });
+  }
+}

@@ -8,7 +8,8 @@ import { formatDistanceParts } from "./format.js";
  * @property {string} appleUrl
  * @property {number} fromMeters
  * @property {number} toMeters
- * @property {?string} endsAt The stop or the town where it ends.
+ * @property {string} [endsAt] The stop where it ends.
+ * @property {string} [endsNear] Otherwise, the town that it ends near.
  */
 
 /**
@@ -23,6 +24,11 @@ import { formatDistanceParts } from "./format.js";
 
 export const NAVIGATION_QUESTION = "How do you navigate?";
 
+function endText({ endsAt, endsNear }) {
+  if (endsAt) return ` to ${endsAt}`;
+  return endsNear ? `, ends near ${endsNear}` : "";
+}
+
 function mapsWay({ id, label, field, needs = "" }, mapsLinks, reader) {
   const count = mapsLinks?.length;
   const distances = formatDistanceParts(
@@ -31,7 +37,7 @@ function mapsWay({ id, label, field, needs = "" }, mapsLinks, reader) {
   );
   const linkOf = (part, i) => ({
     label: count > 1 ? `Part ${i + 1} of ${count}` : `Open in ${label}`,
-    detail: part.endsAt ? `${distances[i]} to ${part.endsAt}` : distances[i],
+    detail: distances[i] + endText(part),
     url: part[field],
   });
   const steps =
@@ -88,7 +94,7 @@ export function waysToNavigateOf({ shareUrl, mapsLinks }, reader) {
     },
     {
       id: "phoneApp",
-      label: "OsmAnd or another phone app",
+      label: "Phone app, like OsmAnd",
       howTo:
         "Open the file with the app. In OsmAnd, go to Navigation, Settings, Follow track.",
       links: track,

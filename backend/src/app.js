@@ -1,6 +1,7 @@
 import express from "express";
 import * as apiDocs from "./apiDocs.js";
 import errorHandler from "./middleware/errorHandler.js";
+import forgiveLinks from "./middleware/forgiveLinks.js";
 import headers from "./middleware/headers.js";
 import logRequests from "./middleware/logging.js";
 import tuneReplies from "./middleware/replies.js";
@@ -52,7 +53,7 @@ export default function createApp(deps) {
   tuneReplies(app);
 
   if (config.logLevel === "http") app.use(logRequests(logger));
-  app.use(headers(config));
+  app.use(headers(config), forgiveLinks);
 
   // One flat list: Express spends a turn of the event loop on each nested
   // router that a request passes through unanswered.

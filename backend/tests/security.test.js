@@ -194,7 +194,8 @@ describe("Rate limits", () => {
     expect((await server.guest.get("/public/rides/0000000000")).status).toBe(
       429,
     );
-    expect((await open(rider, shareSlug)).status).toBe(200);
+    expect((await open(server.guest, shareSlug)).status).toBe(200);
+    expect((await open(rider, 0)).status).toBe(404);
   });
 
   test.each([

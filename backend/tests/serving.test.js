@@ -104,7 +104,7 @@ describe("/api-docs", () => {
       (each) => !OPERATIONS[`${each.method} ${each.path}`],
     );
     for (const each of leftOut)
-      expect(each.path).toMatch(/^\/(map|share|r|\.well-known)\//);
+      expect(each.path).toMatch(/^\/(map|share|r|p|\.well-known)\//);
   });
 
   test("takes its inputs from the validators", async () => {

@@ -107,12 +107,12 @@ describe("the ways to navigate", () => {
         appleUrl: "a2",
         fromMeters: 16_900,
         toMeters: 33_800,
-        endsAt: null,
+        endsNear: "Sulby",
       },
     ];
     expect(linksOf(parts, readerOf("en-GB")).apple).toEqual([
       { label: "Part 1 of 2", detail: "11 mi to Peel", url: "a1" },
-      { label: "Part 2 of 2", detail: "10 mi", url: "a2" },
+      { label: "Part 2 of 2", detail: "10 mi, ends near Sulby", url: "a2" },
     ]);
     expect(linksOf(parts.slice(0, 1)).google).toEqual([
       { label: "Open in Google Maps", detail: "17 km to Peel", url: "g1" },

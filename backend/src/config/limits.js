@@ -22,7 +22,8 @@ export const RATE_LIMITS = {
   gpx: per(MINUTE, 20),
   search: per(MINUTE, 600),
   tile: per(MINUTE, 6000),
-  page: per(MINUTE, 1200),
+  // An open tab asks three times a minute.
+  page: per(MINUTE, 6000),
   pageMiss: per(10 * MINUTE, 60),
   picture: per(MINUTE, 300),
 };

@@ -9,6 +9,19 @@ const position = ({ lat, lng }) =>
 
 const element = (tag, text) => text && markup`<${tag}>${text}</${tag}>`;
 
+/** Units file points by name, so a second "Peel" becomes "Peel (2)". */
+function namedApart(points) {
+  const taken = new Set();
+  return points.map((point) => {
+    let { name } = point;
+    for (let count = 2; name && taken.has(name.toLowerCase()); count++) {
+      name = `${point.name} (${count})`;
+    }
+    taken.add(name?.toLowerCase());
+    return { ...point, name };
+  });
+}
+
 const metadata = ({ name, summary, link, time }) => markup`<metadata>
   <name>${name}</name>
   <desc>${summary && `${summary}. `}Route data ${MAP_CREDIT}</desc>
@@ -26,7 +39,7 @@ const routePoint = (point) =>
 const route = ({ name, routePoints }) => markup`<rte>
   <name>${name}</name>
   <extensions><trp:Trip><trp:TransportationMode>Motorcycling</trp:TransportationMode></trp:Trip></extensions>
-  ${routePoints.map(routePoint)}</rte>\n`;
+  ${namedApart(routePoints).map(routePoint)}</rte>\n`;
 
 const track = ({ name, line }) => markup`<trk>
   <name>${name}</name>
@@ -41,5 +54,5 @@ const track = ({ name, line }) => markup`<trk>
 export default function gpxOf(file) {
   return String(markup`<?xml version="1.0" encoding="UTF-8"?>
   <gpx version="1.1" creator="${PRODUCT_NAME}" xmlns="http://www.topografix.com/GPX/1/1" xmlns:trp="http://www.garmin.com/xmlschemas/TripExtensions/v1">
-  ${[metadata(file), file.waypoints.map(waypoint), file.routePoints && route(file), track(file)]}</gpx>\n`);
+  ${[metadata(file), namedApart(file.waypoints).map(waypoint), file.routePoints && route(file), track(file)]}</gpx>\n`);
 }

@@ -32,28 +32,32 @@ export default function createRateLimiter({ enabled, identify }) {
     return user ? user.id : ipKeyGenerator(req.ip ?? "");
   }
 
-  const countCalls = (store, limit) => async (req, res, next) => {
-    const { totalHits, resetTime } = await store.increment(await callerOf(req));
-    next(totalHits > limit ? tooMany(res, resetTime) : undefined);
-  };
-
-  const countMisses = (store, limit) => async (req, res, next) => {
-    const caller = await callerOf(req);
-    const misses = await store.get(caller);
-    if (misses?.totalHits >= limit && misses.resetTime > Date.now()) {
-      throw tooMany(res, misses.resetTime);
-    }
-    res.on("finish", () => res.statusCode === 404 && store.increment(caller));
-    next();
-  };
+  /** Counts a call, and gives the refusal for it once its kind's limit is passed. */
+  async function count(kind, req, res) {
+    const { totalHits, resetTime } = await storeOf(kind).increment(
+      await callerOf(req),
+    );
+    return totalHits > RATE_LIMITS[kind].limit
+      ? tooMany(res, resetTime)
+      : undefined;
+  }
 
   return {
-    limit(kind) {
-      const { limit } = RATE_LIMITS[kind];
-      if (!enabled) return (_req, _res, next) => next();
-      const count = kind === "pageMiss" ? countMisses : countCalls;
-      return count(storeOf(kind), limit);
+    limit: (kind) =>
+      enabled
+        ? async (req, res, next) => next(await count(kind, req, res))
+        : (_req, _res, next) => next(),
+
+    /**
+     * Goes after a handler that takes a link's slug. Only a miss is ever refused
+     * for missing too often, so a good link opens whatever its neighbours tried.
+     */
+    async countMisses(error, req, res, next) {
+      const refusal =
+        enabled && error.status === 404 && (await count("pageMiss", req, res));
+      next(refusal ? Object.assign(refusal, { cause: error }) : error);
     },
+
     close: () => stores.forEach((store) => store.shutdown()),
   };
 }

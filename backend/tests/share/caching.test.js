@@ -1,19 +1,16 @@
 import { jest } from "@jest/globals";
-import createShareService from "../../src/modules/share/services.js";
-import { KICKOFF, SLUG, emptyMap, rideOf } from "./fixtures.js";
+import { pinsByShape } from "../../src/modules/fitting/services.js";
+import { waitFor } from "../support/waitFor.js";
+import { PLACES, SLUG, emptyMap, rideOf, shareOf } from "./fixtures.js";
 
 const READER = { units: "km", platform: "web" };
 
 let share;
 
-function start(rides) {
+function start(rides, others) {
   const map = emptyMap();
   jest.spyOn(map, "tile");
-  share = createShareService({
-    rides: { stampOf: async () => "1", ...rides },
-    map,
-    clock: { now: () => KICKOFF },
-  });
+  share = shareOf({ rides, map, ...others });
   return map;
 }
 afterEach(() => share.close());
@@ -24,9 +21,9 @@ it("reads a ride and draws its picture once, however many ask at once", async ()
   const findBySlug = jest.fn(async () => rideOf());
   const map = start({ findBySlug });
   const pictures = await Promise.all(
-    times(200, () => share.picture(SLUG, "preview")),
+    times(200, () => share.ride.picture(SLUG, "preview")),
   );
-  await share.picture(SLUG, "preview");
+  await share.ride.picture(SLUG, "preview");
   expect(new Set(pictures.map(({ bytes }) => bytes)).size).toBe(1);
   expect(findBySlug).toHaveBeenCalledTimes(1);
   const tiles = map.tile.mock.calls.map(String);
@@ -37,21 +34,25 @@ it("sheds a flood of pictures, while the page keeps answering", async () => {
   start({ findBySlug: async (title) => rideOf({ title }) });
   let drawn = 0;
   const flood = Promise.allSettled(
-    times(60, (i) => share.picture(`Ride ${i}`, "preview").then(() => drawn++)),
+    times(60, (i) =>
+      share.ride.picture(`Ride ${i}`, "preview").then(() => drawn++),
+    ),
   );
-  expect(String((await share.page("Calm", READER)).plain)).toContain("Calm");
+  expect(String((await share.ride.page("Calm", READER)).plain)).toContain(
+    "Calm",
+  );
   expect(drawn).toBe(0);
 
   const refused = (await flood).filter(({ reason }) => reason?.status === 503);
   expect([drawn, refused.length]).toEqual([25, 35]);
-  await expect(share.picture("Ride 59", "preview")).resolves.toBeDefined();
+  await expect(share.ride.picture("Ride 59", "preview")).resolves.toBeDefined();
 });
 
 it("draws again after a picture failed", async () => {
   const map = start({ findBySlug: async () => rideOf() });
   map.tile.mockReturnValueOnce(Buffer.from("not a tile"));
-  await expect(share.picture(SLUG, "map")).rejects.toBeDefined();
-  await expect(share.picture(SLUG, "map")).resolves.toBeDefined();
+  await expect(share.ride.picture(SLUG, "map")).rejects.toBeDefined();
+  await expect(share.ride.picture(SLUG, "map")).resolves.toBeDefined();
 });
 
 it("keeps no count that changed while the ride was being read", async () => {
@@ -61,9 +62,67 @@ it("keeps no count that changed while the ride was being read", async () => {
     rideOf({ goingCount: ++goingCount }),
   );
   start({ stampOf: async () => String(goingCount), findBySlug });
-  await share.page(SLUG, READER);
+  await share.ride.page(SLUG, READER);
   goingCount = 1;
-  expect(String((await share.page(SLUG, READER)).plain)).toContain(
+  expect(String((await share.ride.page(SLUG, READER)).plain)).toContain(
     "<b>1</b> going",
   );
+});
+
+describe("the points for other people's routers", () => {
+  let ride, pinsOf;
+  beforeEach(() => {
+    ride = rideOf();
+    pinsOf = jest.fn(async (input) => pinsByShape(input));
+    start(
+      { stampOf: async () => ride.revision, findBySlug: async () => ride },
+      { fitting: { pinsOf } },
+    );
+  });
+  const pageNow = async (openWay) =>
+    String((await share.ride.page(SLUG, READER, openWay)).plain);
+
+  it("are worked out once for a line, through edits that leave it alone", async () => {
+    await Promise.all(times(20, () => share.ride.publicRide(SLUG)));
+    const closure = {
+      kind: "closed",
+      distanceMeters: 9,
+      fromIndex: 1,
+      toIndex: 2,
+    };
+    ride = rideOf({
+      revision: 2,
+      title: "Other",
+      goingCount: 9,
+      warnings: [closure],
+    });
+    await share.ride.download(SLUG, "garmin");
+    expect(await pageNow()).toContain("&amp;origin=");
+    expect(pinsOf).toHaveBeenCalledTimes(1);
+
+    ride = rideOf({ revision: 3, places: [PLACES.peel, PLACES.ramsey] });
+    expect(await pageNow("google")).toContain(
+      "&amp;origin=54.22210%2C-4.69120",
+    );
+    expect(pinsOf).toHaveBeenCalledTimes(2);
+  });
+
+  it("don't hold up the first view, which links to them, and are on a later one", async () => {
+    expect(await pageNow()).toContain(`href="/r/${SLUG}/apple#apple"`);
+    expect(pinsOf).not.toHaveBeenCalled();
+    await waitFor(async () => (await pageNow()).includes("&amp;origin="));
+    expect(await pageNow()).not.toContain("Get the links");
+  });
+
+  it("are worked out again after a busy engine's stopgap", async () => {
+    pinsOf.mockImplementationOnce(async (input) => ({
+      ...pinsByShape(input),
+      mapsParts: [],
+      basis: "busy",
+    }));
+    const linksNow = async () =>
+      JSON.parse((await share.ride.publicRide(SLUG)).plain).mapsLinks;
+    expect(await linksNow()).toEqual([]);
+    expect(await linksNow()).not.toEqual([]);
+  });
 });

@@ -1,6 +1,8 @@
 import { gzipSync } from "node:zlib";
 import { DAY, distancesAlong, encodePolyline, toIso } from "#rules";
 import { zoneOf } from "../../src/lib/timeZones.js";
+import { pinsByShape } from "../../src/modules/fitting/services.js";
+import createShareService from "../../src/modules/share/services.js";
 
 /** Sun 6 Jun 2027, 09:15 BST. */
 export const KICKOFF = Date.parse("2027-06-06T08:15:00Z");
@@ -67,6 +69,12 @@ export function rideOf({ places, pointsPerLeg = 200, ...fields } = {}) {
     distanceMeters: Math.round(along.at(-1)),
     durationSeconds: 1800 * legs.length,
     legs,
+    marks: places.map((_, i) => ({
+      lineIndex: i * pointsPerLeg,
+      meters: Math.round(along[i * pointsPerLeg]),
+    })),
+    cues: [],
+    host: null,
     warnings: [],
     fuelGaps: [],
     bendShare: 0.18,
@@ -83,6 +91,24 @@ export function rideOf({ places, pointsPerLeg = 200, ...fields } = {}) {
     ...fields,
   };
 }
+
+/** The share service with no server, around stand-ins for what it uses. */
+export const shareOf = ({ rides, now = KICKOFF, ...others }) =>
+  createShareService({
+    rides: { stampOf: async () => "1", ...rides },
+    map: emptyMap(),
+    places: { settlementAt: () => null },
+    fitting: { pinsOf: async (ride) => pinsByShape(ride) },
+    clock: { now: () => now },
+    ...others,
+  });
+
+/** What a reader sees of a page, on one line. */
+export const textOf = (html) =>
+  String(html)
+    .split("<body>")[1]
+    .replace(/<[^>]+>/g, "")
+    .replace(/\s+/g, " ");
 
 /** A map service whose region holds nothing. */
 export const emptyMap = () => ({

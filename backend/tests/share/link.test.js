@@ -8,9 +8,11 @@ import {
   removeDir,
   startTestServer,
 } from "../support/testServer.js";
-import { AWKWARD } from "./fixtures.js";
+import { AWKWARD, textOf } from "./fixtures.js";
 
 const UNKNOWN = "AbCdEfGh23";
+const LINE_FILES = ["roadbook", "route.gpx", "garmin.gpx", "drawing.json"];
+const FILES = [...LINE_FILES, "google", "ride.ics"];
 
 let server;
 let organizer;
@@ -130,15 +132,16 @@ describe("privacy", () => {
     const ride = await organizer.postRide({ requestId: "planted-request" });
     const rider = await server.signIn("Planted Rider");
     await rider.join(ride);
+    const page = await bodyOf(organizer.put("/me/page", { title: "Club" }));
     await bodyOf(organizer.patch(`/rides/${ride.id}`, { notes: "Full tanks" }));
     const urls = [
       `${server.url}/public/rides/${ride.shareSlug}`,
-      ...["", "/route.gpx", "/garmin.gpx", "/ride.ics", "/drawing.json"].map(
-        (file) => ride.shareUrl + file,
-      ),
+      ride.shareUrl,
+      ...FILES.map((file) => `${ride.shareUrl}/${file}`),
       ...pictureUrlsIn(await pageOf(ride)),
     ];
     const secrets = [
+      page.url.slice(-10),
       ride.id,
       organizer.id,
       organizer.email,
@@ -232,17 +235,90 @@ it("tells iOS to open ride links, but not their files, in the app", async () => 
   ]);
 });
 
+it("forgives the punctuation that a sentence leaves on a link", async () => {
+  const { shareSlug } = await organizer.postRide();
+  const page = await bodyOf(organizer.put("/me/page", { title: "Club" }));
+  for (const path of [
+    `/r/${shareSlug}`,
+    `/r/${shareSlug}/roadbook`,
+    `/public/rides/${shareSlug}`,
+    `/rides/by-slug/${shareSlug}`,
+    new URL(page.url).pathname,
+  ]) {
+    for (const ending of [".", "),", "”", "%", "!?"]) {
+      const { status } = await server.guest.get(path + ending);
+      expect([path, ending, status]).toEqual([path, ending, 200]);
+    }
+  }
+});
+
+it("tells a signed-in reader their own part in a ride, and nobody else's", async () => {
+  const ride = await organizer.postRide();
+  const [rider, other] = [await server.signIn(), await server.signIn()];
+  const roleOf = async (client, slug = ride.shareSlug) =>
+    (await bodyOf(client.get(`/me/role/${slug}`))).role;
+  await rider.join(ride);
+  expect(
+    await Promise.all([organizer, rider, other].map((each) => roleOf(each))),
+  ).toEqual(["organizer", "going", null]);
+  await rider.leave(ride);
+  expect([await roleOf(rider), await roleOf(rider, UNKNOWN)]).toEqual([
+    null,
+    null,
+  ]);
+});
+
+it("offers nothing that is gone, once the organizer's account is", async () => {
+  const leaver = await server.signIn();
+  const ride = await leaver.postRide({ notes: "Ring me", meetMinutes: 15 });
+  await bodyOf(leaver.delete("/me"));
+  const html = await pageOf(ride);
+  expect(textOf(html)).toMatch(/This ride was canceled.*deleted their account/);
+  expect(html).not.toMatch(
+    /Ring me|Douglas|Timetable|Join this|Navigate|Back about|<img/,
+  );
+  const offered = [...html.matchAll(/href="(\/r\/[^"]+)"/g)].map(
+    ([, path]) => path,
+  );
+  expect(offered).toEqual([`${pathOf(ride)}/ride.ics`]);
+  expect(await bodyOf(server.guest.get(offered[0]))).toContain("CANCELLED");
+  for (const file of LINE_FILES) {
+    expect((await server.guest.get(`${pathOf(ride)}/${file}`)).status).toBe(
+      404,
+    );
+  }
+  expect(
+    await bodyOf(server.guest.get(`/public/rides/${ride.shareSlug}`)),
+  ).toMatchObject({ cues: [], mapsLinks: [], host: null });
+});
+
 describe("a link that leads nowhere", () => {
   it.each([
     `/r/${UNKNOWN}`,
     "/r/%00",
+    "/r",
+    "/r/",
+    "/r/%E0%A4%A",
+    "/r/AbCd",
+    `/r/${UNKNOWN}/no/such/thing`,
+    `/r/${UNKNOWN}/roadbook`,
     `/r/${UNKNOWN}/route.gpx`,
     `/r/${UNKNOWN}/preview.1.jpg`,
     `/public/rides/${UNKNOWN}`,
   ])("%s is a 404", async (path) => {
-    const { status, body } = await server.guest.get(path);
+    const { status, headers, body } = await server.guest.get(path);
     expect(status).toBe(404);
+    expect(headers.get("content-type")).toContain(
+      path.startsWith("/r") ? "text/html" : "application/json",
+    );
     expect(JSON.stringify(body)).toContain("Ride not found");
+  });
+
+  it("leads back to the ride, from under a good link", async () => {
+    const path = pathOf(await organizer.postRide());
+    const { status, body } = await server.guest.get(`${path}/roadb`);
+    expect(status).toBe(404);
+    expect(body).toContain(`href="${path}"`);
   });
 
   it("is a 503 when the database is at fault, and recovers", async () => {
@@ -287,16 +363,30 @@ describe("with a second server on the same data", () => {
     expect(status).toBe(404);
   });
 
-  it("throttles misses, whichever address they come by", async () => {
-    const paths = [
-      `/r/${UNKNOWN}`,
-      `/public/rides/${UNKNOWN}`,
-      `/r/${UNKNOWN}/map.1.webp`,
+  it("throttles misses, whichever address they come by, and still opens every good link", async () => {
+    const author = await pair[0].signIn();
+    const { shareSlug } = await author.postRide();
+    const { url } = await bodyOf(author.put("/me/page", { title: "Club" }));
+    const pathsOf = (slug, pageSlug) => [
+      `/r/${slug}`,
+      `/r/${slug}/route.gpx`,
+      `/r/${slug}/map.1.webp`,
+      `/public/rides/${slug}`,
+      `/rides/by-slug/${slug}`,
+      `/p/${pageSlug}`,
+      `/p/${pageSlug}/rides.ics`,
     ];
+    const statusOf = async (path) => (await pair[0].guest.get(path)).status;
+    const bad = pathsOf(UNKNOWN, UNKNOWN);
     for (let i = 0; i < RATE_LIMITS.pageMiss.limit; i++) {
-      expect((await pair[0].guest.get(paths[i % 3])).status).toBe(404);
+      expect(await statusOf(bad[i % bad.length])).toBe(404);
     }
-    for (const path of paths)
-      expect((await pair[0].guest.get(path)).status).toBe(429);
+    for (const path of bad) expect(await statusOf(path)).toBe(429);
+    for (const path of pathsOf(shareSlug, url.slice(-10))) {
+      expect(await statusOf(path)).toBe(200);
+    }
+    const { body, headers } = await pair[0].guest.get(bad[0]);
+    expect(body).toContain("Ride not found");
+    expect(Number(headers.get("retry-after"))).toBeGreaterThan(0);
   });
 });

@@ -1,28 +1,26 @@
-import { DAY, HOUR, MINUTE, toIso } from "#rules";
-import createShareService from "../../src/modules/share/services.js";
-import { KICKOFF, PLACES, SLUG, emptyMap, rideOf } from "./fixtures.js";
-import { platformOf } from "../../src/modules/share/page/mapsLinks.js";
+import { DAY, HOUR, MINUTE, platformOf, readerOf, toIso } from "#rules";
+import { KICKOFF, PLACES, SLUG, rideOf, shareOf, textOf } from "./fixtures.js";
 
 const SATURDAY_EVENING = Date.parse("2027-06-05T17:40:00Z");
 
-async function pageOf(fields, { now = SATURDAY_EVENING, ...reader } = {}) {
-  const share = createShareService({
-    rides: { stampOf: async () => "1", findBySlug: async () => rideOf(fields) },
-    map: emptyMap(),
-    clock: { now: () => now },
+async function pageOf(
+  fields,
+  { now = SATURDAY_EVENING, kind = "page", ...reader } = {},
+) {
+  const share = shareOf({
+    rides: { findBySlug: async () => rideOf(fields) },
+    now,
   });
-  const { plain } = await share.page(SLUG, {
+  const { plain } = await share.ride[kind](SLUG, {
     units: "km",
     platform: "web",
     ...reader,
   });
+  await share.close();
   const html = plain.toString();
   return {
     html,
-    text: html
-      .split("<body>")[1]
-      .replace(/<[^>]+>/g, "")
-      .replace(/\s+/g, " "),
+    text: textOf(html),
     tag: (name) => new RegExp(`"og:${name}" content="([^"]*)"`).exec(html)[1],
   };
 }
@@ -47,6 +45,49 @@ describe("an upcoming ride", () => {
     const { text } = await pageOf({}, { units: "mi" });
     expect(text).toContain("29 mi distance");
     expect(text).not.toContain("km");
+  });
+
+  it("follows the reader's clock and date order, but not in its preview", async () => {
+    const { text, html, tag } = await pageOf(
+      { meetMinutes: 30 },
+      readerOf("en-US"),
+    );
+    expect(text).toContain(
+      "Sun, Jun 6, 9:15 AM BST Meet 8:45 AM, leave 9:15 AM",
+    );
+    expect(text).not.toMatch(/:\d\d(?! [AP]M)|6 Jun/);
+    expect(html).toContain("<title>Sun, Jun 6, 9:15 AM");
+    expect(tag("title")).toContain("Sun 6 Jun, 09:15");
+    expect(tag("description")).toMatch(/^Meet 08:45, leave 09:15\. 47 km/);
+  });
+
+  it("names its host, each place's street and town, and each leg's roads", async () => {
+    const { douglas, peel, ramsey } = PLACES;
+    const places = [
+      { ...douglas, name: "Sea Terminal", detail: "Loch Promenade, Douglas" },
+      { ...peel, detail: "Shore Road, Peel", purpose: "fuel" },
+      ramsey,
+    ];
+    const legs = rideOf().legs.map((leg) => ({ ...leg, roads: ["A5", "A31"] }));
+    const { text, html } = await pageOf({
+      host: "Sunday riders",
+      places,
+      legs,
+    });
+    expect(text).toContain("Hosted by Sunday riders");
+    expect(text).toContain("From Sea Terminal, Loch Promenade, Douglas");
+    expect(html).toContain('query=54.15230,-4.48610"><bdi>Sea Terminal');
+    expect(text).toContain("30 min · A5, A31 09:45 1 Peel Shore Road Fuel");
+  });
+
+  it("has its notes before the timetable, with their web addresses as links", async () => {
+    const notes =
+      'Menu: https://cafe.example/?a=1&b=2. <a href="x">javascript:x</a>';
+    const { text, html } = await pageOf({ notes });
+    expect(text).toMatch(/Notes Menu: .*Timetable/);
+    expect(html).toContain(
+      'Menu: <a href="https://cafe.example/?a=1&amp;b=2" rel="nofollow ugc">https://cafe.example/?a=1&amp;b=2</a>. &lt;a href=&quot;x&quot;&gt;javascript:x',
+    );
   });
 
   it("is marked when it is a sample", async () => {
@@ -98,6 +139,16 @@ describe("road warnings", () => {
     );
   });
 
+  it.each(["ford", "narrow"])(
+    "leave no all-clear beside a %s",
+    async (kind) => {
+      expect((await pageOf()).text).toContain("No gravel");
+      const { text } = await pageOf({ warnings: [stretch(kind, "Peel")] });
+      expect(text).toMatch(/(Ford|Single-track road).* near Peel/);
+      expect(text).not.toContain("No gravel");
+    },
+  );
+
   it("include fuel and darkness", async () => {
     const { text } = await pageOf({
       fuelGaps: [{ fromMeters: 0, distanceMeters: 180_000 }],
@@ -121,6 +172,14 @@ describe("changes", () => {
     expect(text).toContain("Now leaves 09:15, was 08:15 Updated Sat 18:40");
     expect(text).toContain(
       "The route changed: download the GPX again Updated Fri 28 May, 18:40",
+    );
+  });
+
+  it("put the organizer's message above the notes and the timetable", async () => {
+    const changes = [{ at: moved.at, message: "Ice: meet at Peel" }];
+    const { text } = await pageOf({ changes, notes: "Full tanks" });
+    expect(text).toMatch(
+      /From the organizer: “Ice: meet at Peel” Sent Sat 18:40.*Full tanks.*Timetable/,
     );
   });
 
@@ -154,5 +213,51 @@ describe("after kickoff", () => {
   it("the ride has finished when the timetable ends", async () => {
     const { text } = await pageOf({}, { now: KICKOFF + 105 * MINUTE });
     expect(text).toContain("This ride has finished.");
+  });
+});
+
+describe("the roadbook", () => {
+  const { marks } = rideOf();
+  const cue = (atMeters, turn, road, more) => ({
+    ...PLACES.peel,
+    atMeters,
+    turn,
+    road,
+    ...more,
+  });
+  const cues = [
+    cue(1240, "right", "A3", { place: "Ballacraine", toward: "Kirk Michael" }),
+    cue(12_360, "roundabout", "<A1>", { exit: 2 }),
+    cue(marks[1].meters, "uTurn", ""),
+    cue(marks[2].meters, "left", "A18"),
+  ];
+  const roadbookOf = async (fields, reader) =>
+    (await pageOf(fields, { kind: "roadbook", ...reader })).text;
+
+  it("gives each turn's distance, road and town, with the stops and times among them", async () => {
+    expect(await roadbookOf({ cues })).toMatch(
+      new RegExp(
+        [
+          "0\\.0 A Douglas 09:15 · Start .*",
+          "1\\.2 \\+1\\.2 Right onto A3 at Ballacraine, toward Kirk Michael ?",
+          "12\\.4 \\+11\\.2 2nd exit onto &lt;A1&gt; Roundabout ?",
+          "[\\d.]+ \\+[\\d.]+ 1 Peel 09:45 · 45 min stop, leave 10:30 .*",
+          "Turn round .*Left onto A18 .*B Ramsey 11:00 · Finish",
+        ].join(""),
+      ),
+    );
+  });
+
+  it("counts in the reader's units, and prints its link as text", async () => {
+    const text = await roadbookOf({ cues }, readerOf("en-GB"));
+    expect(text).toContain("In miles");
+    expect(text).toContain("0.8 +0.8 Right onto A3");
+    expect(text).toContain(`https://rides.example.test/r/${SLUG}`);
+  });
+
+  it("says when the ride is canceled, and when it has no turns to give", async () => {
+    const text = await roadbookOf({ canceledAt: toIso(SATURDAY_EVENING) });
+    expect(text).toContain("This ride was canceled");
+    expect(text).toContain("No turns are listed");
   });
 });

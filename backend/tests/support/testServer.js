@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { startServer } from "../../server.js";
 import { loadConfig } from "../../src/config/settings.js";
+import { pinsByShape } from "../../src/modules/fitting/services.js";
 import { clientOf, signInHelper } from "./client.js";
 import { createTestClock } from "./clock.js";
 import { createStraightLineRouting } from "./straightLineRouting.js";
@@ -15,7 +16,7 @@ const withoutRegion = () => ({
   routing: createStraightLineRouting(),
   places: { settlementAt: () => null },
   along: {},
-  fitting: {},
+  fitting: { pinsOf: async (ride) => pinsByShape(ride) },
   suggestions: {},
   map: {
     info: { id: "none", name: "None", bounds: [0, 0, 0, 0], sample: false },

@@ -30,9 +30,16 @@ export default function createPagesService({ db, clock, config }) {
     db("pages").select("id", "title").where("slug", arg("slug")),
   );
 
+  /** `from` is the database, or a transaction that is open. */
+  async function pageOf(from, userId) {
+    const row = await theirs(from, userId).first();
+    return row ? viewOf(row) : null;
+  }
+
   return {
-    find: async (userId) =>
-      viewOf((await theirs(db, userId).first()) ?? refuse(NO_PAGE)),
+    pageOf,
+
+    find: async (userId) => (await pageOf(db, userId)) ?? refuse(NO_PAGE),
 
     /** Makes the page, or gives it a new title at the same address. */
     save: (id, title) =>

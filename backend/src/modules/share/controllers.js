@@ -1,7 +1,8 @@
-import { readerOf } from "#rules";
+import { platformOf, readerOf } from "#rules";
+import HttpError from "../../utils/HttpError.js";
+import { CALENDAR_TYPE } from "./downloads/calendar.js";
 import { pack, sendPacked } from "./packed.js";
-import { CONTENT_SECURITY_POLICY, SCRIPT, SCRIPT_URL } from "./page/assets.js";
-import { platformOf } from "./page/mapsLinks.js";
+import { SCRIPT, SCRIPT_URL, contentPolicyOf } from "./page/assets.js";
 import problemPage from "./page/problemPage.js";
 import { PICTURES } from "./pictures/kinds.js";
 
@@ -15,75 +16,86 @@ const JSON_HEADERS = {
   ...LIVE,
   "Content-Type": "application/json; charset=utf-8",
 };
-const PAGE_HEADERS = {
+const pageHeadersOf = (look) => ({
   ...LIVE,
   "Content-Type": "text/html; charset=utf-8",
-  "Content-Security-Policy": CONTENT_SECURITY_POLICY,
+  "Content-Security-Policy": contentPolicyOf(look),
   "Referrer-Policy": "no-referrer",
   Vary: "Accept-Encoding, Accept-Language, User-Agent",
-};
+});
+const PROBLEM_HEADERS = pageHeadersOf("problem");
 
 const readerOfRequest = ({ headers }) => ({
   ...readerOf(headers["accept-language"]?.split(",", 1)[0]),
   platform: platformOf(headers["user-agent"]),
 });
 
+const sending = (headers, find) => async (req, res) =>
+  sendPacked(req, res, await find(req.params.slug), headers);
+
+function sendingPage(look, find) {
+  const headers = pageHeadersOf(look);
+  return async (req, res) => {
+    const page = await find(req.params.slug, readerOfRequest(req));
+    sendPacked(req, res, page, headers);
+  };
+}
+
+/** An old address, which a chat may hold for ever, gets the present picture. */
+const sendingPicture = (kind, find) => async (req, res) => {
+  const { version, bytes } = await find(req.params.slug, kind);
+  res.set({
+    "Cache-Control": version === req.params.version ? IMMUTABLE : "no-cache",
+    "Content-Type": `image/${PICTURES[kind].format}`,
+    "Content-Length": bytes.length,
+    "Cross-Origin-Resource-Policy": "cross-origin",
+    "X-Robots-Tag": LIVE["X-Robots-Tag"],
+  });
+  res.end(bytes);
+};
+
 export default function createControllers(share) {
+  const { ride, organizer } = share;
   return {
-    async page(req, res) {
-      const page = await share.page(req.params.slug, readerOfRequest(req));
-      sendPacked(req, res, page, PAGE_HEADERS);
-    },
-
-    /** A reader of the page gets its failures as a page too. */
-    problem(error, req, res, _next) {
-      const status = share.statusOf(error);
-      if (status === 503) res.set("Retry-After", "30");
-      sendPacked(
-        req,
-        res.status(status),
-        pack(problemPage(status)),
-        PAGE_HEADERS,
-      );
-    },
-
-    async publicRide(req, res) {
-      sendPacked(
-        req,
-        res,
-        await share.publicRide(req.params.slug),
-        JSON_HEADERS,
-      );
-    },
-
-    async drawing(req, res) {
-      sendPacked(req, res, await share.drawing(req.params.slug), JSON_HEADERS);
-    },
+    page: (openWay) =>
+      sendingPage("ride", (slug, reader) => ride.page(slug, reader, openWay)),
+    roadbook: sendingPage("roadbook", ride.roadbook),
+    publicRide: sending(JSON_HEADERS, ride.publicRide),
+    drawing: sending(JSON_HEADERS, ride.drawing),
+    picture: (kind) => sendingPicture(kind, ride.picture),
+    notUnderRide: (req) => ride.refuseUnder(req.params.slug),
 
     download: (kind) => async (req, res) => {
-      const { packed, type, fileName } = await share.download(
-        req.params.slug,
-        kind,
-      );
-      sendPacked(req, res, packed, {
+      const file = await ride.download(req.params.slug, kind);
+      sendPacked(req, res, file.packed, {
         ...LIVE,
-        "Content-Type": type,
-        "Content-Disposition": `attachment; filename="${fileName}"`,
+        "Content-Type": file.type,
+        "Content-Disposition": `attachment; filename="${file.fileName}"`,
       });
     },
 
-    /** An old address, which a chat may hold for ever, gets the present picture. */
-    picture: (kind) => async (req, res) => {
-      const { version, bytes } = await share.picture(req.params.slug, kind);
-      res.set({
-        "Cache-Control":
-          version === req.params.version ? IMMUTABLE : "no-cache",
-        "Content-Type": `image/${PICTURES[kind].format}`,
-        "Content-Length": bytes.length,
-        "Cross-Origin-Resource-Policy": "cross-origin",
-        "X-Robots-Tag": LIVE["X-Robots-Tag"],
-      });
-      res.end(bytes);
+    organizerPage: sendingPage("organizer", organizer.page),
+    feed: sending({ ...LIVE, "Content-Type": CALENDAR_TYPE }, organizer.feed),
+    organizerPicture: sendingPicture("preview", organizer.picture),
+    notUnderOrganizer: (req) => organizer.refuseUnder(req.params.slug),
+
+    async role({ params, user }, res) {
+      res.json({ role: await share.roleOf(params.slug, user.id) });
+    },
+
+    /** An address with no slug, or with a broken % escape, is a link that leads nowhere. */
+    nowhere: (refusal) => [
+      (_req, _res, next) => next(new HttpError(refusal)),
+      (error, _req, _res, next) =>
+        next(error instanceof URIError ? new HttpError(refusal) : error),
+    ],
+
+    /** A reader of a page gets its failures as a page too. */
+    problem(error, req, res, _next) {
+      const failure = share.failureOf(error);
+      if (failure.status === 503) res.set("Retry-After", "30");
+      res.status(failure.status);
+      sendPacked(req, res, pack(problemPage(failure)), PROBLEM_HEADERS);
     },
 
     script(req, res) {

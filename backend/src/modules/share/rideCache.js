@@ -1,16 +1,12 @@
 import { LRUCache } from "lru-cache";
-import { MESSAGES } from "#rules";
-import HttpError from "../../utils/HttpError.js";
+import { MINUTE } from "#rules";
+import { refuse } from "../../utils/refusals.js";
 import publicViewOf from "./publicView.js";
+import { RIDE_NOT_FOUND } from "./refusals.js";
 
-const CACHE_BYTES = 16 * 2 ** 20;
+const CACHE_BYTES = 8 * 2 ** 20;
+const BYTES_A_CUE = 200;
 const BYTES_BESIDE_LINE = 8000;
-
-const NOT_FOUND = {
-  status: 404,
-  code: "rideNotFound",
-  message: MESSAGES.rideNotFound,
-};
 
 /**
  * `(slug) => {edition, view}` for the ride as it is now; `edition` changes with
@@ -22,19 +18,21 @@ export default function createRideCache(rides) {
   const cache = new LRUCache({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ view }) =>
-      view.routePolyline.length + BYTES_BESIDE_LINE,
+      view.routePolyline.length +
+      view.cues.length * BYTES_A_CUE +
+      BYTES_BESIDE_LINE,
     ignoreFetchAbort: true,
-    async fetchMethod(_key, _stale, { context: slug }) {
-      const ride = await rides.findBySlug(slug);
-      if (!ride) throw new HttpError(NOT_FOUND);
+    async fetchMethod(_key, _stale, { context: slug, options }) {
+      const ride = (await rides.findBySlug(slug)) ?? refuse(RIDE_NOT_FOUND);
       const stamp = await rides.stampOf(slug);
-      return { edition: ++editions, view: publicViewOf(ride), stamp };
+      // An old ride's turns may yet be read off its line, which moves no stamp.
+      if (ride.cues.length === 0) options.ttl = MINUTE;
+      return { edition: `r${++editions}`, view: publicViewOf(ride), stamp };
     },
   });
 
   return async (slug) => {
-    const stamp = await rides.stampOf(slug);
-    if (stamp === null) throw new HttpError(NOT_FOUND);
+    const stamp = (await rides.stampOf(slug)) ?? refuse(RIDE_NOT_FOUND);
     const key = `${slug} ${stamp}`;
     const ride = cache.get(key) ?? (await cache.fetch(key, { context: slug }));
     // A rider joined during the read. If one leaves, the old stamp comes back,

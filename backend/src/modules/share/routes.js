@@ -1,44 +1,40 @@
 import { Router } from "express";
 import createControllers from "./controllers.js";
 import { PICTURES } from "./pictures/kinds.js";
+import { PAGE_NOT_FOUND, RIDE_NOT_FOUND } from "./refusals.js";
+
+const pictureFile = (kind) => `${kind}.:version.${PICTURES[kind].extension}`;
 
 export default function shareRoutes({ services, guards }) {
-  const router = Router();
+  const { signedIn, limit, countMisses } = guards;
   const answer = createControllers(services.share);
-  // Every address that takes a slug counts its misses, so none can be used to guess.
-  const misses = guards.limit("pageMiss");
-  const reading = [guards.limit("page"), misses];
-  const drawing = [guards.limit("picture"), misses];
-
-  router.get("/r/:slug", reading, answer.page, answer.problem);
-  router.get(
-    "/r/:slug/route.gpx",
-    reading,
-    answer.download("route"),
-    answer.problem,
-  );
-  router.get(
-    "/r/:slug/garmin.gpx",
-    reading,
-    answer.download("garmin"),
-    answer.problem,
-  );
-  router.get(
-    "/r/:slug/ride.ics",
-    reading,
-    answer.download("calendar"),
-    answer.problem,
-  );
-  router.get("/r/:slug/drawing.json", reading, answer.drawing);
-  for (const [kind, { extension }] of Object.entries(PICTURES)) {
-    router.get(
-      `/r/:slug/${kind}.:version.${extension}`,
-      drawing,
-      answer.picture(kind),
-    );
+  const [read, draw] = [limit("page"), limit("picture")];
+  const router = Router()
+    .get("/r/:slug", read, answer.page())
+    .get("/p/:slug", read, answer.organizerPage)
+    .get("/r/:slug/google", read, answer.page("google"))
+    .get("/r/:slug/apple", read, answer.page("apple"))
+    .get("/r/:slug/roadbook", read, answer.roadbook)
+    .get("/r/:slug/route.gpx", read, answer.download("route"))
+    .get("/r/:slug/garmin.gpx", read, answer.download("garmin"))
+    .get("/r/:slug/ride.ics", read, answer.download("calendar"))
+    .get("/r/:slug/drawing.json", read, answer.drawing)
+    .get("/p/:slug/rides.ics", read, answer.feed)
+    .get(`/p/:slug/${pictureFile("preview")}`, draw, answer.organizerPicture);
+  for (const kind of Object.keys(PICTURES)) {
+    router.get(`/r/:slug/${pictureFile(kind)}`, draw, answer.picture(kind));
   }
-  router.get("/public/rides/:slug", reading, answer.publicRide);
-  router.get("/share/page.js", answer.script);
-  router.get("/.well-known/apple-app-site-association", answer.appLinks);
-  return router;
+  return (
+    router
+      .get("/public/rides/:slug", read, answer.publicRide, countMisses)
+      .get("/me/role/:slug", signedIn, limit("read"), answer.role)
+      .get("/share/page.js", answer.script)
+      .get("/.well-known/apple-app-site-association", answer.appLinks)
+      // Whatever else is asked under a link, and whatever failed there, gets a page.
+      .use("/r/:slug", read, answer.notUnderRide)
+      .use("/p/:slug", read, answer.notUnderOrganizer)
+      .use("/r", answer.nowhere(RIDE_NOT_FOUND))
+      .use("/p", answer.nowhere(PAGE_NOT_FOUND))
+      .use(["/r", "/p"], countMisses, answer.problem)
+  );
 }

@@ -1,34 +1,8 @@
-import { LRUCache } from "lru-cache";
-import {
-  MINUTE,
-  isErasedRide,
-  rideStatus,
-  toLocalText,
-  toMillis,
-} from "#rules";
-import { GPX_TYPE } from "../../lib/gpx.js";
-import { fileStemOf } from "../../utils/fileName.js";
 import HttpError from "../../utils/HttpError.js";
-import { NOT_FOUND, refuse } from "../../utils/refusals.js";
-import calendarOf from "./downloads/calendar.js";
-import { garminGpxOf, routeGpxOf } from "./downloads/gpx.js";
-import { pack } from "./packed.js";
-import liveDrawingOf from "./page/liveDrawing.js";
-import ridePage from "./page/ridePage.js";
+import createDocuments from "./documents.js";
+import createOrganizerLink from "./organizerLink.js";
 import createPictureRenderer from "./pictures/pictureRenderer.js";
-import createRideCache from "./rideCache.js";
-
-const CACHE_BYTES = 32 * 2 ** 20;
-
-const DOWNLOADS = {
-  route: { make: routeGpxOf, type: GPX_TYPE, ending: ".gpx" },
-  garmin: { make: garminGpxOf, type: GPX_TYPE, ending: "-garmin.gpx" },
-  calendar: {
-    make: calendarOf,
-    type: "text/calendar; charset=utf-8",
-    ending: ".ics",
-  },
-};
+import createRideLink from "./rideLink.js";
 
 export const USES = [
   "clock",
@@ -36,81 +10,22 @@ export const USES = [
   "logger",
   "rides",
   "pages",
+  "places",
   "map",
   "fitting",
 ];
 
-export default function createShareService({
-  rides,
-  map,
-  config,
-  clock,
-  logger,
-}) {
-  const currentRide = createRideCache(rides);
+export default function createShareService(deps) {
+  const { rides, map, config, logger } = deps;
   const pictureRenderer = createPictureRenderer({ map });
-  const documents = new LRUCache({
-    maxSize: CACHE_BYTES,
-    sizeCalculation: ({ plain, gzipped }) => plain.length + gzipped.length,
-    memoMethod: (_key, _stale, { context: make }) => pack(make()),
-  });
-  const document = (ride, variant, make) =>
-    documents.memo(`${ride.edition} ${variant}`, { context: make });
+  const shared = { ...deps, pictureRenderer, documents: createDocuments() };
+  const ride = createRideLink(shared);
 
   return {
-    /** `reader` is a `Reader` with its `platform`. */
-    async page(slug, reader) {
-      const ride = await currentRide(slug);
-      const { view } = ride;
-      const now = clock.now();
-      // Nothing on a page moves faster than the ride's own minutes.
-      const minute = Math.floor((now - toMillis(view.kickoffAt)) / MINUTE);
-      return document(ride, `${minute} ${Object.values(reader)}`, () =>
-        ridePage({
-          reader,
-          platform: reader.platform,
-          view,
-          now,
-          pictures: pictureRenderer.picturesOf(view),
-          libraryUrl: map.libraryUrl,
-        }),
-      );
-    },
+    ride,
+    organizer: createOrganizerLink(shared),
 
-    async publicRide(slug) {
-      const ride = await currentRide(slug);
-      const status = rideStatus(ride.view, clock.now());
-      return document(ride, status, () =>
-        JSON.stringify({ ...ride.view, status }),
-      );
-    },
-
-    async drawing(slug) {
-      const ride = await currentRide(slug);
-      return document(ride, "drawing", () =>
-        JSON.stringify(liveDrawingOf(ride.view)),
-      );
-    },
-
-    async download(slug, kind) {
-      const ride = await currentRide(slug);
-      const { make, type, ending } = DOWNLOADS[kind];
-      const { view } = ride;
-      if (type === GPX_TYPE && isErasedRide(view)) refuse(NOT_FOUND);
-      const day = toLocalText(view.kickoffAt, view.zone).slice(0, 10);
-      return {
-        packed: document(ride, kind, () => make(view)),
-        type,
-        fileName: `${day}-${fileStemOf(view.title)}${ending}`,
-      };
-    },
-
-    /** The ride's present picture of one kind: `{version, bytes}`. */
-    async picture(slug, kind) {
-      const { view } = await currentRide(slug);
-      const { version, draw } = pictureRenderer.picturesOf(view)[kind];
-      return { version, bytes: await draw() };
-    },
+    roleOf: (slug, userId) => rides.roleOf(slug, userId),
 
     /** What tells iOS to open ride links in the app, or null with no app id. */
     appLinks() {
@@ -122,13 +37,16 @@ export default function createShareService({
       };
     },
 
-    /** The status of a problem page. A fault of ours is never "not found". */
-    statusOf(error) {
-      if (error instanceof HttpError) return error.status;
-      logger.error("A ride link failed", { error: error.stack });
-      return 503;
+    /** What a problem page is about. A fault of ours is never "not found". */
+    failureOf(error) {
+      if (error instanceof HttpError) return error;
+      logger.error("A public link failed", { error: error.stack });
+      return { status: 503 };
     },
 
-    close: pictureRenderer.close,
+    async close() {
+      await ride.close();
+      await pictureRenderer.close();
+    },
   };
 }

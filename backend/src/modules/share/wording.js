@@ -1,10 +1,18 @@
 import {
+  PURPOSE_LABELS,
   finishText,
   formatDistance,
   formatDuration,
   formatKickoff,
+  formatMinutes,
+  isErasedRide,
   isLoopRide,
+  legTextsOf,
+  meetText,
+  placeDetailOf,
   placesOfRide,
+  rideClockOf,
+  timetableOf,
 } from "#rules";
 
 export const kickoffText = (view, reader) =>
@@ -15,7 +23,7 @@ export const marked = (view, text) =>
   `${view.canceledAt ? "Canceled: " : ""}${view.sample ? "Sample: " : ""}${text}`;
 
 /** The marker's label for each of `placesOfRide`. */
-export const placeLabelsOf = (view) => [
+const placeLabelsOf = (view) => [
   "A",
   ...view.stops.map((_, i) => String(i + 1)),
   isLoopRide(view) ? "A" : "B",
@@ -26,10 +34,42 @@ export function summaryText(view) {
   const [km, mi] = ["km", "mi"].map((units) =>
     formatDistance(view.distanceMeters, { units }),
   );
-  const riding = formatDuration(view.durationSeconds);
+  const figures = `${km} (${mi}), ${formatDuration(view.durationSeconds)} riding`;
+  if (isErasedRide(view)) return figures;
   const places = placesOfRide(view).map(({ name }) => name);
-  return `${km} (${mi}), ${riding} riding. ${finishText(view)}. ${places.join(" → ")}`;
+  return [meetText(view), figures, finishText(view), places.join(" → ")]
+    .filter(Boolean)
+    .join(". ");
 }
 
 export const cancelText = (view) =>
   view.cancelReason ? `Canceled: ${view.cancelReason}` : "Canceled";
+
+/**
+ * The timetable in words. A row has its `place`, its marker's `label`, its
+ * `time`, its street and town in `where`, `what` happens there, and the `leg`
+ * that leaves it, as `legTextsOf` gives it.
+ */
+export function timetableTextsOf(view, reader) {
+  const clock = rideClockOf(view, reader);
+  const legs = legTextsOf(view.legs, reader);
+  const labels = placeLabelsOf(view);
+  function whatOf({ place: { purpose, pauseMinutes }, arriveAt, leaveAt }) {
+    if (!arriveAt) return meetText(view, reader) ?? "Start";
+    if (!leaveAt) return "Finish";
+    const pause =
+      pauseMinutes > 0 &&
+      `${formatMinutes(pauseMinutes)} stop, leave ${clock(leaveAt)}`;
+    return (
+      [PURPOSE_LABELS[purpose], pause].filter(Boolean).join(" · ") || "No pause"
+    );
+  }
+  return timetableOf(view).map((row, i) => ({
+    place: row.place,
+    label: labels[i],
+    time: clock(row.arriveAt ?? row.leaveAt),
+    where: placeDetailOf(row.place),
+    what: whatOf(row),
+    leg: legs[i],
+  }));
+}

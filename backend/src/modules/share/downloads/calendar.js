@@ -1,34 +1,85 @@
-import ical from "ical-generator";
-import { MINUTE, PRODUCT_NAME, finishTimeOf, toMillis } from "#rules";
+import ical, { escape } from "ical-generator";
+import {
+  MINUTE,
+  PRODUCT_NAME,
+  finishTimeOf,
+  isErasedRide,
+  meetTimeOf,
+  newsOf,
+  newsText,
+  placeText,
+  placeUrlOf,
+} from "#rules";
 import { cancelText, marked, summaryText } from "../wording.js";
 
-/** The ride as one calendar event, which a later download replaces. */
-export default function calendarOf(view) {
-  const { name, lat, lng } = view.startPoint;
-  const start = toMillis(view.kickoffAt);
-  const calendar = ical({
-    method: "PUBLISH",
-    prodId: { company: PRODUCT_NAME, product: "Ride link", language: "EN" },
-  });
-  calendar.createEvent({
+export const CALENDAR_TYPE = "text/calendar; charset=utf-8";
+
+const REFRESH_SECONDS = 3600;
+
+// RFC 5545 wants a component in every calendar. An app that turned down an empty
+// feed would go on showing the last ride that it held.
+const FILLER = [
+  "BEGIN:VTIMEZONE",
+  "TZID:UTC",
+  "BEGIN:STANDARD",
+  "DTSTART:19700101T000000",
+  "TZOFFSETFROM:+0000",
+  "TZOFFSETTO:+0000",
+  "END:STANDARD",
+  "END:VTIMEZONE",
+];
+
+/** It starts when the group meets, so that a calendar's alarm is for that. */
+function eventOf(view) {
+  const { startPoint } = view;
+  const start = meetTimeOf(view);
+  const isOn = !view.canceledAt && !isErasedRide(view);
+  const news = newsOf(view).filter(({ kind }) => kind !== "meet");
+  return {
     id: `${view.shareSlug}@ride-organizer`,
     sequence: view.revision,
     status: view.canceledAt ? "CANCELLED" : "CONFIRMED",
     stamp: new Date(view.updatedAt),
+    lastModified: new Date(view.updatedAt),
     start: new Date(start),
     end: new Date(Math.max(finishTimeOf(view), start + MINUTE)),
     summary: marked(view, view.title),
-    location: { title: name, geo: { lat, lon: lng } },
+    location: {
+      title: placeText(startPoint),
+      geo: { lat: startPoint.lat, lon: startPoint.lng },
+    },
     url: view.shareUrl,
     description: [
-      view.canceledAt && cancelText(view),
+      view.canceledAt ? cancelText(view) : news.map(newsText).join("\n"),
       summaryText(view),
       view.notes,
       `Route and latest changes: ${view.shareUrl}`,
+      isOn && `The meeting point on a map: ${placeUrlOf(startPoint)}`,
     ]
       .filter(Boolean)
       .join("\n\n"),
-  });
-  // RFC 5545 ends every line with CRLF, and the library leaves off the last.
-  return `${calendar.toString().trimEnd()}\r\n`;
+  };
 }
+
+function calendarOf(views, about) {
+  const lines = ical({
+    method: "PUBLISH",
+    prodId: { company: PRODUCT_NAME, product: "Ride link", language: "EN" },
+    events: views.map(eventOf),
+    ...about,
+  })
+    .toString()
+    .trimEnd()
+    .split("\r\n");
+  if (views.length === 0) lines.splice(-1, 0, ...FILLER);
+  // RFC 5545 ends every line with CRLF, and the library leaves off the last.
+  return `${lines.join("\r\n")}\r\n`;
+}
+
+/** The ride as one calendar event, which a later download replaces. */
+export const rideCalendarOf = (view) => calendarOf([view]);
+
+/** An organizer's rides. A subscriber's calendar drops any that is no longer among them. */
+export const feedOf = ({ title, rides }) =>
+  // The library escapes every text but the name.
+  calendarOf(rides, { name: escape(title), ttl: REFRESH_SECONDS });

@@ -7,7 +7,6 @@ import {
 } from "#rules";
 import gpxOf from "../../../lib/gpx.js";
 import { kickoffText, marked, summaryText } from "../wording.js";
-import garminPointsOf from "./garminPoints.js";
 
 const GARMIN_TRACK_POINTS = 10_000;
 
@@ -48,10 +47,12 @@ export const routeGpxOf = (view) =>
   fileOf(view, { line: decodePolyline(view.routePolyline) });
 
 /** The same, with a route for a unit that works out the roads itself. */
-export function garminGpxOf(view) {
-  const line = decodePolyline(view.routePolyline);
+export function garminGpxOf(view, { garminPoints }) {
+  const [start, finish] = [garminPoints[0], garminPoints.at(-1)];
+  const name =
+    finish.name === start.name ? `${finish.name} (finish)` : finish.name;
   return fileOf(view, {
-    routePoints: garminPointsOf(view, line),
-    line: thinned(line, GARMIN_TRACK_POINTS),
+    routePoints: garminPoints.with(-1, { ...finish, name }),
+    line: thinned(decodePolyline(view.routePolyline), GARMIN_TRACK_POINTS),
   });
 }

@@ -9,24 +9,37 @@ const colors = Object.entries(PALETTE).map(
   ([name, color]) => `--${name}:${color}`,
 );
 
-/** Inlined, so that the page's first paint waits for no second request. */
-export const STYLES =
-  `:root{${colors.join(";")}}${read("screen.css")}${read("print.css")}`
+const stylesOf = (...names) =>
+  `:root{${colors.join(";")}}${names.map((name) => read(`styles/${name}.css`)).join("")}`
     .replace(/\/\*.*?\*\//gs, "")
     .replace(/\s*\n\s*/g, " ");
 
-export const SCRIPT = pack(read("browser.js"));
+/** For each kind of page. Inlined, so that its first paint waits for no second request. */
+export const STYLES = {
+  ride: stylesOf("base", "headline", "map", "ride", "paper", "sheet"),
+  roadbook: stylesOf("base", "headline", "paper", "roadbook"),
+  organizer: stylesOf("base", "headline", "paper", "organizer"),
+  problem: stylesOf("base"),
+};
+
+// One request for all. Each file gets a block of its own, so they share no names.
+export const SCRIPT = pack(
+  ["stayTrue", "joining", "liveMap", "printing"]
+    .map((name) => `{\n${read(`browser/${name}.js`)}}\n`)
+    .join(""),
+);
 export const SCRIPT_URL = `/share/page.js?v=${fingerprintOf(SCRIPT.plain)}`;
 
-/** The page shares an origin with the web app's session, so nothing inline may run. */
-export const CONTENT_SECURITY_POLICY = [
-  "default-src 'none'",
-  "script-src 'self'",
-  `style-src 'self' 'sha256-${createHash("sha256").update(STYLES).digest("base64")}'`,
-  "img-src 'self' data:",
-  "connect-src 'self'",
-  "worker-src 'self'",
-  "base-uri 'none'",
-  "form-action 'none'",
-  "frame-ancestors 'none'",
-].join("; ");
+/** A page shares an origin with the web app's session, so nothing inline may run. */
+export const contentPolicyOf = (look) =>
+  [
+    "default-src 'none'",
+    "script-src 'self'",
+    `style-src 'self' 'sha256-${createHash("sha256").update(STYLES[look]).digest("base64")}'`,
+    "img-src 'self' data:",
+    "connect-src 'self'",
+    "worker-src 'self'",
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join("; ");

@@ -2,56 +2,48 @@ import {
   finishPartsOf,
   formatDistance,
   formatDuration,
-  formatRecent,
-  newsOf,
-  newsText,
+  isErasedRide,
+  meetText,
+  placeDetailOf,
+  placeUrlOf,
 } from "#rules";
 import { markup } from "../../../utils/markup.js";
 import { kickoffText } from "../wording.js";
 import { icon } from "./icons.js";
 
-export const heading = ({ view, progress, reader }) => markup`<header>
-  <p class="badges"><span class="badge status">${progress.label}</span>
-  ${view.sample && markup`<span class="badge">Sample ride</span>`}</p>
-  <h1 dir="auto">${view.title}</h1>
-  <p class="when">${icon("calendar")}<time datetime="${view.kickoffAt}">${kickoffText(view, reader)}</time></p>
-  <p class="where">${icon("pin")}From <bdi>${view.startPoint.name}</bdi></p>
-  </header>`;
+export const badges = ({ view, progress }) => markup`<p class="badges">
+  <span class="badge status">${progress.label}</span>
+  ${view.sample && markup`<span class="badge">Sample ride</span>`}</p>`;
 
-const pastTimeText = (time, { view, now, reader }) =>
-  formatRecent(time, now, view.zone, reader);
-
-function stateNotice(page) {
-  const { view, progress } = page;
-  if (progress.phase === "canceled") {
-    return markup`<p><strong>This ride was canceled ${pastTimeText(view.canceledAt, page)}.</strong>
-      <bdi>${view.cancelReason}</bdi></p>`;
-  }
-  return progress.phase === "finished"
-    ? markup`<p><strong>This ride has finished.</strong> You can still take the route.</p>`
-    : progress.text && markup`<p>${progress.text}</p>`;
+export function when({ view, reader }) {
+  const meet = meetText(view, reader);
+  return markup`<p class="when">${icon("calendar")}<time datetime="${view.kickoffAt}">${kickoffText(view, reader)}</time></p>
+    ${meet && markup`<p class="meet">${icon("clock")}<span>${meet}</span></p>`}`;
 }
 
-export function notices(page) {
-  const { view, progress } = page;
-  const state = stateNotice(page);
-  const isOver = ["finished", "canceled"].includes(progress.phase);
-  const changes = (isOver ? [] : newsOf(view, page.reader)).map(
-    (news) =>
-      markup`<p><bdi>${newsText(news)}</bdi> <small>Updated ${pastTimeText(news.at, page)}</small></p>`,
-  );
-  return [
-    state && markup`<div class="notice state">${state}</div>`,
-    changes.length > 0 && markup`<div class="notice changes">${changes}</div>`,
-  ];
+function where({ view: { startPoint }, reader }) {
+  const detail = placeDetailOf(startPoint);
+  return markup`<p class="where">${icon("pin")}From <a href="${placeUrlOf(startPoint, reader.platform)}"><bdi>${startPoint.name}</bdi></a>${detail && markup`, <bdi>${detail}</bdi>`}</p>`;
+}
+
+export function heading(page) {
+  const { view } = page;
+  return markup`<header>
+    ${badges(page)}
+    <h1 dir="auto">${view.title}</h1>
+    ${view.host && markup`<p class="host">Hosted by <bdi>${view.host}</bdi></p>`}
+    ${when(page)}
+    ${!isErasedRide(view) && where(page)}
+    </header>`;
 }
 
 export function figures({ view, reader }) {
   const finish = finishPartsOf(view, reader);
+  // An erased ride has lost its pauses, and with them its finish.
   return markup`<p class="card figures">
     <span><b>${formatDistance(view.distanceMeters, reader)}</b> distance</span>
     <span><b>${formatDuration(view.durationSeconds)}</b> riding</span>
-    <span class="finish">${finish.label} <b>${finish.time}</b></span>
+    ${!isErasedRide(view) && markup`<span class="finish">${finish.label} <b>${finish.time}</b></span>`}
     <span><b>${view.goingCount}</b> going</span>
     </p>`;
 }

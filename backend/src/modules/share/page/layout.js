@@ -1,12 +1,23 @@
-import { PALETTE } from "#rules";
+import { MAP_CREDIT, PALETTE, PRODUCT_NAME } from "#rules";
 import { markup, trusted } from "../../../utils/markup.js";
-import { STYLES } from "./assets.js";
+import { fingerprintOf } from "../packed.js";
+import { SCRIPT_URL, STYLES } from "./assets.js";
 
 const FAVICON = `data:image/svg+xml,${encodeURIComponent(
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32"><rect width="32" height="32" rx="7" fill="${PALETTE.deep}"/><path d="M8 24c18 0-2-16 16-16" fill="none" stroke="#fff" stroke-width="4" stroke-linecap="round"/></svg>`,
 )}`;
 
-export default function layout({ title, head, body }) {
+const BUILD = fingerprintOf(JSON.stringify([STYLES, SCRIPT_URL]));
+
+/**
+ * A piece that an open tab replaces when it changes. A kind of page has the same
+ * parts in every state, so one with nothing to say is left empty.
+ */
+export const part = (name, content) =>
+  markup`<div data-part="${name}">${content}</div>\n`;
+
+/** `look` is a key of `STYLES`. */
+export default function layout({ look, title, head, body }) {
   return markup`<!doctype html>
     <html lang="en">
     <head>
@@ -17,8 +28,21 @@ export default function layout({ title, head, body }) {
     <meta name="robots" content="noindex, nofollow">
     <meta name="format-detection" content="date=no, address=no">
     <link rel="icon" href="${FAVICON}">
-    <style>${trusted(STYLES)}</style>
+    <style>${trusted(STYLES[look])}</style>
     </head>
     <body>${body}</body>
     </html>`;
 }
+
+/** A page that keeps itself up to date, and whose `parts` are made by `part`. */
+export const livePage = ({ head, classes, parts, footnote, ...page }) =>
+  layout({
+    ...page,
+    head: markup`${head}
+      <script type="module" src="${SCRIPT_URL}"></script>`,
+    body: markup`<main class="${page.look} ${classes}" data-build="${BUILD}">
+      ${parts}</main>
+      <footer><p>${footnote}
+      Times are estimates. Planned with <a href="/app/">${PRODUCT_NAME}</a>.
+      Map data <a href="https://www.openstreetmap.org/copyright">${MAP_CREDIT}</a></p></footer>`,
+  });

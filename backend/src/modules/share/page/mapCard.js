@@ -13,6 +13,6 @@ export default function mapCard({ view, path, pictures, libraryUrl }) {
     <source media="(min-width: 600px)" srcset="${source("large-map")}" ${size("large-map")}>
     <img src="${source("map")}" ${size("map")} alt="Map of the route: ${names.join(", then ")}">
     </picture>
-    <button type="button" class="explore" hidden>${icon("expand")}<span aria-live="polite">Explore the map</span></button>
+    <button type="button" class="explore">${icon("expand")}<span aria-live="polite">Explore the map</span></button>
     </section>`;
 }

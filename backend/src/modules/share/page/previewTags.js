@@ -4,24 +4,23 @@ import { PICTURES } from "../pictures/kinds.js";
 import { cancelText, kickoffText, marked, summaryText } from "../wording.js";
 
 /** Day and time come first, because a chat cuts a long title short. */
-export const headlineOf = (view) =>
-  marked(view, `${kickoffText(view)} · ${view.title}`);
+export const headlineOf = (view, reader) =>
+  marked(view, `${kickoffText(view, reader)} · ${view.title}`);
 
-export function previewTags({ view, pictures }) {
+/** What a chat shows of a link. `image` is the address of a preview picture. */
+export function previewTags({ title, description, url, image, imageText }) {
   const { width, height, scale, format } = PICTURES.preview;
-  const description = view.canceledAt ? cancelText(view) : summaryText(view);
   const tags = {
     type: "website",
     site_name: PRODUCT_NAME,
-    title: headlineOf(view),
+    title,
     description,
-    // A chat keeps one preview for each og:url, whatever link was pasted.
-    url: view.revision > 1 ? updateUrlOf(view) : view.shareUrl,
-    image: `${view.shareUrl}/${pictures.preview.file}`,
+    url,
+    image,
     "image:type": `image/${format}`,
     "image:width": width * scale,
     "image:height": height * scale,
-    "image:alt": `Map of the route of ${view.title}`,
+    "image:alt": imageText,
   };
   return [
     Object.entries(tags).map(
@@ -32,3 +31,17 @@ export function previewTags({ view, pictures }) {
       <meta name="description" content="${description}">`,
   ];
 }
+
+/** For the ride's page, or for the one whose address has the `ending`. */
+export const ridePreviewTags = ({ view, pictures }, ending = "") =>
+  previewTags({
+    title: headlineOf(view),
+    description: view.canceledAt ? cancelText(view) : summaryText(view),
+    // A chat keeps one preview for each og:url, whatever link was pasted.
+    url:
+      view.revision > 1
+        ? updateUrlOf({ ...view, shareUrl: view.shareUrl + ending })
+        : view.shareUrl + ending,
+    image: `${view.shareUrl}/${pictures.preview.file}`,
+    imageText: `Map of the route of ${view.title}`,
+  });

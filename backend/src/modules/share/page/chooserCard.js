@@ -1,0 +1,33 @@
+import { NAVIGATION_QUESTION, waysToNavigateOf } from "#rules";
+import { markup } from "../../../utils/markup.js";
+import { icon } from "./icons.js";
+
+const ICONS = {
+  google: "pin",
+  apple: "map",
+  garmin: "satNav",
+  tomtom: "satNav",
+  phoneApp: "phone",
+  paper: "print",
+};
+
+const PRINT_PAGE = markup`<button type="button" class="button quiet print">Print the map and timetable</button>`;
+
+const linkButton = ({ label, detail, url }) =>
+  markup`<a class="button quiet" href="${url}">${label}${detail && markup` <small><bdi>${detail}</bdi></small>`}</a>`;
+
+export default function chooserCard({ path, mapsLinks, openWay, reader }) {
+  function choice({ id, label, howTo, links }) {
+    // Until a line's parts are worked out, this leads to a page that waits for them.
+    const pending = markup`<a class="button quiet pending" href="${path}/${id}#${id}">Get the links</a>`;
+    return markup`<details id="${id}" name="way"${id === openWay && markup` open`}>
+      <summary>${icon(ICONS[id])}${label}</summary>
+      <p>${howTo}</p>
+      <p class="links">${links?.map(linkButton) ?? pending}${id === "paper" && PRINT_PAGE}</p>
+      </details>`;
+  }
+  return markup`<section class="card chooser">
+    <h2>${NAVIGATION_QUESTION}</h2>
+    ${waysToNavigateOf({ shareUrl: path, mapsLinks }, reader).map(choice)}
+    </section>`;
+}

@@ -1,0 +1,94 @@
+import {
+  finishTimeOf,
+  formatDistance,
+  formatDuration,
+  newsOf,
+  newsText,
+  placeText,
+  progressOf,
+  wallClock,
+} from "#rules";
+import { markup } from "../../../utils/markup.js";
+import { cancelText } from "../wording.js";
+import { badges, when } from "./headline.js";
+import { icon } from "./icons.js";
+import { livePage, part } from "./layout.js";
+import { previewTags } from "./previewTags.js";
+import scanCard from "./scanCard.js";
+
+// Two rides a week for as far ahead as one can be posted, and some to spare.
+const MOST_LISTED = 60;
+
+/** The gravest of its news. The ride's own page has the rest. */
+function alertText(view, reader) {
+  if (view.canceledAt) return view.cancelReason && cancelText(view);
+  const [news, ...more] = newsOf(view, reader);
+  return (
+    news && newsText(news) + (more.length > 0 ? ` (+${more.length} more)` : "")
+  );
+}
+
+function rideCard(view, { now, reader }) {
+  const page = { view, reader, progress: progressOf(view, now, reader) };
+  const { phase } = page.progress;
+  const day = wallClock(view.kickoffAt, view.zone);
+  const alert = alertText(view, reader);
+  return markup`<li class="card listed ${phase}">
+    <span class="tile" aria-hidden="true">${day.format("MMM")} <b>${day.format("D")}</b></span>
+    <div>
+    <h2><a href="/r/${view.shareSlug}" dir="auto">${view.title}</a></h2>
+    ${when(page)}
+    <p class="where">From <bdi>${placeText(view.startPoint)}</bdi></p>
+    <p class="facts">${formatDistance(view.distanceMeters, reader)} · ${formatDuration(view.durationSeconds)} riding · ${view.goingCount} going</p>
+    ${(phase !== "upcoming" || view.sample) && badges(page)}
+    </div>
+    ${alert && markup`<p class="notice" dir="auto">${alert}</p>`}
+    </li>`;
+}
+
+function rideList(page) {
+  // A canceled ride stays until it would have ended, so that nobody turns up.
+  const coming = page.rides.filter((view) => finishTimeOf(view) > page.now);
+  if (coming.length === 0) {
+    return markup`<p class="card empty">${icon("calendar")}<b>No rides are planned yet</b>
+      <small>Keep this link. The next one will appear here.</small></p>`;
+  }
+  const later = coming.length - MOST_LISTED;
+  return markup`<ol class="rides">${coming.slice(0, MOST_LISTED).map((view) => rideCard(view, page))}</ol>
+    ${later > 0 && markup`<p class="later">And ${later} more after these, all in the calendar.</p>`}`;
+}
+
+const feedCard = (feedUrl) => markup`<section class="card feed">
+  <h2>Get these rides in your calendar</h2>
+  <p>New rides, changes and cancellations follow by themselves. Some calendars look only once a day, so check here before you set off.</p>
+  <a class="button" href="${feedUrl.replace(/^https?/, "webcal")}">${icon("calendar")}Subscribe</a>
+  <p><small>For Google Calendar, on a computer, choose Other calendars, From URL, and paste this address:</small>
+  <a class="address" href="${feedUrl}">${feedUrl}</a></p>
+  </section>`;
+
+/** An organizer's coming `rides`, each a public summary, under the page's `title`. */
+export default function organizerPage(page) {
+  const { title, url, preview } = page;
+  return livePage({
+    look: "organizer",
+    title,
+    // A pinned message keeps its preview for months, so this names no ride.
+    head: previewTags({
+      title,
+      description:
+        "Our coming rides, always up to date: when, where from, the route, and a calendar to subscribe to.",
+      url,
+      image: `${url}/${preview.file}`,
+      imageText: title,
+    }),
+    parts: [
+      part(
+        "heading",
+        markup`<header><h1 dir="auto">${title}</h1><p class="host">Coming rides</p></header>`,
+      ),
+      part("rides", rideList(page)),
+      part("feed", feedCard(`${url}/rides.ics`)),
+      part("scan", scanCard(url)),
+    ],
+  });
+}

@@ -1,0 +1,123 @@
+.organizer header {
+  padding-block: 24px 8px;
+}
+h1 {
+  font-size: 1.625rem;
+}
+.rides {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 12px;
+}
+.listed {
+  position: relative;
+  display: grid;
+  grid-template-columns: 52px minmax(0, 1fr);
+  gap: 10px 14px;
+  align-items: start;
+}
+.listed:hover {
+  border-color: var(--bright);
+}
+.tile {
+  padding: 6px 0 4px;
+  border-radius: 10px;
+  background: linear-gradient(var(--primary), var(--deep));
+  color: var(--ground);
+  font-size: 0.75rem;
+  font-weight: 600;
+  text-align: center;
+  text-transform: uppercase;
+}
+.tile b {
+  display: block;
+  font-size: 1.5rem;
+  line-height: 1.15;
+}
+.canceled .tile {
+  background: var(--muted);
+}
+.listed h2 {
+  margin: 0;
+  line-height: 1.25;
+}
+.listed a {
+  text-decoration: none;
+}
+.canceled a {
+  color: var(--slate);
+}
+/* The whole card is the link. */
+.listed a::after {
+  content: "";
+  position: absolute;
+  inset: 0;
+}
+.listed .icon {
+  display: none;
+}
+.listed :is(.when, .meet) {
+  margin-top: 2px;
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+.listed .meet {
+  margin: 0;
+  font-weight: 400;
+}
+.facts,
+.later {
+  color: var(--muted);
+  font-size: 0.875rem;
+}
+.later {
+  margin-top: 12px;
+  text-align: center;
+}
+.listed .badges {
+  margin: 6px 0 0;
+}
+.listed .notice {
+  grid-column: 1 / -1;
+  padding: 6px 12px;
+}
+.listed:not(.canceled) .notice {
+  background: var(--cautionTint);
+  color: var(--cautionText);
+}
+.empty {
+  display: grid;
+  gap: 4px;
+  justify-items: center;
+  padding-block: 36px;
+  text-align: center;
+}
+.empty .icon {
+  width: 36px;
+  height: 36px;
+  color: var(--primary);
+}
+.feed p {
+  font-size: 0.9375rem;
+}
+.feed .button {
+  margin: 12px 0;
+}
+.address {
+  display: block;
+  padding-top: 4px;
+  font-size: 0.875rem;
+}
+
+@media print {
+  .organizer header {
+    padding: 8mm 32mm 0 0;
+  }
+  .listed {
+    padding-top: 3mm;
+    border-top: 1px solid var(--border);
+  }
+  .feed {
+    display: none;
+  }
+}

@@ -1,0 +1,94 @@
+import { LRUCache } from "lru-cache";
+import { directionsUrlsOf, placesOfRide } from "#rules";
+import { fingerprintOf } from "./packed.js";
+
+/**
+ * The points that hold other people's routers to a ride's line.
+ *
+ * @typedef {object} Pins
+ * @property {{lat: number, lng: number, name: string, via: boolean}[]} garminPoints
+ * @property {import("#rules").MapsLink[]} mapsLinks
+ * @property {"roads" | "shape" | "busy"} basis "busy" is a stopgap, and is not kept.
+ */
+
+const MOST_LINES = 200;
+const PREPARE_AFTER_MS = 1000;
+
+const inputOf = (view) => ({
+  polyline: view.routePolyline,
+  places: placesOfRide(view).map(({ name, lat, lng }, i) => ({
+    name,
+    lat,
+    lng,
+    lineIndex: view.placeMarks[i].lineIndex,
+  })),
+  // A closure belongs to a date, and a new date should cost nothing.
+  warnings: view.warnings.filter(({ kind }) => kind !== "closed"),
+});
+
+/** Pins cost the routing engine time, so they are kept by the line, through every other edit. */
+export default function createPinCache({ fitting, places, logger }) {
+  function mapsLinkOf({ fromMeters, toMeters, points }) {
+    const end = points.at(-1);
+    return {
+      ...directionsUrlsOf(points),
+      fromMeters,
+      toMeters,
+      ...(end.name
+        ? { endsAt: end.name }
+        : { endsNear: places.settlementAt(end)?.name }),
+    };
+  }
+
+  const cache = new LRUCache({
+    max: MOST_LINES,
+    ignoreFetchAbort: true,
+    async fetchMethod(_key, _stale, { context: view }) {
+      const { mapsParts, ...pins } = await fitting.pinsOf(inputOf(view));
+      return { ...pins, mapsLinks: mapsParts.map(mapsLinkOf) };
+    },
+  });
+
+  const keys = new WeakMap();
+  function keyOf(view) {
+    if (!keys.has(view)) {
+      keys.set(view, fingerprintOf(JSON.stringify(inputOf(view))));
+    }
+    return keys.get(view);
+  }
+
+  /** @returns {Promise<Pins>} */
+  async function find(view) {
+    const pins = await cache.fetch(keyOf(view), { context: view });
+    if (pins.basis === "busy") cache.delete(keyOf(view));
+    return pins;
+  }
+
+  let timer = null;
+  let preparing = null;
+  const prepare = (view) =>
+    find(view)
+      .catch(({ stack }) => logger.error("Pins failed", { error: stack }))
+      .finally(() => (timer = null));
+
+  return {
+    find,
+
+    /** The pins if they are at hand. If not, they are worked out soon, one ride at a time. */
+    peek(view) {
+      const pins = cache.get(keyOf(view));
+      if (!pins) {
+        timer ??= setTimeout(
+          () => (preparing = prepare(view)),
+          PREPARE_AFTER_MS,
+        );
+      }
+      return pins;
+    },
+
+    async close() {
+      clearTimeout(timer);
+      await preparing;
+    },
+  };
+}

@@ -1,0 +1,126 @@
+import {
+  MINUTE,
+  isErasedRide,
+  rideStatus,
+  toLocalText,
+  toMillis,
+} from "#rules";
+import { GPX_TYPE } from "../../lib/gpx.js";
+import { fileStemOf } from "../../utils/fileName.js";
+import { refuse } from "../../utils/refusals.js";
+import { CALENDAR_TYPE, rideCalendarOf } from "./downloads/calendar.js";
+import { garminGpxOf, routeGpxOf } from "./downloads/gpx.js";
+import liveDrawingOf from "./page/liveDrawing.js";
+import ridePage from "./page/ridePage.js";
+import roadbookPage from "./page/roadbookPage.js";
+import createPinCache from "./pinCache.js";
+import { notUnder } from "./refusals.js";
+import createRideCache from "./rideCache.js";
+
+const DOWNLOADS = {
+  route: { make: routeGpxOf, type: GPX_TYPE, ending: ".gpx" },
+  garmin: { make: garminGpxOf, type: GPX_TYPE, ending: "-garmin.gpx" },
+  calendar: { make: rideCalendarOf, type: CALENDAR_TYPE, ending: ".ics" },
+};
+
+const NO_PINS = { basis: "none", mapsLinks: [] };
+
+/** All that is served under a ride's link. A `reader` is a `Reader` with its `platform`. */
+export default function createRideLink(deps) {
+  const { rides, map, clock, documents, pictureRenderer } = deps;
+  const currentRide = createRideCache(rides);
+  const pinCache = createPinCache(deps);
+  const document = (ride, variant, make) =>
+    documents.memo(`${ride.edition} ${variant}`, { context: make });
+
+  async function rideWithLine(slug) {
+    const ride = await currentRide(slug);
+    return isErasedRide(ride.view) ? refuse(notUnder(`/r/${slug}`)) : ride;
+  }
+
+  function pageOf(ride, variant, reader, draw) {
+    const { view } = ride;
+    const now = clock.now();
+    // Nothing on a page moves faster than the ride's own minutes.
+    const minute = Math.floor((now - toMillis(view.kickoffAt)) / MINUTE);
+    return document(ride, `${variant} ${minute} ${Object.values(reader)}`, () =>
+      draw({
+        view,
+        now,
+        reader,
+        pictures: pictureRenderer.picturesOf(view),
+      }),
+    );
+  }
+
+  return {
+    /** The page waits for the links to a maps app only when `openWay` names one. */
+    async page(slug, reader, openWay) {
+      const ride = await currentRide(slug);
+      let pins = NO_PINS;
+      if (!isErasedRide(ride.view)) {
+        pins = openWay
+          ? await pinCache.find(ride.view)
+          : pinCache.peek(ride.view);
+      }
+      return pageOf(ride, `page ${openWay} ${pins?.basis}`, reader, (input) =>
+        ridePage({
+          ...input,
+          openWay,
+          mapsLinks: pins?.mapsLinks,
+          libraryUrl: map.libraryUrl,
+        }),
+      );
+    },
+
+    roadbook: async (slug, reader) =>
+      pageOf(await rideWithLine(slug), "roadbook", reader, roadbookPage),
+
+    async publicRide(slug) {
+      const ride = await currentRide(slug);
+      const { view } = ride;
+      const { basis, mapsLinks } = isErasedRide(view)
+        ? NO_PINS
+        : await pinCache.find(view);
+      const status = rideStatus(view, clock.now());
+      return document(ride, `json ${status} ${basis}`, () => {
+        const { placeMarks, ...fields } = view;
+        return JSON.stringify({ ...fields, status, mapsLinks });
+      });
+    },
+
+    async drawing(slug) {
+      const ride = await rideWithLine(slug);
+      return document(ride, "drawing", () =>
+        JSON.stringify(liveDrawingOf(ride.view)),
+      );
+    },
+
+    async download(slug, kind) {
+      const { make, type, ending } = DOWNLOADS[kind];
+      const ride = await (type === GPX_TYPE ? rideWithLine : currentRide)(slug);
+      const { view } = ride;
+      const pins = kind === "garmin" ? await pinCache.find(view) : NO_PINS;
+      const day = toLocalText(view.kickoffAt, view.zone).slice(0, 10);
+      return {
+        packed: document(ride, `${kind} ${pins.basis}`, () => make(view, pins)),
+        type,
+        fileName: `${day}-${fileStemOf(view.title)}${ending}`,
+      };
+    },
+
+    /** The ride's present picture of one kind: `{version, bytes}`. */
+    async picture(slug, kind) {
+      const { view } = await currentRide(slug);
+      const { version, draw } = pictureRenderer.picturesOf(view)[kind];
+      return { version, bytes: await draw() };
+    },
+
+    async refuseUnder(slug) {
+      await currentRide(slug);
+      refuse(notUnder(`/r/${slug}`));
+    },
+
+    close: pinCache.close,
+  };
+}

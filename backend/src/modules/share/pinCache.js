@@ -3,9 +3,9 @@ import { directionsUrlsOf, placesOfRide } from "#rules";
 import { fingerprintOf } from "./packed.js";
 
 /**
- * The points that hold other people's routers to a ride's line.
+ * The fitting service's pins for a line, with its parts made into links.
  *
- * @typedef {object} Pins
+ * @typedef {object} RidePins
  * @property {{lat: number, lng: number, name: string, via: boolean}[]} garminPoints
  * @property {import("#rules").MapsLink[]} mapsLinks
  * @property {"roads" | "shape" | "busy"} basis "busy" is a stopgap, and is not kept.
@@ -57,7 +57,7 @@ export default function createPinCache({ fitting, places, logger }) {
     return keys.get(view);
   }
 
-  /** @returns {Promise<Pins>} */
+  /** @returns {Promise<RidePins>} */
   async function find(view) {
     const pins = await cache.fetch(keyOf(view), { context: view });
     if (pins.basis === "busy") cache.delete(keyOf(view));

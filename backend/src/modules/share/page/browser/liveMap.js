@@ -48,21 +48,24 @@ function addMarkers({ Marker }, map, { markers, placings }) {
 
 /** The route is drawn from its own data, so it stays right when tiles fail. */
 function reportFailedTiles(map, container) {
-  const failed = new Set();
+  const failed = [];
   const note = element("p", { className: "tiles", role: "status" });
   const retry = element("button", {
     type: "button",
     textContent: "Try again",
     onclick() {
       note.replaceChildren();
-      for (const source of failed) map.refreshTiles(source);
-      failed.clear();
+      // Each is named: asked to refresh a whole source, MapLibre leaves failed tiles waiting.
+      for (const { sourceId, tile } of failed.splice(0)) {
+        map.refreshTiles(sourceId, [tile.tileID.canonical]);
+      }
     },
   });
   map.on("error", ({ tile, sourceId }) => {
     if (!tile) return;
-    if (failed.size === 0) note.append("Some of the map didn't load. ", retry);
-    failed.add(sourceId);
+    if (failed.length === 0)
+      note.append("Some of the map didn't load. ", retry);
+    failed.push({ sourceId, tile });
   });
   container.append(note);
 }

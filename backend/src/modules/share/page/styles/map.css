@@ -37,7 +37,8 @@
   position: absolute;
   inset: 10px 64px auto 10px;
   z-index: 3;
-  padding: 0 12px;
+  padding: 2px 12px;
+  border: 1px solid var(--caution);
   border-radius: 8px;
   background: var(--cautionTint);
   color: var(--cautionText);

@@ -63,7 +63,7 @@ needs("browser")("an open page", () => {
     await page.context().setOffline(true);
     await page.clock.fastForward(12 * MINUTE);
     const warning = page.getByText("Can't reach the server");
-    await warning.getByText("last updated 12 minutes ago").waitFor();
+    await warning.getByText("is from 12 minutes ago").waitFor();
     await expectAccessible(page);
     await page.context().setOffline(false);
     await warning.waitFor({ state: "detached" });

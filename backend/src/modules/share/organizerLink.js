@@ -4,7 +4,7 @@ import { feedOf } from "./downloads/calendar.js";
 import { fingerprintOf, pack } from "./packed.js";
 import organizerPage from "./page/organizerPage.js";
 import { publicSummaryOf } from "./publicView.js";
-import { PAGE_NOT_FOUND, notUnder } from "./refusals.js";
+import { PAGE_NOT_FOUND, notUnderPage } from "./refusals.js";
 
 // The longest ride, with every pause at its longest, is over within this.
 const PAGE_DAYS_BACK = 7;
@@ -60,7 +60,7 @@ export default function createOrganizerLink(deps) {
 
     async refuseUnder(slug) {
       await find(slug);
-      refuse(notUnder(`/p/${slug}`));
+      refuse(notUnderPage(slug));
     },
   };
 }

@@ -1,4 +1,5 @@
 import { MESSAGES } from "#rules";
+import { NOT_FOUND } from "../../utils/refusals.js";
 
 export const RIDE_NOT_FOUND = {
   status: 404,
@@ -12,10 +13,12 @@ export const PAGE_NOT_FOUND = {
   message: "Page not found",
 };
 
-/** For an address under a good link, which `link` leads back to. */
-export const notUnder = (link) => ({
-  status: 404,
-  code: "notUnderLink",
-  message: "There is nothing at this address",
-  link,
-});
+const nothingHere = (way) => ({ ...NOT_FOUND, way });
+
+// For an address under a good link, with the `way` back to it.
+
+export const notUnderRide = (slug) =>
+  nothingHere({ href: `/r/${slug}`, action: "Open the ride" });
+
+export const notUnderPage = (slug) =>
+  nothingHere({ href: `/p/${slug}`, action: "See the coming rides" });

@@ -14,7 +14,7 @@ import liveDrawingOf from "./page/liveDrawing.js";
 import ridePage from "./page/ridePage.js";
 import roadbookPage from "./page/roadbookPage.js";
 import createPinCache from "./pinCache.js";
-import { notUnder } from "./refusals.js";
+import { notUnderRide } from "./refusals.js";
 import createRideCache from "./rideCache.js";
 
 const DOWNLOADS = {
@@ -35,7 +35,7 @@ export default function createRideLink(deps) {
 
   async function rideWithLine(slug) {
     const ride = await currentRide(slug);
-    return isErasedRide(ride.view) ? refuse(notUnder(`/r/${slug}`)) : ride;
+    return isErasedRide(ride.view) ? refuse(notUnderRide(slug)) : ride;
   }
 
   function pageOf(ride, variant, reader, draw) {
@@ -118,7 +118,7 @@ export default function createRideLink(deps) {
 
     async refuseUnder(slug) {
       await currentRide(slug);
-      refuse(notUnder(`/r/${slug}`));
+      refuse(notUnderRide(slug));
     },
 
     close: pinCache.close,

@@ -13,22 +13,13 @@ const FAULT = {
   advice: "The fault is with our server, not your link. Try again in a minute.",
 };
 
-function notFound({ message, details: { link } }) {
-  return link
-    ? {
-        title: message,
-        advice: "The link that it belongs to still works.",
-        href: link,
-        action: "Open the link",
-      }
-    : {
-        title: message,
-        advice:
-          "Check that the whole link was copied, or ask the organizer to send it again.",
-        href: "/app/",
-        action: "See upcoming rides",
-      };
-}
+const notFound = ({ message, details: { way } }) => ({
+  title: message,
+  advice: way
+    ? "The address may have been cut short, or what was here has been removed."
+    : "Check that the whole link was copied, or ask the organizer to send it again.",
+  ...(way ?? { href: "/app/", action: "See upcoming rides" }),
+});
 
 /** A miss that was refused as one too many has that miss as its `cause`, and reads the same. */
 export default function problemPage(failure) {

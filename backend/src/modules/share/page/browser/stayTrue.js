@@ -41,7 +41,7 @@ function warnOfAge(lead) {
         unit,
       )
     : "under a minute ago";
-  const text = `${lead} This page was last updated ${age}, and may be out of date.`;
+  const text = `${lead} This page is from ${age}, and may be out of date.`;
   if (warning.textContent !== text) warning.textContent = text;
 }
 

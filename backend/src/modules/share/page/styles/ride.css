@@ -40,9 +40,11 @@
   font-size: 0.9375rem;
 }
 [data-part="main"] span {
+  display: -webkit-box;
   overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  line-height: 1.2;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
 }
 .button small {
   color: inherit;
@@ -276,7 +278,7 @@ details p {
   min-width: 0;
 }
 
-@media screen and (max-width: 899px) {
+@media screen and (max-width: 899px) and (min-height: 480px) {
   [data-part="main"] {
     position: fixed;
     inset: auto 0 0;

@@ -21,8 +21,8 @@ export default function serveRegion(findDir, options) {
       const [{ name, lat, lng }] = await stage.search(q);
       return { name, lat, lng };
     },
-    async importGpx(bytes) {
-      const reply = await fetch(`${stage.server.url}/route/gpx`, {
+    async importGpx(bytes, query = "") {
+      const reply = await fetch(`${stage.server.url}/route/gpx${query}`, {
         method: "POST",
         headers: {
           authorization: `Bearer ${stage.rider.token}`,

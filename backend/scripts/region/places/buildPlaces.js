@@ -40,8 +40,8 @@ const FINISH = `
     WHERE kind IN ('${LANDMARK_KINDS.join("', '")}');
   INSERT INTO place_words (place_words) VALUES ('optimize');
   CREATE VIRTUAL TABLE temp.vocabulary USING fts5vocab(main, place_words, row);
-  CREATE TABLE words AS
-    SELECT term AS word, doc AS count FROM vocabulary WHERE term NOT LIKE '§%';
+  CREATE TABLE words (word PRIMARY KEY, count) WITHOUT ROWID;
+  INSERT INTO words SELECT term, doc FROM vocabulary WHERE term NOT LIKE '§%';
   COMMIT`;
 
 const foldAll = (texts) =>

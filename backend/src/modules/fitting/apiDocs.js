@@ -1,5 +1,6 @@
 import { ROUTE_STYLES } from "#rules";
 import {
+  flag,
   listOf,
   number,
   oneOf,
@@ -17,7 +18,7 @@ export const OPERATIONS = {
     "PlanWithStop",
   ],
   "POST /route/gpx": [
-    "Turn a GPX file into points",
+    "Turn a GPX, KML or KMZ file into points",
     "ImportedPlan",
     { takes: "application/gpx+xml" },
   ],
@@ -32,8 +33,16 @@ export const REPLIES = {
     points: listOf(point),
     style: oneOf(ROUTE_STYLES),
     title: text.optional(),
-    matchedShare: number,
+    hasLine: flag.description("False when the file has only separate points"),
+    matchedShare: number.description(
+      "Of the line, or else of the file's points",
+    ),
     departures: listOf(shape({ ...position, distanceMeters: whole })),
     notes: listOf(text),
+    leftOut: whole.description("How many points and stops the plan lacks"),
+    days: listOf(
+      shape({ name: text, distanceMeters: whole, outside: flag }),
+    ).description("The rides that the file holds"),
+    day: whole.description("The index of the one that this is"),
   }),
 };

@@ -6,6 +6,7 @@ export default ({ fitting }) => ({
   },
 
   async importFile(req, res) {
-    res.json(await fitting.importFile(req.body ?? Buffer.alloc(0)));
+    const bytes = req.body ?? Buffer.alloc(0);
+    res.json(await fitting.importFile(bytes, req.valid.query.day));
   },
 });

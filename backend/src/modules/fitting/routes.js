@@ -1,7 +1,7 @@
 import { Router } from "express";
 import validate from "../../middleware/validate.js";
 import createControllers from "./controllers.js";
-import { gpxBody, newStop } from "./validators.js";
+import { fileChoice, gpxBody, newStop } from "./validators.js";
 
 export default ({ services, guards: { signedIn, limit, json } }) => {
   const fitting = createControllers(services);
@@ -14,5 +14,12 @@ export default ({ services, guards: { signedIn, limit, json } }) => {
       validate(newStop),
       fitting.addStop,
     )
-    .post("/route/gpx", signedIn, limit("gpx"), gpxBody, fitting.importFile);
+    .post(
+      "/route/gpx",
+      signedIn,
+      limit("gpx"),
+      validate(fileChoice),
+      gpxBody,
+      fitting.importFile,
+    );
 };

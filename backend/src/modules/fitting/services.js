@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import createGpxImports from "./gpx/imports.js";
+import createImports from "./gpx/imports.js";
 import { pinsByRoads, pinsByShape } from "./pins/pins.js";
 import planAlong from "./planAlong.js";
 import withStop from "./withStop.js";
@@ -13,8 +13,14 @@ export const USES = ["region", "places", "routing"];
 
 /** Finds the few points that make our router follow a given line. */
 export default function createFittingService({ region, places, routing }) {
-  const imports = createGpxImports(region.dir);
+  const imports = createImports(region.dir);
   const inTurn = pLimit(MOST_PINNED_AT_ONCE);
+
+  function described(point) {
+    if (point.shaping) return point;
+    const { name, address } = places.placeAt(point);
+    return { name, ...point, detail: address };
+  }
 
   return {
     planAlong,
@@ -37,11 +43,11 @@ export default function createFittingService({ region, places, routing }) {
       }
     },
 
-    async importFile(bytes) {
-      const found = await imports.run(bytes);
+    async importFile(bytes, day) {
+      const found = await imports.run({ bytes, day });
       return {
         ...found,
-        points: found.points.map(routing.named),
+        points: found.points.map(described),
         departures: found.departures.map((spot) => ({
           ...spot,
           place: places.townAt(spot),

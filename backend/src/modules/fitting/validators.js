@@ -11,6 +11,15 @@ export const newStop = {
   }),
 };
 
+export const fileChoice = {
+  query: Joi.object({
+    day: Joi.number()
+      .integer()
+      .min(0)
+      .description("An index of the reply's days"),
+  }),
+};
+
 const TOO_LARGE = {
   status: 413,
   code: "tooLarge",

@@ -3,8 +3,10 @@ import Settlements from "../../region/Settlements.js";
 import createLandmarks from "./landmarks.js";
 import createPasted from "./links/pasted.js";
 import createNaming from "./naming.js";
+import openPlaceIndex from "./search/placeIndex.js";
 import createSearch from "./search/search.js";
 
+const MAPPED_METERS = 2000;
 const SETTLEMENT_KINDS = Object.keys(SETTLEMENT_REACH);
 
 export const USES = ["region"];
@@ -20,7 +22,11 @@ export default function createPlacesService({ region }) {
   );
   const landmarks = createLandmarks(db);
   const placeAt = createNaming(db, settlements, landmarks);
-  const search = createSearch(db, region.info.name, settlements);
+  const index = openPlaceIndex(db);
+  const search = createSearch(db, index, {
+    regionName: region.info.name,
+    settlements,
+  });
   const readPasted = createPasted({ search, placeAt, region: region.info });
 
   return {
@@ -33,6 +39,8 @@ export default function createPlacesService({ region }) {
     placesNear: (point, meters) =>
       landmarks.near(point, [...SETTLEMENT_KINDS, "pass"], meters),
     along: landmarks.along,
+    /** Whether the map names anything near a point, which it does not beyond its edge. */
+    isMapped: (point) => index.hasAnyIn(point, MAPPED_METERS),
     search: (text, near) => readPasted(text, near) ?? search(text, near),
   };
 }

@@ -1,15 +1,18 @@
-import { LIMITS, isSamePlace, metersBetween } from "#rules";
+import { isSamePlace, metersBetween } from "#rules";
+import PointGrid from "../../../utils/PointGrid.js";
+import { roundedOf } from "../../../utils/positions.js";
 import { isNearRegion } from "../../routing/services.js";
 import { SAMPLE_METERS } from "../likeness.js";
-import { badFile } from "./readGpx.js";
+import { evenly, stopsThatFit } from "./stops.js";
 
 const ON_ROAD_METERS = 50;
 const STOP_REACH_METERS = 1000;
 const SAME_PASS_METERS = 40;
 const END_METERS = 100;
 const SNAP_TRIES = 400;
+const MOST_STOPS_PLACED = 100;
 
-/** The first of some indexes at which the track is on a road. */
+/** The first of some indexes at which the track is on a road, or null. */
 async function firstOnRoad(samples, indexes, planner) {
   const stride = Math.ceil(indexes.length / SNAP_TRIES);
   for (let i = 0; i < indexes.length; i += i < 50 ? 1 : stride) {
@@ -18,11 +21,7 @@ async function firstOnRoad(samples, indexes, planner) {
     if (spot?.offMeters <= ON_ROAD_METERS)
       return { index: indexes[i], point, spot };
   }
-  throw badFile(
-    "gpxOffRoad",
-    "This file's line follows no road that a motorcycle may use",
-    422,
-  );
+  return null;
 }
 
 /** Where the track first comes about as near to a point as it ever does, or -1. */
@@ -37,55 +36,62 @@ function passingIndex(samples, point, first, last) {
   return first + at;
 }
 
-/** Keeps the stops a ride has room for, spread evenly, and says so. */
-export function stopsThatFit(stops, notes) {
-  if (stops.length <= LIMITS.stops) return stops;
-  notes.push(
-    `The file names ${stops.length} stops. A ride has room for ${LIMITS.stops}, and the line is kept without the rest`,
-  );
-  return Array.from(
-    { length: LIMITS.stops },
-    (_, i) => stops[Math.floor(((i + 0.5) * stops.length) / LIMITS.stops)],
-  );
-}
-
-/** A track's start, named stops and finish, as `{index, point, spot}`. */
-export default async function anchorsOf(
-  { points, unordered, notes },
-  samples,
-  planner,
-  bounds,
-) {
-  const inside = samples.flatMap((sample, i) =>
-    isNearRegion(sample, bounds) ? [i] : [],
-  );
-  const start = await firstOnRoad(samples, inside, planner);
-  const finish = await firstOnRoad(samples, inside.reverse(), planner);
-
-  const named = points
-    .slice(0, 200)
-    .map(({ lat, lng, name }) => ({ lat, lng, name }));
+/** Moves to each end of the track the name of the point that stands there. */
+function nameEnds(start, finish, named, unordered) {
+  const reach = unordered ? END_METERS : STOP_REACH_METERS;
   for (const [end, pick] of [
     [start, "findIndex"],
     [finish, "findLastIndex"],
   ]) {
-    const at = named[pick](
-      (point) =>
-        metersBetween(point, end.point) <=
-        (unordered ? END_METERS : STOP_REACH_METERS),
-    );
+    const at = named[pick]((point) => metersBetween(point, end.point) <= reach);
     const isEnd = unordered || at === (end === start ? 0 : named.length - 1);
     if (at >= 0 && isEnd)
       end.point = { ...end.point, name: named.splice(at, 1)[0].name };
   }
-
-  if (isSamePlace(start.point, finish.point)) {
+  if (isSamePlace(start.point, finish.point))
     finish.point = { name: start.point.name, ...finish.point };
-  }
+}
 
+function nearTo(samples, points) {
+  const grid = new PointGrid(
+    STOP_REACH_METERS,
+    samples.filter((_, i) => i % 5 === 0),
+  );
+  return points.filter((point) =>
+    grid.someAround(
+      point,
+      STOP_REACH_METERS,
+      (sample) => metersBetween(point, sample) <= STOP_REACH_METERS,
+    ),
+  );
+}
+
+/**
+ * A track's start, named stops and finish, or null when it is on no road.
+ *
+ * @returns {Promise<?import("../picker.js").Anchor[]>}
+ */
+export default async function anchorsOf(
+  { points, unordered },
+  track,
+  { planner, bounds, losses },
+) {
+  const { samples } = track;
+  const inside = samples.flatMap((sample, i) =>
+    isNearRegion(sample, bounds) ? [i] : [],
+  );
+  const start = await firstOnRoad(samples, inside, planner);
+  const finish =
+    start && (await firstOnRoad(samples, inside.reverse(), planner));
+  if (!finish || finish.index <= start.index) return null;
+
+  const named = [...points];
+  nameEnds(start, finish, named, unordered);
+  const near = nearTo(samples, named);
+  const tried = evenly(near, MOST_STOPS_PLACED);
   const stops = [];
   const margin = Math.ceil(END_METERS / SAMPLE_METERS);
-  for (const point of named) {
+  for (const point of tried) {
     const after = unordered ? start.index : (stops.at(-1) ?? start).index;
     const index = passingIndex(samples, point, after, finish.index);
     if (index < start.index + margin || index > finish.index - margin) continue;
@@ -102,5 +108,12 @@ export default async function anchorsOf(
       });
   }
   stops.sort((a, b) => a.index - b.index);
-  return [start, ...stopsThatFit(stops, notes), finish];
+  const total = tried.length < near.length ? near.length : stops.length;
+  return [start, ...stopsThatFit(stops, losses, total), finish].map(
+    ({ index, point, spot }) => ({
+      meters: track.metersAtSample(index),
+      spot,
+      place: { ...roundedOf(point), ...(point.name && { name: point.name }) },
+    }),
+  );
 }

@@ -1,26 +1,20 @@
+import { answerJobs } from "../../../lib/helperProcess.js";
 import { openRegion } from "../../../region/open.js";
 import HttpError from "../../../utils/HttpError.js";
+import createPlacesService from "../../places/services.js";
 import { createPlanner } from "../../routing/services.js";
-import courseOf from "./course.js";
-import planOfCourse from "./planOfCourse.js";
-import readGpx from "./readGpx.js";
+import planOfFile from "./planOfFile.js";
 
 const region = await openRegion(process.argv[2]);
+const places = createPlacesService({ region });
 
-async function answer(bytes) {
+answerJobs(async (job) => {
+  const context = { info: region.info, places, planner: createPlanner(region) };
   try {
-    const course = courseOf(readGpx(bytes));
-    return {
-      plan: await planOfCourse(course, createPlanner(region), region.info),
-    };
+    return { plan: await planOfFile(job, context) };
   } catch (error) {
-    if (!(error instanceof HttpError)) return { fault: error };
+    if (!(error instanceof HttpError)) throw error;
     const { status, code, message } = error;
     return { refusal: { status, code, message } };
   }
-}
-
-process.on("message", async ({ bytes }) => process.send(await answer(bytes)));
-// Ctrl-C reaches the whole group, and the server finishes its imports first.
-for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});
-process.on("disconnect", () => process.exit());
+});

@@ -1,58 +1,5 @@
-import { ParseOption, XmlDocument, XmlElement } from "libxml2-wasm";
-import { LIMITS, clipText, tidyLine } from "#rules";
-import HttpError from "../../../utils/HttpError.js";
-
-export const badFile = (code, message, status = 400) =>
-  new HttpError({ status, code, message });
-
-const NOT_GPX = "This is not a GPX file";
-
-function parseXml(bytes) {
-  try {
-    return XmlDocument.fromBuffer(bytes, {
-      option:
-        ParseOption.XML_PARSE_NO_XXE |
-        ParseOption.XML_PARSE_NONET |
-        ParseOption.XML_PARSE_NOBLANKS,
-    });
-  } catch (error) {
-    const { message = error.message, line } =
-      error.details?.find(({ level }) => level !== 1) ?? {};
-    if (
-      !/<\0*\??\0*[xg]\0*[mp]\0*[lx]/.test(
-        Buffer.from(bytes.subarray(0, 4096)).toString("latin1"),
-      )
-    ) {
-      throw badFile("notGpx", NOT_GPX);
-    }
-    throw /encoding|UTF-8/i.test(message)
-      ? badFile(
-          "gpxEncoding",
-          `This file is not in the text encoding it declares (line ${line}). Save it again as UTF-8`,
-        )
-      : badFile(
-          "gpxDamaged",
-          `This GPX file is damaged or cut off at line ${line}: ${clipText(tidyLine(message), 120)}`,
-        );
-  }
-}
-
-/** Child elements by local name, since files differ in GPX version and prefixes. */
-function childrenOf(element, name) {
-  const found = [];
-  for (let child = element?.firstChild; child; child = child.next) {
-    if (child instanceof XmlElement && child.name === name) found.push(child);
-  }
-  return found;
-}
-
-const childOf = (element, name) => childrenOf(element, name)[0];
-
-const nameOf = (element) =>
-  clipText(
-    tidyLine(childOf(element, "name")?.content ?? ""),
-    LIMITS.placeName.max,
-  ).trim();
+import badFile from "./badFile.js";
+import { childOf, childrenOf, nameOf } from "./xml.js";
 
 function positionOf(element) {
   const [lat, lng] = ["lat", "lon"].map((name) =>
@@ -97,23 +44,15 @@ const readTrack = (track) => ({
   ),
 });
 
-/** A GPX file's `{name, tracks, routes, waypoints}`. */
-export default function readGpx(bytes) {
-  if (bytes.length === 0) throw badFile("notGpx", "This file is empty");
-  const document = parseXml(bytes);
-  try {
-    const { root } = document;
-    if (root.name !== "gpx") throw badFile("notGpx", NOT_GPX);
-    return {
-      name: nameOf(childOf(root, "metadata") ?? root),
-      tracks: childrenOf(root, "trk").map(readTrack),
-      routes: childrenOf(root, "rte").map(readRoute),
-      waypoints: childrenOf(root, "wpt").map((element) => ({
-        ...positionOf(element),
-        name: nameOf(element),
-      })),
-    };
-  } finally {
-    document.dispose();
-  }
+/** @returns {import("./readFile.js").RideFile} */
+export default function readGpx(root) {
+  return {
+    name: nameOf(childOf(root, "metadata") ?? root),
+    tracks: childrenOf(root, "trk").map(readTrack),
+    routes: childrenOf(root, "rte").map(readRoute),
+    waypoints: childrenOf(root, "wpt").map((element) => ({
+      ...positionOf(element),
+      name: nameOf(element),
+    })),
+  };
 }

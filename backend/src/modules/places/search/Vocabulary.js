@@ -1,5 +1,3 @@
-import { indexAtMost } from "#rules";
-
 /** The text index keeps prefixes up to this long; longer ones are spelt out here. */
 export const INDEXED_PREFIX = 3;
 const MOST_COMPLETIONS = 12;
@@ -7,30 +5,31 @@ const LETTERS = "abcdefghijklmnopqrstuvwxyz";
 
 /** Every word in the place index, to complete and to correct what is typed. */
 export default class Vocabulary {
-  #counts;
-  #sorted;
+  #db;
+  #completions;
+  #loaded;
 
-  /** @param rows `[word, count]` pairs */
-  constructor(rows) {
-    this.#counts = new Map(rows);
-    this.#sorted = [...this.#counts.keys()].sort();
+  constructor(db) {
+    this.#db = db;
+    this.#completions = db
+      .prepare(
+        `SELECT word FROM words WHERE word > ? AND word < ?
+         ORDER BY count DESC, word LIMIT ${MOST_COMPLETIONS}`,
+      )
+      .pluck();
   }
 
+  // Correcting one word tries hundreds, which is quick only in memory.
   has(word) {
-    return this.#counts.has(word);
+    this.#loaded ??= new Set(
+      this.#db.prepare("SELECT word FROM words").pluck().iterate(),
+    );
+    return this.#loaded.has(word);
   }
 
   /** The commonest longer words that begin with `prefix`. */
   completionsOf(prefix) {
-    const found = this.#sorted
-      .slice(
-        indexAtMost(this.#sorted, prefix),
-        indexAtMost(this.#sorted, `${prefix}\uffff`) + 1,
-      )
-      .filter((word) => word !== prefix && word.startsWith(prefix));
-    return found
-      .sort((a, b) => this.#counts.get(b) - this.#counts.get(a))
-      .slice(0, MOST_COMPLETIONS);
+    return this.#completions.all(prefix, `${prefix}~`);
   }
 
   /** Words one slip away: a letter dropped, added, changed or swapped. */

@@ -1,3 +1,4 @@
+import { boundsAround } from "#rules";
 import { cellWordsAround } from "../../../region/placeCells.js";
 import Vocabulary, { INDEXED_PREFIX } from "./Vocabulary.js";
 import { synonymsOf } from "./words.js";
@@ -23,9 +24,7 @@ function matchOf(terms) {
 
 /** Looks words up in the region's text index. */
 export default function openPlaceIndex(db) {
-  const vocabulary = new Vocabulary(
-    db.prepare("SELECT word, count FROM words").raw().iterate(),
-  );
+  const vocabulary = new Vocabulary(db);
   // Ids rise as importance falls, so the first matches are the best-known.
   const matching = db
     .prepare(
@@ -40,6 +39,10 @@ export default function openPlaceIndex(db) {
   const rows = db.prepare(
     `SELECT id, name, kind, address, lat, lng, names, typeWords, context FROM places
      WHERE id IN (SELECT value FROM json_each(?))`,
+  );
+  const anyIn = db.prepare(
+    `SELECT 1 FROM place_words CROSS JOIN places ON id = place_words.rowid
+     WHERE place_words MATCH ? AND lng >= ? AND lat >= ? AND lng <= ? AND lat <= ?`,
   );
 
   /** An `open` word may be unfinished, and a `forgiven` one misspelt. @returns {Term} */
@@ -75,6 +78,13 @@ export default function openPlaceIndex(db) {
     vocabulary,
     termOf,
     idsWith,
+    hasAnyIn: (point, meters) =>
+      Boolean(
+        anyIn.get(
+          anyOf(cellWordsAround(point)[0]),
+          boundsAround(point, meters),
+        ),
+      ),
     /** By the whole name run together, which forgives spaces and hyphens in the wrong place. */
     idsNamed: (key) =>
       named.all(key, key.length > INDEXED_PREFIX ? `${key}~` : key),

@@ -6,16 +6,14 @@ import { addressText, tidyName } from "../../../region/placeNames.js";
 import { roundedOf } from "../../../utils/positions.js";
 import createJunctions, { streetPairsIn } from "./junctions.js";
 import { RESULTS, matchEveryWord, matchSomeWords } from "./matching.js";
-import openPlaceIndex from "./placeIndex.js";
 import { respaced, typedOf } from "./query.js";
 import { ranked } from "./ranking.js";
 
 const hasWhole = (hits) => hits.some((hit) => hit.whole);
 
 /** Returns `search(text, near)`: the places that some words name, the likeliest first. */
-export default function createSearch(db, regionName, settlements) {
+export default function createSearch(db, index, { regionName, settlements }) {
   const regionWords = foldWords(regionName);
-  const index = openPlaceIndex(db);
   const junctionsOf = createJunctions(db);
 
   function hitsFor(typed, near) {

@@ -1,0 +1,73 @@
+import { ROUTE_STYLES, optionsOf } from "#rules";
+import { roundedOf } from "../../../utils/positions.js";
+import {
+  SAMPLE_METERS,
+  differenceOf,
+  matchedShareOf,
+  runsOf,
+  samplesOf,
+} from "../likeness.js";
+import createPicker, { totalOf } from "../picker.js";
+import { fittedSpans, pointsOfSpans } from "../planAlong.js";
+import Track from "../track.js";
+import anchorsOf from "./anchors.js";
+
+const FITTING_MS = 6000;
+const PROBES = 12;
+const DEPARTURE_METERS = 60;
+const MOST_DEPARTURES = 20;
+
+/** The style that keeps to the track best with no help, and failing that with even help. */
+async function spansInBestStyle(track, picker, fixed) {
+  const evenly = Array.from({ length: PROBES + 1 }, (_, i) =>
+    picker.anchorAt((i * track.meters) / PROBES),
+  );
+  const probes = (await Promise.all(evenly)).filter(Boolean);
+  let best;
+  for (const style of ROUTE_STYLES) {
+    const through = (anchors) =>
+      picker.spansThrough(anchors, () => optionsOf({ style }));
+    const spans = await through(fixed);
+    if (totalOf(spans) <= picker.toleranceMeters) return spans;
+    const meters = totalOf(await through(probes)) + totalOf(spans) / 100;
+    if (!best || meters < 0.9 * best.meters) best = { spans, meters };
+  }
+  return best.spans;
+}
+
+function departuresOf(samples, missed) {
+  return runsOf(missed)
+    .slice(0, MOST_DEPARTURES)
+    .sort((a, b) => a.first - b.first)
+    .map(({ first, last }) => ({
+      ...roundedOf(samples[(first + last) >> 1]),
+      distanceMeters: (last - first + 1) * SAMPLE_METERS,
+    }))
+    .filter(({ distanceMeters }) => distanceMeters >= DEPARTURE_METERS);
+}
+
+/** The plan that follows a course's line, with where it leaves it. Null when the line is on no road. */
+export default async function planOfLine(course, context) {
+  const { planner } = context;
+  const deadline = performance.now() + FITTING_MS;
+  const track = new Track(course.line);
+  const fixed = await anchorsOf(course, track, context);
+  if (!fixed) return null;
+  const picker = createPicker(track, planner, { shaping: true });
+  const spans = await fittedSpans(
+    picker,
+    await spansInBestStyle(track, picker, fixed),
+    () => performance.now() > deadline,
+  );
+  const plan = {
+    points: pointsOfSpans(track, spans),
+    style: spans[0].options.style,
+  };
+  const { line, along } = await planner.trace(plan);
+  const difference = differenceOf(track.samples, samplesOf(line, along));
+  return {
+    ...plan,
+    matchedShare: matchedShareOf([difference]),
+    departures: departuresOf(track.samples, difference.missed),
+  };
+}

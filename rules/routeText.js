@@ -11,6 +11,21 @@ export const PURPOSE_LABELS = {
   meet: "Meeting point",
 };
 
+/** What a stop at a place of some `kind` is likely to be for. */
+export const PURPOSE_OF_KIND = {
+  fuel: "fuel",
+  cafe: "food",
+  food: "food",
+  pub: "food",
+  viewpoint: "view",
+  pass: "view",
+  sight: "view",
+  parking: "meet",
+};
+
+/** The minutes that a group usually stops for. */
+export const PURPOSE_PAUSES = { fuel: 15, food: 60, view: 10, meet: 15 };
+
 /** Every `turn` that a cue can have. */
 export const TURN_LABELS = {
   straight: "Straight on",

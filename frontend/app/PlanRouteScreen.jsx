@@ -1,95 +1,126 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import RouteCanvas from "@/components/map/RouteCanvas";
 import FromToBox from "@/components/planner/FromToBox";
 import MapButtons, {
   MAP_BUTTONS_HEIGHT,
 } from "@/components/planner/MapButtons";
 import MapOverlay from "@/components/planner/MapOverlay";
+import PlanOutline from "@/components/planner/PlanOutline";
 import PlanSummary from "@/components/planner/PlanSummary";
+import RouteTrouble from "@/components/planner/RouteTrouble";
+import SidePanel from "@/components/planner/SidePanel";
+import SpotPanel from "@/components/planner/SpotPanel";
 import ToolPanel from "@/components/planner/ToolPanel";
+import Frame from "@/components/shared/Frame";
 import Loading from "@/components/shared/Loading";
+import useHasMouse from "@/hooks/planner/useHasMouse";
+import useMapTouches from "@/hooks/planner/useMapTouches";
+import useMapView from "@/hooks/planner/useMapView";
 import usePlanActions from "@/hooks/planner/usePlanActions";
+import useRecentStarts from "@/hooks/planner/useRecentStarts";
 import useRouteEditor from "@/hooks/planner/useRouteEditor";
-import useRequireSignIn from "@/hooks/useRequireSignIn";
+import useShortcuts from "@/hooks/planner/useShortcuts";
 
 export default function PlanRouteScreen({ navigation }) {
   const editor = useRouteEditor();
   const actions = usePlanActions(editor);
-  const requireSignIn = useRequireSignIn();
+  const view = useMapView(editor);
+  const touches = useMapTouches(editor, actions);
+  const safe = useSafeAreaInsets();
+  const hasMouse = useHasMouse();
+  const recentStarts = useRecentStarts();
   const [covered, setCovered] = useState({ top: 0, bottom: 0 });
-  const { plan, camera, tool, search } = editor;
+  const { plan, tool, spot, search, isWide } = editor;
+  useShortcuts({
+    undo: actions.undo,
+    redo: actions.redo,
+    remove: actions.removeSelected,
+    close: editor.back,
+  });
   if (!plan.isRestored) return <Loading />;
 
-  const nameAt = (role) => plan.rows.find((row) => row.role === role)?.name;
-
+  const parts = { editor, plan, actions, isWide, hasMouse };
   const box = (
     <FromToBox
-      heading={plan.draft.original ? "Edit ride" : "Plan ride"}
-      fromName={nameAt("start")}
-      toName={plan.isLoop ? `Back to ${nameAt("start")}` : nameAt("finish")}
-      search={search}
-      onBack={search ? editor.close : navigation.goBack}
-      onReverse={actions.reverse}
-      onBackToStart={actions.backToStart}
-      {...editor.boxHandlers}
+      {...parts}
+      recentStarts={recentStarts}
+      onLeave={navigation.goBack}
+    />
+  );
+  const summary = (
+    <PlanSummary {...parts} onNext={() => navigation.navigate("PlanDetails")} />
+  );
+  const toolPanel = tool && <ToolPanel {...parts} choices={view.choices} />;
+  const spotPanel = spot && <SpotPanel {...parts} />;
+  const buttons = <MapButtons {...parts} />;
+  const canvas = (props) => (
+    <RouteCanvas
+      interactive
+      region={editor.region}
+      style={StyleSheet.absoluteFill}
+      {...view}
+      {...touches}
+      {...props}
     />
   );
 
-  const buttons = [
-    { icon: "arrow-undo-outline", label: "Undo", onPress: actions.undo },
-    { icon: "arrow-redo-outline", label: "Redo", onPress: actions.redo },
-    plan.route
-      ? {
-          icon: "scan-outline",
-          label: "Show the whole route",
-          onPress: camera.showPlan,
-        }
-      : {
-          icon: "locate-outline",
-          label: "Show where I am",
-          onPress: actions.locate,
-        },
-  ];
+  const wide = () => (
+    <Frame
+      map={
+        <>
+          {canvas({
+            controls: true,
+            insets: { top: safe.top + MAP_BUTTONS_HEIGHT, bottom: safe.bottom },
+            callout: spot && {
+              lat: spot.lat,
+              lng: spot.lng,
+              content: <View style={styles.callout}>{spotPanel}</View>,
+            },
+          })}
+          <View style={[styles.corner, { top: safe.top }]}>{buttons}</View>
+        </>
+      }
+    >
+      <SidePanel top={box} foot={summary}>
+        {toolPanel || <PlanOutline {...parts} />}
+      </SidePanel>
+    </Frame>
+  );
 
   const sheet = tool ? (
-    <ToolPanel editor={editor} actions={actions} />
+    <>
+      {toolPanel}
+      <RouteTrouble {...parts} />
+    </>
   ) : (
-    <PlanSummary
-      plan={plan}
-      onNext={() => navigation.navigate("PlanDetails")}
-      onRetry={actions.retry}
-      onSignIn={() => requireSignIn()}
-      onAddStop={actions.searchForStop}
-      onImport={editor.gpx.start}
-      onOpen={(name) => editor.openTool({ name })}
-    />
+    spotPanel || summary
+  );
+  const narrow = () => (
+    <>
+      {canvas({ insets: { ...covered, buttons: MAP_BUTTONS_HEIGHT } })}
+      <MapOverlay
+        top={(search || !tool) && box}
+        buttons={!search && buttons}
+        bottom={!search && sheet}
+        onCover={(side) => setCovered((sides) => ({ ...sides, ...side }))}
+      />
+    </>
   );
 
   return (
     <View style={styles.screen}>
-      <RouteCanvas
-        interactive
-        drawing={plan.drawing}
-        region={editor.region}
-        dimmed={!plan.isReady}
-        frame={search ? null : camera.frame}
-        insets={{ ...covered, buttons: MAP_BUTTONS_HEIGHT }}
-        selectedIndex={editor.selected?.index}
-        style={StyleSheet.absoluteFill}
-        {...editor.spotProps}
-        {...editor.mapHandlers}
-      />
-      <MapOverlay
-        top={!tool && box}
-        buttons={!search && <MapButtons buttons={buttons} />}
-        bottom={!search && sheet}
-        onCover={(side) => setCovered((sides) => ({ ...sides, ...side }))}
-      />
+      {isWide ? wide() : narrow()}
+      {actions.isGuarding && <View style={styles.guard} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden" },
+  corner: { position: "absolute", right: 0 },
+  callout: { width: 380 },
+  // Takes the second half of a double tap, whatever has moved under it.
+  guard: { ...StyleSheet.absoluteFill, zIndex: 2 },
 });

@@ -1,14 +1,12 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { LIMITS, clipText, textLength } from "#rules";
+import { clipQuery, textLength } from "#rules";
 import { searchPlaces } from "@/api/places";
 
 const DEBOUNCE_MS = 250;
 const MIN_LENGTH = 2;
 
 const queryOf = (typed) =>
-  textLength(typed) >= MIN_LENGTH
-    ? clipText(typed.trim(), LIMITS.query.max)
-    : "";
+  textLength(typed) >= MIN_LENGTH ? clipQuery(typed.trim()) : "";
 
 /**
  * `{results, loading, error, submit, retry}` for what is typed. `results` is

@@ -1,51 +1,47 @@
-import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import IconButton from "@/components/shared/IconButton";
-import PlaceSuggestions from "@/components/shared/PlaceSuggestions";
-import Row from "@/components/shared/Row";
 import { colors, radius, shadow, space, type } from "@/constants/theme";
 import PlaceField from "./PlaceField";
+import SearchResults from "./SearchResults";
 
-/**
- * The search box over the map. `search` is `{field, query, suggestions}` while
- * a field ("from", "stop" or "to") is in use.
- */
+/** The search box: a card over a phone's map, and the head of a wide window's panel. */
 export default function FromToBox({
-  heading,
-  fromName,
-  toName,
-  search,
-  onBack,
-  onSearch,
-  onPick,
-  onClear,
-  onReverse,
-  onBackToStart,
+  editor,
+  actions,
+  recentStarts,
+  hasMouse,
+  onLeave,
 }) {
+  const { plan, search, isWide } = editor;
+  const nameAt = (role) => plan.rows.find((row) => row.role === role)?.name;
+  const fromName = nameAt("start");
+  const toName = plan.comesBack
+    ? `Back to ${fromName ?? "start"}`
+    : nameAt("finish");
+
   const fieldProps = (field) => ({
     query: search?.field === field ? search.query : null,
-    onFocus: () => onSearch(field, ""),
-    onChange: (query) => onSearch(field, query),
+    onFocus: () => editor.openSearch(field),
+    onChange: (query) => editor.openSearch(field, query),
     onSubmit: () => search?.suggestions.submit(),
-    onClear: () => onClear(field),
-    onEscape: onBack,
+    onClear: () => editor.clear(field),
   });
-  const isUntyped = search && !search.suggestions.results && !search.query;
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.frame, !isWide && styles.card]}>
       <Text
         role="heading"
         aria-level={1}
         numberOfLines={1}
-        style={styles.heading}
+        style={[styles.heading, isWide && type.heading, styles.ink]}
       >
-        {heading}
+        {plan.draft.original ? "Edit ride" : "Plan ride"}
       </Text>
       <View style={styles.box}>
         <IconButton
           icon="chevron-back"
           label={search ? "Back to the map" : "Back"}
-          onPress={onBack}
+          onPress={search ? editor.close : onLeave}
         />
         <View style={styles.fields}>
           <PlaceField
@@ -71,55 +67,37 @@ export default function FromToBox({
         <IconButton
           icon="swap-vertical-outline"
           label="Reverse the route"
-          disabled={Boolean(search) || !(fromName || toName)}
-          onPress={onReverse}
+          disabled={Boolean(search) || !actions.reverse}
+          onPress={actions.reverse}
         />
       </View>
       {search && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.results}
-          contentContainerStyle={styles.resultsBody}
-        >
-          {isUntyped && search.field === "to" && onBackToStart && (
-            <Row
-              icon="repeat-outline"
-              label="Back to start"
-              detail="Make it a loop"
-              onPress={onBackToStart}
-            />
-          )}
-          {isUntyped && (
-            <Text style={styles.hint}>
-              Type a town, address, café or coordinates, or press and hold the
-              map.
-            </Text>
-          )}
-          <PlaceSuggestions {...search.suggestions} onPick={onPick} />
-        </ScrollView>
+        <SearchResults
+          search={search}
+          recentStarts={recentStarts}
+          hasMouse={hasMouse}
+          onPick={editor.pick}
+          onBackToStart={actions.backToStart}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexShrink: 1, paddingBottom: space.sm },
   card: {
-    flexShrink: 1,
-    paddingBottom: space.sm,
     borderRadius: radius.card,
     backgroundColor: colors.ground,
     ...shadow.raised,
   },
   heading: {
     ...type.label,
-    color: colors.deep,
     textAlign: "center",
     paddingVertical: space.xs,
     paddingHorizontal: space.lg,
   },
+  ink: { color: colors.deep },
   box: { flexDirection: "row", alignItems: "center" },
   fields: { flex: 1, gap: space.xs },
-  results: { flexGrow: 0, marginTop: space.xs },
-  resultsBody: { paddingHorizontal: space.lg },
-  hint: { ...type.detail, paddingVertical: space.sm },
 });

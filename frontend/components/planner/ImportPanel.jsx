@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { formatDistance } from "#rules";
 import Banner from "@/components/shared/Banner";
 import Button from "@/components/shared/Button";
@@ -6,48 +7,44 @@ import Loading from "@/components/shared/Loading";
 import Row from "@/components/shared/Row";
 import { READER } from "@/config/reader";
 import { colors } from "@/constants/theme";
+import ChoiceRow from "./ChoiceRow";
+import Hint from "./Hint";
 import Panel from "./Panel";
+import { dotted } from "./routeWords";
 
 const departureText = ({ distanceMeters, place }) =>
   `Leaves the file's line for ${formatDistance(distanceMeters, READER)}${place ? ` near ${place}` : ""}`;
 
-/** How a GPX import went: `outcome` is `{loading}`, `{error}` or `{report}`. */
-export default function ImportPanel({
-  outcome: { loading, error, report },
-  subtitle,
-  onShow,
-  onPickAgain,
-  onClose,
-}) {
-  if (loading) {
-    return (
-      <Panel title="Importing…" closeLabel="Cancel" onClose={onClose}>
-        <Loading label="Matching the file to roads" />
-      </Panel>
-    );
-  }
-  if (error) {
-    return (
-      <Panel
-        title="Couldn't import that file"
-        subtitle="Your plan is unchanged"
-        onClose={onClose}
-      >
-        <Banner tone="danger" text={error.message} />
-        <Button
-          label="Choose another file"
-          variant="secondary"
-          onPress={onPickAgain}
-        />
-      </Panel>
-    );
-  }
-  const { matchedShare, departures, notes } = report;
+function Days({ days, day, onChoose }) {
   return (
-    <Panel title="Imported" subtitle={subtitle} onClose={onClose}>
-      {typeof matchedShare === "number" && (
+    <View role="radiogroup" aria-label="Days">
+      <Hint>This file holds {days.length} rides. Choose one.</Hint>
+      {days.map(({ name, distanceMeters, outside }, index) => (
+        <ChoiceRow
+          key={index}
+          title={name || `Day ${index + 1}`}
+          detail={dotted(
+            distanceMeters > 0 && formatDistance(distanceMeters, READER),
+            outside && "Outside the mapped region",
+          )}
+          isTaken={index === day}
+          disabled={outside}
+          onPress={() => index === day || onChoose(index)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Green only when the plan holds all of the file. */
+function Report({ report, onShow }) {
+  const { hasLine, matchedShare, leftOut, departures, notes } = report;
+  const isWhole = departures.length === 0 && !leftOut;
+  return (
+    <>
+      {hasLine && (
         <Banner
-          tone={departures.length > 0 ? "caution" : "success"}
+          tone={isWhole ? "success" : "caution"}
           text={`The plan follows ${Math.floor(matchedShare * 100)}% of the file's line.`}
         />
       )}
@@ -64,6 +61,50 @@ export default function ImportPanel({
           <Icon name="search-outline" color={colors.muted} />
         </Row>
       ))}
+    </>
+  );
+}
+
+/** How an import went. `gpx` is what `useGpxImport` returns. */
+export default function ImportPanel({ gpx, subtitle, onShow, onClose }) {
+  const { loading, error, report, days, day } = gpx.outcome;
+  if (loading) {
+    return (
+      <Panel title="Importing…" closeLabel="Cancel" onClose={onClose}>
+        <Loading label="Matching the file to roads" />
+      </Panel>
+    );
+  }
+  const dayList = days?.length > 1 && (
+    <Days days={days} day={report && day} onChoose={gpx.chooseDay} />
+  );
+  if (report) {
+    return (
+      <Panel title="Imported" subtitle={subtitle} onClose={onClose}>
+        {dayList}
+        <Report report={report} onShow={onShow} />
+      </Panel>
+    );
+  }
+  const mayPass = error.offline || error.timedOut || error.status >= 429;
+  return (
+    <Panel
+      title="Couldn't import that file"
+      subtitle="Your plan is unchanged"
+      onClose={onClose}
+    >
+      <Banner
+        tone="danger"
+        text={error.message}
+        actionLabel={mayPass ? "Retry" : undefined}
+        onAction={gpx.retry}
+      />
+      {dayList}
+      <Button
+        label="Choose another file"
+        variant="secondary"
+        onPress={gpx.start}
+      />
     </Panel>
   );
 }

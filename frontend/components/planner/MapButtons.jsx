@@ -4,12 +4,25 @@ import { colors, radius, shadow, size, space } from "@/constants/theme";
 
 export const MAP_BUTTONS_HEIGHT = size.touch - space.sm;
 
-/** `buttons` are IconButton's props, and one with no `onPress` is disabled. */
-export default function MapButtons({ buttons }) {
+/** Undo, Redo and the camera's button, which float over the map. */
+export default function MapButtons({ plan, actions }) {
+  const buttons = [
+    ["arrow-undo-outline", "Undo", actions.undo],
+    ["arrow-redo-outline", "Redo", actions.redo],
+    plan.route
+      ? ["scan-outline", "Show the whole route", actions.showPlan]
+      : ["locate-outline", "Show where I am", actions.locate],
+  ];
   return (
     <View style={styles.pill}>
-      {buttons.map((button) => (
-        <IconButton key={button.label} disabled={!button.onPress} {...button} />
+      {buttons.map(([icon, label, onPress]) => (
+        <IconButton
+          key={label}
+          icon={icon}
+          label={label}
+          disabled={!onPress}
+          onPress={onPress}
+        />
       ))}
     </View>
   );

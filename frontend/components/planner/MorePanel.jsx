@@ -1,41 +1,33 @@
 import Row from "@/components/shared/Row";
 import Panel from "./Panel";
 
-/** The rarer actions. One without a handler is left out. */
-export default function MorePanel({
-  isEdit,
-  onBackToStart,
-  onReverse,
-  onImport,
-  onDiscard,
-  onClose,
-}) {
+/** The rarer actions. One that makes no sense just now is left out. */
+export default function MorePanel({ isEdit, actions, onClose }) {
+  const reverse = () => {
+    actions.reverse();
+    onClose();
+  };
+  const rows = [
+    ["sparkles-outline", "Suggest a loop", actions.openLoops],
+    ["repeat-outline", "Back to start", actions.backToStart],
+    ["swap-vertical-outline", "Reverse the route", actions.reverse && reverse],
+    ["bookmark-outline", "Saved routes", actions.openSaved],
+    ["download-outline", "Import GPX", actions.importFile],
+  ];
   return (
     <Panel title="More" onClose={onClose}>
-      {onBackToStart && (
-        <Row
-          icon="repeat-outline"
-          label="Back to start"
-          onPress={onBackToStart}
-        />
+      {rows.map(
+        ([icon, label, onPress]) =>
+          onPress && (
+            <Row key={label} icon={icon} label={label} onPress={onPress} />
+          ),
       )}
-      {onReverse && (
-        <Row
-          icon="swap-vertical-outline"
-          label="Reverse the route"
-          onPress={() => {
-            onReverse();
-            onClose();
-          }}
-        />
-      )}
-      <Row icon="download-outline" label="Import GPX" onPress={onImport} />
-      {onDiscard && (
+      {actions.discard && (
         <Row
           icon="trash-outline"
           label={isEdit ? "Discard changes" : "Start over"}
           danger
-          onPress={onDiscard}
+          onPress={actions.discard}
         />
       )}
     </Panel>

@@ -2,26 +2,29 @@ import { useState } from "react";
 import { FIELDS, check } from "#rules";
 import TextField from "@/components/shared/TextField";
 
-/** Renames as the rider types. Text that is no name leaves the last good one. */
-export default function NameField({ name, autoFocus, onRename }) {
-  const [typed, setTyped] = useState(null);
+/** Renames as the rider types. While the text is no name, the place has its old one. */
+export default function NameField({ row, autoFocus, onRename, onRestore }) {
+  const [typing, setTyping] = useState(null);
+  const before = typing?.before ?? row;
 
   function handleChange(text) {
-    setTyped(text);
+    setTyping({ text, before });
     const { value, message } = check(FIELDS.placeName, text);
-    if (!message) onRename(value);
+    if (message) onRestore(before.point);
+    else onRename(value);
   }
 
   return (
     <TextField
       label="Name"
-      value={typed ?? name}
-      error={typed === null ? null : check(FIELDS.placeName, typed).message}
+      value={typing?.text ?? row.name}
+      placeholder={before.name}
+      error={typing?.text ? check(FIELDS.placeName, typing.text).message : null}
       autoFocus={autoFocus}
       selectTextOnFocus
       enterKeyHint="done"
       onChangeText={handleChange}
-      onBlur={() => setTyped(null)}
+      onBlur={() => setTyping(null)}
     />
   );
 }

@@ -1,16 +1,19 @@
 import { ScrollView, StyleSheet, Text, View } from "react-native";
 import Button from "@/components/shared/Button";
-import { space, type } from "@/constants/theme";
+import IconButton from "@/components/shared/IconButton";
+import { colors, space, type } from "@/constants/theme";
 
 /**
- * One of the planner's tools, open under the map. `pinned` stays above what
- * scrolls. With `scroll` off, the children scroll for themselves.
+ * One of the planner's tools. `pinned` stays above what scrolls, which goes back
+ * to its top when `scrollKey` changes. With `scroll` off, the children scroll for
+ * themselves. With `closeLabel` null, a cross closes it.
  */
 export default function Panel({
   title,
   subtitle,
   closeLabel = "Done",
   scroll = true,
+  scrollKey,
   pinned,
   onClose,
   children,
@@ -19,21 +22,37 @@ export default function Panel({
     <View role="region" aria-label={title} style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text role="heading" aria-level={2} style={type.heading}>
+          <Text
+            role="heading"
+            aria-level={2}
+            numberOfLines={2}
+            style={type.heading}
+          >
             {title}
           </Text>
           {subtitle ? <Text style={type.detail}>{subtitle}</Text> : null}
         </View>
-        <Button
-          label={closeLabel}
-          variant="secondary"
-          compact
-          onPress={onClose}
-        />
+        {closeLabel ? (
+          <Button
+            label={closeLabel}
+            variant="secondary"
+            compact
+            onPress={onClose}
+          />
+        ) : (
+          <IconButton
+            icon="close"
+            label="Close"
+            color={colors.muted}
+            style={styles.cross}
+            onPress={onClose}
+          />
+        )}
       </View>
       {pinned && <View style={styles.body}>{pinned}</View>}
       {scroll ? (
         <ScrollView
+          key={scrollKey}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}
         >
@@ -56,6 +75,7 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     paddingBottom: space.sm,
   },
+  cross: { marginRight: -space.sm },
   titles: { flex: 1 },
   body: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 });

@@ -14,7 +14,6 @@ export default function PlaceField({
   onChange,
   onSubmit,
   onClear,
-  onEscape,
 }) {
   const input = useRef(null);
   const isActive = query !== null;
@@ -41,9 +40,6 @@ export default function PlaceField({
         blurOnSubmit={false}
         onFocus={isActive ? undefined : onFocus}
         onChangeText={onChange}
-        onKeyPress={({ nativeEvent }) =>
-          nativeEvent.key === "Escape" && onEscape()
-        }
         onSubmitEditing={onSubmit}
         style={styles.input}
       />

@@ -1,12 +1,19 @@
-import { StyleSheet, Text, View } from "react-native";
+import { Text } from "react-native";
+import { PURPOSE_LABELS, STOP_PURPOSES } from "#rules";
 import { roleOf } from "@/components/map/canvasLook";
 import Banner from "@/components/shared/Banner";
-import Button from "@/components/shared/Button";
-import { space, type } from "@/constants/theme";
+import Segments from "@/components/shared/Segments";
+import { type } from "@/constants/theme";
+import ActionButtons from "./ActionButtons";
 import NameField from "./NameField";
 import Panel from "./Panel";
 import PauseRow from "./PauseRow";
-import { lengthText } from "./routeWords";
+import { movedText } from "./routeWords";
+
+const PURPOSES = STOP_PURPOSES.map((value) => ({
+  value,
+  label: PURPOSE_LABELS[value],
+}));
 
 /** One marker's tools. `row` is its row among the places; a shaping point has none. */
 export default function PointPanel({
@@ -15,6 +22,8 @@ export default function PointPanel({
   fault,
   isRenaming,
   onRename,
+  onRestoreName,
+  onPurpose,
   onPause,
   onToggleShaping,
   onMakeDestination,
@@ -22,43 +31,50 @@ export default function PointPanel({
   onClose,
 }) {
   const isStop = row?.role === "stop";
-  const action = (label, onPress, variant = "secondary") => (
-    <Button
-      label={label}
-      variant={variant}
-      compact
-      style={styles.action}
-      onPress={onPress}
-    />
-  );
+  const purpose = row?.point.purpose;
   return (
     <Panel
       title={roleOf(marker)}
-      subtitle={row?.leg && `${lengthText(row.leg)} to get here`}
+      subtitle={row?.point.detail}
       onClose={onClose}
     >
       {fault && (
         <Banner tone="danger" text={`${fault}. Drag it, or remove it.`} />
       )}
+      {row?.offMeters && (
+        <Banner tone="caution" text={movedText(row.offMeters)} />
+      )}
       {row ? (
-        <NameField name={row.name} autoFocus={isRenaming} onRename={onRename} />
+        <NameField
+          row={row}
+          autoFocus={isRenaming}
+          onRename={onRename}
+          onRestore={onRestoreName}
+        />
       ) : (
         <Text style={type.detail}>
           Drag it onto the road you want. The group does not stop here.
         </Text>
       )}
-      {isStop && <PauseRow label="Pause" row={row} onChange={onPause} />}
-      <View style={styles.actions}>
-        {!row && action("Make it a stop", onToggleShaping)}
-        {isStop && action("Ride through", onToggleShaping)}
-        {isStop && onMakeDestination && action("End here", onMakeDestination)}
-        {action("Remove", onRemove, "danger")}
-      </View>
+      {isStop && (
+        <>
+          <Segments
+            label="Purpose"
+            options={PURPOSES}
+            value={purpose}
+            onChange={(next) => onPurpose(next === purpose ? undefined : next)}
+          />
+          <PauseRow label="Pause" row={row} onChange={onPause} />
+        </>
+      )}
+      <ActionButtons
+        actions={[
+          { label: "Make it a stop", onPress: !row && onToggleShaping },
+          { label: "Ride through", onPress: isStop && onToggleShaping },
+          { label: "End here", onPress: isStop && onMakeDestination },
+          { label: "Remove", variant: "danger", onPress: onRemove },
+        ]}
+      />
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  action: { flexGrow: 1, paddingHorizontal: space.sm },
-});

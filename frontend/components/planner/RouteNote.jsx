@@ -1,49 +1,59 @@
 import { StyleSheet, Text, View } from "react-native";
 import Icon from "@/components/shared/Icon";
 import Touchable from "@/components/shared/Touchable";
-import { colors, radius, size, space, type } from "@/constants/theme";
+import { radius, size, space, tones, type } from "@/constants/theme";
+import Hint from "./Hint";
 
 /** The line under the figures: the first of the route's warnings, or else a tip. */
-export default function RouteNote({ cautions, tip, onPress }) {
+export default function RouteNote({ cautions, tip, onPress, onAvoid }) {
   const [first, ...more] = cautions;
-  if (!first) {
-    return tip ? <Text style={styles.tip}>{tip}</Text> : null;
-  }
-  const [color, backgroundColor] = first.isClosure
-    ? [colors.dangerText, colors.dangerTint]
-    : [colors.cautionText, colors.cautionTint];
+  if (!first) return tip ? <Hint inset>{tip}</Hint> : null;
+  const { color, backgroundColor } =
+    tones[first.isClosure ? "danger" : "caution"];
+  const offersAvoid = first.isClosure && first.isAvoidable;
   return (
-    <Touchable onPress={onPress} style={[styles.note, { backgroundColor }]}>
-      <Icon name="warning-outline" size={18} color={color} />
-      <View style={styles.words}>
-        <Text numberOfLines={2} style={[type.detail, { color }]}>
+    <View style={[styles.note, { backgroundColor }]}>
+      <Touchable onPress={onPress} style={styles.opener}>
+        <Icon name="warning-outline" size={18} color={color} />
+        <Text numberOfLines={2} style={[styles.words, { color }]}>
           {first.text}
         </Text>
-      </View>
-      {more.length > 0 && (
-        <Text style={[type.label, { color }]}>+{more.length} more</Text>
+        {more.length > 0 && (
+          <Text style={[type.label, { color }]}>+{more.length} more</Text>
+        )}
+        {!offersAvoid && (
+          <Icon name="chevron-forward" size={16} color={color} />
+        )}
+      </Touchable>
+      {offersAvoid && (
+        <Touchable onPress={() => onAvoid(first)} style={styles.avoid}>
+          <Text style={[styles.avoidText, { color }]}>Avoid</Text>
+        </Touchable>
       )}
-      <Icon name="chevron-forward" size={16} color={color} />
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   note: {
+    flexDirection: "row",
+    marginHorizontal: space.lg,
+    marginBottom: space.sm,
+    borderRadius: radius.control,
+  },
+  opener: {
+    flex: 1,
     minHeight: size.touch,
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
-    marginHorizontal: space.lg,
-    marginBottom: space.sm,
     paddingHorizontal: space.md,
-    borderRadius: radius.control,
   },
-  words: { flex: 1 },
-  tip: {
-    ...type.caption,
-    fontWeight: "400",
-    paddingHorizontal: space.lg,
-    paddingBottom: space.sm,
+  words: { ...type.detail, flex: 1 },
+  avoid: {
+    justifyContent: "center",
+    paddingRight: space.md,
+    minWidth: size.touch,
   },
+  avoidText: { ...type.label, textDecorationLine: "underline" },
 });

@@ -1,18 +1,16 @@
 import { StyleSheet, Text, View } from "react-native";
-import { MESSAGES } from "#rules";
 import Button from "@/components/shared/Button";
 import { colors, space, type } from "@/constants/theme";
 import CurvinessMeter from "./CurvinessMeter";
 import { lengthText } from "./routeWords";
 
-const HOW = "Search, or hold the map";
-
-function wordsOf({ status, points, error, fault }) {
+function wordsOf({ status, points, error, fault }, hasMouse) {
+  const how = `Search, or ${hasMouse ? "click" : "hold"} the map`;
   switch (status) {
     case "incomplete":
-      return [points[0] ? "Where to?" : "Where do you start?", HOW];
+      return [points[0] ? "Where to?" : "Where do you start?", how];
     case "needsStop":
-      return [MESSAGES.loopNeedsStop, HOW];
+      return ["Which way round?", "Add a stop, or take a suggestion"];
     case "guest":
       return ["Sign in to see the route", "Your plan is kept"];
     case "failed":
@@ -22,12 +20,21 @@ function wordsOf({ status, points, error, fault }) {
   }
 }
 
-/** The route's figures, or what stands between the rider and them, beside Next. */
-export default function RouteStatus({ plan, onNext, onRetry, onSignIn }) {
+/** The route's figures, or what stands between the rider and them, beside Next or a way on. */
+export default function RouteStatus({
+  plan,
+  hasMouse,
+  onNext,
+  onRetry,
+  onSignIn,
+  onSuggest,
+}) {
   const { status, route, error, isReady } = plan;
   const isLoading = status === "loading";
   const hasFailed = status === "failed";
-  const [headline, detail] = wordsOf(plan);
+  const lacksDestination =
+    status === "needsStop" || plan.rows.every(({ role }) => role === "start");
+  const [headline, detail] = wordsOf(plan, hasMouse);
 
   return (
     <View style={styles.status}>
@@ -53,6 +60,13 @@ export default function RouteStatus({ plan, onNext, onRetry, onSignIn }) {
       </View>
       {status === "guest" ? (
         <Button label="Sign in" onPress={onSignIn} />
+      ) : lacksDestination ? (
+        <Button
+          label="Suggest a loop"
+          compact
+          onPress={onSuggest}
+          style={styles.suggest}
+        />
       ) : hasFailed && error.status !== 422 ? (
         <Button label="Retry" onPress={onRetry} />
       ) : (
@@ -81,5 +95,6 @@ const styles = StyleSheet.create({
   figures: { ...type.title, fontWeight: "700", color: colors.slate },
   stale: { opacity: 0.45 },
   failure: { ...type.label, color: colors.dangerText },
+  suggest: { maxWidth: "50%" },
   next: { minWidth: "24%" },
 });

@@ -1,22 +1,20 @@
 import { StyleSheet, Text, View } from "react-native";
-import { formatDuration } from "#rules";
+import { PURPOSE_LABELS, formatMinutes } from "#rules";
 import PointBadge from "@/components/map/PointBadge";
 import IconButton from "@/components/shared/IconButton";
 import Touchable from "@/components/shared/Touchable";
-import { colors, space, type } from "@/constants/theme";
+import { colors, size, space, type } from "@/constants/theme";
 import PauseStepper from "./PauseStepper";
-import { lengthText } from "./routeWords";
+import { dotted, movedText } from "./routeWords";
 
 /** An open row's pause is in its stepper, which must not move under the thumb. */
-function detailOf({ role, leg, point }, isOpen) {
-  if (role === "start") return "Start";
-  const pause = role === "stop" && !isOpen && point.pauseMinutes;
-  return [
-    leg && lengthText(leg),
-    pause && `${formatDuration(pause * 60)} pause`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+function detailOf({ role, point, name }, isOpen) {
+  const { purpose, pauseMinutes } = role === "stop" ? point : {};
+  return dotted(
+    PURPOSE_LABELS[purpose],
+    !isOpen && pauseMinutes && `${formatMinutes(pauseMinutes)} pause`,
+    !name.endsWith(point.detail) && point.detail,
+  );
 }
 
 /** A place in the list. Opened, it shows its pause and the buttons that move it. */
@@ -31,8 +29,9 @@ export default function StopRow({
   onRename,
   onRemove,
 }) {
-  const { name, marker, role, fault, point } = row;
-  const detail = fault ?? detailOf(row, isOpen);
+  const { name, marker, role, fault, offMeters, point } = row;
+  const detail =
+    fault ?? (offMeters ? movedText(offMeters) : detailOf(row, isOpen));
   return (
     <View
       role="group"
@@ -51,7 +50,16 @@ export default function StopRow({
               {name}
             </Text>
             {detail ? (
-              <Text style={[type.detail, fault && styles.fault]}>{detail}</Text>
+              <Text
+                numberOfLines={2}
+                style={[
+                  type.detail,
+                  offMeters && styles.moved,
+                  fault && styles.fault,
+                ]}
+              >
+                {detail}
+              </Text>
             ) : null}
           </View>
         </Touchable>
@@ -99,12 +107,13 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
   place: {
     flex: 1,
-    minHeight: 52,
+    minHeight: size.control,
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
   },
   words: { flex: 1 },
+  moved: { color: colors.cautionText },
   fault: { color: colors.dangerText },
   tools: { flexDirection: "row", flexWrap: "wrap", paddingBottom: space.sm },
   pause: { flexGrow: 1, alignItems: "flex-start", paddingLeft: space.xs },

@@ -1,109 +1,180 @@
+import { choiceColorsOf } from "#rules";
+import useSavedRoutes from "@/hooks/planner/useSavedRoutes";
 import AlongPanel from "./AlongPanel";
 import CautionsPanel from "./CautionsPanel";
+import Hint from "./Hint";
 import ImportPanel from "./ImportPanel";
+import LegPanel from "./LegPanel";
+import LoopsPanel from "./LoopsPanel";
 import MorePanel from "./MorePanel";
+import Panel from "./Panel";
 import PointPanel from "./PointPanel";
-import RoadsPanel from "./RoadsPanel";
-import StopsPanel from "./StopsPanel";
+import RoadOptions from "./RoadOptions";
+import StopList from "./StopList";
 import { cautionsOf, progressText } from "./routeWords";
+import SavedRoutesPanel from "./saved/SavedRoutesPanel";
 
-/** The panel of the open tool. `editor` and `actions` are step 1's two hooks. */
-export default function ToolPanel({ editor, actions }) {
-  const { plan, tool, camera, selected, along, gpx } = editor;
-  const { rows, draft } = plan;
-  const common = { subtitle: progressText(plan), onClose: editor.close };
-  const endsAreFixed = plan.isLoop || plan.status === "incomplete";
+// Each tool's panel, joined to step 1's two hooks, `editor` and `actions`.
 
-  switch (tool.name) {
-    case "point": {
-      const { index } = selected;
-      const row = rows.find((row) => row.index === index);
-      return (
-        <PointPanel
-          key={tool.id}
-          marker={selected}
-          row={row}
-          fault={selected.faulty && plan.fault.reason}
-          isRenaming={tool.isRenaming}
-          onRename={(name) => actions.rename(index, name)}
-          onPause={(minutes) => actions.setPause(index, minutes)}
-          onToggleShaping={() => actions.toggleShaping(index)}
-          onMakeDestination={
-            !endsAreFixed && (() => actions.reorder(row.order, rows.length - 1))
-          }
-          onRemove={() => actions.remove(index)}
-          onClose={editor.close}
-        />
-      );
-    }
-    case "stops":
-      return (
-        <StopsPanel
-          {...common}
-          rows={rows}
-          endsAreFixed={endsAreFixed}
-          onReorder={actions.reorder}
-          onPause={actions.setPause}
-          onRename={({ marker }) => editor.selectPoint(marker.index, true)}
-          onRemove={actions.remove}
-        />
-      );
-    case "roads":
-      return (
-        <RoadsPanel
-          {...common}
-          routeStyle={draft.plan.style}
-          avoid={draft.plan.avoid}
-          onChange={actions.setRoads}
-        />
-      );
-    case "along":
-      return (
-        <AlongPanel
-          {...common}
-          kind={along.kind}
-          spots={along.spots}
-          selectedId={along.selectedId}
-          error={along.error}
-          canAdd={along.isCurrent}
-          onKind={along.setKind}
-          onRetry={along.retry}
-          onSelect={(spot) => {
-            along.select(spot.id);
-            camera.showClose([spot]);
-          }}
-          onAdd={actions.addSpot}
-        />
-      );
-    case "cautions":
-      return (
-        <CautionsPanel
-          {...common}
-          cautions={plan.route ? cautionsOf(plan.route) : []}
-          onShow={({ row, fromIndex, toIndex }) =>
-            editor.show(row, plan.drawing.line.slice(fromIndex, toIndex + 1))
-          }
-        />
-      );
-    case "import":
-      return (
-        <ImportPanel
-          {...common}
-          outcome={gpx.outcome}
-          onShow={(row, departure) => editor.show(row, [departure])}
-          onPickAgain={gpx.start}
-        />
-      );
-    default:
-      return (
-        <MorePanel
-          isEdit={Boolean(draft.original)}
-          onBackToStart={actions.backToStart}
-          onReverse={actions.reverse}
-          onImport={gpx.start}
-          onDiscard={actions.discard}
-          onClose={editor.close}
-        />
-      );
-  }
+const isRouted = ({ status }) => status === "ready" || status === "loading";
+
+function PointTool({ editor: { plan, tool }, actions, onClose }) {
+  const { marker } = tool;
+  const { index } = marker;
+  const row = plan.rows.find((each) => each.index === index);
+  const last = plan.rows.length - 1;
+  return (
+    <PointPanel
+      key={tool.id}
+      marker={marker}
+      row={row}
+      fault={marker.faulty && plan.fault.reason}
+      isRenaming={tool.isRenaming}
+      onRename={(name) => actions.rename(index, name)}
+      onRestoreName={(before) => actions.restoreName(index, before)}
+      onPurpose={(purpose) => actions.setPurpose(index, purpose)}
+      onPause={(minutes) => actions.setPause(index, minutes)}
+      onToggleShaping={() => actions.toggleShaping(index)}
+      onMakeDestination={
+        !plan.endsAreFixed && (() => actions.reorder(row.order, last))
+      }
+      onRemove={() => actions.remove(tool.id)}
+      onClose={onClose}
+    />
+  );
+}
+
+const StopsTool = ({ editor, actions, subtitle, onClose }) => (
+  <Panel title="Stops" subtitle={subtitle} scroll={false} onClose={onClose}>
+    <StopList plan={editor.plan} actions={actions}>
+      <Hint inset>Tap a stop to give it a pause, rename it or move it.</Hint>
+    </StopList>
+  </Panel>
+);
+
+const RoadsTool = ({ editor, actions, subtitle, onClose }) => (
+  <Panel title="Roads" subtitle={subtitle} onClose={onClose}>
+    <RoadOptions plan={editor.plan} actions={actions} />
+  </Panel>
+);
+
+function LegTool({ editor, actions, choices, subtitle, onClose }) {
+  const { plan, tool } = editor;
+  const [from, to] = tool.ends;
+  const isWholeLoop = plan.isLoop && plan.rows.length === 2;
+  return (
+    <LegPanel
+      subtitle={subtitle}
+      onClose={onClose}
+      title={
+        isWholeLoop ? `Loop from ${from.name}` : `${from.name} to ${to.name}`
+      }
+      legStyle={plan.legStyles[tool.leg]}
+      found={editor.ways}
+      colors={choiceColorsOf(choices)}
+      isRouted={isRouted(plan)}
+      onStyle={(style) => actions.setLegStyle(tool.leg, style)}
+      onPoint={editor.show}
+      onTake={actions.takeWay}
+    />
+  );
+}
+
+const LoopsTool = ({ editor, actions, choices, onClose }) =>
+  editor.plan.points[0] && (
+    <LoopsPanel
+      startName={editor.plan.rows[0].name}
+      suggested={editor.loops}
+      colors={choiceColorsOf(choices)}
+      canAdd={editor.plan.isReady}
+      onPoint={editor.show}
+      onTake={actions.takeLoop}
+      onShowPlace={({ id }) => editor.show(id)}
+      onAddPlace={actions.addPlace}
+      onClose={onClose}
+    />
+  );
+
+const AlongTool = ({ editor, actions, subtitle, onClose }) => (
+  <AlongPanel
+    along={editor.along}
+    selectedId={editor.tool.shown}
+    isRouted={isRouted(editor.plan)}
+    subtitle={subtitle}
+    onSelect={(place) => editor.show(place.id, [place])}
+    onAdd={actions.addPlace}
+    onClose={onClose}
+  />
+);
+
+function CautionsTool({ editor, actions, subtitle, onClose }) {
+  const { line } = editor.plan.drawing;
+  const positionsOf = ({ fromIndex, toIndex, lat, lng }) =>
+    fromIndex === undefined
+      ? [{ lat, lng }]
+      : line.slice(fromIndex, toIndex + 1);
+  return (
+    <CautionsPanel
+      cautions={cautionsOf(editor.plan)}
+      subtitle={subtitle}
+      onShow={(row, caution) => editor.show(row, positionsOf(caution))}
+      onAvoid={actions.avoidRoad}
+      onClose={onClose}
+    />
+  );
+}
+
+const ImportTool = ({ editor, subtitle, onClose }) => (
+  <ImportPanel
+    gpx={editor.gpx}
+    subtitle={subtitle}
+    onShow={(row, departure) => editor.show(row, [departure])}
+    onClose={onClose}
+  />
+);
+
+function SavedTool({ editor, onClose }) {
+  const saved = useSavedRoutes({
+    onOpened() {
+      editor.camera.showPlan();
+      editor.close();
+    },
+  });
+  return <SavedRoutesPanel {...saved} onClose={onClose} />;
+}
+
+const MoreTool = ({ editor, actions, onClose }) => (
+  <MorePanel
+    isEdit={Boolean(editor.plan.draft.original)}
+    actions={actions}
+    onClose={onClose}
+  />
+);
+
+const TOOLS = {
+  point: PointTool,
+  stops: StopsTool,
+  roads: RoadsTool,
+  leg: LegTool,
+  loops: LoopsTool,
+  along: AlongTool,
+  cautions: CautionsTool,
+  import: ImportTool,
+  saved: SavedTool,
+  more: MoreTool,
+};
+
+/** The panel of the open tool. `choices` are the lines on offer, as the map has them. */
+export default function ToolPanel({ editor, actions, choices }) {
+  const Tool = TOOLS[editor.tool.name];
+  return (
+    <Tool
+      editor={editor}
+      actions={actions}
+      choices={choices}
+      // A wide window has the figures in sight already.
+      subtitle={!editor.isWide && progressText(editor.plan)}
+      onClose={editor.back}
+    />
+  );
 }

@@ -1,27 +1,8 @@
 import { ActivityIndicator, StyleSheet, Text, View } from "react-native";
+import { placeIconOf } from "@/components/planner/placeIcons";
 import { colors, space, type } from "@/constants/theme";
 import Banner from "./Banner";
 import Row from "./Row";
-
-const KIND_ICONS = {
-  city: "business-outline",
-  town: "business-outline",
-  village: "home-outline",
-  hamlet: "home-outline",
-  street: "trail-sign-outline",
-  postcode: "mail-outline",
-  fuel: "speedometer-outline",
-  cafe: "cafe-outline",
-  food: "restaurant-outline",
-  pass: "triangle-outline",
-  viewpoint: "eye-outline",
-  lodging: "bed-outline",
-  parking: "car-outline",
-  ferry: "boat-outline",
-  sight: "camera-outline",
-  shop: "storefront-outline",
-  coordinates: "locate-outline",
-};
 
 /** Shows what `usePlaceSearch` returns. */
 export default function PlaceSuggestions({
@@ -71,7 +52,7 @@ export default function PlaceSuggestions({
       {results.map((place, index) => (
         <Row
           key={index}
-          icon={KIND_ICONS[place.kind] ?? "location-outline"}
+          icon={placeIconOf(place.kind)}
           label={place.name}
           detail={place.detail}
           onPress={() => onPick(place)}

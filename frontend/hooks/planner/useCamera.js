@@ -6,7 +6,9 @@ const PLAN = "plan";
 const AROUND_METERS = 9000;
 const CLOSE_METERS = 600;
 
-function planFrame({ bounds, markers, line }, region) {
+function planFrame({ drawing, choices }, region) {
+  const { bounds, markers, line } = drawing;
+  if (choices.length > 0) return boundsOf(choices.flatMap((way) => way.line));
   if (markers.length === 1 && line.length === 0) {
     return boundsAround(markers[0], AROUND_METERS);
   }
@@ -14,13 +16,13 @@ function planFrame({ bounds, markers, line }, region) {
 }
 
 /**
- * What the map keeps in view. It follows the plan until the rider touches the
- * map, so that a drag or a dropped pin never moves it.
+ * What the map keeps in view. It follows the plan, or the choices on offer,
+ * until the rider touches the map, so that a drag or a dropped pin never moves it.
  */
-export default function useCamera(drawing, region) {
+export default function useCamera(region) {
   const [target, setTarget] = useState(PLAN);
   return {
-    frame: target === PLAN ? planFrame(drawing, region) : target,
+    frameOf: (shown) => (target === PLAN ? planFrame(shown, region) : target),
     release: () => setTarget(null),
     showPlan: () => setTarget(PLAN),
     showAround: (position) => setTarget(boundsAround(position, AROUND_METERS)),

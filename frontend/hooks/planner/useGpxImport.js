@@ -4,7 +4,8 @@ import { importGpx } from "@/stores/planner/gpxImport";
 
 /**
  * `outcome` is `{loading}`, `{error}` or `{report}` from the moment a file is
- * chosen, which `onChosen` hears of. `cancel` gives up an import under way.
+ * chosen, which `onChosen` hears of. It also has the file's `days`, once they
+ * are known. `cancel` gives up an import under way.
  */
 export default function useGpxImport({ onChosen, onImported }) {
   const [outcome, setOutcome] = useState(null);
@@ -13,20 +14,30 @@ export default function useGpxImport({ onChosen, onImported }) {
 
   const cancel = () => request.current?.abort();
 
-  async function start() {
-    const file = await pickGpxFile();
-    if (!file) return;
+  async function load(source) {
     cancel();
     request.current = new AbortController();
-    setOutcome({ loading: true });
-    onChosen();
+    setOutcome({ ...source, loading: true });
     try {
-      setOutcome({ report: await importGpx(file, request.current.signal) });
+      const { file, day } = source;
+      const report = await importGpx(file, request.current.signal, day);
+      setOutcome({ file, days: report.days, day: report.day, report });
       onImported();
     } catch (error) {
-      if (!error.canceled) setOutcome({ error });
+      if (!error.canceled) setOutcome({ ...source, error });
     }
   }
 
-  return { outcome, start, cancel };
+  async function start() {
+    const file = await pickGpxFile();
+    if (!file) return;
+    onChosen();
+    load({ file });
+  }
+
+  const chooseDay = (day) =>
+    load({ file: outcome.file, days: outcome.days, day });
+  const retry = () => chooseDay(outcome.day);
+
+  return { outcome, start, chooseDay, retry, cancel };
 }

@@ -4,8 +4,14 @@ import {
   selectDraft,
   useDraftStore,
 } from "@/stores/planner/drafts";
+import { commonStyleOf } from "@/stores/planner/planChanges";
 import { drawingOfPlan, faultOf, placeRowsOf } from "@/stores/planner/planView";
-import { isLoop } from "@/stores/planner/points";
+import {
+  comesBack,
+  hasEnds,
+  isLoop,
+  legStylesOf,
+} from "@/stores/planner/points";
 import { routingOf, useRouteStore, watchRoute } from "@/stores/planner/routing";
 import { selectRider, useSessionStore } from "@/stores/session";
 
@@ -40,9 +46,16 @@ export default function usePlan() {
     isRestored,
     isReady,
     isLoop: isLoop(points),
+    comesBack: comesBack(points),
+    endsAreFixed: isLoop(points) || !hasEnds(points),
+    style: commonStyleOf(draft.plan),
+    legStyles: legStylesOf(points, draft.plan.style),
+    avoided: draft.plan.avoidRoads.map(
+      (_, index) => (isReady && route.avoided?.[index]) || {},
+    ),
     fault,
     drawing,
-    rows: placeRowsOf(points, drawing, isReady ? route.legs : null, fault),
+    rows: placeRowsOf(points, drawing, isReady ? route : null, fault),
     road: isReady
       ? {
           line: drawing.line,

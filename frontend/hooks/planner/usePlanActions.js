@@ -1,4 +1,5 @@
 import { LIMITS, MESSAGES, isInBounds } from "#rules";
+import useRequireSignIn from "@/hooks/useRequireSignIn";
 import { confirm } from "@/platform/confirm";
 import { currentPosition } from "@/platform/location";
 import { isBlank, redo, undo } from "@/stores/planner/draft";
@@ -11,16 +12,32 @@ import {
   updateDraft,
 } from "@/stores/planner/drafts";
 import {
-  insertStop,
-  removePoint,
+  avoidRoadAt,
+  changePlan,
+  changePoints,
+  putPlace,
+  removeById,
+  restoreNameAt,
+  takeLoop,
+  takeWay,
+} from "@/stores/planner/edits";
+import {
+  withLegStyle,
+  withOneStyle,
+  withoutAvoidedRoad,
+} from "@/stores/planner/planChanges";
+import {
+  addStop,
   reorderPlaces,
   reverse,
-  shapingOf,
+  setPurpose,
+  spotOn,
   stopsOf,
   toggleShaping,
 } from "@/stores/planner/points";
 import { retryRoute } from "@/stores/planner/routing";
 import { showFailure, showToast } from "@/stores/toast";
+import useTapGuard from "./useTapGuard";
 
 const START_OVER = {
   title: "Start over?",
@@ -33,21 +50,14 @@ const DISCARD = {
   confirmLabel: "Discard",
 };
 
+const when = (isPossible, action) => (isPossible ? action : undefined);
+
 /** What step 1's buttons do. An action that makes no sense just now is undefined. */
 export default function usePlanActions(editor) {
-  const { plan, region, camera } = editor;
-  const { draft, points } = plan;
-  const when = (isPossible, action) => (isPossible ? action : undefined);
-
-  function reorder(from, to) {
-    const lost =
-      shapingOf(points).length -
-      shapingOf(reorderPlaces(points, from, to)).length;
-    editPoints(reorderPlaces, from, to);
-    if (lost > 0) {
-      showToast({ text: "The legs that changed lost their shaping points" });
-    }
-  }
+  const { plan, region, camera, tool } = editor;
+  const { draft, points, rows, road } = plan;
+  const requireSignIn = useRequireSignIn();
+  const { isGuarding, guard } = useTapGuard();
 
   async function locate() {
     const position = await currentPosition();
@@ -72,20 +82,56 @@ export default function usePlanActions(editor) {
     else showFailure({ message: MESSAGES.tooManyStops });
   }
 
+  /** `row` is that of the leg's end. */
+  function openLeg({ point }) {
+    const from = tool?.name === "stops" ? tool.name : undefined;
+    editor.openTool({ name: "leg", id: point.id, from });
+    camera.showPlan();
+  }
+
+  function openLegAt(position) {
+    const { gap } = spotOn(road, position);
+    openLeg(rows.find(({ index }) => index >= gap));
+  }
+
+  const open = (name) => editor.openTool({ name });
+
   return {
+    isGuarding,
     undo: when(draft.past.length > 0, () => updateDraft(undo)),
     redo: when(draft.future.length > 0, () => updateDraft(redo)),
-    reverse: when(points.some(Boolean), () => editPoints(reverse)),
+    reverse: when(rows.length > 0, () => editPoints(reverse)),
     backToStart: when(points[0] && !plan.isLoop, editor.makeLoop),
     discard: when(!isBlank(draft), discard),
-    remove: (index) => editPoints(removePoint, index),
-    toggleShaping: (index) => editPoints(toggleShaping, index),
-    addSpot: (spot) => editPoints(insertStop, spot.insertAt, spot),
-    setRoads: (changes) => editPlan(changes),
+    remove: guard(removeById),
+    removeSelected: when(tool?.marker, () => removeById(tool.id)),
+    reorder: guard((from, to) => changePoints(reorderPlaces, from, to)),
+    toggleShaping: guard((index) => editPoints(toggleShaping, index)),
+    addPlace: (place) => putPlace(addStop, place, road),
+    fill: guard(editor.fill),
     rename: renameAt,
+    restoreName: restoreNameAt,
     setPause: pauseAt,
+    setPurpose: (index, purpose) => editPoints(setPurpose, index, purpose),
+    setOptions: (changes) => editPlan(changes),
+    setStyle: (style) => changePlan(withOneStyle, style),
+    setLegStyle: (leg, style) => changePlan(withLegStyle, leg, style),
+    avoidRoad: guard(avoidRoadAt),
+    allowRoad: guard((index) => changePlan(withoutAvoidedRoad, index)),
+    takeLoop,
+    takeWay: (way) => takeWay(way, tool.leg),
+    open,
+    openLeg,
+    openLegAt,
+    openPoint: ({ point }) =>
+      editor.openTool({ name: "point", id: point.id, isRenaming: true }),
+    openLoops: () => requireSignIn(editor.openLoops, "Sign in to get a loop"),
+    openSaved: () =>
+      requireSignIn(() => open("saved"), "Sign in to keep routes"),
+    signIn: () => requireSignIn(),
+    importFile: editor.gpx.start,
+    showPlan: camera.showPlan,
     retry: retryRoute,
-    reorder,
     locate,
     searchForStop,
   };

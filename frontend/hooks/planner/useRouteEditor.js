@@ -1,152 +1,124 @@
 import { useState } from "react";
-import { editPoints } from "@/stores/planner/drafts";
+import useIsWide from "@/hooks/useIsWide";
+import { changePoints, putPlace, takePoints } from "@/stores/planner/edits";
 import {
-  addShapingPoint,
   addStop,
   backToStart,
   clearEnd,
   dropPin,
-  movePoint,
+  lastOf,
   setDestination,
   setStart,
 } from "@/stores/planner/points";
 import { useRegionStore } from "@/stores/region";
+import useAlong from "./useAlong";
 import useCamera from "./useCamera";
 import useGpxImport from "./useGpxImport";
+import useLoops from "./useLoops";
 import usePlan from "./usePlan";
 import usePointSearch from "./usePointSearch";
-import useSpots from "./useSpots";
+import useSpot from "./useSpot";
+import useTool from "./useTool";
+import useWays from "./useWays";
 
 const FIELD_EDITS = { from: setStart, stop: addStop, to: setDestination };
 
-/** Marks the rows of a list on the map, each with its row's number as its id. */
-const spotsOf = (list, icon, label) =>
-  list.map(({ lat, lng }, id) => ({ id, lat, lng, icon, label }));
-
 /**
- * Step 1's state, and what a touch or a search does to it. `tool` is the open
- * panel: null, `{name, shown?}`, or `{name: "point", id, isRenaming?}`.
+ * Step 1's state: the plan, and the `search`, `tool` and tapped `spot` that are
+ * open over it. Opening one closes the others, though loops wait for their start.
  */
 export default function useRouteEditor() {
   const plan = usePlan();
+  const isWide = useIsWide();
   const region = useRegionStore((state) => state.region);
-  const camera = useCamera(plan.drawing, region);
+  const camera = useCamera(region);
   const [center, setCenter] = useState(null);
-  const [chosenTool, setTool] = useState(null);
+  const [tool, setTool] = useTool(plan);
+  const [spot, setSpot] = useSpot(plan);
+  const box = usePointSearch(center ?? region?.center, (place) => pick(place));
+  const { search } = box;
 
-  // A point's panel closes with the point, whatever removed it.
-  const selected = plan.drawing.markers.find(
-    ({ index }) => plan.points[index].id === chosenTool?.id,
-  );
-  if (chosenTool?.name === "point" && !selected) setTool(null);
-  const tool = chosenTool?.name === "point" && !selected ? null : chosenTool;
+  const isLooping = tool?.name === "loops";
+  if (isLooping && !plan.points[0] && !search) setTool(null);
 
-  const along = useSpots(plan, tool?.name === "along");
+  const along = useAlong(plan, tool?.name === "along");
+  const loops = useLoops(plan, isLooping);
+  const ways = useWays(plan, tool?.leg ?? null);
   const gpx = useGpxImport({
-    onChosen: () => setTool({ name: "import" }),
+    onChosen: () => openTool({ name: "import" }),
     onImported: camera.showPlan,
   });
-  const { search, openSearch, closeSearch } = usePointSearch(
-    center ?? region?.center,
-    (place) => pick(place),
-  );
 
   function openTool(next) {
     gpx.cancel();
-    closeSearch();
+    box.closeSearch();
+    setSpot(null);
     setTool(next);
   }
   const close = () => openTool(null);
 
-  function pick(place) {
-    editPoints(FIELD_EDITS[search.field], place, plan.road);
+  function openSearch(field, query) {
+    if (!isLooping || field !== "from") close();
+    box.openSearch(field, query);
+  }
+
+  function openSpot(next) {
+    // Beside a wide map, a list can stay open while the rider looks around.
+    if (!isWide || tool?.marker) close();
+    box.closeSearch();
+    setSpot(next);
+  }
+
+  function openLoops() {
+    openTool({ name: "loops" });
+    if (!plan.points[0]) box.openSearch("from");
     camera.showPlan();
-    if (search.field === "from" && !plan.points.at(-1)) openSearch("to");
-    else closeSearch();
+  }
+
+  /** Gives a place to "from", "stop" or "to", or with no field to the next that needs one. */
+  function fill(field, place) {
+    putPlace(FIELD_EDITS[field] ?? dropPin, place, plan.road);
+    box.closeSearch();
+    setSpot(null);
+  }
+
+  function pick(place) {
+    camera.showPlan();
+    if (place.kind === "route") {
+      takePoints(place.points);
+      close();
+      return;
+    }
+    fill(search.field, place);
+    const lacksEnd = search.field === "from" && !lastOf(plan.points);
+    if (lacksEnd && !isLooping) box.openSearch("to");
+  }
+
+  function clear(field) {
+    changePoints(clearEnd, field === "from" ? 0 : plan.points.length - 1);
+    openSearch(field);
   }
 
   function makeLoop() {
-    editPoints(backToStart);
+    changePoints(backToStart);
     camera.showPlan();
     close();
   }
 
-  const selectPoint = (index, isRenaming) =>
-    openTool({ name: "point", id: plan.points[index].id, isRenaming });
-
-  const mapHandlers = {
-    onTouch: camera.release,
-    onCenterChange: setCenter,
-    onPress: close,
-    onMarkerPress: (index) => selectPoint(index),
-    onMarkerMove: (index, position) => editPoints(movePoint, index, position),
-    onLinePress(position) {
-      if (search) closeSearch();
-      else if (plan.road) editPoints(addShapingPoint, position, plan.road);
-    },
-    onLongPress(position) {
-      editPoints(FIELD_EDITS[search?.field] ?? dropPin, position, plan.road);
-      closeSearch();
-    },
-  };
-
-  function spotProps() {
-    const selectedSpotId = tool?.shown;
-    const departures =
-      tool?.name === "import" && gpx.outcome.report?.departures;
-    if (departures) {
-      const label = "The plan leaves the file's line here";
-      return {
-        spots: spotsOf(departures, "git-branch-outline", label),
-        selectedSpotId,
-      };
-    }
-    if (tool?.name === "cautions") {
-      const warnings = plan.route?.warnings ?? [];
-      return {
-        spots: spotsOf(warnings, "warning-outline", "Warning"),
-        selectedSpotId,
-      };
-    }
-    return {
-      spots: along.spots?.filter(({ isStop }) => !isStop),
-      selectedSpotId: along.selectedId,
-      onSpotPress: ({ id }) => along.select(id),
-    };
-  }
-
-  /** Zooms to a row of the open panel's list. */
+  /** Marks a row of the open panel's list, and zooms to its `positions` if given. */
   function show(row, positions) {
     setTool({ ...tool, shown: row });
-    camera.showClose(positions);
+    if (positions) camera.showClose(positions);
   }
 
-  const boxHandlers = {
-    onSearch: openSearch,
-    onPick: pick,
-    onClear(field) {
-      editPoints(clearEnd, field === "from" ? 0 : plan.points.length - 1);
-      openSearch(field);
-    },
-  };
-
   return {
-    plan,
-    region,
-    camera,
-    tool,
-    selected,
-    search,
-    along,
-    gpx,
-    spotProps: spotProps(),
-    mapHandlers,
-    boxHandlers,
-    openSearch,
-    openTool,
-    selectPoint,
-    show,
-    makeLoop,
-    close,
+    ...{ plan, region, camera, isWide, tool, spot, search },
+    ...{ along, loops, ways, gpx },
+    ...{ openTool, openSearch, openSpot, openLoops, close, show },
+    ...{ fill, pick, clear, makeLoop, setCenter },
+    closeSpot: () => setSpot(null),
+    /** One step back: from a spot, or from a panel to the one that opened it. */
+    back: () =>
+      spot ? setSpot(null) : openTool(tool?.from ? { name: tool.from } : null),
   };
 }

@@ -5,17 +5,18 @@ import { currentDraft, updateDraft } from "./drafts";
 
 /**
  * Replaces the plan with a file's, as one undoable step, and resolves to
- * `{matchedShare, departures, notes}`. A failure leaves the draft alone.
+ * the server's report. A failure leaves the draft alone. Without a `day`, the
+ * server chooses among the file's days. Trying several in a row undoes as one.
  */
-export async function importGpx(file, signal) {
+export async function importGpx(file, signal, day) {
   if (file.size > LIMITS.gpxBytes) throw new Error(MESSAGES.gpxTooLarge);
   const { requestId } = currentDraft();
   const bytes = await file.arrayBuffer().catch(() => {
     throw new Error("Couldn't open that file");
   });
-  const { points, style, title, ...report } = await postGpx(bytes, signal);
+  const { points, style, title, ...report } = await postGpx(bytes, day, signal);
   const plan = editablePlanOf({ points, style });
   if (title) plan.title = clipText(title, LIMITS.title.max);
-  updateDraft((draft) => withPlan(draft, plan), requestId);
+  updateDraft((draft) => withPlan(draft, plan, "import"), requestId);
   return report;
 }

@@ -14,7 +14,7 @@ async function lookUp({ lat, lng }, requestId) {
   asking.add(key);
   // After a failure the pin takes its name from the route.
   const place = await fetchPlaceName({ lat, lng }).catch(() => null);
-  if (place) giveName({ lat, lng, name: place.name }, requestId);
+  if (place) giveName({ ...place, lat, lng }, requestId);
   asking.delete(key);
 }
 

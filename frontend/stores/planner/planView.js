@@ -1,11 +1,19 @@
 import { UNREACHABLE, drawingOf } from "#rules";
-import { lacksLoopStop, nameOf, placeIndexesOf } from "./points";
+import {
+  lacksLoopStart,
+  lacksLoopStop,
+  nameOf,
+  placeIndexesOf,
+} from "./points";
+
+/** A pin farther than this from where the line passes is worth a word. */
+const FAR_FROM_ROAD_METERS = 150;
 
 /** `{index, name, reason}` of the point that a failed route blames, or null. */
 export function faultOf(points, { status, error }) {
   const { pointIndex, reason } = (status === "failed" && error.data) || {};
-  if (pointIndex === undefined) return null;
   const point = points[pointIndex];
+  if (!point) return null;
   return {
     index: pointIndex,
     name: point.shaping ? "A shaping point" : nameOf(point),
@@ -15,10 +23,13 @@ export function faultOf(points, { status, error }) {
 
 /** Rules' drawing, for points whose ends may be missing. */
 export function drawingOfPlan(points, route, faultyIndex) {
-  const shown = lacksLoopStop(points) ? [points[0], null] : points;
+  const hidesFinish = lacksLoopStop(points) || lacksLoopStart(points);
+  const shown = hidesFinish ? [...points.slice(0, -1), null] : points;
   const drawing = drawingOf({
     // A point with no position keeps the others' letters and adds no bounds.
-    points: shown.map((point) => point ?? {}),
+    points: shown.map((point) =>
+      point?.shaping ? { ...point, name: undefined } : (point ?? {}),
+    ),
     polyline: route?.polyline,
     warnings: route?.warnings,
     faultyIndex,
@@ -29,16 +40,18 @@ export function drawingOfPlan(points, route, faultyIndex) {
 }
 
 /**
- * The start, stops and destination as rows of a list:
- * `{index, order, point, name, marker, role, leg, fault}`. `order` counts places
- * only, and `leg` is the one that leads there. A missing end has no row.
+ * The start, stops and destination as rows of a list: `{index, order, point,
+ * name, marker, role, leg, offMeters, fault}`. `order` counts places only, `leg`
+ * is the one that leads there, and `offMeters` is set for a pin far from the
+ * road. A missing end has no row. `route` is null until it matches the points.
  */
-export function placeRowsOf(points, { markers }, legs, fault) {
+export function placeRowsOf(points, { markers }, route, fault) {
   const indexes = placeIndexesOf(points);
   return indexes.flatMap((index, order) => {
     const point = points[index];
-    if (!point) return [];
+    if (!point || point.closesLoop) return [];
     const isLast = order === indexes.length - 1;
+    const offMeters = route?.points[index].offMeters;
     return {
       index,
       order,
@@ -46,7 +59,8 @@ export function placeRowsOf(points, { markers }, legs, fault) {
       name: nameOf(point),
       marker: markers.find((marker) => marker.index === index) ?? markers[0],
       role: order === 0 ? "start" : isLast ? "finish" : "stop",
-      leg: legs?.[order - 1] ?? null,
+      leg: route?.legs[order - 1] ?? null,
+      offMeters: offMeters > FAR_FROM_ROAD_METERS ? offMeters : null,
       fault: fault?.index === index ? fault.reason : null,
     };
   });

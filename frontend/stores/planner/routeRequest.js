@@ -1,6 +1,20 @@
-import { linePlanOf, toIso } from "#rules";
+import { linePlanOf, planOf, toIso } from "#rules";
 import { kickoffOf } from "./draft";
 import { hasEnds, lacksLoopStop } from "./points";
+
+/** A plan with all that decides when the group is where. `kickoff` is in epoch milliseconds. */
+export function datedPlanOf(plan, kickoff) {
+  const line = linePlanOf(plan);
+  const pauses = planOf(plan).points.map((point) => point.pauseMinutes);
+  return {
+    ...line,
+    points: line.points.map((point, i) => ({
+      ...point,
+      pauseMinutes: pauses[i],
+    })),
+    kickoffAt: toIso(kickoff),
+  };
+}
 
 /**
  * What to ask `POST /route` for a draft, or null when it has no route yet.
@@ -8,20 +22,11 @@ import { hasEnds, lacksLoopStop } from "./points";
  * a `zone` is known, so that the warnings include closures on that date.
  */
 export function requestOf(draft, zone) {
-  const { points } = draft.plan;
-  if (!hasEnds(points) || lacksLoopStop(points)) return null;
-  const line = linePlanOf(draft.plan);
+  const { plan, requestId } = draft;
+  if (!hasEnds(plan.points) || lacksLoopStop(plan.points)) return null;
+  const line = linePlanOf(plan);
   const kickoff = zone && kickoffOf(draft, zone);
-  const body = kickoff
-    ? {
-        ...line,
-        points: line.points.map((point, i) => ({
-          ...point,
-          pauseMinutes: points[i].pauseMinutes,
-        })),
-        kickoffAt: toIso(kickoff),
-      }
-    : line;
-  const keyOf = (value) => JSON.stringify([draft.requestId, value]);
+  const body = kickoff ? datedPlanOf(plan, kickoff) : line;
+  const keyOf = (value) => JSON.stringify([requestId, value]);
   return { body, key: keyOf(body), lineKey: keyOf(line) };
 }

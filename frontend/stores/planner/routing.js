@@ -1,9 +1,9 @@
 import { create } from "zustand";
-import { linePlanOf } from "#rules";
-import { fetchPlacesAlong } from "@/api/routes";
+import { lineKeyOf } from "#rules";
+import { randomId } from "@/platform/ids";
 import { useNetworkStore } from "@/stores/network";
 import { currentRider, useSessionStore } from "@/stores/session";
-import { currentDraft, useDraftStore } from "./drafts";
+import { currentDraft, editPlan, useDraftStore } from "./drafts";
 import { findRoute } from "./findRoute";
 import { giveName, lookUpNames } from "./pinNames";
 import { lacksLoopStop } from "./points";
@@ -44,13 +44,43 @@ export const currentRouting = () =>
   routingOf(currentDraft(), getState(), Boolean(currentRider()));
 
 let pending = null;
+/** `{lineKey, run, refine}` while the last edit waits for the server to finish it. */
+let unrefined = null;
+
+/**
+ * An edit that shows at once, and that `refine(signal)` finishes with further
+ * changes before any route is asked for. The two undo as one.
+ */
+export function editAndRefine(changes, refine) {
+  const run = randomId();
+  const { plan } = currentDraft();
+  unrefined = { lineKey: lineKeyOf({ ...plan, ...changes }), run, refine };
+  if (!editPlan(changes, run)) unrefined = null;
+}
+
+async function refineEdit(signal) {
+  const { run, refine } = unrefined;
+  const changes = await refine(signal).catch((error) => {
+    // After a refusal the edit stands as it is, and the route says what is wrong.
+    const isRefusal = error.status <= 422;
+    if (!isRefusal) throw error;
+  });
+  if (signal.aborted) return;
+  unrefined = null;
+  editPlan(changes, run);
+}
+
+async function routeFor(draft, body, signal) {
+  if (unrefined) await refineEdit(signal);
+  return signal.aborted ? null : findRoute(draft, body, signal);
+}
 
 async function ask({ body, key, lineKey }) {
   const draft = currentDraft();
   const { requestId } = draft;
   const mine = { key, control: new AbortController() };
   pending = mine;
-  const outcome = await findRoute(draft, body, mine.control.signal).then(
+  const outcome = await routeFor(draft, body, mine.control.signal).then(
     (route) => ({ answer: { requestId, key, lineKey, route }, failure: null }),
     (error) => ({ failure: { key, error } }),
   );
@@ -71,6 +101,11 @@ function syncRoute() {
   lookUpNames();
   const { request, error, isAnswered } = currentRouting();
   if (pending && pending.key === request?.key) return;
+  if (!request || unrefined?.lineKey !== lineKeyOf(request.body)) {
+    unrefined = null;
+  }
+  // A failure is not kept for a plan that comes back later, by Undo for one.
+  if (getState().failure && !error) setState({ failure: null });
   pending?.control.abort();
   pending = null;
   if (!request) {
@@ -96,6 +131,3 @@ export function watchRoute() {
   retry();
   return () => stops.forEach((stop) => stop());
 }
-
-export const findPlacesAlong = (signal) =>
-  fetchPlacesAlong(linePlanOf(currentDraft().plan), signal);

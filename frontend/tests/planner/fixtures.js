@@ -4,6 +4,9 @@ export const DOUGLAS = { name: "Douglas", lat: 54.15, lng: -4.48 };
 export const PEEL = { name: "Peel", lat: 54.222, lng: -4.692 };
 export const RAMSEY = { name: "Ramsey", lat: 54.322, lng: -4.385 };
 export const LAXEY = { name: "Laxey", lat: 54.23, lng: -4.4 };
+export const KIRK_MICHAEL = { name: "Kirk Michael", lat: 54.284, lng: -4.587 };
+export const SULBY = { name: "Sulby", lat: 54.319, lng: -4.488 };
+export const CASTLETOWN = { name: "Castletown", lat: 54.074, lng: -4.654 };
 
 /** The clocks go forward at 01:00 on Sunday 28 March 2027. */
 export const ZONE = {

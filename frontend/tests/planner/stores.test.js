@@ -1,4 +1,4 @@
-import { LIMITS, MESSAGES, encodePolyline } from "#rules";
+import { LIMITS, MESSAGES, encodePolyline, pointBetween } from "#rules";
 import { useNetworkStore } from "@/stores/network";
 import { titleOf, undo } from "@/stores/planner/draft";
 import {
@@ -12,10 +12,19 @@ import {
   setFields,
   updateDraft,
 } from "@/stores/planner/drafts";
+import {
+  avoidRoadAt,
+  changePoints,
+  putPlace,
+  removeById,
+  takeLoop,
+  takePoints,
+} from "@/stores/planner/edits";
 import { importGpx } from "@/stores/planner/gpxImport";
 import { faultOf } from "@/stores/planner/planView";
 import {
   addStop,
+  backToStart,
   dropPin,
   movePoint,
   pointsFrom,
@@ -124,6 +133,14 @@ describe("the route", () => {
     expect(await callsTo(ROUTE)).toHaveLength(2);
   });
 
+  test("is asked for again when Undo brings back a plan that had failed", async () => {
+    plan(DOUGLAS, RAMSEY);
+    await (await lastCall(ROUTE)).timeOut();
+    editPoints(addStop, PEEL);
+    updateDraft(undo);
+    expect(currentRouting()).toMatchObject({ status: "loading", error: null });
+  });
+
   test("is not asked for by a rename, a pause or a loop with no stop", async () => {
     plan(DOUGLAS, PEEL, RAMSEY);
     await answerRoute();
@@ -169,6 +186,118 @@ describe("the route", () => {
     useNetworkStore.setState({ online: true });
     await answerRoute();
     expect(currentRouting().status).toBe("ready");
+  });
+});
+
+describe("an edit of step 1", () => {
+  const shapingAt = (place) => ({ ...positionOf(place), shaping: true });
+  const lastToast = () => useToastStore.getState().toasts.at(-1).text;
+
+  test("removes one stop, however often it is asked to", () => {
+    plan(DOUGLAS, shapingAt(LAXEY), PEEL, RAMSEY);
+    const { id } = currentDraft().plan.points[2];
+    removeById(id);
+    removeById(id);
+    expect(names()).toEqual(["Douglas", "Ramsey"]);
+    expect(lastToast()).toMatch(/lost their shaping/);
+  });
+
+  test("that makes a loop turns on a different way back, and the rider can turn it off", () => {
+    plan(DOUGLAS, PEEL);
+    changePoints(backToStart);
+    expect(currentDraft().plan.noRetrace).toBe(true);
+    editPlan({ noRetrace: false });
+    putPlace(addStop, RAMSEY);
+    expect(currentDraft().plan.noRetrace).toBe(false);
+    takePoints([PEEL, LAXEY, PEEL]);
+    expect(currentDraft().plan.noRetrace).toBe(true);
+  });
+
+  test("takes loop after loop from the named start, and one Undo brings back the plan", () => {
+    plan(DOUGLAS, RAMSEY);
+    const start = positionOf(DOUGLAS);
+    for (const by of [PEEL, LAXEY]) {
+      takeLoop({
+        plan: { points: [start, shapingAt(by), start], style: "twisty" },
+      });
+    }
+    expect(currentDraft().plan).toMatchObject({
+      style: "twisty",
+      points: [DOUGLAS, shapingAt(LAXEY), DOUGLAS],
+    });
+    updateDraft(undo);
+    expect(names()).toEqual(["Douglas", "Ramsey"]);
+  });
+
+  test("that avoids a road drops the shaping on it, and undoes as one", async () => {
+    const [onIt, elsewhere] = [shapingAt(LAXEY), shapingAt(PEEL)];
+    plan(DOUGLAS, onIt, elsewhere, RAMSEY);
+    const before = currentDraft().plan;
+    avoidRoadAt(pointBetween(LAXEY, RAMSEY, 0.2));
+    await answerRoute({
+      avoided: [{ polylines: [encodePolyline([LAXEY, RAMSEY])] }],
+    });
+    expect(currentRouting().status).toBe("loading");
+    expect((await lastCall(ROUTE)).body).toMatchObject({
+      points: [{}, elsewhere, {}],
+      avoidRoads: [{}],
+    });
+    updateDraft(undo);
+    expect(currentDraft().plan).toBe(before);
+  });
+
+  describe("that adds a wayside stop", () => {
+    const STOP = "POST /route/stop";
+    const fuel = {
+      ...pointBetween(DOUGLAS, RAMSEY, 0.5),
+      name: "Fuel",
+      purpose: "fuel",
+    };
+    const holdLine = ({ body, answer }) => {
+      const [start, end] = body.plan.points;
+      const points = [start, shapingAt(LAXEY), body.stop, end];
+      return answer({ plan: { ...body.plan, points }, index: 2 });
+    };
+
+    beforeEach(async () => {
+      plan(DOUGLAS, RAMSEY);
+      await answerRoute();
+      putPlace(addStop, fuel, { line: [DOUGLAS, RAMSEY], lineIndexes: [0, 1] });
+    });
+
+    test("shows at once, is routed only with the line held, and undoes as one", async () => {
+      expect(names()).toEqual(["Douglas", "Fuel", "Ramsey"]);
+      await holdLine(await lastCall(STOP));
+      const routes = await callsTo(ROUTE);
+      expect(routes.map(({ body }) => body.points.length)).toEqual([2, 4]);
+      expect(currentDraft().plan.points[2]).toMatchObject({
+        ...fuel,
+        pauseMinutes: 15,
+      });
+      updateDraft(undo);
+      expect(names()).toEqual(["Douglas", "Ramsey"]);
+    });
+
+    test("is finished by Retry after a lost reply", async () => {
+      await (await lastCall(STOP)).timeOut();
+      expect(currentRouting().status).toBe("failed");
+      retryRoute();
+      await holdLine(await lastCall(STOP));
+      expect(names()).toEqual(["Douglas", undefined, "Fuel", "Ramsey"]);
+    });
+
+    test("is an ordinary stop after a refusal", async () => {
+      await (await lastCall(STOP)).refuse(422, { message: MESSAGES.noRoute });
+      await answerRoute();
+      expect(currentRouting().route.points).toHaveLength(3);
+    });
+
+    test("is not brought back by a reply that comes after Undo", async () => {
+      const call = await lastCall(STOP);
+      updateDraft(undo);
+      await holdLine(call);
+      expect(names()).toEqual(["Douglas", "Ramsey"]);
+    });
   });
 });
 

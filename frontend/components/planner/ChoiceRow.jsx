@@ -1,0 +1,57 @@
+import { StyleSheet, Text, View } from "react-native";
+import Icon from "@/components/shared/Icon";
+import Touchable from "@/components/shared/Touchable";
+import { colors, radius, space, type } from "@/constants/theme";
+
+/** One of a list to choose from, with the `color` of any line that it has. `onPoint` hears a mouse come and go. */
+export default function ChoiceRow({
+  title,
+  detail,
+  color,
+  isTaken,
+  disabled,
+  onPoint,
+  onPress,
+}) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isTaken}
+      disabled={disabled}
+      onHoverIn={() => onPoint?.(true)}
+      onHoverOut={() => onPoint?.(false)}
+      onPress={onPress}
+      style={[styles.row, isTaken && styles.taken]}
+    >
+      {color && <View style={[styles.swatch, { backgroundColor: color }]} />}
+      <View style={styles.words}>
+        <Text style={type.strong}>{title}</Text>
+        {detail ? (
+          <Text numberOfLines={2} style={type.detail}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      <Icon
+        name={isTaken ? "checkmark-circle" : "ellipse-outline"}
+        size={22}
+        color={isTaken ? colors.primary : colors.muted}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.control,
+  },
+  taken: { backgroundColor: colors.tint },
+  swatch: { width: 5, alignSelf: "stretch", borderRadius: radius.round },
+  words: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { View } from "react-native";
+import Banner from "@/components/shared/Banner";
+import Awaited from "./Awaited";
+import ChoiceRow from "./ChoiceRow";
+import Panel from "./Panel";
+import StyleSegments from "./StyleSegments";
+import { curvinessText, dotted, lengthText } from "./routeWords";
+import { wayText } from "./wayWords";
+
+const LIST_HEIGHT = 168;
+const ONE_WAY = "The map has no other good way for this leg.";
+
+/** One leg's style and its other ways. `found` is what `useWays` returns. */
+export default function LegPanel({
+  title,
+  subtitle,
+  legStyle,
+  found,
+  colors,
+  isRouted,
+  onStyle,
+  onPoint,
+  onTake,
+  onClose,
+}) {
+  const { ways, taken } = found;
+  const note = found.note ?? (ways?.length === 1 && ONE_WAY);
+  return (
+    <Panel title={title} subtitle={subtitle} onClose={onClose}>
+      <StyleSegments
+        label="Style of this leg"
+        value={legStyle}
+        onChange={onStyle}
+      />
+      <Awaited
+        error={found.error}
+        isLoading={!ways && isRouted}
+        label="Finding other ways"
+        height={LIST_HEIGHT}
+        onRetry={found.retry}
+      />
+      {ways && (
+        <View role="radiogroup" aria-label="Ways">
+          {ways.map((way, index) => (
+            <ChoiceRow
+              key={index}
+              title={wayText(way, ways[0])}
+              detail={dotted(lengthText(way.leg), curvinessText(way.leg))}
+              color={colors[index]}
+              isTaken={way === taken}
+              onPoint={(isOver) => onPoint(isOver ? index : undefined)}
+              onPress={() => onTake(way)}
+            />
+          ))}
+        </View>
+      )}
+      {note ? <Banner text={note} /> : null}
+    </Panel>
+  );
+}

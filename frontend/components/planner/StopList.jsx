@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import ReorderableList from "react-native-reorderable-list";
+import { legTextsOf } from "#rules";
+import { READER } from "@/config/reader";
+import { size } from "@/constants/theme";
+import LegRow from "./LegRow";
+import StopGrip from "./StopGrip";
+import StopRow from "./StopRow";
+
+/**
+ * The places in order with the legs between them, and then `children`. On a loop,
+ * and while an end is missing, only the stops move.
+ */
+export default function StopList({ plan, actions, children }) {
+  const { rows, endsAreFixed } = plan;
+  const [openId, setOpenId] = useState(null);
+  const movable = rows.filter(({ role }) => role === "stop" || !endsAreFixed);
+  const legTexts = plan.isReady ? legTextsOf(plan.route.legs, READER) : [];
+
+  function renderRow(row) {
+    const { order, point } = row;
+    const at = movable.indexOf(row);
+    const moveTo = (other) =>
+      at >= 0 && other ? () => actions.reorder(order, other.order) : undefined;
+    return (
+      <View>
+        {order > 0 && plan.request && (
+          <LegRow
+            toName={row.name}
+            texts={legTexts[order - 1]}
+            legStyle={plan.style ? null : plan.legStyles[order - 1]}
+            onPress={() => actions.openLeg(row)}
+          />
+        )}
+        <StopRow
+          row={row}
+          isOpen={point.id === openId}
+          grip={at >= 0 ? <StopGrip /> : <View style={styles.noGrip} />}
+          onToggle={() => setOpenId(point.id === openId ? null : point.id)}
+          onUp={moveTo(movable[at - 1])}
+          onDown={moveTo(movable[at + 1])}
+          onPause={(minutes) => actions.setPause(row.index, minutes)}
+          onRename={() => actions.openPoint(row)}
+          onRemove={() => actions.remove(point.id)}
+        />
+      </View>
+    );
+  }
+
+  function renderFixed(role) {
+    const row = endsAreFixed && rows.find((row) => row.role === role);
+    return row ? renderRow(row) : null;
+  }
+
+  return (
+    <GestureHandlerRootView style={styles.list}>
+      <ReorderableList
+        data={movable}
+        keyExtractor={({ point }) => String(point.id)}
+        keyboardShouldPersistTaps="handled"
+        renderItem={({ item }) => renderRow(item)}
+        onReorder={({ from, to }) =>
+          actions.reorder(movable[from].order, movable[to].order)
+        }
+        ListHeaderComponent={renderFixed("start")}
+        ListFooterComponent={
+          <>
+            {renderFixed("finish")}
+            {children}
+          </>
+        }
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexShrink: 1 },
+  noGrip: { width: size.touch },
+});

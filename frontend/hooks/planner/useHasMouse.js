@@ -1,0 +1,4 @@
+/** Whether hints should speak of clicks and keys. */
+export default function useHasMouse() {
+  return false;
+}

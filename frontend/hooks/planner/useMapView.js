@@ -1,0 +1,145 @@
+import { useMemo } from "react";
+import { PALETTE, decodePolyline, formatDuration } from "#rules";
+import { placeIconOf } from "@/components/planner/placeIcons";
+import { cautionsOf } from "@/components/planner/routeWords";
+import { extraTimeText } from "@/components/planner/wayWords";
+import { drawingOfPlan } from "@/stores/planner/planView";
+
+/** The marker of a tap on the line, which becomes a shaping point once it is dragged. */
+export const HANDLE_INDEX = -1;
+
+const AVOIDED_STROKE = { kind: "avoided", color: PALETTE.danger, width: 3 };
+
+const handleAt = (lat, lng) => ({
+  index: HANDLE_INDEX,
+  kind: "shaping",
+  label: "",
+  color: PALETTE.primary,
+  lat,
+  lng,
+});
+
+const avoidedStrokesOf = (route) =>
+  (route?.avoided ?? [])
+    .flatMap(({ polylines }) => polylines)
+    .map((polyline) => ({ ...AVOIDED_STROKE, line: decodePolyline(polyline) }));
+
+/** Until one of the loops on offer is taken, only their start is drawn with them. */
+function useDrawing({ plan, spot, loops }) {
+  const { drawing, route, points } = plan;
+  const start = loops.loops?.length > 0 && !loops.taken ? points[0] : null;
+  const { lat, lng } = spot?.hasHandle ? spot : {};
+  return useMemo(() => {
+    if (start) return drawingOfPlan([start, null]);
+    const handles = lat === undefined ? [] : [handleAt(lat, lng)];
+    return {
+      ...drawing,
+      strokes: [...avoidedStrokesOf(route), ...drawing.strokes],
+      markers: [...drawing.markers, ...handles],
+    };
+  }, [drawing, route, start, lat, lng]);
+}
+
+function useChoices({ loops, ways }, pointedAt) {
+  const offered = ways.ways ?? loops.loops;
+  const taken = ways.taken ?? loops.taken;
+  const lines = useMemo(
+    () => offered?.map((each) => decodePolyline((each.leg ?? each).polyline)),
+    [offered],
+  );
+  return useMemo(
+    () =>
+      (offered ?? []).map((each, id) => ({
+        id,
+        line: lines[id],
+        label:
+          each.leg && id > 0
+            ? extraTimeText(each, offered[0])
+            : formatDuration((each.leg ?? each).durationSeconds),
+        present: each === taken,
+        selected: id === pointedAt,
+      })),
+    [offered, lines, taken, pointedAt],
+  );
+}
+
+const placeSpotsOf = (places = []) =>
+  places
+    .filter(({ isStop }) => !isStop)
+    .map(({ id, lat, lng, kind, name }) => ({
+      ...{ id, lat, lng },
+      icon: placeIconOf(kind),
+      label: name,
+    }));
+
+/** The rows of the open panel's list. Where they have no ids, their numbers serve. */
+function listSpotsOf({ tool, plan, along, loops, gpx }) {
+  const numbered = (rows, icon, labelOf) =>
+    rows
+      .map((row, id) => ({
+        id,
+        lat: row.lat,
+        lng: row.lng,
+        icon,
+        label: labelOf(row),
+      }))
+      .filter(({ lat }) => lat !== undefined);
+  switch (tool?.name) {
+    case "along":
+      return placeSpotsOf(along.places);
+    case "loops":
+      return placeSpotsOf(loops.offers);
+    case "cautions":
+      return numbered(cautionsOf(plan), "warning-outline", ({ text }) => text);
+    case "import":
+      return numbered(
+        gpx.outcome?.report?.departures ?? [],
+        "git-branch-outline",
+        () => "The plan leaves the file's line here",
+      );
+    default:
+      return [];
+  }
+}
+
+const avoidedId = (index) => `avoided ${index}`;
+
+/** What step 1's map shows, as the canvas's props. */
+export default function useMapView(editor) {
+  const { plan, tool, spot, search, camera, isWide } = editor;
+  const drawing = useDrawing(editor);
+  const choices = useChoices(editor, tool?.shown);
+  const avoided = plan.draft.plan.avoidRoads.map((position, index) => ({
+    ...position,
+    id: avoidedId(index),
+    avoided: index,
+    icon: "ban",
+    tone: "danger",
+    label: "Avoided road",
+  }));
+  const isBare = spot && !spot.isOnLine && spot.avoided === undefined;
+  // On a wide window the callout marks it.
+  const tapped =
+    isBare && !isWide
+      ? [
+          {
+            id: "tapped",
+            lat: spot.lat,
+            lng: spot.lng,
+            icon: placeIconOf(spot.kind),
+            label: "Chosen place",
+          },
+        ]
+      : [];
+
+  return {
+    drawing,
+    choices,
+    spots: [...avoided, ...listSpotsOf(editor), ...tapped],
+    selectedSpotId:
+      tapped[0]?.id ?? (spot ? avoidedId(spot.avoided) : tool?.shown),
+    selectedIndex: spot?.hasHandle ? HANDLE_INDEX : tool?.marker?.index,
+    dimmed: !plan.isReady,
+    frame: search && !isWide ? null : camera.frameOf({ drawing, choices }),
+  };
+}

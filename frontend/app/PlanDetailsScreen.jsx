@@ -17,6 +17,7 @@ import useIsWide from "@/hooks/useIsWide";
 import useRequireSignIn from "@/hooks/useRequireSignIn";
 import { previewOf, titleOf } from "@/stores/planner/draft";
 import { pauseAt, setFields } from "@/stores/planner/drafts";
+import { avoidRoadAt } from "@/stores/planner/edits";
 import { retryRoute } from "@/stores/planner/routing";
 import { useRegionStore } from "@/stores/region";
 
@@ -113,7 +114,7 @@ export default function PlanDetailsScreen({ navigation }) {
           ride={ride}
           onChange={(meetMinutes) => setFields({ meetMinutes })}
         />
-        <RouteWarnings ride={ride} />
+        <RouteWarnings ride={ride} onAvoid={avoidRoadAt} />
         {error && (
           <Banner
             tone="caution"

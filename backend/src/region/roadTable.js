@@ -18,7 +18,7 @@ import { decodePolyline, encodePolyline } from "#rules";
  */
 
 /**
- * Up to about a kilometre of one road, under the number that the graphs know it by.
+ * Up to about two kilometres of one road, under the number that the graphs know it by.
  *
  * @typedef {object} Way
  * @property {number} id
@@ -77,7 +77,7 @@ export const isMinor = (way) => way.rank >= ROAD_RANKS.indexOf("service");
 export const ROAD_SCHEMA = `
   CREATE TABLE ways (id INTEGER PRIMARY KEY, speed, flags, rank, label, hazards);
   CREATE VIRTUAL TABLE shapes USING rtree(id, west, east, south, north, +line);
-  CREATE TABLE states (name)`;
+  CREATE TABLE region (facts)`;
 
 /** A line to six decimals, as the engine keeps its shapes. */
 export const encodeShape = (line) =>
@@ -93,7 +93,10 @@ const parsed = (row) =>
     row.line && { line: decodeShape(row.line) },
   );
 
-/** Reads the ways that the importer wrote beside the graphs. */
+/**
+ * Reads the ways that the importer wrote beside the graphs. With them come the
+ * names of the `states` that the region touches, and how `lowland` it is.
+ */
 export function readRoadTable(db) {
   const byIds = db.prepare(
     "SELECT * FROM ways WHERE id IN (SELECT value FROM json_each(?))",
@@ -104,8 +107,7 @@ export function readRoadTable(db) {
   );
   const lineOf = db.prepare("SELECT line FROM shapes WHERE id = ?").pluck();
   return {
-    /** The names of the states and provinces that the region touches. */
-    states: db.prepare("SELECT name FROM states").pluck().all(),
+    ...JSON.parse(db.prepare("SELECT facts FROM region").pluck().get()),
     /** @returns {Map<number, Way>} Without their lines. */
     byIds: (ids) =>
       new Map(

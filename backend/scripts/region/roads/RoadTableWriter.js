@@ -26,7 +26,7 @@ export default class RoadTableWriter {
   #addWay;
   #addShape;
 
-  constructor(file, states) {
+  constructor(file, facts) {
     this.#db = openScratchDatabase(file, ROAD_SCHEMA);
     const insert = (table, columns) =>
       this.#db.prepare(
@@ -34,7 +34,7 @@ export default class RoadTableWriter {
       );
     this.#addWay = insert("ways", 6);
     this.#addShape = insert("shapes", 6);
-    for (const name of states) insert("states", 1).run(name);
+    insert("region", 1).run(JSON.stringify(facts));
   }
 
   add(id, road, tags, { line, speed, spots }) {

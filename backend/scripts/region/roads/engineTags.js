@@ -1,37 +1,39 @@
 // The engine only chooses roads: times come from our own model. So each graph's
 // "speeds" are preferences, and everything else that it reads is normalised.
 import { labelOf } from "./roadTags.js";
-import { twistinessOf } from "./twistiness.js";
 
 const SLOWEST = 10; // Valhalla ignores a tagged speed below this.
 const FASTEST = 140;
-const STRAIGHT_SPEED = 11;
+/** The router is told to shun trunk roads in twisty, by this much. It widens the range of costs. */
+const TRUNK_FACTOR = 5.7;
 
 const THROUGH_ROADS =
   /^(motorway|trunk|primary|secondary|tertiary|unclassified)$/;
 
 /** A group keeps to main roads unless a lesser one saves this share of the time. */
 const SAVING_NEEDED = {
-  secondary: 0.1,
-  tertiary: 0.2,
-  unclassified: 0.25,
-  road: 0.25,
-  residential: 0.25,
+  secondary: 0.15,
+  tertiary: 0.3,
+  unclassified: 0.35,
+  road: 0.35,
+  residential: 0.35,
 };
 
 const directTags = (road, pace) => ({
   speed: pace * (1 - (SAVING_NEEDED[road.roadClass] ?? 0)),
 });
 
-function twistyTags(road, bendShare) {
-  if (road.ferry || road.unpaved) return { speed: SLOWEST };
+function twistyTags(road, cost) {
+  if (road.ferry) return { speed: SLOWEST };
   // The router is told to shun service roads, which no speed could make dear enough.
-  if (!THROUGH_ROADS.test(road.roadClass))
+  if (road.unpaved || !THROUGH_ROADS.test(road.roadClass))
     return { speed: SLOWEST, highway: "service" };
+  if (road.motorway) return { speed: SLOWEST };
+  // Far from a route's ends the engine looks only at these classes, so every through road gets one.
+  const isDear = cost > 1 / TRUNK_FACTOR;
   return {
-    speed: STRAIGHT_SPEED / (1 - twistinessOf(road, bendShare)),
-    // Far from a route's ends the engine looks only at its top three classes.
-    ...(!road.motorway && { highway: road.link ? "primary_link" : "primary" }),
+    speed: SLOWEST / cost / (isDear ? 1 : TRUNK_FACTOR),
+    highway: (isDear ? "trunk" : "primary") + (road.link ? "_link" : ""),
   };
 }
 
@@ -59,7 +61,7 @@ function sharedTags(road, tags, drivingSide) {
 }
 
 /** A way's tags for each graph. `pace` is km/h with its bends allowed for. */
-export function engineTagsOf(road, tags, { pace, bendShare, drivingSide }) {
+export function engineTagsOf(road, tags, { pace, twistyCost, drivingSide }) {
   const shared = sharedTags(road, tags, drivingSide);
   const isShunned = road.unpaved || road.lastResort;
   const finish = ({ speed, ...own }) => ({
@@ -75,6 +77,6 @@ export function engineTagsOf(road, tags, { pace, bendShare, drivingSide }) {
   });
   return {
     direct: finish(directTags(road, pace)),
-    twisty: finish(twistyTags(road, bendShare)),
+    twisty: finish(twistyTags(road, twistyCost)),
   };
 }

@@ -14,9 +14,10 @@ import { engineTagsOf } from "./engineTags.js";
 import { renumberRestrictions } from "./restrictions.js";
 import RoadTableWriter from "./RoadTableWriter.js";
 import { ferrySpeedOf, roadOf } from "./roadTags.js";
+import { createTwistyCosts } from "./twistiness.js";
 
 const PROOF_ROADS = 5;
-const PART_METERS = 1000;
+const PART_METERS = 1500;
 
 export const graphSourceOf = (dir, graph) => path.join(dir, `${graph}.osm.pbf`);
 
@@ -50,7 +51,7 @@ function writeNodes(file, nodes, used, roadNodeTags) {
 /**
  * Writes the roads that a motorcycle may use as one sorted PBF for each graph,
  * with ways numbered from 1, and the road table that those numbers index.
- * `onRoad({id, run, road, tags})` hears of each way as it is written.
+ * `onRoad({id, run, road, tags, twistyCost})` hears of each way as it is written.
  */
 export default async function extractRoads({
   file,
@@ -60,6 +61,7 @@ export default async function extractRoads({
   onRoad,
 }) {
   const nodes = new NodeStore(found.nodes);
+  const twisty = await createTwistyCosts(file, nodes, found.settlements);
   const used = new Uint8Array(nodes.ids.length);
   const waysFile = (graph) => path.join(dir, `${graph}.ways`);
   const writers = GRAPHS.map(
@@ -73,10 +75,10 @@ export default async function extractRoads({
       tags.barrier === "toll_booth" ? [id] : [],
     ),
   );
-  const table = new RoadTableWriter(
-    path.join(dir, REGION_FILES.roads),
-    found.states,
-  );
+  const table = new RoadTableWriter(path.join(dir, REGION_FILES.roads), {
+    states: [...found.states],
+    lowland: twisty.lowland,
+  });
   let id = 0;
   let corners = [];
   let longest = [];
@@ -110,8 +112,13 @@ export default async function extractRoads({
     for (const index of run) used[index] = 1;
 
     drivingSide ??= driveSide([line[0].lng, line[0].lat]) ?? "right";
+    const { pace, bendShare } = road.ferry
+      ? { pace: speed, bendShare: 0 }
+      : paceOf(line, along, speed);
+    const twistyCost = twisty.costOf(road, line, bendShare);
     const tags = engineTagsOf(road, way.tags, {
-      ...(road.ferry ? { pace: speed } : paceOf(line, along, speed)),
+      pace,
+      twistyCost,
       drivingSide,
     });
     const refs = run.map((index) => index + 1);
@@ -120,7 +127,7 @@ export default async function extractRoads({
     );
     const ford = road.ford || spots.some((spot) => spot.ford);
     const dated = [road, ...spots].some(({ closures }) => closures.length > 0);
-    onRoad?.({ id, run, road: { ...road, ford, dated }, tags });
+    onRoad?.({ id, run, road: { ...road, ford, dated }, tags, twistyCost });
   }
 
   await readOsm(file, {

@@ -10,10 +10,20 @@ const fordPrice = (seconds) => ({
   country_crossing_cost: seconds,
 });
 
-/** Prices are in each graph's own seconds. A straight kilometre is 330 of twisty's. */
+/** What the importer's tags for each graph rely on. Prices are in the graph's own seconds. */
 const GRAPH_COSTS = {
-  direct: { ...fordPrice(900) },
-  twisty: { ...fordPrice(5000), service_factor: 3 },
+  direct: () => fordPrice(900),
+  // A straight kilometre is about 1,750, and a metre of a service road is three of it.
+  twisty: ({ lowland }) => ({
+    ...fordPrice(25_000),
+    use_highways: 0,
+    use_ferry: 0.25,
+    service_factor: 17,
+    gate_penalty: 1750,
+    maneuver_penalty: 50,
+    // The engine's own view of bends, between junctions. At 0.5 it has none.
+    use_curvature: 0.5 + lowland / 2,
+  }),
 };
 
 export const graphNameOf = ({ style }) =>
@@ -23,12 +33,13 @@ export const graphNameOf = ({ style }) =>
  * The engine's options, in the order to try them. Avoided roads are ruled out;
  * where that leaves no way, the fewest kinds are let back in, as a last resort.
  */
-export function costingsOf(options) {
+export function costingsOf(options, roads) {
+  const costs = GRAPH_COSTS[graphNameOf(options)](roads);
   const { style, avoid } = options;
   const shunned = style === "fastest" ? avoid : ["motorways", ...avoid];
   const allowing = (allowed) =>
     Object.assign(
-      { use_trails: 0, use_tracks: 0, ...GRAPH_COSTS[graphNameOf(options)] },
+      { use_trails: 0, use_tracks: 0, ...costs },
       ...shunned.map(
         (kind) => SHUNNING[kind][allowed.includes(kind) ? "soft" : "firm"],
       ),

@@ -1,4 +1,4 @@
-import { decodePolyline, distancesAlong, metersBetween } from "#rules";
+import { decodePolyline, distancesAlong } from "#rules";
 import turnsAlong, { otherArmsAt } from "./cues.js";
 import legRoadsOf from "./legRoads.js";
 import { matchSteps } from "./matching.js";
@@ -37,9 +37,7 @@ function stepsOfLegs({ legs, marks }, steps) {
 }
 
 function placeAt(point, places) {
-  const [close] = (places.placesNear?.(point, AT_PLACE_METERS) ?? []).sort(
-    (a, b) => metersBetween(point, a) - metersBetween(point, b),
-  );
+  const [close] = places.placesNear(point, AT_PLACE_METERS);
   const town = places.settlementAt(point);
   return close?.name ?? (town?.within ? town.name : undefined);
 }

@@ -1,4 +1,4 @@
-const FUEL_RANGE_METERS = 150_000;
+export const FUEL_RANGE_METERS = 150_000;
 const FUEL_REACH_METERS = 2000;
 
 /** Each run of 150 km or more with no fuel station near the line. */

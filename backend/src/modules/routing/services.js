@@ -19,6 +19,8 @@ import { createPlanners } from "./planner.js";
 import { keyOfPoint } from "./snapping.js";
 import { warningsOf } from "./warnings.js";
 
+export { factorFor } from "./costing.js";
+export { FUEL_RANGE_METERS } from "./fuelGaps.js";
 export { default as legRoadsOf } from "./legRoads.js";
 export { createPlanner } from "./planner.js";
 export { isNearRegion } from "./snapping.js";
@@ -44,9 +46,15 @@ export default function createRoutingService({ region, places, clock }) {
 
   /** What is kept of a traced plan. @returns {import("#rules").Route} */
   function routeOf(traced, plan) {
-    const { line, along, stretches, avoided, secondsAt, ...figures } = traced;
+    const { polyline, distanceMeters, durationSeconds, bendShare } = traced;
+    const { legs, marks, stretches } = traced;
     return {
-      ...figures,
+      polyline,
+      distanceMeters,
+      durationSeconds,
+      bendShare,
+      legs,
+      marks,
       warnings: warningsOf(stretches.filter(({ closure }) => !closure)).map(
         placed,
       ),

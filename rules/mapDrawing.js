@@ -15,9 +15,12 @@ export * from "./mapSources.js";
 export * from "./mapView.js";
 
 /** The base map's roads, from some bends to the most. */
-export const BEND_COLORS = ["#f2b3a2", "#ea8580", "#d4537a"];
+export const BEND_COLORS = ["#f3b5c6", "#e886a7", "#d1558a"];
 export const DIMMED_OPACITY = 0.35;
 export const MARKER_RADIUS = 15;
+
+/** In widths of the line. */
+export const AVOIDED_DASH = [1, 2];
 
 const ARROWS = 9;
 const MARKER_COLORS = {
@@ -82,7 +85,18 @@ function strokesOf(line, warnings) {
     ...outlines,
     { kind: "casing", color: PALETTE.ground, width: 8, line },
     { kind: "route", color: PALETTE.primary, width: 5, line },
-  ].filter((stroke) => stroke.line.length > 1);
+  ];
+}
+
+/** A road to keep off is dashed, on a white bed that hides the base map's own colours. */
+function avoidedStrokesOf(avoided) {
+  const lines = avoided.flatMap(({ polylines }) =>
+    polylines.map(decodePolyline),
+  );
+  return [
+    { kind: "casing", color: PALETTE.ground, width: 6 },
+    { kind: "avoided", color: PALETTE.slate, width: 2.5, dash: AVOIDED_DASH },
+  ].flatMap((look) => lines.map((line) => ({ ...look, line })));
 }
 
 /**
@@ -90,12 +104,21 @@ function strokesOf(line, warnings) {
  * `POST /route`, and a marker's `index` is its place among them. A loop's start
  * and finish share one marker. `strokes` are the lines to paint, bottom first.
  */
-export function drawingOf({ points, polyline, warnings = [], faultyIndex }) {
+export function drawingOf({
+  points,
+  polyline,
+  warnings = [],
+  avoided = [],
+  faultyIndex,
+}) {
   const line = polyline ? decodePolyline(polyline) : [];
   const everything = [...line, ...points];
   return {
     line,
-    strokes: strokesOf(line, warnings),
+    strokes: [
+      ...avoidedStrokesOf(avoided),
+      ...strokesOf(line, warnings),
+    ].filter((stroke) => stroke.line.length > 1),
     arrows: arrowsOf(line),
     markers: markersOf(points, faultyIndex),
     bounds: everything.length > 0 ? boundsOf(everything) : null,

@@ -13,8 +13,13 @@ const featureOf = (type, coordinates, properties) => ({
 /** For the sources "route", "route-course", "route-leaders" and "route-pull". */
 export const strokeFeaturesOf = (strokes) =>
   collectionOf(
-    strokes.map(({ line, color, width, opacity = 1 }) =>
-      featureOf("LineString", line.map(lngLatOf), { color, width, opacity }),
+    strokes.map(({ line, kind, color, width, opacity = 1 }) =>
+      featureOf("LineString", line.map(lngLatOf), {
+        kind,
+        color,
+        width,
+        opacity,
+      }),
     ),
   );
 

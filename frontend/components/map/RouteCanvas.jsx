@@ -48,12 +48,13 @@ const alphaOf = (opacity = 1) =>
   opacity < 1 ? Math.round(opacity * 255).toString(16) : "";
 
 const polylinesOf = (strokes) =>
-  strokes.map(({ line, color, width, opacity }, i) => (
+  strokes.map(({ line, color, width, opacity, dash }, i) => (
     <Polyline
       key={i}
       coordinates={line.map(toCoordinate)}
       strokeColor={color + alphaOf(opacity)}
       strokeWidth={width}
+      lineDashPattern={dash?.map((widths) => widths * width)}
       lineCap="round"
       lineJoin="round"
     />

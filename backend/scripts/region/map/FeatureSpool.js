@@ -40,9 +40,15 @@ export default class FeatureSpool {
   );
   #insert = this.#db.prepare("INSERT INTO features VALUES (?, ?, ?, ?, ?)");
 
+  #bands;
+
+  constructor(bands = BANDS) {
+    this.#bands = bands;
+  }
+
   /** `style` is `{layer, minZoom, tags}`; `type` is "point", "line" or "area" (outer ring first). */
   add(style, type, lines) {
-    for (const { first, last } of BANDS) {
+    for (const { first, last } of this.#bands) {
       if (style.minZoom > last) continue;
       const least = last === MAX_TILE_ZOOM ? 0 : 1 / 2 ** last / 1024;
       const shown = least ? lines.map((line) => thin(line, least)) : lines;

@@ -16,25 +16,22 @@ import { joinLines } from "./shapes.js";
 
 const EXTENT = 8192;
 const BUFFER = EXTENT * TILE_MARGIN;
-const LINE = 2;
+const COARSE_STEP = 4;
+const [POINT, LINE, AREA] = [1, 2, 3];
 const [LOW, HIGH] = [-BUFFER, EXTENT + BUFFER];
 
 // Where there is a coast, every tile is sea with the land drawn over it.
 const SEA = {
-  features: [
-    {
-      type: 3,
-      tags: {},
-      geometry: [
-        [
-          [LOW, LOW],
-          [HIGH, LOW],
-          [HIGH, HIGH],
-          [LOW, HIGH],
-          [LOW, LOW],
-        ],
-      ],
-    },
+  type: AREA,
+  tags: {},
+  geometry: [
+    [
+      [LOW, LOW],
+      [HIGH, LOW],
+      [HIGH, HIGH],
+      [LOW, HIGH],
+      [LOW, LOW],
+    ],
   ],
 };
 
@@ -71,8 +68,24 @@ function joinLikeLines(features, zoom) {
   return [...others, ...joined];
 }
 
+/** A tile's shapes on a grid that is `step` times coarser, less the points that then repeat. */
+function coarsened({ type, geometry, tags }, step) {
+  const snap = ([x, y]) => [Math.round(x / step), Math.round(y / step)];
+  const thinned = (line) =>
+    line
+      .map(snap)
+      .filter(([x, y], i, all) => x !== all[i - 1]?.[0] || y !== all[i - 1][1]);
+  const shapes =
+    type === POINT
+      ? geometry.map(snap)
+      : geometry
+          .map(thinned)
+          .filter(({ length }) => length >= (type === LINE ? 2 : 4));
+  return { type, geometry: shapes, tags };
+}
+
 function encodeTile(features, zoom, hasSea) {
-  const layers = hasSea ? { sea: SEA } : {};
+  const layers = hasSea ? { sea: { features: [SEA] } } : {};
   const lines = new Map();
   for (const { type, geometry, tags: style } of features) {
     if (style.minZoom > zoom) continue;
@@ -88,7 +101,14 @@ function encodeTile(features, zoom, hasSea) {
     (layers[style.layer] ??= { features: [] }).features.push(feature);
     if (key) lines.set(key, feature);
   }
-  return gzipSync(fromGeojsonVt(layers, { version: 2, extent: EXTENT }));
+  // Only the deepest tiles are shown much enlarged. The rest weigh less on a coarser grid.
+  const step = zoom < MAX_TILE_ZOOM ? COARSE_STEP : 1;
+  for (const layer of Object.values(layers)) {
+    layer.features = layer.features
+      .map((feature) => coarsened(feature, step))
+      .filter(({ geometry }) => geometry.length > 0);
+  }
+  return gzipSync(fromGeojsonVt(layers, { version: 2, extent: EXTENT / step }));
 }
 
 /** Cuts every tile of the base map ahead of time, so that serving one is a single read. */

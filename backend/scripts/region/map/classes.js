@@ -1,4 +1,8 @@
-import { FIRST_ZOOM } from "../../../src/region/tiles.js";
+import {
+  FIRST_ZOOM,
+  NAMED_FROM_ZOOM,
+  NUMBERED_FROM_ZOOM,
+} from "../../../src/region/tiles.js";
 import { isUnpaved, roadClassOf } from "../roads/roadTags.js";
 
 const DRAWN_AS = {
@@ -8,48 +12,63 @@ const DRAWN_AS = {
   living_street: "street",
   track: "service",
 };
-const NAMED_FROM_ZOOM = 13;
-const NUMBERED_FROM_ZOOM = 11;
 
-export function coverClassOf(tags) {
-  if (
-    tags.natural === "water" ||
-    tags.waterway === "riverbank" ||
-    tags.landuse === "reservoir"
-  ) {
-    return "water";
-  }
-  if (tags.natural === "wood" || tags.landuse === "forest") return "wood";
-  return /^(residential|commercial|industrial|retail)$/.test(tags.landuse)
-    ? "built"
-    : null;
+const classesOf = (valuesByClass) =>
+  new Map(
+    Object.entries(valuesByClass).flatMap(([name, values]) =>
+      values.split(" ").map((value) => [value, name]),
+    ),
+  );
+
+const NATURAL_COVER = classesOf({
+  water: "water",
+  wood: "wood",
+  moor: "heath moor fell tundra wetland",
+  grass: "grassland scrub",
+  rock: "bare_rock scree shingle",
+  ice: "glacier",
+  sand: "beach sand",
+});
+const LAND_USE_COVER = classesOf({
+  water: "reservoir",
+  wood: "forest",
+  rock: "quarry",
+  built: "residential commercial industrial retail",
+});
+
+export function coverClassOf({ natural, landuse, waterway }) {
+  if (waterway === "riverbank") return "water";
+  return NATURAL_COVER.get(natural) ?? LAND_USE_COVER.get(landuse) ?? null;
 }
 
-function lineClassOf(tags) {
+function lineClassOf(tags, road) {
   if (tags.route === "ferry") return "ferry";
   const roadClass = roadClassOf(tags);
   if (!roadClass || /^(driveway|parking_aisle)$/.test(tags.service))
     return null;
-  const drawn = DRAWN_AS[roadClass] ?? roadClass;
-  return isUnpaved(tags) && FIRST_ZOOM[drawn] > FIRST_ZOOM.tertiary
-    ? "unpaved"
-    : drawn;
+  const drawn = DRAWN_AS[roadClass];
+  if (!drawn && roadClass !== "service") return roadClass;
+  if (isUnpaved(tags)) return "unpaved";
+  // A lane that no motorcycle may use must not pass for a way through.
+  return (road && drawn) || "service";
 }
 
-/** `{layer, minZoom, tags}` for a way that the map draws as a line, or null. */
-export function lineStyleOf(tags) {
+/** `{layer, minZoom, tags}` for a way that the map draws as a line, or null. `road` is its `roadOf`. */
+export function lineStyleOf(tags, road) {
   if (/^(river|canal)$/.test(tags.waterway) && !tags.tunnel) {
     return { layer: "rivers", minZoom: 9, tags: {} };
   }
-  const name = lineClassOf(tags);
+  const name = lineClassOf(tags, road);
   if (!name) return null;
   const link = tags.highway?.endsWith("_link");
+  const isTunnel =
+    tags.tunnel === "yes" && FIRST_ZOOM[name] <= FIRST_ZOOM.minor;
   const labels =
     name === "ferry" ? {} : { name: tags.name, ref: tags.ref?.split(";")[0] };
   return {
     layer: "roads",
     minZoom: Math.max(FIRST_ZOOM[name], link ? 11 : 0),
-    tags: { class: name, ...labels },
+    tags: { class: isTunnel ? "tunnel" : name, ...labels },
   };
 }
 
@@ -57,7 +76,9 @@ export function lineStyleOf(tags) {
 export function tagsAtZoom({ layer, tags }, zoom) {
   if (layer !== "roads") return tags;
   const shown = { class: tags.class };
-  if (tags.ref && zoom >= NUMBERED_FROM_ZOOM) shown.ref = tags.ref;
+  // A lane's number waits, so that the main roads' are not lost among them.
+  const wait = FIRST_ZOOM[tags.class] >= FIRST_ZOOM.minor ? 2 : 0;
+  if (tags.ref && zoom >= NUMBERED_FROM_ZOOM + wait) shown.ref = tags.ref;
   if (tags.name && zoom >= NAMED_FROM_ZOOM) shown.name = tags.name;
   return shown;
 }

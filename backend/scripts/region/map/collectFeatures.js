@@ -1,9 +1,20 @@
-import { FIRST_ZOOM, MAX_TILE_ZOOM } from "../../../src/region/tiles.js";
+import { MAX_TILE_ZOOM } from "../../../src/region/tiles.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import readOsm from "../osm/readOsm.js";
+import { roadOf } from "../roads/roadTags.js";
+import BendyRoads from "./BendyRoads.js";
 import { coverClassOf, lineStyleOf } from "./classes.js";
 import landOf from "./coast.js";
-import { areaOf, isClosed, joinLines, project, ringHolds } from "./shapes.js";
+import { drawHills, drawLandmarks, drawTowns } from "./drawPoints.js";
+import { landmarkOf } from "./landmarks.js";
+import {
+  areaOf,
+  boxOf,
+  isClosed,
+  joinLines,
+  project,
+  ringHolds,
+} from "./shapes.js";
 
 const WITNESS_EVERY = 20;
 
@@ -13,6 +24,11 @@ const zoomShowing = (ring, pixels) =>
     MAX_TILE_ZOOM,
     Math.ceil(Math.log2(pixels / 512 / Math.sqrt(Math.abs(areaOf(ring))))),
   );
+
+function middleOf(shape) {
+  const [left, top, right, bottom] = boxOf([shape]);
+  return [(left + right) / 2, (top + bottom) / 2];
+}
 
 /** Puts everything that the base map draws into the spool. Returns whether there is a sea. */
 export default async function collectFeatures(
@@ -28,11 +44,14 @@ export default async function collectFeatures(
     nodes.linesOf(refs).map((line) => line.map(project));
   const coastlines = [];
   const witnesses = [];
+  const bendyRoads = new BendyRoads();
+  const landmarks = [];
+  const isOnRoad = new Uint8Array(nodes.ids.length);
   let roads = 0;
 
   function addCover(name, rings) {
     const minZoom = Math.max(
-      zoomShowing(rings[0], 4),
+      zoomShowing(rings[0], name === "water" ? 4 : 6),
       name === "water" ? 0 : 7,
     );
     spool.add(
@@ -44,13 +63,27 @@ export default async function collectFeatures(
 
   await readOsm(file, {
     progress,
+    taggedNode({ id, tags, ...position }) {
+      const landmark = landmarkOf(tags);
+      if (landmark)
+        landmarks.push({ ...landmark, point: project(position), id });
+    },
     way({ id, tags, refs }) {
       if (memberRefs.has(id)) memberRefs.set(id, refs);
-      const style = lineStyleOf(tags);
+      const road = tags.highway ? roadOf(tags) : null;
+      const style = lineStyleOf(tags, road);
+      const landmark = landmarkOf(tags);
       const cover = coverClassOf(tags);
       const isCoast = tags.natural === "coastline";
-      if (!style && !cover && !isCoast) return;
-      for (const shape of shapesOf(refs)) {
+      if (!style && !cover && !isCoast && !landmark) return;
+      for (const [i, run] of nodes.runsOf(refs).entries()) {
+        const shape = nodes.lineOf(run).map(project);
+        if (landmark && i === 0)
+          landmarks.push({ ...landmark, point: middleOf(shape) });
+        if (style && road) {
+          bendyRoads.add(style, road, shape);
+          if (!road.unpaved) for (const index of run) isOnRoad[index] = 1;
+        }
         if (isCoast) coastlines.push(shape);
         if (style) spool.add(style, "line", [shape]);
         if (cover && shape.length > 3 && isClosed(shape))
@@ -60,6 +93,18 @@ export default async function collectFeatures(
       }
     },
   });
+
+  bendyRoads.drawOn(spool);
+  drawTowns(spool, found.settlements);
+  drawHills(spool, landmarks, coastlines);
+  drawLandmarks(
+    spool,
+    landmarks.map(({ id, ...landmark }) => ({
+      ...landmark,
+      // Most passes of a range are for walkers and trail bikes.
+      isOffRoad: landmark.class === "pass" && isOnRoad[nodes.indexOf(id)] !== 1,
+    })),
+  );
 
   for (const { tags, ways } of areas) {
     const ringsOf = (inner) =>
@@ -76,13 +121,6 @@ export default async function collectFeatures(
         ...holes.filter((hole) => ringHolds(outer, hole[0])),
       ]);
     }
-  }
-
-  for (const { name, kind, population, ...point } of found.settlements) {
-    const tags = { class: kind, name, rank: population };
-    spool.add({ layer: "towns", minZoom: FIRST_ZOOM[kind], tags }, "point", [
-      [project(point)],
-    ]);
   }
 
   const land = landOf(coastlines, witnesses);

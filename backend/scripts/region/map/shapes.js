@@ -1,10 +1,10 @@
-import { RADIANS } from "#rules";
+import { toMercator } from "#rules";
 
 // Shapes here are lists of [x, y] on the Web Mercator unit square, y growing southward.
 
-export function project({ lat, lng }) {
-  const sin = Math.sin(Math.max(-85, Math.min(85, lat)) * RADIANS);
-  return [lng / 360 + 0.5, 0.5 - Math.atanh(sin) / (2 * Math.PI)];
+export function project(position) {
+  const { x, y } = toMercator(position);
+  return [x, y];
 }
 
 const keyOf = ([x, y]) => `${x} ${y}`;
@@ -46,8 +46,11 @@ export function ringHolds(ring, [x, y]) {
   return inside;
 }
 
-/** Joins lines that meet end to start. With `turnable`, a line may be reversed to fit. */
-export function joinLines(lines, { turnable = false } = {}) {
+/**
+ * Joins lines that meet end to start. With `turnable`, a line may be reversed to
+ * fit. Without `forks`, none are joined where three or more meet.
+ */
+export function joinLines(lines, { turnable = false, forks = true } = {}) {
   const touching = new Map();
   for (const line of lines) {
     for (const key of [keyOf(line[0]), keyOf(line.at(-1))]) {
@@ -60,6 +63,7 @@ export function joinLines(lines, { turnable = false } = {}) {
   function grow(chain, backward) {
     while (!isClosed(chain)) {
       const key = keyOf(chain.at(-1));
+      if (!forks && touching.get(key).length > 2) break;
       const next = touching
         .get(key)
         .find(

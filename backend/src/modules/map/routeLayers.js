@@ -1,4 +1,4 @@
-import { PALETTE } from "#rules";
+import { AVOIDED_DASH, PALETTE } from "#rules";
 
 // The style's layers for a route. Their sources start empty, and a page fills
 // them from rules/mapSources.js.
@@ -24,10 +24,11 @@ const strokes = (source, paint) => ({
   source,
   type: "line",
   layout: { "line-cap": "round", "line-join": "round" },
-  paint: paint ?? {
+  paint: {
     "line-color": ["get", "color"],
     "line-width": ["get", "width"],
     "line-opacity": ["get", "opacity"],
+    ...paint,
   },
 });
 
@@ -45,7 +46,12 @@ const room = (id, source) => ({
 
 /** These go under the base map's labels, so that the line never hides where it goes. */
 export const ROUTE_LINES = [
-  strokes("route"),
+  { ...strokes("route"), filter: ["!=", ["get", "kind"], "avoided"] },
+  {
+    ...strokes("route", { "line-dasharray": AVOIDED_DASH }),
+    id: "route-avoided",
+    filter: ["==", ["get", "kind"], "avoided"],
+  },
   strokes("route-leaders"),
   strokes("route-pull", {
     "line-color": PALETTE.primary,
@@ -60,8 +66,22 @@ export const ROUTE_ARROWS = {
   type: "symbol",
   layout: {
     "symbol-placement": "line",
-    "symbol-spacing": 130,
+    "symbol-spacing": 110,
     "icon-image": "arrow",
+    "icon-padding": 0,
+  },
+};
+
+/** Unseen posts along the line, which keep the labels under them in the style off it. */
+export const ROUTE_POSTS = {
+  id: "route-posts",
+  source: "route-course",
+  type: "symbol",
+  layout: {
+    "symbol-placement": "line",
+    "symbol-spacing": 14,
+    "icon-image": "room 4 4",
+    "icon-allow-overlap": true,
     "icon-padding": 0,
   },
 };

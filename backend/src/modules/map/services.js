@@ -2,7 +2,8 @@ import { LIBRARY_VERSION } from "./library.js";
 import styleOf from "./style.js";
 import { BLANK_TILE, tileId } from "../../region/tiles.js";
 
-export { BASE_LAYERS } from "./layers.js";
+export { ICONS } from "./icons.js";
+export { BASE_LAYERS, GLOW_BLUR } from "./layers.js";
 
 export const USES = ["region"];
 

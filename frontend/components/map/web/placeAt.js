@@ -25,8 +25,8 @@ export default function placeAt(map, point, isMouse) {
     .sort((a, b) => a.distance - b.distance);
   if (!nearest) return undefined;
   const { layer, properties, geometry } = nearest.feature;
-  const { kind, unnamed, hasIcon } = layer.metadata;
+  const { kind, hasIcon } = layer.metadata;
   const [lng, lat] = geometry.coordinates.map(rounded);
   const isIcon = hasIcon && nearest.distance <= ICON_RADIUS;
-  return { name: properties.name ?? unnamed, lat, lng, kind, isIcon };
+  return { name: properties.name, lat, lng, kind, isIcon };
 }

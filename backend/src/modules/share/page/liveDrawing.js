@@ -41,7 +41,8 @@ function placingAt(markers, zoom) {
  * markers, where none hides another, and more `data` that goes with them.
  */
 export default function liveDrawingOf(view) {
-  const { bounds, markers, strokes } = drawingOf(routeOf(view));
+  const route = routeOf(view);
+  const { bounds, markers, strokes } = drawingOf(route);
   const placings = ZOOMS.map((zoom) => placingAt(markers, zoom));
   const isSame = (a, b) =>
     JSON.stringify(a.positions) === JSON.stringify(b?.positions);
@@ -52,13 +53,9 @@ export default function liveDrawingOf(view) {
     ),
   };
   return {
-    bounds,
+    bounds: route.around ?? bounds,
     markers,
     data,
     placings: placings.filter((one, i) => !isSame(one, placings[i - 1])),
-    arrows: [],
-    sources: { route: { type: "geojson", data: data.route } },
-    lineLayers: [],
-    labelLayers: [],
   };
 }

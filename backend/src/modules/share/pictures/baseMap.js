@@ -1,15 +1,21 @@
 import { gunzipSync } from "node:zlib";
 import { VectorTile } from "@mapbox/vector-tile";
 import { PbfReader } from "pbf";
+import { MAX_TILE_ZOOM } from "../../../region/tiles.js";
+import { GLOW_BLUR } from "../../map/services.js";
 import svgPath from "./svgPath.js";
 
 const BLEED = 10;
 
-const isInFrame = (pixels, { width, height }) =>
-  pixels.some(({ x }) => x > -BLEED) &&
-  pixels.some(({ x }) => x < width + BLEED) &&
-  pixels.some(({ y }) => y > -BLEED) &&
-  pixels.some(({ y }) => y < height + BLEED);
+/** A glow's radius in a frame, from its radius at the deepest zoom. */
+const radiusIn = ({ zoom }, { radius = 0 }) =>
+  radius * 2 ** (zoom - MAX_TILE_ZOOM);
+
+const isInFrame = (pixels, { width, height }, bleed) =>
+  pixels.some(({ x }) => x > -bleed) &&
+  pixels.some(({ x }) => x < width + bleed) &&
+  pixels.some(({ y }) => y > -bleed) &&
+  pixels.some(({ y }) => y < height + bleed);
 
 /** What a frame shows of its tiles: `{properties, parts}` by source layer, in pixels. */
 export function featuresOf(tiles, frame) {
@@ -24,10 +30,11 @@ export function featuresOf(tiles, frame) {
       });
       for (let i = 0; i < layer.length; i++) {
         const feature = layer.feature(i);
+        const bleed = BLEED + radiusIn(frame, feature.properties);
         const parts = feature
           .loadGeometry()
           .map((part) => part.map(toFrame))
-          .filter((part) => isInFrame(part, frame));
+          .filter((part) => isInFrame(part, frame, bleed));
         if (parts.length === 0) continue;
         (sources[name] ??= []).push({ properties: feature.properties, parts });
       }
@@ -48,7 +55,7 @@ export const featuresFor = (
         ({ properties }) => !classes || classes.includes(properties.class),
       );
 
-function widthAt(stops, zoom) {
+function valueAt(stops, zoom) {
   const next = stops.findIndex(([stopZoom]) => stopZoom > zoom);
   if (next <= 0) return stops.at(next)[1];
   const [[fromZoom, from], [toZoom, to]] = [stops[next - 1], stops[next]];
@@ -57,11 +64,24 @@ function widthAt(stops, zoom) {
 
 function paintOf({ type, color, width, dash }, zoom) {
   if (type === "fill") return `fill="${color}"`;
-  const pixels = widthAt(width, zoom);
+  const pixels = valueAt(width, zoom);
   const ends = dash
     ? `stroke-dasharray="${dash.map((length) => length * pixels).join(" ")}"`
     : 'stroke-linecap="round"';
   return `fill="none" stroke="${color}" stroke-width="${pixels}" stroke-linejoin="round" ${ends}`;
+}
+
+function glowSvg({ id, color, opacity }, features, frame) {
+  const stop = (offset, share) =>
+    `<stop offset="${offset}" stop-color="${color}" stop-opacity="${share * valueAt(opacity, frame.zoom)}"/>`;
+  // A tile repeats the points just beyond its edge, which must not glow twice.
+  const discs = new Map(
+    features.map(({ properties, parts: [[{ x, y }]] }) => [
+      `${properties.radius} ${Math.round(x / 4)} ${Math.round(y / 4)}`,
+      `<circle cx="${x}" cy="${y}" r="${radiusIn(frame, properties)}"/>`,
+    ]),
+  );
+  return `<radialGradient id="${id}">${stop(1 - GLOW_BLUR, 1)}${stop(1, 0)}</radialGradient><g fill="url(#${id})">${[...discs.values()].join("")}</g>`;
 }
 
 /** The layer table's ground, areas and lines, as SVG. */
@@ -71,10 +91,10 @@ export function baseMapSvg(layers, sources, frame) {
     if (layer.type === "background") {
       return `<rect width="${frame.width}" height="${frame.height}" fill="${layer.color}"/>`;
     }
+    const features = featuresFor(layer, sources, frame);
+    if (layer.type === "glow") return glowSvg(layer, features, frame);
     // One path for all tiles, so that no seam shows where they meet.
-    const path = featuresFor(layer, sources, frame)
-      .flatMap(({ parts }) => parts.map(svgPath))
-      .join("");
+    const path = features.flatMap(({ parts }) => parts.map(svgPath)).join("");
     return path && `<path ${paintOf(layer, frame.zoom)} d="${path}"/>`;
   };
   return layers.map(draw).join("");

@@ -1,11 +1,12 @@
 import { PALETTE } from "#rules";
 import { featuresFor } from "./baseMap.js";
 import { boxAt, isClear, isInside, overlaps } from "./boxes.js";
+import iconSvg, { iconSizeOf } from "./iconSvg.js";
 import { isDrawable, wrap } from "./typeset.js";
 
 const PIXELS_PER_LABEL = 8000;
 const MAX_TRIED = 150;
-const MAX_WIDTH = 140;
+const MAX_WIDTH = 150;
 const SHORT_NAME = 16;
 const GAP = 5;
 const NEAR_ROUTE = 20;
@@ -23,6 +24,7 @@ function anchorOf(parts) {
 function mapNamesOf(layers, sources, frame, { markers, trace }) {
   return layers
     .filter(({ type, placement }) => type === "label" && placement !== "along")
+    .filter(({ namedFrom = 0 }) => frame.detailZoom >= namedFrom)
     .flatMap((layer, order) =>
       featuresFor(layer, sources, frame)
         .filter(({ properties }) => properties[layer.field])
@@ -33,12 +35,12 @@ function mapNamesOf(layers, sources, frame, { markers, trace }) {
             (spot) => distance(anchor, spot) < NEAR_ROUTE,
           );
           return {
-            text: String(properties[layer.field]),
+            text: String(properties[layer.field]).replace("\n", " "),
             style: layer,
             anchor,
             isPlace,
             marker:
-              isPlace &&
+              layer.source === "towns" &&
               markers.find(({ spot }) => distance(anchor, spot) < AT_MARKER),
             merit: order + (isPassed ? 0.5 : 0),
             rank: properties.rank ?? 0,
@@ -66,8 +68,9 @@ function candidatesOf(mapNames, markers) {
 /** Where a name may stand: a road's on the road, and a place's around its point. */
 function optionsFor({ anchor, isPlace, marker, style }, width) {
   if (!isPlace && !marker) return [boxAt(anchor, width, style.size)];
+  const clearance = style.icon ? iconSizeOf(style.icon) / 2 + 1 : 4;
   const centre = marker ? marker.box : anchor;
-  return (marker ? [13] : [4, 9]).flatMap((reach) => {
+  return (marker ? [13] : [clearance, clearance + 5]).flatMap((reach) => {
     const [dx, dy] = [width / 2 + reach, style.size / 2 + reach];
     const slides = [0, width / 2, -width / 2, dx, -dx];
     return [
@@ -83,9 +86,6 @@ function optionsFor({ anchor, isPlace, marker, style }, width) {
   });
 }
 
-const dotSvg = ({ x, y }, color) =>
-  `<circle cx="${x}" cy="${y}" r="2.2" fill="${color}" stroke="#fff"/>`;
-
 /**
  * The names that fit: `{text, box, svg}`. None touches another, a `taken` box,
  * the route's `trace` or the frame's edge.
@@ -94,32 +94,38 @@ export default async function placeLabels(layers, sources, frame, route) {
   const most = (frame.width * frame.height) / PIXELS_PER_LABEL;
   const labels = [];
   const boxes = [];
-  const isFree = (box) =>
+  const hasRoom = (box, gap) =>
     isInside(box, frame) &&
     isClear(box, route.taken, 1) &&
-    isClear(box, boxes, GAP) &&
+    isClear(box, boxes, gap);
+  const isFree = (box) =>
+    hasRoom(box, GAP) &&
     !route.trace.some((spot) => overlaps(box, boxAt(spot, 5)));
 
   const mapNames = mapNamesOf(layers, sources, frame, route);
   for (const candidate of candidatesOf(mapNames, route.markers)) {
     if (labels.length >= most) break;
-    const { text, style, marker, anchor, isPlace } = candidate;
+    const { text, style, marker, anchor } = candidate;
     // Only a town is worth a second name beside a marker.
     const isRepeat = (label) =>
       label.text === text || (marker && label.marker === marker && !style.bold);
     if (labels.some(isRepeat) || !(await isDrawable(text))) continue;
-    const dot = isPlace && !marker && boxAt(anchor, 1);
-    if (dot && !(isInside(dot, frame) && isClear(dot, boxes, 2))) continue;
+    const icon = style.icon && !marker && boxAt(anchor, iconSizeOf(style.icon));
+    if (icon && !hasRoom(icon, 0)) continue;
 
     const { size, color, bold } = style;
     const font = { size, color, weight: bold ? 650 : 450, halo: 1.4 };
-    const [line] = (await wrap(text, font, { width: MAX_WIDTH, maxLines: 1 }))
-      .lines;
+    const {
+      lines: [line],
+      whole,
+    } = await wrap(text, font, { width: MAX_WIDTH, maxLines: 1 });
+    if (!whole && !marker) continue;
     const box = line && optionsFor(candidate, line.width).find(isFree);
     if (!box) continue;
-    boxes.push(box, ...(dot ? [dot] : []));
+    boxes.push(box, ...(icon ? [icon] : []));
     const svg =
-      (dot ? dotSvg(dot, color) : "") + line.at(box.x - box.width / 2, box.y);
+      (icon ? iconSvg(style.icon, icon) : "") +
+      line.at(box.x - box.width / 2, box.y);
     labels.push({ text, marker, box, svg });
   }
   return labels;

@@ -1,17 +1,19 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { LRUCache } from "lru-cache";
 import pLimit from "p-limit";
-import { Piscina } from "piscina";
 import { MINUTE, decodePolyline } from "#rules";
+import { createHelper } from "../../../lib/helperProcess.js";
 import { MAX_TILE_ZOOM } from "../../../region/tiles.js";
 import HttpError from "../../../utils/HttpError.js";
-import { BASE_LAYERS } from "../../map/services.js";
+import { BASE_LAYERS, ICONS } from "../../map/services.js";
 import { fingerprintOf } from "../packed.js";
 import { frameAround, tilesOf } from "./frame.js";
 import { PICTURES } from "./kinds.js";
 import { subjectOf } from "./subjects.js";
 
-const CACHE_BYTES = 32 * 2 ** 20;
+const CACHE_BYTES = 8 * 2 ** 20;
+/** A new ride asks for its pictures within moments, and then the memory can go. */
+const HELPER = { idleMs: MINUTE / 2, timeLimitMs: MINUTE };
 const MAX_WAITING = 24;
 
 const BUSY = {
@@ -20,7 +22,16 @@ const BUSY = {
   message: "The server is busy drawing maps. Try again in a moment",
 };
 
-/** Draws ride pictures in a worker thread: one at a time, and each only once. */
+function positionsOf({ points, polyline, around }) {
+  if (!around) return [...points, ...decodePolyline(polyline)];
+  const [west, south, east, north] = around;
+  return [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ];
+}
+
+/** Draws ride pictures in a helper process: one at a time, and each only once. */
 export default function createPictureRenderer({ map }) {
   const finished = new LRUCache({
     maxSize: CACHE_BYTES,
@@ -29,13 +40,15 @@ export default function createPictureRenderer({ map }) {
   const underWay = new Map();
   const known = new WeakMap();
   const inTurn = pLimit(1);
-  const look = fingerprintOf(JSON.stringify([BASE_LAYERS, PICTURES]));
-  let workers;
+  const look = fingerprintOf(JSON.stringify([BASE_LAYERS, ICONS, PICTURES]));
+  const helper = createHelper(
+    new URL("pictureProcess.js", import.meta.url),
+    HELPER,
+  );
 
-  async function drawInWorker(subject) {
-    const { width, height, panelWidth = 0 } = PICTURES[subject.kind];
-    const { points, polyline } = subject.route;
-    const frame = frameAround([...points, ...decodePolyline(polyline)], {
+  async function mapUnder({ kind, route }) {
+    const { width, height, panelWidth = 0 } = PICTURES[kind];
+    const frame = frameAround(positionsOf(route), {
       width: width - panelWidth,
       height,
     });
@@ -45,20 +58,17 @@ export default function createPictureRenderer({ map }) {
       const bytes = map.tile(tile.z, tile.x, tile.y);
       if (bytes) tiles.push({ ...tile, bytes });
     }
-    workers ??= new Piscina({
-      filename: new URL("worker.js", import.meta.url).href,
-      minThreads: 0,
-      maxThreads: 1,
-      idleTimeout: 30 * MINUTE,
-    });
-    const sampleMap = map.info.sample;
-    const job = { ...subject, frame, tiles, sampleMap, layers: BASE_LAYERS };
-    return Buffer.from(await workers.run(job));
+    return { frame, tiles, sampleMap: map.info.sample };
+  }
+
+  async function drawInHelper(subject) {
+    const base = subject.route && (await mapUnder(subject));
+    return Buffer.from(await helper.ask({ ...subject, ...base }));
   }
 
   async function drawAndKeep(version, subject) {
     try {
-      const bytes = await inTurn(() => drawInWorker(subject));
+      const bytes = await inTurn(() => drawInHelper(subject));
       finished.set(version, bytes);
       return bytes;
     } finally {
@@ -66,8 +76,8 @@ export default function createPictureRenderer({ map }) {
     }
   }
 
-  function pictureOf(kind, view) {
-    const subject = subjectOf(kind, view);
+  function pictureOf(subject) {
+    const { kind } = subject;
     const version = fingerprintOf(JSON.stringify([subject, look, map.info.id]));
     return {
       version,
@@ -91,16 +101,20 @@ export default function createPictureRenderer({ map }) {
         known.set(
           view,
           Object.fromEntries(
-            kinds.map((kind) => [kind, pictureOf(kind, view)]),
+            kinds.map((kind) => [kind, pictureOf(subjectOf(kind, view))]),
           ),
         );
       }
       return known.get(view);
     },
 
+    /** The preview of an organizer's page, as one of those. */
+    pagePictureOf: ({ title }) =>
+      pictureOf({ kind: "preview", page: { title } }),
+
     async close() {
       await Promise.allSettled(underWay.values());
-      await workers?.destroy();
+      await helper.close();
     },
   };
 }

@@ -1,15 +1,12 @@
-import { PALETTE, RADIANS } from "#rules";
+import { leadersOf, spreadOut, toPixel } from "#rules";
 import { boxAt, isClear, isInside } from "./boxes.js";
-import { toPixel } from "./frame.js";
+import iconSvg, { PICTURE_SCALE, iconSizeOf } from "./iconSvg.js";
 import svgPath from "./svgPath.js";
 import { typeset } from "./typeset.js";
 
 const MARKER = 22;
-const ARROW = 13;
 const ARROW_GAP = 3;
 const TRACE_STEP = 4;
-/** A picture is smaller than a live map. */
-const STROKE_SCALE = 0.8;
 
 const stroke = (path, color, width) =>
   `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linejoin="round" stroke-linecap="round"/>`;
@@ -17,30 +14,21 @@ const stroke = (path, color, width) =>
 const disc = ({ x, y }, radius, color, ring) =>
   `<circle cx="${x}" cy="${y}" r="${radius}" fill="${color}" stroke="#fff" stroke-width="${ring}"/>`;
 
-/** A marker's own spot, or the nearest free one when another marker covers it. */
-function freeSpotNear(spot, taken, frame) {
-  const around = [1, 2].flatMap((ring) =>
-    [0, 180, 90, 270, 45, 225, 135, 315].map((degrees) => ({
-      x: spot.x + ring * MARKER * Math.sin(degrees * RADIANS),
-      y: spot.y - ring * MARKER * Math.cos(degrees * RADIANS),
-    })),
-  );
-  return (
-    [spot, ...around]
-      .map((option) => boxAt(option, MARKER))
-      .find((box) => isInside(box, frame) && isClear(box, taken, -3)) ??
-    boxAt(spot, MARKER)
-  );
-}
-
-/** Markers with their boxes. None hides another; a moved one keeps a `spot` to point at. */
+/** Markers with their boxes. None hides another, and each keeps its own `spot`. */
 function placeMarkers(markers, frame) {
-  const boxes = [];
-  return markers.map((marker) => {
-    const spot = toPixel(frame, marker);
-    boxes.push(freeSpotNear(spot, boxes, frame));
-    return { ...marker, spot, box: boxes.at(-1) };
-  });
+  // Wide enough that their boxes, not only their discs, keep clear.
+  const standing = markers.map((marker) => ({
+    ...marker,
+    radius: MARKER * 0.6,
+  }));
+  const fits = (pixel) => isInside(boxAt(pixel, MARKER), frame);
+  return spreadOut(frame, [standing], fits)
+    .sort((a, b) => a.index - b.index)
+    .map((marker) => ({
+      ...marker,
+      spot: toPixel(frame, marker),
+      box: boxAt(marker, MARKER),
+    }));
 }
 
 async function markerSvg({ box, color, label }) {
@@ -49,12 +37,6 @@ async function markerSvg({ box, color, label }) {
     disc(box, MARKER / 2 - 1, color, 2) + text.at(box.x - text.width / 2, box.y)
   );
 }
-
-const leaderSvg = ({ spot, box, color }) =>
-  stroke(svgPath([spot, box]), color, 1.5) + disc(spot, 2.5, color, 1);
-
-const arrowSvg = ({ x, y }, bearing, color) =>
-  `<path transform="translate(${x} ${y}) rotate(${bearing})" d="M0-7 6 5.5 0 2.5-6 5.5z" fill="${color}" stroke="#fff" stroke-width="1.5" stroke-linejoin="round"/>`;
 
 /** Points a few pixels apart all along a line, for labels to keep off it. */
 function traceOf(pixels) {
@@ -82,23 +64,15 @@ export async function routeOverlay(drawing, frame) {
 
   const arrows = [];
   for (const arrow of drawing.arrows) {
-    const box = boxAt(toPixel(frame, arrow), ARROW);
+    const box = boxAt(toPixel(frame, arrow), iconSizeOf("arrow"));
     if (!isClear(box, taken, ARROW_GAP)) continue;
     taken.push(box);
-    arrows.push(arrowSvg(box, arrow.bearing, PALETTE.deep));
+    arrows.push(iconSvg("arrow", box, arrow.bearing - 90));
   }
-  const svg = [
-    drawing.strokes.map(({ line, color, width }) =>
-      stroke(svgPath(pixelsOf(line)), color, width * STROKE_SCALE),
-    ),
-    arrows,
-    markers.map(leaderSvg),
-    await Promise.all(markers.map(markerSvg)),
-  ];
-  return {
-    svg: svg.flat().join(""),
-    markers,
-    taken,
-    trace: traceOf(pixels),
-  };
+  const strokes = [...drawing.strokes, ...leadersOf(markers)].map(
+    ({ line, color, width }) =>
+      stroke(svgPath(pixelsOf(line)), color, width * PICTURE_SCALE),
+  );
+  const svg = [strokes, arrows, await Promise.all(markers.map(markerSvg))];
+  return { svg: svg.flat().join(""), markers, taken, trace: traceOf(pixels) };
 }

@@ -38,8 +38,8 @@ export default async function stillMap({
   });
   const svg = [
     baseMapSvg(layers, sources, frame),
-    ...labels.map((label) => label.svg),
     overlay.svg,
+    ...labels.map((label) => label.svg),
     credit.svg,
   ].join("");
   return { svg, labels, markers: overlay.markers };

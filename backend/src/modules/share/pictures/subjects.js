@@ -1,19 +1,36 @@
-import { formatDistance, formatDuration, placesOfRide } from "#rules";
+import {
+  boundsAround,
+  formatDistance,
+  formatDuration,
+  isErasedRide,
+  meetText,
+  placesOfRide,
+} from "#rules";
 import { kickoffText } from "../wording.js";
 
-/** A view's route as `drawingOf` takes it. */
-export const routeOf = (view) => ({
-  points: placesOfRide(view),
-  polyline: view.routePolyline,
-  warnings: view.warnings,
-});
+const TOWN_METERS = 4000;
+
+/**
+ * A view's route as `drawingOf` takes it. An erased ride has only its town
+ * left, so it has no markers, and `around` gives the bounds to show.
+ */
+export const routeOf = (view) =>
+  isErasedRide(view)
+    ? { points: [], around: boundsAround(view.startPoint, TOWN_METERS) }
+    : {
+        points: placesOfRide(view),
+        polyline: view.routePolyline,
+        warnings: view.warnings,
+      };
 
 const wordsOf = (view) => ({
   title: view.title,
+  host: view.host,
   canceled: Boolean(view.canceledAt),
   sample: view.sample,
   kickoff: kickoffText(view),
-  start: `From ${view.startPoint.name}`,
+  meet: meetText(view),
+  start: isErasedRide(view) ? null : `From ${view.startPoint.name}`,
   distance: ["km", "mi"]
     .map((units) => formatDistance(view.distanceMeters, { units }))
     .join(" · "),

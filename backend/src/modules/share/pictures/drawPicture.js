@@ -1,5 +1,7 @@
 import sharp from "sharp";
+import { BASE_LAYERS } from "../../map/services.js";
 import { PICTURES } from "./kinds.js";
+import pagePreview from "./pagePreview.js";
 import previewPanel from "./previewPanel.js";
 import stillMap from "./stillMap.js";
 
@@ -32,13 +34,19 @@ const ATTEMPTS = {
   ],
 };
 
-async function svgOf(job) {
-  const { width, height, panelWidth = 0, scale } = PICTURES[job.kind];
-  const map = await stillMap(job);
+async function contentOf(job) {
+  const { width, height, panelWidth = 0 } = PICTURES[job.kind];
+  if (job.page) return pagePreview(job.page, { width, height });
+  const map = await stillMap({ ...job, layers: BASE_LAYERS });
   const panel = job.words
     ? await previewPanel(job.words, { width: panelWidth, height })
     : "";
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width * scale}" height="${height * scale}" viewBox="0 0 ${width} ${height}"><g transform="translate(${panelWidth})">${map.svg}</g>${panel}</svg>`;
+  return `<g transform="translate(${panelWidth})">${map.svg}</g>${panel}`;
+}
+
+async function svgOf(job) {
+  const { width, height, scale } = PICTURES[job.kind];
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width * scale}" height="${height * scale}" viewBox="0 0 ${width} ${height}">${await contentOf(job)}</svg>`;
 }
 
 /** A picture's bytes, at the best quality that keeps within its weight. */

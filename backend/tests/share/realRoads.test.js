@@ -1,12 +1,11 @@
 import sharp from "sharp";
-import { decodePolyline, nearestOnLine, resample } from "#rules";
+import { decodePolyline, nearestOnLine, resample, toPixel } from "#rules";
 import { BASE_LAYERS } from "../../src/modules/map/services.js";
 import { MAX_TILE_ZOOM } from "../../src/region/tiles.js";
 import { isInside, overlaps } from "../../src/modules/share/pictures/boxes.js";
 import {
   frameAround,
   tilesOf,
-  toPixel,
 } from "../../src/modules/share/pictures/frame.js";
 import { PICTURES } from "../../src/modules/share/pictures/kinds.js";
 import stillMap from "../../src/modules/share/pictures/stillMap.js";

@@ -15,8 +15,8 @@ needs("browser")("Accounts", () => {
   const agree = (page, name) =>
     page.getByRole("alertdialog").getByRole("button", { name }).tap();
 
-  test("Sign-in explains a bad address, a wrong code and a short name, then returns to its caller", async () => {
-    stage.allow(/400/);
+  test("Sign-in explains a bad address, failing mail, a wrong code and a short name, then returns to its caller", async () => {
+    stage.allow(/400|503/);
     const email = "rider-c@example.test";
     const page = await stage.open({ path: "/app/my-rides" });
     const enter = async (label, words, action) => {
@@ -27,7 +27,15 @@ needs("browser")("Accounts", () => {
 
     await enter("E-mail address", "rider-c", "Send code");
     await see(page, "Enter an e-mail address like name@example.com");
+    const failing = { status: 503, json: { message: "No mail can be sent" } };
+    await page.route("**/auth/code", (route) => route.fulfill(failing), {
+      times: 1,
+    });
     await enter("E-mail address", email, "Send code");
+    await see(page, "No mail can be sent");
+    await tap(page, "Send code");
+    await tap(page, "Send a new code");
+    await see(page, /If none comes, the last one may still work$/);
     await see(page, /Your code is in the terminal/);
     const code = stage.server.codeFor(email);
     await enter("Code", "123", "Continue");
@@ -67,6 +75,41 @@ needs("browser")("Accounts", () => {
     });
   });
 
+  test("an organizer makes, shares, renames and deletes their page", async () => {
+    const { a } = await twoRiders(stage.server);
+    const page = await stage.open({
+      as: a,
+      path: "/app/profile",
+      permissions: ["clipboard-read", "clipboard-write"],
+    });
+    await tap(page, "Make your page");
+    await field(page, "Page title").fill("Sunday Riders");
+    await tap(page, "Make the page");
+    await tap(page, "Share page");
+    await see(page, "Copied. Paste it into your chat");
+    const { url } = (await a.get("/me/page")).body;
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+      `Sunday Riders\n${url}`,
+    );
+
+    await tap(page, "Rename page");
+    await field(page, "Page title").fill("Saturday Riders");
+    await tap(page, "Save title");
+    await see(page, "Saturday Riders");
+    expect((await a.get("/me")).body.page).toEqual({
+      title: "Saturday Riders",
+      url,
+    });
+
+    await tap(page, "Delete page");
+    await agree(page, "Delete page");
+    await see(page, "Make your page");
+    expect((await a.get("/me/page")).status).toBe(404);
+    // This is a phone's browser, where no notification can work.
+    await see(page, /^This browser can't show notifications/);
+    expect(await page.getByText(/^Turn on/).count()).toBe(0);
+  });
+
   test("offline, a toggle goes back and says why", async () => {
     stage.allow(/ERR_INTERNET_DISCONNECTED|WebSocket/);
     const page = await openProfile(await stage.server.signIn());
@@ -78,15 +121,18 @@ needs("browser")("Accounts", () => {
     await page.getByRole("switch", { name: /Joins/, checked: true }).waitFor();
   });
 
-  test("signing out asks first, and revokes the session", async () => {
+  test("signing out asks first, doesn't wait for the server, and revokes the session", async () => {
     const rider = await stage.server.signIn();
     const page = await openProfile(rider);
     await tap(page, "Sign out");
     await agree(page, "Cancel");
     expect((await rider.get("/me")).status).toBe(200);
+    const held = [];
+    await page.route("**/auth/sign-out", (route) => held.push(route));
     await tap(page, "Sign out");
     await agree(page, "Sign out");
     await see(page, "You're browsing as a guest");
+    await (await waitFor(() => held[0])).continue();
     const isRevoked = async () => (await rider.get("/me")).status === 401;
     expect(await waitFor(isRevoked)).toBe(true);
   });
@@ -97,10 +143,18 @@ needs("browser")("Accounts", () => {
     const pageOfB = await openRide(stage, ride, { as: b });
     const pageOfA = await openProfile(a);
     await tap(pageOfA, "Delete account");
+    await see(pageOfA, /saved routes and page are erased/);
     await agree(pageOfA, "Delete account");
 
     await notice(pageOfB, "Canceled: Breakfast run").waitFor();
     await see(pageOfB, "Organized by Former rider");
+    await see(pageOfB, "Ride from Sampleton");
+    await tap(pageOfB, "Dismiss");
+    await see(pageOfB, /^The organizer deleted their account, so/);
+    const controls = pageOfB.getByRole("button").or(pageOfB.getByRole("link"));
+    expect(
+      await controls.evaluateAll((all) => all.map((each) => each.ariaLabel)),
+    ).toEqual(["Back"]);
     await see(pageOfA, "You're browsing as a guest");
   });
 

@@ -1,15 +1,17 @@
 import { DAY, HOUR, toIso } from "#rules";
 import { needs } from "../../backend/tests/support/needs.js";
 import { SAMPLE_PLACES } from "../../backend/tests/support/regions.js";
+import { waitFor } from "../../backend/tests/support/waitFor.js";
 import { drag } from "../planner/touch.js";
 import {
   START,
   card,
   northOfStart,
+  notice,
   postSampleRide,
   twoRiders,
 } from "../support/rides.js";
-import { field, see, seeNo, tap, text } from "../support/screen.js";
+import { button, field, see, seeNo, tap, text } from "../support/screen.js";
 import { setUpStage } from "../support/stage.js";
 
 /** A socket that connects makes the list load again by itself. */
@@ -30,7 +32,7 @@ needs("browser")("Discover", () => {
     await see(page, ride.title);
   });
 
-  test("with location denied, it shows the region's rides and takes a postal code", async () => {
+  test("with location denied, it shows the region's rides and takes a postal code with Enter", async () => {
     const { ride } = await twoRiders(stage.server);
     const page = await stage.open();
     await see(page, /enter a town or postal code/);
@@ -38,7 +40,7 @@ needs("browser")("Discover", () => {
     await see(page, ride.title);
 
     await field(page, "Town or postal code").fill("sa44dd");
-    await tap(page, /SA4 4DD/);
+    await page.keyboard.press("Enter");
     await see(page, /^From Sampleton · 2\d km from SA4 4DD$/);
     await page.reload();
     await see(page, "Upcoming rides near SA4 4DD");
@@ -136,6 +138,61 @@ needs("browser")("Discover", () => {
     await see(page, "The server is busy");
     await tap(page, "Try again");
     await see(page, ride.title);
+  });
+
+  test("after a restart with no network, every list and button agrees with the last news heard", async () => {
+    stage.allow(/ERR_INTERNET_DISCONNECTED|WebSocket/);
+    const { a, b, ride } = await twoRiders(stage.server, {
+      notes: "Full tanks",
+    });
+    const off = await postSampleRide(a, { title: "Evening loop" });
+    for (const each of [ride, off]) await b.join(each);
+    const at = northOfStart(30);
+    const page = await stage.open({ as: b, at, locale: "en-GB" });
+    await see(page, off.title);
+    await tap(page, "Profile", "tab");
+    await a.post(`/rides/${off.id}/cancel`);
+    await notice(page, "Canceled: Evening loop").waitFor();
+    await page.waitForFunction(() =>
+      localStorage.lastDiscover.includes("Full tanks"),
+    );
+
+    await stage.restartOffline(page);
+    await tap(page, "Discover", "tab");
+    await see(page, ride.title);
+    await seeNo(page, off.title);
+    await tap(page, "16 mi", "radio");
+    await see(page, /^Nothing is planned within 16 mi of you/);
+    await tap(page, "62 mi", "radio");
+    await see(page, "Only rides within 31 mi were saved");
+
+    await tap(page, "My rides", "tab");
+    await tap(page, "Going to", "radio");
+    await seeNo(page, off.title);
+    await card(page, ride.title).tap();
+    await see(page, "Full tanks");
+    expect(await button(page, "Cancel RSVP").isEnabled()).toBe(true);
+  });
+
+  test("on a slow link, the button waits to know whether the rider is going", async () => {
+    const { b, ride } = await twoRiders(stage.server);
+    await b.join(ride);
+    const held = [];
+    const page = await stage.open({
+      as: b,
+      prepare: (blank) =>
+        blank.route(/\/me\/rides|(?<!app)\/rides\//, (route) =>
+          held.push(route),
+        ),
+    });
+    await card(page, ride.title).tap();
+    await button(page, "Check my RSVP").waitFor();
+    await (
+      await waitFor(() =>
+        held.find((route) => route.request().url().endsWith(ride.id)),
+      )
+    ).continue();
+    await button(page, "Cancel RSVP").waitFor();
   });
 
   test("offline, posting is refused, and a damaged cache is ignored", async () => {

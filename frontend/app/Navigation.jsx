@@ -56,8 +56,11 @@ function resume({ name, params }) {
   // A browser reloads at Sign-in's own address, and a phone starts again at Discover.
   if (name !== "SignIn" && !(name === "Discover" && codeSent)) return;
   if (!joining) return promptSignIn();
-  const routes = [{ name: "Tabs" }, { name: "RideDetail", params: joining }];
-  navigationRef.reset({ index: 1, routes });
+  // The ride goes under Sign-in, which would forget its step if it were remounted.
+  const stack = navigationRef.getRootState();
+  const [tabs, ...signIn] = stack.routes;
+  const routes = [tabs, { name: "RideDetail", params: joining }, ...signIn];
+  navigationRef.reset({ ...stack, index: routes.length - 1, routes });
   promptForRsvp(joining, true);
 }
 

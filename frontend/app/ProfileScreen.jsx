@@ -62,7 +62,7 @@ async function askToDeletePage() {
   const sure = await confirm({
     title: "Delete your page?",
     message:
-      "Its address and its calendar feed stop working for good, wherever they are pinned. Your rides and their own links stay.",
+      "Its address stops working for good, wherever it is pinned. Calendars that follow it hear of no more changes. Your rides and their own links stay.",
     confirmLabel: "Delete page",
   });
   if (sure) await deletePage().catch(showFailure);

@@ -1,5 +1,5 @@
 import { selectionAsync } from "expo-haptics";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { isLive, isUpcoming, newsOf, progressOf } from "#rules";
 import Attendees from "@/components/detail/Attendees";
 import CancelSheet from "@/components/detail/CancelSheet";
@@ -40,6 +40,7 @@ import { showToast } from "@/stores/toast";
 export default function RideDetail(props) {
   const { frame, ride, rider, going, now, status, offerUpdate, onTold } = props;
   const [sheet, setSheet] = useState(null);
+  const scrollRef = useRef(null);
   const region = useRegionStore((state) => state.region);
   const online = useNetworkStore((state) => state.online);
   const isWide = useIsWide();
@@ -65,17 +66,21 @@ export default function RideDetail(props) {
     setRsvp({ id: ride.id }, wanted);
   }
 
-  async function cancel(reason) {
-    await cancelRide(ride.id, reason);
+  function offerSharing() {
     closeSheet();
     onTold();
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  async function cancel(reason) {
+    await cancelRide(ride.id, reason);
+    offerSharing();
   }
 
   async function sendMessage(message) {
     await messageRiders(ride.id, message);
-    closeSheet();
     showToast({ text: "Message sent", tone: "success" });
-    onTold();
+    offerSharing();
   }
 
   const footer = organizing ? (
@@ -113,6 +118,7 @@ export default function RideDetail(props) {
         isWide && hasMap && <RideMap ride={ride} region={region} interactive />
       }
       footer={footer}
+      scrollRef={scrollRef}
     >
       <SavedBanner
         online={online}

@@ -46,6 +46,9 @@ export const user = shape({
   pushEnabled: shape(
     Object.fromEntries(NOTICE_TOGGLES.map((key) => [key, flag])),
   ),
+  page: shape({ title: text, url: text })
+    .allow(null)
+    .description("Your organizer's page"),
   createdAt: time,
 });
 

@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     justifyContent: "center",
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderWidth: 1.5,
     borderColor: colors.field,
     borderRadius: radius.control,

@@ -59,8 +59,8 @@ export default function Timetable({ ride, current }) {
             </View>
             <View style={styles.words}>
               <View style={styles.headline}>
-                <Text style={styles.name}>{place.name}</Text>
                 <Text style={styles.time}>{clock(arriveAt ?? leaveAt)}</Text>
+                <Text style={styles.name}>{place.name}</Text>
               </View>
               {detail ? <Text style={type.detail}>{detail}</Text> : null}
               {doing ? <Text style={styles.doing}>{doing}</Text> : null}
@@ -91,8 +91,9 @@ const styles = StyleSheet.create({
   markerLabel: { ...type.caption, color: colors.ground },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   words: { flex: 1 },
-  headline: { flexDirection: "row", gap: space.md },
-  name: { ...type.strong, flex: 1 },
+  // A name that doesn't fit beside its time gets the whole of the next line.
+  headline: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
+  name: { ...type.strong, flexShrink: 1 },
   time: { ...type.strong, color: colors.deep, fontVariant: ["tabular-nums"] },
   current: { alignItems: "flex-start", paddingTop: space.xxs },
   doing: { ...type.detail, color: colors.text },

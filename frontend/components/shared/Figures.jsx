@@ -27,7 +27,12 @@ export default function Figures({ figures, valueStyle }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  figure: { flex: 1, gap: space.xxs, paddingHorizontal: space.xs },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: space.xxs,
+    paddingHorizontal: space.xs,
+  },
   divided: { borderLeftWidth: 1, borderColor: colors.border },
   centered: { textAlign: "center" },
   label: { color: colors.primary },

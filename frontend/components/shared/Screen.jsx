@@ -23,6 +23,7 @@ export default function Screen({
   footer,
   map,
   scroll = true,
+  scrollRef,
   onBack,
   children,
 }) {
@@ -52,6 +53,7 @@ export default function Screen({
         </View>
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >

@@ -11,15 +11,6 @@ const BLOCKED = {
   message: "This account is blocked. Ask whoever runs this server",
 };
 
-const userOf = (row) => ({
-  id: row.id,
-  displayName: row.displayName,
-  pushEnabled: Object.fromEntries(
-    NOTICE_TOGGLES.map((toggle) => [toggle, Boolean(row[toggle])]),
-  ),
-  createdAt: toIso(row.createdAt),
-});
-
 export const USES = [
   "db",
   "clock",
@@ -32,7 +23,17 @@ export const USES = [
 ];
 
 export default function createUsersService(deps) {
-  const { db, clock, noticeQueue } = deps;
+  const { db, clock, noticeQueue, pages } = deps;
+
+  const userOf = async (from, row) => ({
+    id: row.id,
+    displayName: row.displayName,
+    pushEnabled: Object.fromEntries(
+      NOTICE_TOGGLES.map((toggle) => [toggle, Boolean(row[toggle])]),
+    ),
+    page: await pages.pageOf(from, row.id),
+    createdAt: toIso(row.createdAt),
+  });
 
   async function findByIdentity(trx, { email, appleSubject }) {
     const find = (where) => locking(trx("users").where(where)).first();
@@ -63,10 +64,10 @@ export default function createUsersService(deps) {
       if (appleSubject && !row.appleSubject) {
         await trx("users").where({ id: row.id }).update({ appleSubject });
       }
-      return userOf(row);
+      return userOf(trx, row);
     },
 
-    find: async (id) => userOf(await db("users").where({ id }).first()),
+    find: async (id) => userOf(db, await db("users").where({ id }).first()),
 
     idOfEmail: async (email) =>
       (await db("users").where({ email }).first("id"))?.id,
@@ -80,7 +81,7 @@ export default function createUsersService(deps) {
         };
         await trx("users").where({ id }).update(changed);
         noticeQueue.emitSync(trx, [row]);
-        return userOf({ ...row, ...changed });
+        return userOf(trx, { ...row, ...changed });
       }),
 
     /** Signs a user out and refuses their sign-ins. Gives their address. */

@@ -21,7 +21,7 @@ const MOST_LISTED = 60;
 
 /** The gravest of its news. The ride's own page has the rest. */
 function alertText(view, reader) {
-  if (view.canceledAt) return view.cancelReason && cancelText(view);
+  if (view.canceledAt) return cancelText(view);
   const [news, ...more] = newsOf(view, reader);
   return (
     news && newsText(news) + (more.length > 0 ? ` (+${more.length} more)` : "")
@@ -40,7 +40,7 @@ function rideCard(view, { now, reader }) {
     ${when(page)}
     <p class="where">From <bdi>${placeText(view.startPoint)}</bdi></p>
     <p class="facts">${formatDistance(view.distanceMeters, reader)} · ${formatDuration(view.durationSeconds)} riding · ${view.goingCount} going</p>
-    ${(phase !== "upcoming" || view.sample) && badges(page)}
+    ${phase === "underWay" && badges(page)}
     </div>
     ${alert && markup`<p class="notice" dir="auto">${alert}</p>`}
     </li>`;

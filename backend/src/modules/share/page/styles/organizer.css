@@ -79,6 +79,8 @@ h1 {
 }
 .listed .notice {
   grid-column: 1 / -1;
+  font-weight: 600;
+  text-wrap: pretty;
   padding: 6px 12px;
 }
 .listed:not(.canceled) .notice {
@@ -107,6 +109,30 @@ h1 {
   display: block;
   padding-top: 4px;
   font-size: 0.875rem;
+}
+
+/* On a small phone only the title and the day stand beside the tile. */
+@media screen and (max-width: 23.4em) {
+  .listed {
+    gap: 0 10px;
+  }
+  .listed > div {
+    display: contents;
+  }
+  .tile {
+    grid-row: span 2;
+    margin-bottom: 6px;
+  }
+  .listed .when {
+    margin-bottom: 4px;
+    font-size: 0.875rem;
+  }
+  .listed :is(.meet, .where, .facts, .badges) {
+    grid-column: 1 / -1;
+  }
+  .listed .notice {
+    margin-top: 8px;
+  }
 }
 
 @media print {

@@ -12,7 +12,7 @@ import { colors } from "@/constants/theme";
 import { followJoinIntent } from "@/stores/joinIntent";
 import { useNoticesStore } from "@/stores/notices";
 import { promptForRsvp } from "@/stores/rsvp";
-import { promptSignIn, useSessionStore } from "@/stores/session";
+import { currentRider, promptSignIn, useSessionStore } from "@/stores/session";
 import { interruptedSignIn } from "@/stores/signIn";
 import linking from "./linking";
 import RideDetailScreen from "./RideDetailScreen";
@@ -52,6 +52,7 @@ const screenLayout = ({ children, navigation, route }) => (
 /** Carries on with what the public page, or the last launch, left half done. */
 function resume({ name, params }) {
   followJoinIntent(name === "RideDetail" ? params.slug : undefined);
+  if (currentRider()) return;
   const { joining, codeSent } = interruptedSignIn();
   // A browser reloads at Sign-in's own address, and a phone starts again at Discover.
   if (name !== "SignIn" && !(name === "Discover" && codeSent)) return;

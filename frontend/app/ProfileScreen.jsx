@@ -71,7 +71,7 @@ async function askToDeletePage() {
 async function askToDelete(rider) {
   const sure = await confirm({
     title: "Delete your account?",
-    message: `Your coming rides are canceled, and their riders are told. Your name, address, RSVPs, saved routes and page are erased. Of each ride you posted, only the date, the town, the figures and who joined stay, under “${MESSAGES.formerRider}”. This can't be undone.`,
+    message: `Your coming rides are canceled, and their riders are told. Your name, e-mail address, RSVPs, saved routes and page are erased. Of each ride you posted, only the date, the town, the figures and who joined stay, under “${MESSAGES.formerRider}”. This can't be undone.`,
     confirmLabel: "Delete account",
   });
   if (!sure) return;

@@ -25,6 +25,9 @@ export const size = {
   wide: 900,
 };
 
+/** How long what has just appeared ignores taps, which are the second half of a double tap. */
+export const DOUBLE_TAP_MS = 400;
+
 const font = (fontSize, lineHeight, fontWeight, color) => ({
   fontSize,
   lineHeight,

@@ -1,4 +1,4 @@
-import { colors, radius, size, space } from "@/constants/theme";
+import { DOUBLE_TAP_MS, colors, radius, size, space } from "@/constants/theme";
 
 function element(tag, style, ...children) {
   const node = document.createElement(tag);
@@ -36,6 +36,8 @@ export function confirm({
   dialog.setAttribute("aria-label", title);
   document.body.append(dialog);
   dialog.showModal();
+  dialog.style.pointerEvents = "none";
+  setTimeout(() => (dialog.style.pointerEvents = ""), DOUBLE_TAP_MS);
   return new Promise((resolve) => {
     dialog.onclose = () => {
       dialog.remove();

@@ -8,12 +8,7 @@ import Toggle from "./Toggle";
 
 const KINDS = [
   ["joins", "person-add-outline", "Joins", "Someone joins your ride"],
-  [
-    "changes",
-    "create-outline",
-    "Changes",
-    "A change, or the organizer's message",
-  ],
+  ["changes", "create-outline", "Changes", "Edits and messages"],
   ["cancels", "close-circle-outline", "Cancellations", "A ride is called off"],
   ["reminders", "alarm-outline", "Reminders", "24 hours and 1 hour before"],
 ];

@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: "29%",
     gap: space.xxs,
     paddingHorizontal: space.xs,
   },

@@ -1,9 +1,8 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { DOUBLE_TAP_MS } from "@/constants/theme";
 
-const DOUBLE_TAP_MS = 400;
-
-/** Covers its parent for a moment, so that the second half of a double tap presses nothing that has just appeared. */
+/** Covers its parent for a moment, so that a double tap presses nothing that its first half brought up. */
 export default function TapShield() {
   const [isUp, setUp] = useState(true);
   useEffect(() => {

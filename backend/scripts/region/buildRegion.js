@@ -24,6 +24,12 @@ const runWorker = (part, job, progress) =>
       );
   });
 
+/** Fails only when all have ended, so that nothing still writes to a folder being thrown away. */
+async function allOnceSettled(builds) {
+  await Promise.allSettled(builds);
+  return Promise.all(builds);
+}
+
 /** Ways that cross an extract's edge trail far outside it, so its own box trims them. */
 function trimBounds(bounds, declared) {
   const trimmed = bounds.map((side, i) =>
@@ -55,30 +61,31 @@ export default async function buildRegion(dir, identity, progress) {
   const file = path.join(dir, REGION_FILES.source);
   const found = await survey(file, (share) => progress("Reading", share));
 
+  const job = { file, dir, found };
   const build = async (part, label) => {
-    const result = await runWorker(part, { file, dir, found }, (share) =>
+    const result = await runWorker(part, job, (share) =>
       progress(label, 0.99 * share),
     );
     progress(label, 1);
     return result;
   };
-  async function buildRoads() {
-    const result = await build("roads", "Roads");
+  async function buildGraphs() {
     for (const [i, graph] of GRAPHS.entries()) {
       progress("Routing graphs", i / GRAPHS.length);
       await buildGraph(dir, graph);
     }
     progress("Routing graphs", 1);
+  }
+  async function buildRoads() {
+    const result = await build("roads", "Roads");
+    await allOnceSettled([buildGraphs(), runWorker("network", job)]);
     return result;
   }
-  // All three settle first, so that nothing still writes to a folder being thrown away.
-  const builds = [
+  const [roads, places] = await allOnceSettled([
     buildRoads(),
     build("places", "Places"),
     build("map", "Base map"),
-  ];
-  await Promise.allSettled(builds);
-  const [roads, places] = await Promise.all(builds);
+  ]);
 
   const bounds = trimBounds(roads.bounds, found.declaredBounds);
   const info = {

@@ -1,0 +1,57 @@
+import { totalAt } from "../../../region/ridingTime.js";
+import { factorFor } from "../../routing/services.js";
+import { stepsOf } from "../measures.js";
+
+/**
+ * One way between a leg's two ends.
+ *
+ * @typedef {object} Way
+ * @property {import("../../routing/describe.js").Segment} segment
+ * @property {object} steps Its `stepsOf`.
+ * @property {number} seconds
+ * @property {number} bendShare
+ * @property {string} [style] The style that gives it with no shaping point, if one does.
+ */
+
+/** How much dearer the roads already on offer are made. A little finds a near way, and a lot a wholly other one. */
+const FACTORS = [1.5, 3, 8];
+
+/** A leg that keeps off motorways is offered no style that would take one. */
+const OTHER_STYLE = {
+  fastest: "twisty",
+  noMotorways: "twisty",
+  twisty: "noMotorways",
+};
+
+/** @returns {?Way} */
+function wayOf(segment, style) {
+  if (!segment || segment.line.length < 2) return null;
+  const meters = segment.along.at(-1);
+  return {
+    segment,
+    style,
+    steps: stepsOf(segment.line),
+    seconds: totalAt(segment.seconds, meters),
+    bendShare: totalAt(segment.bendMeters, meters) / meters,
+  };
+}
+
+/** Returns what finds ways between two snapped points, for a leg with these options. */
+export default function createWayFinder(from, to, options, planner) {
+  const find = async (style, keepOff) =>
+    wayOf(
+      await planner.segmentBetween(from, to, { ...options, style }, keepOff),
+      keepOff ? undefined : style,
+    );
+  const all = async (finding) => (await Promise.all(finding)).filter(Boolean);
+  const styles = [options.style, OTHER_STYLE[options.style]];
+  return {
+    plain: () => all(styles.map((style) => find(style))),
+    keepingOff: (segments) =>
+      all(
+        FACTORS.map((factor) =>
+          find(options.style, { segments, factor: factorFor(options, factor) }),
+        ),
+      ),
+  };
+}

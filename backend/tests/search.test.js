@@ -112,6 +112,10 @@ describe("searching as people type and paste", () => {
     expect((await stage.search("oakby mall"))[0].address).toBe(
       "90 West Birch Avenue, Oakby",
     );
+    expect((await stage.search("pas de loup"))[0]).toMatchObject({
+      address: "",
+      detail: expect.stringMatching(/^Village · near /),
+    });
     const { lat, lng } = km(1, 0.79);
     expect(
       await bodyOf(

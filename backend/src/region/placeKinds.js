@@ -97,5 +97,7 @@ export const isSettlement = (name) => Object.hasOwn(SETTLEMENT_REACH, name);
 export function placeOfRow({ name, lat, lng, kind: kindName, address }) {
   const { label, purpose } = KINDS[kindName];
   const detail = address ? `${label} · ${address}` : label;
-  return { name, lat, lng, detail, kind: kindName, address, purpose };
+  // A village's neighbour tells it from a namesake in a list, and is no part of its address.
+  const own = kindName === "village" ? "" : address;
+  return { name, lat, lng, detail, kind: kindName, address: own, purpose };
 }

@@ -6,7 +6,7 @@ export default ({ fitting }) => ({
   },
 
   async importFile(req, res) {
-    const bytes = req.body ?? Buffer.alloc(0);
-    res.json(await fitting.importFile(bytes, req.valid.query.day));
+    const request = { ...req.valid.query, bytes: req.body ?? Buffer.alloc(0) };
+    res.json(await fitting.importFile(request, callerOf(req, res)));
   },
 });

@@ -1,8 +1,10 @@
+import { setImmediate } from "node:timers/promises";
 import { distancesAlong, projectOnStep, resample } from "#rules";
 import PointGrid from "../../utils/PointGrid.js";
 
 export const SAMPLE_METERS = 20;
 const NEAR_METERS = 25;
+const SLICE = 2000;
 
 /** A line's evenly spaced points, its last one included. */
 export const samplesOf = (line, along = distancesAlong(line)) => [
@@ -10,25 +12,39 @@ export const samplesOf = (line, along = distancesAlong(line)) => [
   line.at(-1),
 ];
 
-/** For each of `points`, whether it lies away from the line through `samples`. */
-function straysFrom(points, samples) {
-  const grid = new PointGrid(4 * NEAR_METERS);
-  for (let i = 1; i < samples.length; i++) {
-    grid.add({
-      lat: samples[i].lat,
-      lng: samples[i].lng,
-      before: samples[i - 1],
-    });
+/** Calls `visit(index)` for each index below `count`, letting other requests in as it goes. */
+async function inSlices(count, visit) {
+  for (let i = 0; i < count; i++) {
+    if (i > 0 && i % SLICE === 0) await setImmediate();
+    visit(i);
   }
-  return points.map(
-    (point) =>
-      !grid.someAround(
-        point,
-        NEAR_METERS + SAMPLE_METERS,
-        (step) =>
-          projectOnStep(point, step.before, step).offMeters <= NEAR_METERS,
-      ),
-  );
+}
+
+/** For each of `points`, whether it lies away from the line through `samples`. */
+async function straysFrom(points, samples) {
+  const grid = new PointGrid(4 * NEAR_METERS);
+  await inSlices(samples.length - 1, (i) => {
+    const { lat, lng } = samples[i + 1];
+    grid.add({ lat, lng, index: i });
+  });
+  const isBeside = (point, index) =>
+    index < samples.length - 1 &&
+    projectOnStep(point, samples[index], samples[index + 1]).offMeters <=
+      NEAR_METERS;
+  const strays = [];
+  let last = -1;
+  await inSlices(points.length, (i) => {
+    const point = points[i];
+    // Where two lines run together, the next point is beside the next step.
+    const isNear =
+      isBeside(point, ++last) ||
+      grid.someAround(point, NEAR_METERS + SAMPLE_METERS, ({ index }) => {
+        last = index;
+        return isBeside(point, index);
+      });
+    strays.push(!isNear);
+  });
+  return strays;
 }
 
 /** The unbroken runs of true in a list, as `{first, last}`, longest first. */
@@ -56,12 +72,12 @@ export function runsOf(flags) {
  * Compares two sampled lines. A lap ridden once instead of twice strays
  * nowhere, so a difference in length counts too.
  *
- * @returns {Difference}
+ * @returns {Promise<Difference>}
  */
-export function differenceOf(wanted, got) {
-  const missed = straysFrom(wanted, got);
+export async function differenceOf(wanted, got) {
+  const missed = await straysFrom(wanted, got);
   const count = (flags) => flags.reduce((sum, flag) => sum + flag, 0);
-  const [missedCount, extraCount] = [missed, straysFrom(got, wanted)].map(
+  const [missedCount, extraCount] = [missed, await straysFrom(got, wanted)].map(
     count,
   );
   const shortfall = wanted.length - missedCount - (got.length - extraCount);

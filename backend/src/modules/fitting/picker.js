@@ -85,8 +85,8 @@ export default function createPicker(
     );
     const segment = await planner.lineBetween(from.spot, to.spot, options);
     const difference = segment
-      ? differenceOf(wanted, samplesOf(segment.line, segment.along))
-      : { ...differenceOf(wanted, []), meters: NO_ROUTE_METERS };
+      ? await differenceOf(wanted, samplesOf(segment.line, segment.along))
+      : { ...(await differenceOf(wanted, [])), meters: NO_ROUTE_METERS };
     return { from, to, options, segment, ...difference };
   }
 

@@ -90,6 +90,6 @@ export default async function planAlong(
   return {
     plan,
     route,
-    matchedShare: matchedShareOf([differenceOf(track.samples, got)]),
+    matchedShare: matchedShareOf([await differenceOf(track.samples, got)]),
   };
 }

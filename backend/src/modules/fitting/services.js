@@ -13,7 +13,11 @@ export const USES = ["region", "places", "routing"];
 
 /** Finds the few points that make our router follow a given line. */
 export default function createFittingService({ region, places, routing }) {
-  const imports = createImports(region.dir);
+  const imports = createImports({
+    info: region.info,
+    places,
+    plannerFor: routing.plannerFor,
+  });
   const inTurn = pLimit(MOST_PINNED_AT_ONCE);
 
   function described(point) {
@@ -43,8 +47,8 @@ export default function createFittingService({ region, places, routing }) {
       }
     },
 
-    async importFile(bytes, day) {
-      const found = await imports.run({ bytes, day });
+    async importFile(request, caller) {
+      const found = await imports.run(request, caller);
       return {
         ...found,
         points: found.points.map(described),

@@ -72,7 +72,7 @@ function createJudge(track, plan, planner) {
       const [from, to] = [old[i - 1], old[i]];
       const change = to.now - from.now - (to.meters - from.meters);
       if (Math.abs(change) <= 1) continue;
-      const { missed } = differenceOf(
+      const { missed } = await differenceOf(
         samplesBetween(track, from.meters, to.meters),
         samplesBetween(got, from.now, to.now),
       );

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { isSamePlace, metersBetween } from "#rules";
 import PointGrid from "../../../utils/PointGrid.js";
 import { roundedOf } from "../../../utils/positions.js";
@@ -48,8 +49,11 @@ function nameEnds(start, finish, named, unordered) {
     if (at >= 0 && isEnd)
       end.point = { ...end.point, name: named.splice(at, 1)[0].name };
   }
-  if (isSamePlace(start.point, finish.point))
-    finish.point = { name: start.point.name, ...finish.point };
+  // A loop's ends are one place, whatever a file calls them to tell them apart.
+  if (isSamePlace(start.point, finish.point)) {
+    const name = start.point.name ?? finish.point.name;
+    for (const end of [start, finish]) end.point = { ...end.point, name };
+  }
 }
 
 function nearTo(samples, points) {
@@ -92,6 +96,7 @@ export default async function anchorsOf(
   const stops = [];
   const margin = Math.ceil(END_METERS / SAMPLE_METERS);
   for (const point of tried) {
+    await setImmediate();
     const after = unordered ? start.index : (stops.at(-1) ?? start).index;
     const index = passingIndex(samples, point, after, finish.index);
     if (index < start.index + margin || index > finish.index - margin) continue;

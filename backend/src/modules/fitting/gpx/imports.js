@@ -1,11 +1,11 @@
 import pLimit from "p-limit";
 import { HelperEnded, createHelper } from "../../../lib/helperProcess.js";
 import { refuse } from "../../../utils/refusals.js";
+import planOfFile from "./planOfFile.js";
 
 const MOST_WAITING = 2;
 const TIME_LIMIT_MS = 30_000;
-/** Long enough to choose another day of the same file. */
-const IDLE_MS = 10_000;
+const IDLE_MS = 5000;
 
 const BUSY = {
   status: 503,
@@ -19,27 +19,37 @@ const GAVE_UP = {
 };
 
 /**
- * Runs imports one at a time in a process of their own, so that they stall
- * nobody. A thread would not do: Valhalla's addon crashes when two load it.
+ * Runs imports one at a time. A file is read in a process of its own, since the
+ * parser would stall the server and never gives its memory back.
  */
-export default function createImports(regionDir) {
+export default function createImports({ info, places, plannerFor }) {
   const inTurn = pLimit(1);
-  const helper = createHelper(new URL("importProcess.js", import.meta.url), {
-    args: [regionDir],
+  const reader = createHelper(new URL("readingProcess.js", import.meta.url), {
     idleMs: IDLE_MS,
     timeLimitMs: TIME_LIMIT_MS,
   });
 
-  return {
-    async run(job) {
-      if (inTurn.pendingCount >= MOST_WAITING) refuse(BUSY);
-      const { plan, refusal } = await inTurn(helper.ask, job).catch((error) => {
-        if (!(error instanceof HelperEnded)) throw error;
-        return { refusal: GAVE_UP };
-      });
+  async function importNow({ bytes, day }, { accountId, signal }) {
+    const overtime = AbortSignal.timeout(TIME_LIMIT_MS);
+    const planner = plannerFor({
+      accountId,
+      signal: AbortSignal.any([overtime, ...(signal ? [signal] : [])]),
+    });
+    try {
+      const { refusal, ...file } = await reader.ask(bytes);
       refuse(refusal);
-      return plan;
+      return await planOfFile(file, day, { info, places, planner });
+    } catch (error) {
+      if (error instanceof HelperEnded || overtime.aborted) refuse(GAVE_UP);
+      throw error;
+    }
+  }
+
+  return {
+    async run(request, caller) {
+      if (inTurn.pendingCount >= MOST_WAITING) refuse(BUSY);
+      return inTurn(importNow, request, caller);
     },
-    close: helper.close,
+    close: reader.close,
   };
 }

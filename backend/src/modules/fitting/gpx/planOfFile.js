@@ -1,13 +1,10 @@
 import { LIMITS, clipText, distancesAlong, pointAlong } from "#rules";
 import badFile from "./badFile.js";
-import coursesOf from "./courses.js";
 import planOfLine from "./planOfLine.js";
 import planOfPoints from "./planOfPoints.js";
-import readFile from "./readFile.js";
 import { evenly } from "./stops.js";
 
 const LONGEST_KM = 3000;
-const MOST_DAYS = 50;
 const PROBES = 24;
 /** A day with this share of it near the region's roads is as good a first choice as any. */
 const AT_HOME_SHARE = 0.75;
@@ -75,10 +72,8 @@ const dayNameOf = ({ name, partCount }, number) =>
  * A file's ride as a plan for `POST /route`. Where it holds several, `day` is an
  * index of the reply's `days`, and by default the first that is in the region.
  */
-export default async function planOfFile({ bytes, day }, context) {
+export default async function planOfFile({ courses, total }, day, context) {
   const { info, planner } = context;
-  const offered = coursesOf(await readFile(bytes));
-  const courses = offered.slice(0, MOST_DAYS);
   if (day >= courses.length)
     throw badFile(
       "badInput",
@@ -107,8 +102,8 @@ export default async function planOfFile({ bytes, day }, context) {
   const remarks = [
     course.strays > 0 &&
       `${course.strays} stray GPS ${course.strays === 1 ? "fix was" : "fixes were"} ignored`,
-    offered.length > MOST_DAYS &&
-      `The file holds ${offered.length} rides, and the first ${MOST_DAYS} are offered`,
+    total > courses.length &&
+      `The file holds ${total} rides, and the first ${courses.length} are offered`,
   ];
   let parts = 0;
   return {

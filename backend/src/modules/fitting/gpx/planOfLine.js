@@ -64,7 +64,7 @@ export default async function planOfLine(course, context) {
     style: spans[0].options.style,
   };
   const { line, along } = await planner.trace(plan);
-  const difference = differenceOf(track.samples, samplesOf(line, along));
+  const difference = await differenceOf(track.samples, samplesOf(line, along));
   return {
     ...plan,
     matchedShare: matchedShareOf([difference]),

@@ -1,5 +1,5 @@
 import { clipPolygon, clipPolyline } from "lineclip";
-import { MAX_TILE_ZOOM } from "../../../src/region/tiles.js";
+import { MAX_TILE_ZOOM, tileId } from "../../../src/region/tiles.js";
 import openScratchDatabase from "../scratchDatabase.js";
 import { boxOf } from "./shapes.js";
 
@@ -12,6 +12,8 @@ export const BANDS = [
 /** How far a tile's features reach past its edge, as a share of its width. */
 export const TILE_MARGIN = 1 / 64;
 const GRID = 2 ** 20;
+/** Features are written in batches, a row for each bucket, of about this many numbers in all. */
+const MOST_WAITING = 2 ** 18;
 
 function clip(type, lines, box) {
   if (type === "line") return lines.flatMap((line) => clipPolyline(line, box));
@@ -32,14 +34,31 @@ function thin(line, least) {
   });
 }
 
+function featuresIn({ styles, shapes }) {
+  let at = 0;
+  const next = () => shapes.readInt32LE(4 * at++);
+  return JSON.parse(styles).map((style) => {
+    const lines = [];
+    for (let count = next(); count > 0; count--) {
+      const line = [];
+      for (let left = next(); left > 0; left--)
+        line.push([next() / GRID, next() / GRID]);
+      lines.push(line);
+    }
+    return { style, lines };
+  });
+}
+
 /** Holds the map's features on disk, sorted into buckets, so that memory stays flat. */
 export default class FeatureSpool {
   #db = openScratchDatabase(
     "",
-    "CREATE TABLE features (z, x, y, feature, shape)",
+    "CREATE TABLE features (z, x, y, styles, shapes)",
   );
   #insert = this.#db.prepare("INSERT INTO features VALUES (?, ?, ?, ?, ?)");
 
+  #waiting = new Map();
+  #waitingNumbers = 0;
   #bands;
 
   constructor(bands = BANDS) {
@@ -84,41 +103,50 @@ export default class FeatureSpool {
   }
 
   #store(feature, lines, z, x, y) {
-    const shape = new Int32Array(
-      lines.reduce((sum, line) => sum + 1 + 2 * line.length, 0),
-    );
-    let at = 0;
+    const id = tileId(z, x, y);
+    if (!this.#waiting.has(id))
+      this.#waiting.set(id, { z, x, y, styles: [], numbers: [] });
+    const { styles, numbers } = this.#waiting.get(id);
+    const [size, before] = [2 ** z, numbers.length];
+    styles.push(feature);
+    numbers.push(lines.length);
     for (const line of lines) {
-      shape[at++] = line.length;
+      numbers.push(line.length);
       for (const point of line) {
-        shape[at++] = Math.round((point[0] * 2 ** z - x) * GRID);
-        shape[at++] = Math.round((point[1] * 2 ** z - y) * GRID);
+        numbers.push(
+          Math.round((point[0] * size - x) * GRID),
+          Math.round((point[1] * size - y) * GRID),
+        );
       }
     }
-    this.#insert.run(z, x, y, JSON.stringify(feature), shape);
+    this.#waitingNumbers += numbers.length - before;
+    if (this.#waitingNumbers > MOST_WAITING) this.#flush();
+  }
+
+  #flush() {
+    for (const { z, x, y, styles, numbers } of this.#waiting.values())
+      this.#insert.run(
+        z,
+        x,
+        y,
+        JSON.stringify(styles),
+        new Int32Array(numbers),
+      );
+    this.#waiting.clear();
+    this.#waitingNumbers = 0;
   }
 
   /** Yields `{z, x, y, features, share}`, with shapes on the bucket's own unit square. */
   *buckets() {
+    this.#flush();
     const db = this.#db;
     db.exec("CREATE INDEX by_bucket ON features (z, x, y)");
     const buckets = db.prepare("SELECT DISTINCT z, x, y FROM features").all();
     const rowsOf = db.prepare(
-      "SELECT feature, shape FROM features WHERE z = @z AND x = @x AND y = @y",
+      "SELECT styles, shapes FROM features WHERE z = @z AND x = @x AND y = @y",
     );
     for (const [i, bucket] of buckets.entries()) {
-      const features = rowsOf.all(bucket).map((row) => {
-        const lines = [];
-        let at = 0;
-        const next = () => row.shape.readInt32LE(4 * at++);
-        while (4 * at < row.shape.length) {
-          const line = [];
-          for (let left = next(); left > 0; left--)
-            line.push([next() / GRID, next() / GRID]);
-          lines.push(line);
-        }
-        return { style: JSON.parse(row.feature), lines };
-      });
+      const features = rowsOf.all(bucket).flatMap(featuresIn);
       yield { ...bucket, features, share: (i + 1) / buckets.length };
     }
     db.close();

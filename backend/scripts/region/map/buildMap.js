@@ -1,7 +1,5 @@
 import path from "node:path";
-import { gzipSync } from "node:zlib";
 import { GeoJSONVT } from "@maplibre/geojson-vt";
-import { fromGeojsonVt } from "@maplibre/vt-pbf";
 import { REGION_FILES } from "../../../src/region/files.js";
 import {
   BLANK_TILE,
@@ -11,29 +9,9 @@ import {
 import openScratchDatabase from "../scratchDatabase.js";
 import { tagsAtZoom } from "./classes.js";
 import collectFeatures from "./collectFeatures.js";
-import FeatureSpool, { BANDS, TILE_MARGIN } from "./FeatureSpool.js";
+import encodeTile, { BUFFER, EXTENT } from "./encodeTile.js";
+import FeatureSpool, { BANDS } from "./FeatureSpool.js";
 import { joinLines } from "./shapes.js";
-
-const EXTENT = 8192;
-const BUFFER = EXTENT * TILE_MARGIN;
-const COARSE_STEP = 4;
-const [POINT, LINE, AREA] = [1, 2, 3];
-const [LOW, HIGH] = [-BUFFER, EXTENT + BUFFER];
-
-// Where there is a coast, every tile is sea with the land drawn over it.
-const SEA = {
-  type: AREA,
-  tags: {},
-  geometry: [
-    [
-      [LOW, LOW],
-      [HIGH, LOW],
-      [HIGH, HIGH],
-      [LOW, HIGH],
-      [LOW, LOW],
-    ],
-  ],
-};
 
 const GEOMETRIES = {
   point: (lines) => ({ type: "Point", coordinates: lines[0][0] }),
@@ -66,49 +44,6 @@ function joinLikeLines(features, zoom) {
     })),
   );
   return [...others, ...joined];
-}
-
-/** A tile's shapes on a grid that is `step` times coarser, less the points that then repeat. */
-function coarsened({ type, geometry, tags }, step) {
-  const snap = ([x, y]) => [Math.round(x / step), Math.round(y / step)];
-  const thinned = (line) =>
-    line
-      .map(snap)
-      .filter(([x, y], i, all) => x !== all[i - 1]?.[0] || y !== all[i - 1][1]);
-  const shapes =
-    type === POINT
-      ? geometry.map(snap)
-      : geometry
-          .map(thinned)
-          .filter(({ length }) => length >= (type === LINE ? 2 : 4));
-  return { type, geometry: shapes, tags };
-}
-
-function encodeTile(features, zoom, hasSea) {
-  const layers = hasSea ? { sea: { features: [SEA] } } : {};
-  const lines = new Map();
-  for (const { type, geometry, tags: style } of features) {
-    if (style.minZoom > zoom) continue;
-    const tags = tagsAtZoom(style, zoom);
-    const key =
-      type === LINE &&
-      [style.layer, tags.class, tags.ref, tags.name].join("\n");
-    if (lines.has(key)) {
-      lines.get(key).geometry.push(...geometry);
-      continue;
-    }
-    const feature = { type, geometry, tags };
-    (layers[style.layer] ??= { features: [] }).features.push(feature);
-    if (key) lines.set(key, feature);
-  }
-  // Only the deepest tiles are shown much enlarged. The rest weigh less on a coarser grid.
-  const step = zoom < MAX_TILE_ZOOM ? COARSE_STEP : 1;
-  for (const layer of Object.values(layers)) {
-    layer.features = layer.features
-      .map((feature) => coarsened(feature, step))
-      .filter(({ geometry }) => geometry.length > 0);
-  }
-  return gzipSync(fromGeojsonVt(layers, { version: 2, extent: EXTENT / step }));
 }
 
 /** Cuts every tile of the base map ahead of time, so that serving one is a single read. */

@@ -3,7 +3,7 @@ import {
   NAMED_FROM_ZOOM,
   NUMBERED_FROM_ZOOM,
 } from "../../../src/region/tiles.js";
-import { isUnpaved, roadClassOf } from "../roads/roadTags.js";
+import { isUnpaved, roadClassOf, roadOf } from "../roads/roadTags.js";
 
 const DRAWN_AS = {
   unclassified: "minor",
@@ -41,6 +41,13 @@ export function coverClassOf({ natural, landuse, waterway }) {
   return NATURAL_COVER.get(natural) ?? LAND_USE_COVER.get(landuse) ?? null;
 }
 
+/** The `roadOf` a lane or a greater road. Streets and tracks are many, and the map need not know. */
+export const throughRoadOf = (tags) =>
+  tags.highway &&
+  !/^(residential|living_street|service|track)$/.test(tags.highway)
+    ? roadOf(tags)
+    : null;
+
 function lineClassOf(tags, road) {
   if (tags.route === "ferry") return "ferry";
   const roadClass = roadClassOf(tags);
@@ -50,10 +57,10 @@ function lineClassOf(tags, road) {
   if (!drawn && roadClass !== "service") return roadClass;
   if (isUnpaved(tags)) return "unpaved";
   // A lane that no motorcycle may use must not pass for a way through.
-  return (road && drawn) || "service";
+  return (drawn === "minor" && !road) || !drawn ? "service" : drawn;
 }
 
-/** `{layer, minZoom, tags}` for a way that the map draws as a line, or null. `road` is its `roadOf`. */
+/** `{layer, minZoom, tags}` for a way that the map draws as a line, or null. `road` is its `throughRoadOf`. */
 export function lineStyleOf(tags, road) {
   if (/^(river|canal)$/.test(tags.waterway) && !tags.tunnel) {
     return { layer: "rivers", minZoom: 9, tags: {} };

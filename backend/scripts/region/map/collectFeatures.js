@@ -1,9 +1,8 @@
 import { MAX_TILE_ZOOM } from "../../../src/region/tiles.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import readOsm from "../osm/readOsm.js";
-import { roadOf } from "../roads/roadTags.js";
 import BendyRoads from "./BendyRoads.js";
-import { coverClassOf, lineStyleOf } from "./classes.js";
+import { coverClassOf, lineStyleOf, throughRoadOf } from "./classes.js";
 import landOf from "./coast.js";
 import { drawHills, drawLandmarks, drawTowns } from "./drawPoints.js";
 import { landmarkOf } from "./landmarks.js";
@@ -70,7 +69,7 @@ export default async function collectFeatures(
     },
     way({ id, tags, refs }) {
       if (memberRefs.has(id)) memberRefs.set(id, refs);
-      const road = tags.highway ? roadOf(tags) : null;
+      const road = throughRoadOf(tags);
       const style = lineStyleOf(tags, road);
       const landmark = landmarkOf(tags);
       const cover = coverClassOf(tags);

@@ -16,6 +16,7 @@ import { LANDMARK_COLORS } from "./icons.js";
  * @property {string[]} [classes] Only the features with one of these as their `class`.
  * @property {number} [minZoom]
  * @property {string} color
+ * @property {string} [stillColor] A line's colour in a still picture, where nobody is choosing a road.
  * @property {number[][]} [width] A line's `[zoom, pixels]` stops, linear between them.
  * @property {number[][]} [opacity] The same for a glow, which is a soft disc of a point's `radius`.
  * @property {number[]} [dash] In widths.
@@ -33,6 +34,8 @@ export const GLOW_BLUR = 0.75;
 
 const WATER = "#b9dcf2";
 const LAND = "#f4f3ec";
+
+const QUIET_BEND_COLORS = ["#f0d0d6", "#eab4c4", "#e096b2"];
 
 const COVER = {
   grass: "#e6ecd5",
@@ -86,6 +89,7 @@ const bendLayers = (isMain, widths) =>
     source: "bends",
     classes: [bendClassOf(isMain, i + 1)],
     color,
+    stillColor: QUIET_BEND_COLORS[i],
     width: stopsOf(widths),
   }));
 

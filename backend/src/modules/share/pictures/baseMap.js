@@ -6,6 +6,10 @@ import { GLOW_BLUR } from "../../map/services.js";
 import svgPath from "./svgPath.js";
 
 const BLEED = 10;
+const THIN = 3;
+const UNSEEN = 0.2;
+/** The base map is only a background, and can bear a rougher line than the route. */
+const ROUGHNESS = 1.2;
 
 /** A glow's radius in a frame, from its radius at the deepest zoom. */
 const radiusIn = ({ zoom }, { radius = 0 }) =>
@@ -62,13 +66,16 @@ function valueAt(stops, zoom) {
   return from + ((to - from) * (zoom - fromZoom)) / (toZoom - fromZoom);
 }
 
-function paintOf({ type, color, width, dash }, zoom) {
+function paintOf({ type, color, stillColor = color, width, dash }, zoom) {
   if (type === "fill") return `fill="${color}"`;
   const pixels = valueAt(width, zoom);
+  // Round corners are slow to draw, and on a thin line nobody sees them.
+  const corners =
+    pixels < THIN ? 'stroke-linejoin="bevel"' : 'stroke-linejoin="round"';
   const ends = dash
     ? `stroke-dasharray="${dash.map((length) => length * pixels).join(" ")}"`
-    : 'stroke-linecap="round"';
-  return `fill="none" stroke="${color}" stroke-width="${pixels}" stroke-linejoin="round" ${ends}`;
+    : `stroke-linecap="${pixels < THIN ? "square" : "round"}"`;
+  return `fill="none" stroke="${stillColor}" stroke-width="${pixels}" ${corners} ${ends}`;
 }
 
 function glowSvg({ id, color, opacity }, features, frame) {
@@ -91,10 +98,13 @@ export function baseMapSvg(layers, sources, frame) {
     if (layer.type === "background") {
       return `<rect width="${frame.width}" height="${frame.height}" fill="${layer.color}"/>`;
     }
+    if (layer.width && valueAt(layer.width, frame.zoom) < UNSEEN) return "";
     const features = featuresFor(layer, sources, frame);
     if (layer.type === "glow") return glowSvg(layer, features, frame);
     // One path for all tiles, so that no seam shows where they meet.
-    const path = features.flatMap(({ parts }) => parts.map(svgPath)).join("");
+    const path = features
+      .flatMap(({ parts }) => parts.map((part) => svgPath(part, ROUGHNESS)))
+      .join("");
     return path && `<path ${paintOf(layer, frame.zoom)} d="${path}"/>`;
   };
   return layers.map(draw).join("");

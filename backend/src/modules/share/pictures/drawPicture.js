@@ -15,22 +15,24 @@ const FORMAT_OPTIONS = {
   jpeg: { chromaSubsampling: "4:4:4" },
 };
 
-// `[share of the width, quality]`, best first. Past a point, fewer pixels look
-// better than worse ones; a preview has to keep its size.
+// `[share of the width, quality, the least that it weighs against the first]`,
+// best first. Past a point, fewer pixels look better than worse ones; a preview
+// has to keep its size.
 const ATTEMPTS = {
   webp: [
-    [1, 78],
-    [1, 55],
-    [1, 30],
-    [0.67, 55],
-    [0.67, 20],
-    [0.4, 20],
+    [1, 78, 1],
+    [1, 55, 0.72],
+    [1, 42, 0.64],
+    [1, 30, 0.5],
+    [0.67, 55, 0.35],
+    [0.67, 20, 0],
+    [0.4, 20, 0],
   ],
   jpeg: [
-    [1, 88],
-    [1, 75],
-    [1, 55],
-    [1, 30],
+    [1, 88, 1],
+    [1, 75, 0],
+    [1, 55, 0],
+    [1, 30, 0],
   ],
 };
 
@@ -59,12 +61,15 @@ export default async function drawPicture(job) {
     .raw()
     .toBuffer({ resolveWithObject: true });
   let bytes;
-  for (const [share, quality] of ATTEMPTS[format]) {
+  let heaviest = 0;
+  for (const [share, quality, weight] of ATTEMPTS[format]) {
+    if (heaviest * weight > maxBytes) continue;
     bytes = await sharp(data, { raw: info })
       .resize(Math.round(info.width * share))
       .toFormat(format, { ...FORMAT_OPTIONS[format], quality })
       .toBuffer();
     if (bytes.length <= maxBytes) break;
+    heaviest ||= bytes.length;
   }
   return bytes;
 }

@@ -6,8 +6,6 @@ import {
   zoomOf,
 } from "#rules";
 
-export { toPixel } from "#rules";
-
 const MAX_ZOOM = 15;
 // Room for a marker and a town's name beyond the line's ends.
 const MARGIN = { x: 44, y: 28 };

@@ -5,6 +5,8 @@ import iconSvg, { iconSizeOf } from "./iconSvg.js";
 import { isDrawable, wrap } from "./typeset.js";
 
 const PIXELS_PER_LABEL = 8000;
+/** Of the peaks and the like that the route does not pass. */
+const MAX_SIGHTS = 3;
 const MAX_TRIED = 150;
 const MAX_WIDTH = 150;
 const SHORT_NAME = 16;
@@ -39,6 +41,7 @@ function mapNamesOf(layers, sources, frame, { markers, trace }) {
             style: layer,
             anchor,
             isPlace,
+            isSight: layer.source === "landmarks" && !isPassed,
             marker:
               layer.source === "towns" &&
               markers.find(({ spot }) => distance(anchor, spot) < AT_MARKER),
@@ -105,7 +108,9 @@ export default async function placeLabels(layers, sources, frame, route) {
   const mapNames = mapNamesOf(layers, sources, frame, route);
   for (const candidate of candidatesOf(mapNames, route.markers)) {
     if (labels.length >= most) break;
-    const { text, style, marker, anchor } = candidate;
+    const { text, style, marker, anchor, isSight } = candidate;
+    if (isSight && labels.filter((one) => one.isSight).length >= MAX_SIGHTS)
+      continue;
     // Only a town is worth a second name beside a marker.
     const isRepeat = (label) =>
       label.text === text || (marker && label.marker === marker && !style.bold);
@@ -126,7 +131,7 @@ export default async function placeLabels(layers, sources, frame, route) {
     const svg =
       (icon ? iconSvg(style.icon, icon) : "") +
       line.at(box.x - box.width / 2, box.y);
-    labels.push({ text, marker, box, svg });
+    labels.push({ text, marker, isSight, box, svg });
   }
   return labels;
 }

@@ -16,10 +16,9 @@ const disc = ({ x, y }, radius, color, ring) =>
 
 /** Markers with their boxes. None hides another, and each keeps its own `spot`. */
 function placeMarkers(markers, frame) {
-  // Wide enough that their boxes, not only their discs, keep clear.
   const standing = markers.map((marker) => ({
     ...marker,
-    radius: MARKER * 0.6,
+    radius: MARKER / 2,
   }));
   const fits = (pixel) => isInside(boxAt(pixel, MARKER), frame);
   return spreadOut(frame, [standing], fits)

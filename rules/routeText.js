@@ -8,7 +8,7 @@ export const PURPOSE_LABELS = {
   fuel: "Fuel",
   food: "Food",
   view: "View",
-  meet: "Meeting point",
+  meet: "Meet-up",
 };
 
 /** What a stop at a place of some `kind` is likely to be for. */

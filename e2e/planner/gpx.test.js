@@ -1,8 +1,19 @@
 import { needs, sharedFile } from "../../backend/tests/support/needs.js";
-import { LIMITS, MESSAGES } from "#rules";
+import { LIMITS, MESSAGES, decodePolyline } from "#rules";
 import { button, see, tap } from "../support/screen.js";
 import { setUpStage } from "../support/stage.js";
-import { finishRide, openPlanner, planRoute, routeShown } from "./steps.js";
+import {
+  finishRide,
+  marker,
+  openPlanner,
+  planRoute,
+  routeShown,
+} from "./steps.js";
+
+const ORDINO = { lat: 42.556, lng: 1.533 };
+const CANILLO = { lat: 42.567, lng: 1.599 };
+const SANT_JULIA = { lat: 42.465, lng: 1.491 };
+const ENCAMP = { lat: 42.535, lng: 1.582 };
 
 const gpxFile = (name) => sharedFile(`data/gpx/${name}.gpx`);
 const madeUp = (buffer) => ({ name: "ride.gpx", mimeType: "text/xml", buffer });
@@ -27,6 +38,32 @@ needs("browser", "shared")("GPX import in Andorra", () => {
     const id = await finishRide(page, { title: "From a file" });
     const { body: ride } = await stage.server.guest.get(`/rides/${id}`);
     expect(Math.round(ride.distanceMeters / 1000)).toBe(km);
+  });
+
+  test("a KML file of two days lets the rider choose, and one Undo takes both back", async () => {
+    const { page, rider } = await openPlanner(stage);
+    const day = async (name, ...points) => {
+      const { body } = await rider.post("/route", { points });
+      const line = decodePolyline(body.polyline).map(
+        ({ lat, lng }) => `${lng},${lat}`,
+      );
+      return `<Placemark><name>${name}</name><LineString><coordinates>${line.join(" ")}</coordinates></LineString></Placemark>`;
+    };
+    const days = [
+      await day("Saturday", ORDINO, CANILLO),
+      await day("Sunday", SANT_JULIA, ENCAMP),
+    ];
+    await choose(
+      page,
+      "Import GPX",
+      madeUp(Buffer.from(`<kml>${days.join("")}</kml>`)),
+    );
+    await marker(page, /^Start: .*Ordino/).waitFor();
+    await tap(page, /^Sunday/, "radio");
+    await marker(page, /^Destination: .*Encamp/).waitFor();
+    await tap(page, "Done");
+    await tap(page, "Undo");
+    await see(page, "Where do you start?");
   });
 
   test("a file that can't be used gets its cause and leaves the plan alone", async () => {

@@ -6,6 +6,7 @@ import { seeOnMap } from "./pixels.js";
 import {
   fillDetails,
   finishRide,
+  marker,
   openPlanner,
   planRoute,
   routeShown,
@@ -42,6 +43,12 @@ needs("browser")("the roads and the day", () => {
     await see(page, /^Finishes after sunset \(18:\d\d\)$/);
     await tap(page, "Back");
     await seeOnMap(page, "danger", 200);
+    await tap(page, "Avoid");
+    await marker(page, "Avoided road").waitFor();
+    await routeShown(page);
+    await seeNo(page, CLOSED);
+    await tap(page, "Undo");
+    await see(page, CLOSED);
 
     await tap(page, "Next");
     await fillDetails(page, { kickoffLocal: "2031-05-11T18:00" });

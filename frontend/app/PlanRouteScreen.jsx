@@ -15,6 +15,7 @@ import SpotPanel from "@/components/planner/SpotPanel";
 import ToolPanel from "@/components/planner/ToolPanel";
 import Frame from "@/components/shared/Frame";
 import Loading from "@/components/shared/Loading";
+import TapShield from "@/components/shared/TapShield";
 import useHasMouse from "@/hooks/planner/useHasMouse";
 import useMapTouches from "@/hooks/planner/useMapTouches";
 import useMapView from "@/hooks/planner/useMapView";
@@ -85,17 +86,17 @@ export default function PlanRouteScreen({ navigation }) {
     >
       <SidePanel top={box} foot={summary}>
         {toolPanel || <PlanOutline {...parts} />}
+        <TapShield key={tool?.name} />
       </SidePanel>
     </Frame>
   );
 
-  const sheet = tool ? (
+  const sheet = (
     <>
-      {toolPanel}
-      <RouteTrouble {...parts} />
+      {toolPanel || spotPanel || summary}
+      {tool && <RouteTrouble {...parts} />}
+      <TapShield key={tool?.name ?? Boolean(spot)} />
     </>
-  ) : (
-    spotPanel || summary
   );
   const narrow = () => (
     <>
@@ -112,7 +113,7 @@ export default function PlanRouteScreen({ navigation }) {
   return (
     <View style={styles.screen}>
       {isWide ? wide() : narrow()}
-      {actions.isGuarding && <View style={styles.guard} />}
+      {actions.shifts > 0 && <TapShield key={actions.shifts} />}
     </View>
   );
 }
@@ -121,6 +122,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden" },
   corner: { position: "absolute", right: 0 },
   callout: { width: 380 },
-  // Takes the second half of a double tap, whatever has moved under it.
-  guard: { ...StyleSheet.absoluteFill, zIndex: 2 },
 });

@@ -18,7 +18,7 @@ const departureText = ({ distanceMeters, place }) =>
 function Days({ days, day, onChoose }) {
   return (
     <View role="radiogroup" aria-label="Days">
-      <Hint>This file holds {days.length} rides. Choose one.</Hint>
+      <Hint>This file holds more than one ride. Choose which to plan.</Hint>
       {days.map(({ name, distanceMeters, outside }, index) => (
         <ChoiceRow
           key={index}

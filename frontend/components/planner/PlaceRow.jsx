@@ -1,10 +1,10 @@
 import { StyleSheet, Text, View } from "react-native";
 import { formatDistance } from "#rules";
-import Button from "@/components/shared/Button";
 import Icon from "@/components/shared/Icon";
+import IconButton from "@/components/shared/IconButton";
 import Touchable from "@/components/shared/Touchable";
 import { READER } from "@/config/reader";
-import { colors, size, space, type } from "@/constants/theme";
+import { colors, radius, size, space, type } from "@/constants/theme";
 import { placeIconOf } from "./placeIcons";
 import { dotted } from "./routeWords";
 
@@ -36,7 +36,7 @@ export default function PlaceRow({
       <Touchable style={styles.place} onPress={() => onSelect(place)}>
         <Icon name={placeIconOf(kind)} color={colors.cautionText} />
         <View style={styles.words}>
-          <Text numberOfLines={1} style={type.detail}>
+          <Text numberOfLines={isSelected ? 3 : 1} style={type.detail}>
             <Text style={[type.strong, isSelected && styles.selected]}>
               {name}
             </Text>
@@ -50,11 +50,10 @@ export default function PlaceRow({
           ) : null}
         </View>
       </Touchable>
-      <Button
+      <IconButton
         label={isStop ? "Added" : "Add"}
         icon={isStop ? "checkmark" : "add"}
-        variant="secondary"
-        compact
+        style={styles.add}
         disabled={isStop || !canAdd}
         onPress={() => onAdd(place)}
       />
@@ -71,6 +70,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.md,
   },
+  add: { borderRadius: radius.control, backgroundColor: colors.tint },
   words: { flex: 1 },
   selected: { color: colors.deep },
   shut: { ...type.detail, color: colors.dangerText },

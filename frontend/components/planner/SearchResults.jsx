@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, Text } from "react-native";
 import PlaceSuggestions from "@/components/shared/PlaceSuggestions";
 import Row from "@/components/shared/Row";
+import TapShield from "@/components/shared/TapShield";
 import { space, type } from "@/constants/theme";
 
 /** What the From/To box offers for a `search`: before anything is typed, and after. */
@@ -43,6 +44,7 @@ export default function SearchResults({
         </Text>
       )}
       <PlaceSuggestions {...suggestions} onPick={onPick} />
+      {isUntyped && <TapShield key={field} />}
     </ScrollView>
   );
 }

@@ -51,7 +51,7 @@ export default function StopRow({
             </Text>
             {detail ? (
               <Text
-                numberOfLines={2}
+                numberOfLines={isOpen || fault || offMeters ? 3 : 1}
                 style={[
                   type.detail,
                   offMeters && styles.moved,
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
   place: {
     flex: 1,
     minHeight: size.control,
+    paddingVertical: space.xs,
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,

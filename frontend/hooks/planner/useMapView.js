@@ -8,8 +8,6 @@ import { drawingOfPlan } from "@/stores/planner/planView";
 /** The marker of a tap on the line, which becomes a shaping point once it is dragged. */
 export const HANDLE_INDEX = -1;
 
-const AVOIDED_STROKE = { kind: "avoided", color: PALETTE.danger, width: 3 };
-
 const handleAt = (lat, lng) => ({
   index: HANDLE_INDEX,
   kind: "shaping",
@@ -19,14 +17,9 @@ const handleAt = (lat, lng) => ({
   lng,
 });
 
-const avoidedStrokesOf = (route) =>
-  (route?.avoided ?? [])
-    .flatMap(({ polylines }) => polylines)
-    .map((polyline) => ({ ...AVOIDED_STROKE, line: decodePolyline(polyline) }));
-
 /** Until one of the loops on offer is taken, only their start is drawn with them. */
 function useDrawing({ plan, spot, loops }) {
-  const { drawing, route, points } = plan;
+  const { drawing, points } = plan;
   const start = loops.loops?.length > 0 && !loops.taken ? points[0] : null;
   const { lat, lng } = spot?.hasHandle ? spot : {};
   return useMemo(() => {
@@ -34,10 +27,9 @@ function useDrawing({ plan, spot, loops }) {
     const handles = lat === undefined ? [] : [handleAt(lat, lng)];
     return {
       ...drawing,
-      strokes: [...avoidedStrokesOf(route), ...drawing.strokes],
       markers: [...drawing.markers, ...handles],
     };
-  }, [drawing, route, start, lat, lng]);
+  }, [drawing, start, lat, lng]);
 }
 
 function useChoices({ loops, ways }, pointedAt) {

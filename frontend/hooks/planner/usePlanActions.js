@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { LIMITS, MESSAGES, isInBounds } from "#rules";
 import useRequireSignIn from "@/hooks/useRequireSignIn";
 import { confirm } from "@/platform/confirm";
@@ -37,7 +38,6 @@ import {
 } from "@/stores/planner/points";
 import { retryRoute } from "@/stores/planner/routing";
 import { showFailure, showToast } from "@/stores/toast";
-import useTapGuard from "./useTapGuard";
 
 const START_OVER = {
   title: "Start over?",
@@ -57,7 +57,15 @@ export default function usePlanActions(editor) {
   const { plan, region, camera, tool } = editor;
   const { draft, points, rows, road } = plan;
   const requireSignIn = useRequireSignIn();
-  const { isGuarding, guard } = useTapGuard();
+  const [shifts, setShifts] = useState(0);
+
+  /** For an action that moves something else under the finger. The screen counts `shifts`. */
+  const guard =
+    (action) =>
+    (...details) => {
+      setShifts(shifts + 1);
+      action(...details);
+    };
 
   async function locate() {
     const position = await currentPosition();
@@ -97,7 +105,7 @@ export default function usePlanActions(editor) {
   const open = (name) => editor.openTool({ name });
 
   return {
-    isGuarding,
+    shifts,
     undo: when(draft.past.length > 0, () => updateDraft(undo)),
     redo: when(draft.future.length > 0, () => updateDraft(redo)),
     reverse: when(rows.length > 0, () => editPoints(reverse)),

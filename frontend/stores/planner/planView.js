@@ -32,6 +32,7 @@ export function drawingOfPlan(points, route, faultyIndex) {
     ),
     polyline: route?.polyline,
     warnings: route?.warnings,
+    avoided: route?.avoided,
     faultyIndex,
   });
   const markers = drawing.markers.filter(({ index }) => shown[index]);

@@ -35,15 +35,10 @@ export const drag = (page, from, to) =>
     await waitInPage(page, 100);
   });
 
-/** Two taps with no pause for the page to answer the first. */
-export async function doubleTap(page, at) {
-  const session = await page.context().newCDPSession(page);
-  await session.send("Input.synthesizeTapGesture", {
-    ...at,
-    tapCount: 2,
-    gestureSourceType: "touch",
-  });
-  await session.detach();
+/** Two taps, with no pause for the page to answer the first. */
+export async function doubleTap(page, { x, y }) {
+  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(x, y);
 }
 
 /** The middle of an element, once it has stopped moving. */

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { isStopAt, shapingOf } from "@/stores/planner/points";
+import { isStopAt } from "@/stores/planner/points";
 import { findLoops, loopsRequestOf } from "@/stores/planner/suggestions";
 import useAnswer from "./useAnswer";
 
@@ -7,15 +7,10 @@ import useAnswer from "./useAnswer";
 const STEPPING_MS = 350;
 
 /** A loop is still the plan after a stop has been added to it. */
-function isTaken({ plan }, points) {
-  const held = shapingOf(plan.points);
-  return (
-    held.length > 0 &&
-    held.every(({ lat, lng }) =>
-      points.some((point) => point?.lat === lat && point.lng === lng),
-    )
+const isTaken = ({ plan }, points) =>
+  plan.points.every(({ lat, lng }) =>
+    points.some((point) => point?.lat === lat && point.lng === lng),
   );
-}
 
 /**
  * Loops from a plan's start, while `isOpen`. `wish` is `{minutes or

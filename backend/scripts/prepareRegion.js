@@ -1,12 +1,23 @@
+import { existsSync, statSync } from "node:fs";
 import { HelperEnded, createHelper } from "../src/lib/helperProcess.js";
 import ImportError from "./region/ImportError.js";
+import { freeMegabytes } from "./region/memoryNeeded.js";
 import planImport from "./region/planImport.js";
 import { locateSource } from "./region/source.js";
 
+// Thrift saves a third of a small import's memory, and costs a third more time.
+const SMALL_BYTES = 20e6;
+const AMPLE_MB = 8000;
+
 /** The import has a process of its own, so that the server keeps none of its memory. */
-async function importApart(job) {
+async function importApart(job, extract) {
+  const haveMb = job.memoryMb ?? freeMegabytes();
+  // A download's size is not known yet.
+  const isSmall =
+    !extract || (existsSync(extract) && statSync(extract).size < SMALL_BYTES);
   const helper = createHelper(new URL("importProcess.js", import.meta.url), {
-    thrifty: false,
+    thrifty: isSmall || haveMb < AMPLE_MB,
+    heapMb: AMPLE_MB,
   });
   try {
     const { info, refusal } = await helper.ask(job);
@@ -28,12 +39,16 @@ export default async function prepareRegion(config, wanted) {
   const source =
     wanted === undefined ? undefined : locateSource(wanted, workDir);
   try {
-    const { ready, identity, why } = await planImport(dataDir, source);
+    const plan = await planImport(dataDir, source);
+    const { ready, identity, why } = plan;
     if (ready) return ready;
     const heading = why
       ? `${why}\nBuilding maps, search and routing: ${identity.name}`
       : `Building maps, search and routing from ${source}`;
-    return await importApart({ dataDir, source, memoryMb, heading });
+    return await importApart(
+      { dataDir, source, memoryMb, heading },
+      plan.source,
+    );
   } catch (error) {
     if (!(error instanceof ImportError)) throw error;
     if (!source) throw new Error(`Couldn't build the region: ${error.message}`);

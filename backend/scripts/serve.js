@@ -1,9 +1,7 @@
 import path from "node:path";
 import { PRODUCT_NAME } from "#rules";
-import { startServer } from "../server.js";
 import { isDatabaseFault } from "../src/lib/database/faults.js";
 import prepareRegion from "./prepareRegion.js";
-import refreshSampleRides from "./region/sample/sampleRides.js";
 
 function bannerOf({ publicUrl, smtpUrl, dataDir }, region) {
   const lines = [
@@ -21,6 +19,10 @@ function bannerOf({ publicUrl, smtpUrl, dataDir }, region) {
 /** Readies the region, serves until a signal, and then drains. */
 export default async function serve(config, wantedRegion) {
   const region = await prepareRegion(config, wantedRegion);
+  // Loaded only now, so that an import has the memory.
+  const { startServer } = await import("../server.js");
+  const { default: refreshSampleRides } =
+    await import("./region/sample/sampleRides.js");
   const server = await startServer({
     config,
     // A database that can't be written, as on a full disk, can still be served.

@@ -6,6 +6,7 @@ import { gzipSync, inflateSync } from "node:zlib";
 import fc from "fast-check";
 import { PbfReader, PbfWriter } from "pbf";
 import importRegion from "../scripts/region/importRegion.js";
+import { freeMegabytes } from "../scripts/region/memoryNeeded.js";
 import { regionNameOf } from "../scripts/region/source.js";
 import survey from "../scripts/region/survey.js";
 import {
@@ -113,6 +114,33 @@ describe("importing a region", () => {
       );
     },
   );
+
+  test("an extract too large for the memory is refused before anything is built", async () => {
+    const source = fileOf("large.pbf", readFileSync(good));
+    const steps = [];
+    await expect(
+      importRegion(dataDir, {
+        source,
+        memoryMb: 100,
+        progress: (step) => steps.push(step),
+      }),
+    ).rejects.toThrow(
+      /3 nodes need about \d+ MB.*100 MB.*osmium.*IMPORT_MEMORY_MB/,
+    );
+    expect([steps, servedId()]).toEqual([[], first.id]);
+  });
+
+  test.each([
+    [{ free: 400, swap: 100, limit: 0 }, 500],
+    [{ free: 400, swap: 0, limit: 2 ** 44 }, 400],
+    [{ free: 9000, swap: 1000, limit: 512 }, 512],
+  ])("a machine with %j megabytes has %i for an import", (machine, have) => {
+    const inBytes = Object.entries(machine).map(([name, mb]) => [
+      name,
+      mb * 2 ** 20,
+    ]);
+    expect(freeMegabytes(Object.fromEntries(inBytes))).toBe(have);
+  });
 
   test("a mangled file is read or refused, and never breaks the reader", async () => {
     const plain = uncompressed(readFileSync(good));

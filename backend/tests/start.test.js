@@ -65,6 +65,11 @@ describe("the start command", () => {
       { args: ["--region", "nothing.osm.pbf"] },
       /no such file[^]*previous region is untouched/,
     ],
+    [
+      { args: ["--region", "tiny.osm.pbf"], env: { IMPORT_MEMORY_MB: "64" } },
+      /need about \d+ MB of memory[^]*previous region is untouched/,
+    ],
+    [{ env: { MAIL_FROM: "Our Club" } }, /Set MAIL_FROM/],
     [{ args: ["--regoin", "x"] }, /Unknown option '--regoin'/],
     [{ env: { HOST: "0.0.0.0" } }, /set PUBLIC_URL/],
   ])("refuses %j with the cause and no stack", async (options, message) => {

@@ -1,8 +1,17 @@
 import path from "node:path";
 import prepareRegion from "../prepareRegion.js";
-import { backUp, restore } from "./backups.js";
-import { block, takeDown, unblock } from "./moderation.js";
-import moveToPostgres from "./moveToPostgres.js";
+
+// Loaded when used, since the server and an import have no need of them.
+const lazily =
+  (file, name) =>
+  async (...args) =>
+    (await import(file))[name](...args);
+const backUp = lazily("./backups.js", "backUp");
+const restore = lazily("./backups.js", "restore");
+const block = lazily("./moderation.js", "block");
+const unblock = lazily("./moderation.js", "unblock");
+const takeDown = lazily("./moderation.js", "takeDown");
+const moveToPostgres = lazily("./moveToPostgres.js", "default");
 
 /** Checks the arguments against `usage`, then prints what `act` returns. */
 function command(usage, summary, act) {

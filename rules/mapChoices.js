@@ -13,20 +13,18 @@ import { PALETTE } from "./palette.js";
  */
 
 /** None is the route's blue or a warning's amber or red, and each bears white text. */
-const COLORS = ["#7c3aed", "#0f766e", "#9a5b13"];
+const COLORS = ["#7c3aed", "#0f766e", "#9a5b13", "#475569"];
 const WIDTH = 4;
 const SELECTED_WIDTH = 6;
 /** Where choices share a road, each shows as this much edge under the one above. */
 const SHARED_EDGE = 4;
 const CASING = 3;
 
-/** Each choice's colour, for its line and for its row in a list. */
-export function choiceColorsOf(choices) {
-  let count = 0;
-  return choices.map(({ present }) =>
-    present ? PALETTE.primary : COLORS[count++ % COLORS.length],
+/** Each choice's colour, for its line and for its row in a list. It goes by the place in the list. */
+export const choiceColorsOf = (choices) =>
+  choices.map(({ present }, i) =>
+    present ? PALETTE.primary : COLORS[i % COLORS.length],
   );
-}
 
 /** A name for each step of a line. Lines from one router share the points of a shared road. */
 function stepsOf(line) {

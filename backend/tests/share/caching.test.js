@@ -69,6 +69,28 @@ it("keeps no count that changed while the ride was being read", async () => {
   );
 });
 
+it("shares a read among requests that arrive together, and never with a later one", async () => {
+  let title = "Before";
+  let finishRead;
+  const stampOf = jest.fn(async () => title);
+  start({ stampOf, findBySlug: async () => rideOf({ title }) });
+  const pageNow = async () =>
+    String((await share.ride.page(SLUG, READER)).plain);
+  await pageNow();
+  stampOf
+    .mockClear()
+    .mockImplementationOnce(
+      () => new Promise((resolve) => (finishRead = () => resolve("Before"))),
+    );
+  const crowd = Promise.all(times(50, pageNow));
+  await waitFor(() => finishRead);
+  expect(stampOf).toHaveBeenCalledTimes(1);
+  title = "After";
+  expect(await pageNow()).toContain("After");
+  finishRead();
+  await crowd;
+});
+
 describe("the points for other people's routers", () => {
   let ride, pinsOf;
   beforeEach(() => {

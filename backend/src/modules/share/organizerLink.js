@@ -1,10 +1,11 @@
 import { DAY, MINUTE } from "#rules";
 import { refuse } from "../../utils/refusals.js";
 import { feedOf } from "./downloads/calendar.js";
-import { fingerprintOf, pack } from "./packed.js";
+import { fingerprintOf } from "./packed.js";
 import organizerPage from "./page/organizerPage.js";
 import { publicSummaryOf } from "./publicView.js";
 import { PAGE_NOT_FOUND, notUnderPage } from "./refusals.js";
+import sharedRead from "./sharedRead.js";
 
 // The longest ride, with every pause at its longest, is over within this.
 const PAGE_DAYS_BACK = 7;
@@ -18,29 +19,39 @@ export default function createOrganizerLink(deps) {
     (await pages.findBySlug(slug)) ?? refuse(PAGE_NOT_FOUND);
 
   /** As with a ride, every request reads a stamp, and all else is cached under it. */
-  async function document(slug, variant, daysBack, make) {
-    const { organizerId, title, url } = await find(slug);
-    const since = (Math.floor(clock.now() / DAY) - daysBack) * DAY;
-    const keyNow = async () => {
-      const stamp = await rides.stampOfPage(organizerId, since);
-      return `p${slug} ${variant} ${fingerprintOf(`${stamp} ${title}`)}`;
+  function documentsOf(daysBack) {
+    const stampedPage = sharedRead(async (slug) => {
+      const page = await find(slug);
+      const since = (Math.floor(clock.now() / DAY) - daysBack) * DAY;
+      const ofRides = await rides.stampOfPage(page.organizerId, since);
+      return {
+        ...page,
+        since,
+        stamp: fingerprintOf(`${ofRides} ${page.title}`),
+      };
+    });
+
+    return async (slug, variant, make) => {
+      const { organizerId, title, url, since, stamp } = await stampedPage(slug);
+      const key = `p${slug} ${stamp} ${variant}`;
+      if (documents.has(key)) return documents.get(key);
+      const listed = await rides.listOnPage(organizerId, since);
+      const packed = documents.memo(key, {
+        context: () => make({ title, url, rides: listed.map(publicSummaryOf) }),
+      });
+      // A going count that changed during the read can change back.
+      if (stamp !== (await stampedPage(slug)).stamp) documents.delete(key);
+      return packed;
     };
-    const key = await keyNow();
-    if (documents.has(key)) return documents.get(key);
-    const listed = await rides.listOnPage(organizerId, since);
-    const packed = pack(
-      make({ title, url, rides: listed.map(publicSummaryOf) }),
-    );
-    // A going count that changed during the read can change back.
-    if (key === (await keyNow())) documents.set(key, packed);
-    return packed;
   }
+  const pageDocument = documentsOf(PAGE_DAYS_BACK);
+  const feedDocument = documentsOf(FEED_DAYS_BACK);
 
   return {
     page(slug, reader) {
       const now = clock.now();
       const variant = `${Math.floor(now / MINUTE)} ${Object.values(reader)}`;
-      return document(slug, variant, PAGE_DAYS_BACK, (page) =>
+      return pageDocument(slug, variant, (page) =>
         organizerPage({
           ...page,
           now,
@@ -50,7 +61,7 @@ export default function createOrganizerLink(deps) {
       );
     },
 
-    feed: (slug) => document(slug, "feed", FEED_DAYS_BACK, feedOf),
+    feed: (slug) => feedDocument(slug, "feed", feedOf),
 
     async picture(slug) {
       const { title } = await find(slug);

@@ -3,6 +3,7 @@ import { MINUTE } from "#rules";
 import { refuse } from "../../utils/refusals.js";
 import publicViewOf from "./publicView.js";
 import { RIDE_NOT_FOUND } from "./refusals.js";
+import sharedRead from "./sharedRead.js";
 
 const CACHE_BYTES = 8 * 2 ** 20;
 const BYTES_A_CUE = 200;
@@ -31,7 +32,7 @@ export default function createRideCache(rides) {
     },
   });
 
-  return async (slug) => {
+  return sharedRead(async (slug) => {
     const stamp = (await rides.stampOf(slug)) ?? refuse(RIDE_NOT_FOUND);
     const key = `${slug} ${stamp}`;
     const ride = cache.get(key) ?? (await cache.fetch(key, { context: slug }));
@@ -39,5 +40,5 @@ export default function createRideCache(rides) {
     // and must not find this copy.
     if (ride.stamp !== stamp) cache.delete(key);
     return ride;
-  };
+  });
 }

@@ -3,9 +3,13 @@ import {
   decodePolyline,
   distancesAlong,
   metersBetween,
+  pointAlong,
 } from "#rules";
 import {
   MANX_TOWNS,
+  RUTLAND_TOWNS,
+  keptShareOf,
+  riddenTwiceOf,
   bendShareOf,
   briskSecondsOf,
   twistyGainAmong,
@@ -57,6 +61,60 @@ needs("shared")("the Isle of Man", () => {
     expect(route.legs).toHaveLength(1);
     for (const point of route.points)
       expect(metersBetween(point, line[point.lineIndex])).toBeLessThan(50);
+
+    expect(route.legs[0].roads).toEqual(["A1", "A3", "A18"]);
+    const { cues } = await stage.server.services.routing.withDirections(route);
+    expect(cues.length).toBeLessThanOrEqual(20);
+    expect(cues).toContainEqual(
+      expect.objectContaining({
+        turn: "right",
+        road: "A3",
+        place: "Ballacraine",
+        toward: "Ramsey",
+      }),
+    );
+  });
+
+  describe.each(["fastest", "twisty"])("%s", (style) => {
+    test("avoiding the middle of Douglas to Ramsey keeps under half of it", async () => {
+      const towns = ["Douglas", "Ramsey"];
+      const usual = await stage.between(towns, { style });
+      const line = decodePolyline(usual.polyline);
+      const { lat, lng } = pointAlong(line, usual.distanceMeters / 2);
+      const { polyline, avoided } = await stage.between(towns, {
+        style,
+        avoidRoads: [{ lat, lng }],
+      });
+      expect(keptShareOf(line, decodePolyline(polyline))).toBeLessThan(0.5);
+      expect(avoided).toMatchObject([{ isRidden: false }]);
+    });
+
+    test.each(["Peel", "Ramsey", "Port Erin", "Castletown", "Laxey"])(
+      "from Douglas to %s and a different way back, a tenth at most is ridden twice",
+      async (town) => {
+        const { polyline } = await stage.between(["Douglas", town, "Douglas"], {
+          style,
+          noRetrace: true,
+        });
+        expect(riddenTwiceOf(decodePolyline(polyline))).toBeLessThan(0.1);
+      },
+    );
+  });
+
+  test("a start on the Calf of Man is blamed, and not Douglas", async () => {
+    const points = [
+      { lat: 54.0535, lng: -4.8205 },
+      await stage.find("Douglas"),
+    ];
+    const { body } = await stage.rider.post("/route", { points });
+    expect(body).toMatchObject({ pointIndex: 0, reason: "notConnected" });
+  });
+
+  test("a pin in a bay says how far it was moved", async () => {
+    const bay = { lat: 54.156, lng: -4.465 };
+    const { points } = await stage.route([bay, await stage.find("Peel")]);
+    expect(points[0].offMeters).toBeGreaterThan(400);
+    expect(points[1].offMeters).toBeLessThan(50);
   });
 
   test.each([4, MANX_TOWNS.length])(
@@ -94,6 +152,30 @@ needs("shared")("the Isle of Man", () => {
       422,
       { message: MESSAGES.noRoute, pointIndex: 1, reason },
     ]);
+  });
+});
+
+needs("shared")("Rutland", () => {
+  const stage = serveRoutes("rutland");
+
+  test("twisty doubles the bends within 1.3 times the distance", async () => {
+    const towns = await Promise.all(RUTLAND_TOWNS.map(stage.find));
+    const gain = await twistyGainAmong(towns, async (points, style) => {
+      const route = await stage.route(points, { style });
+      expect(kindsOf(route)).not.toContain("unpaved");
+      return route;
+    });
+    expect(gain.bends).toBeGreaterThan(2);
+    expect(gain.distance).toBeLessThan(1.3);
+  });
+
+  test("twisty from Uppingham to Cottesmore does not zigzag through Oakham", async () => {
+    const oakham = await stage.find("Oakham");
+    const { cues } = await stage.server.services.routing.withDirections(
+      await stage.between(["Uppingham", "Cottesmore"], { style: "twisty" }),
+    );
+    const inTown = cues.filter((cue) => metersBetween(cue, oakham) < 1500);
+    expect(inTown.length).toBeLessThanOrEqual(3);
   });
 });
 

@@ -1,3 +1,4 @@
+import { metersBetween } from "#rules";
 import { km, importMadeUp } from "./support/madeUpRegion.js";
 import serveRegion from "./support/regionServer.js";
 import { makeTempDir, removeDir } from "./support/testServer.js";
@@ -18,9 +19,21 @@ const SHORTCUTS = {
   summerOnly: { access: "no", "motor_vehicle:conditional": "yes @ (May-Oct)" },
   holidays: { "motorcycle:conditional": "no @ (Sa,Su,PH 10:00-18:00)" },
   lorries: { "motor_vehicle:conditional": "no @ (weight>7.5)" },
+  locked: {},
+  fordAtNode: {},
+  motorVehicleTurn: {},
+  ford: { ford: "yes" },
+  rough: { smoothness: "very_bad" },
+  ice: { ice_road: "yes" },
+  fourWheelDrive: { "4wd_only": "yes" },
+  reversible: { oneway: "reversible" },
+  oneWayForMotors: { "oneway:motor_vehicle": "-1" },
+  singleTrack: { lanes: "1" },
+  marketDays: { "oneway:conditional": "-1 @ (Su)" },
+  snow: { "access:conditional": "no @ snow" },
   exempt: { motorcycle: "yes", "motor_vehicle:conditional": "no @ (Jan-Dec)" },
 };
-const northOf = (name) => 6 * Object.keys(SHORTCUTS).indexOf(name);
+const northOf = (name) => 3 * Object.keys(SHORTCUTS).indexOf(name) - 30;
 
 const rows = Object.entries(SHORTCUTS).flatMap(([name, tags]) => {
   const y = northOf(name);
@@ -31,7 +44,27 @@ const rows = Object.entries(SHORTCUTS).flatMap(([name, tags]) => {
     [ROAD, [2, y], [3, y]],
   ];
 });
-const turnWay = 4 * Object.keys(SHORTCUTS).indexOf("bannedTurn") + 1;
+
+function banOnEntering(name, key, nodeId) {
+  const from = 4 * Object.keys(SHORTCUTS).indexOf(name) + 1;
+  return {
+    tags: { type: "restriction", [key]: "no_straight_on" },
+    members: [
+      { type: "way", role: "from", ref: from },
+      { type: "node", role: "via", ref: nodeId([0, northOf(name)]) },
+      { type: "way", role: "to", ref: from + 1 },
+    ],
+  };
+}
+
+const ONLY_WAYS = [
+  [{ ford: "yes" }, { kind: "ford" }],
+  [{ "4wd_only": "yes" }, { kind: "unpaved" }],
+  [{ smoothness: "horrible" }, { kind: "unpaved" }],
+  [{ lanes: "1" }, { kind: "narrow" }],
+  [{ motorroad: "yes" }, { kind: "motorway" }],
+  [{ oneway: "reversible" }, { kind: "closed", rule: "oneway=reversible" }],
+];
 
 const EXTRACT = {
   ways: [
@@ -54,17 +87,23 @@ const EXTRACT = {
     [ROAD, [12, 0], [12, 0.4], [12, 0.9]],
     [{ ...ROAD, tunnel: "yes" }, [10, 5], [13, 5]],
     [ROAD, [10, 5], [11.5, 5.4], [13, 5]],
+    // Roads that are the only way.
+    ...ONLY_WAYS.flatMap(([tags], i) => [
+      [ROAD, [30, 3 * i], [31, 3 * i]],
+      [{ ...ROAD, ...tags }, [31, 3 * i], [32, 3 * i]],
+      [ROAD, [32, 3 * i], [33, 3 * i]],
+    ]),
   ],
-  nodes: [[{ barrier: "bollard" }, [1, northOf("bollard")]]],
+  nodes: [
+    [{ barrier: "bollard" }, [1, northOf("bollard")]],
+    [{ barrier: "gate", locked: "yes" }, [1, northOf("locked")]],
+    [{ ford: "yes" }, [1, northOf("fordAtNode")]],
+    [{ ford: "yes" }, [11, 0.15]],
+    [{ barrier: "gate", "access:conditional": "no @ (Nov-Apr)" }, [12, 0.4]],
+  ],
   relations: (nodeId) => [
-    {
-      tags: { type: "restriction", restriction: "no_straight_on" },
-      members: [
-        { type: "way", role: "from", ref: turnWay },
-        { type: "node", role: "via", ref: nodeId([0, northOf("bannedTurn")]) },
-        { type: "way", role: "to", ref: turnWay + 1 },
-      ],
-    },
+    banOnEntering("bannedTurn", "restriction", nodeId),
+    banOnEntering("motorVehicleTurn", "restriction:motor_vehicle", nodeId),
   ],
 };
 
@@ -95,8 +134,46 @@ describe("choosing roads", () => {
       "wrongWay",
       "bollard",
       "bannedTurn",
+      "motorVehicleTurn",
+      "locked",
+      "ford",
+      "fordAtNode",
+      "rough",
+      "ice",
+      "fourWheelDrive",
+      "reversible",
+      "oneWayForMotors",
     ])("goes round the %s shortcut", async (name) => {
       expect(kmOf(await across(name, { style }))).toBe(7);
+    });
+
+    test.each(ONLY_WAYS.map((row, i) => [...row, 3 * i]))(
+      "rides %j where it is the only way, and warns",
+      async (_, warning, y) => {
+        const route = await stage.route([km(30, y), km(33, y)], { style });
+        expect(route.warnings).toMatchObject([
+          { ...warning, distanceMeters: expect.closeTo(1000, -2) },
+        ]);
+      },
+    );
+
+    test("a ford or a dated gate is warned of at its own spot, and only when it is passed", async () => {
+      const warningsTo = async (end) =>
+        (
+          await stage.route([km(10, 0), end], {
+            style,
+            kickoffLocal: "2027-02-14T10:00",
+          })
+        ).warnings;
+      for (const [kind, x, y] of [
+        ["ford", 11, 0.15],
+        ["closed", 12, 0.4],
+      ]) {
+        const [warning, ...rest] = await warningsTo(km(x, 2 * y));
+        expect([warning.kind, rest]).toEqual([kind, []]);
+        expect(metersBetween(warning, km(x, y))).toBeLessThan(2);
+        expect(await warningsTo(km(x, y / 2))).toEqual([]);
+      }
     });
   });
 
@@ -107,6 +184,9 @@ describe("choosing roads", () => {
     ["holidays", "2027-07-04T09:00", false],
     ["holidays", "2027-07-04T09:59", true],
     ["holidays", "2027-07-05T11:00", false],
+    ["holidays", "2027-07-14T11:00", true],
+    ["marketDays", "2027-07-04T11:00", true],
+    ["marketDays", "2027-07-05T11:00", false],
     ["lorries", "2027-07-04T11:00", false],
     ["exempt", "2027-07-04T11:00", false],
   ])(
@@ -119,6 +199,30 @@ describe("choosing roads", () => {
       );
     },
   );
+
+  test("a one-way rule for Sundays leaves the other direction alone", async () => {
+    const y = northOf("marketDays");
+    const route = await stage.route([km(3, y), km(-1, y)], {
+      kickoffLocal: "2027-07-04T11:00",
+    });
+    expect([kmOf(route), route.warnings]).toEqual([4, []]);
+  });
+
+  test.each([{}, { kickoffLocal: "2027-07-04T11:00" }])(
+    "a rule that can't be read is given in its own words, with %j",
+    async (date) => {
+      expect((await across("snow", date)).warnings).toMatchObject([
+        { kind: "closed", rule: "no @ snow" },
+      ]);
+    },
+  );
+
+  test("a single-track road takes longer", async () => {
+    const secondsAcross = async (name) => (await across(name)).durationSeconds;
+    expect(await secondsAcross("singleTrack")).toBeGreaterThan(
+      60 + (await secondsAcross("open")),
+    );
+  });
 
   test("a pause moves the group into a closure", async () => {
     const y = northOf("holidays");
@@ -171,6 +275,9 @@ describe("choosing roads", () => {
     [0, [km(10, 0), km(-1, 0), km(3, 0)]],
     [1, [km(-1, 0), km(10, 0), km(3, 0)]],
     [2, [km(-1, 0), km(3, 0), km(10, 0)]],
+    [0, [km(10, 5), km(20, 0)]],
+    [1, [km(20, 0), km(10, 5)]],
+    [0, [km(10, 5), km(20, 0), km(10, 5)]],
   ])(
     "point %i is blamed when it alone is cut off",
     async (pointIndex, points) => {

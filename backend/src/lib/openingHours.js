@@ -14,12 +14,15 @@ const SEASONS = {
     ["Apr-May", "Mar 01-Jun 20"],
     ["Oct-Nov", "Sep 01-Dec 20"],
   ],
+  summer: [
+    ["Jun-Aug", "Apr 01-Oct 31"],
+    ["Dec-Feb", "Oct 01-Apr 30"],
+  ],
+  autumn: [
+    ["Oct-Nov", "Sep 01-Dec 20"],
+    ["Apr-May", "Mar 01-Jun 20"],
+  ],
 };
-SEASONS.summer = [
-  ["Jun-Aug", "Apr-Oct"],
-  ["Dec-Feb", "Oct-Apr"],
-];
-SEASONS.autumn = SEASONS.spring.toReversed();
 
 const SEASON = /\b(winter|spring|summer|autumn)\b/gi;
 const HOLIDAY = /\b[PS]H\b/g;

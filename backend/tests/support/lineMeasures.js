@@ -59,28 +59,41 @@ export function briskSecondsOf(line) {
     .reduce((sum, speed, i) => sum + 40 / (speed + speeds[i]), 0);
 }
 
+const cellOf = (x, y) => Math.floor(x / 30) * 100_003 + Math.floor(y / 30);
+
+/** The share of `points` within 30 m of one of `others` whose index `counts(own, other)`. */
+function shareNear(points, others, counts = () => true) {
+  const cells = new Map();
+  others.forEach((other, i) =>
+    cells.set(cellOf(...other), [...(cells.get(cellOf(...other)) ?? []), i]),
+  );
+  const isNear = ([x, y], own) =>
+    [-30, 0, 30].some((dx) =>
+      [-30, 0, 30].some((dy) =>
+        cells
+          .get(cellOf(x + dx, y + dy))
+          ?.some(
+            (i) =>
+              counts(own, i) &&
+              Math.hypot(others[i][0] - x, others[i][1] - y) <= 30,
+          ),
+      ),
+    );
+  return points.filter(isNear).length / points.length;
+}
+
+/** The share of line `a` that lies within 30 m of line `b`. */
+export const keptShareOf = (a, b) =>
+  shareNear(...[a, b].map((line) => evenly(flatten(line, a[0]), 5)));
+
 /** The lesser of the shares of each line that lie within 30 m of the other. */
-export function overlapOf(a, b) {
-  const [first, second] = [a, b].map((line) => evenly(flatten(line, a[0]), 5));
-  const cellOf = (x, y) => Math.floor(x / 30) * 100_003 + Math.floor(y / 30);
-  function shareNear(points, others) {
-    const cells = new Map();
-    for (const other of others)
-      cells.set(cellOf(...other), [
-        ...(cells.get(cellOf(...other)) ?? []),
-        other,
-      ]);
-    const isNear = ([x, y]) =>
-      [-30, 0, 30].some((dx) =>
-        [-30, 0, 30].some((dy) =>
-          cells
-            .get(cellOf(x + dx, y + dy))
-            ?.some((other) => Math.hypot(other[0] - x, other[1] - y) <= 30),
-        ),
-      );
-    return points.filter(isNear).length / points.length;
-  }
-  return Math.min(shareNear(first, second), shareNear(second, first));
+export const overlapOf = (a, b) =>
+  Math.min(keptShareOf(a, b), keptShareOf(b, a));
+
+/** The share of a line, counting both times, that it passes again over 500 m before or after. */
+export function riddenTwiceOf(line) {
+  const points = evenly(flatten(line), 10);
+  return shareNear(points, points, (own, other) => Math.abs(own - other) > 50);
 }
 
 export const trackFileOf = (line) =>
@@ -101,6 +114,21 @@ export const MANX_TOWNS = [
   "Ballaugh",
   "Andreas",
   "Foxdale",
+];
+
+export const RUTLAND_TOWNS = [
+  "Oakham",
+  "Uppingham",
+  "Cottesmore",
+  "Ketton",
+  "Ryhall",
+  "Empingham",
+  "Whissendine",
+  "Langham",
+  "Greetham",
+  "North Luffenham",
+  "Great Casterton",
+  "Edith Weston",
 ];
 
 /**

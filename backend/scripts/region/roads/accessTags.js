@@ -29,20 +29,29 @@ export function readAccess(value) {
 /** A rule that gives the map's words on any day. */
 const unreadable = (text) => ({ open: null, when: "24/7", text });
 
-// A semicolon starts a new entry only before "value @": inside a condition it
-// parts two spans of time, and before the first "@" two values.
-const NEXT_ENTRY = /(?<=@.*);(?=[\w\s;-]*@)/;
+const OUTER_SEMICOLON = /;(?![^(]*\))/;
+
+/** A semicolon parts entries, but also the values of one, and its spans of time. */
+function entryTextsOf(conditional) {
+  const texts = [];
+  for (const piece of conditional.split(OUTER_SEMICOLON)) {
+    if (!piece.trim()) continue;
+    const startsEntry = piece.includes("@") || readAccess(piece);
+    if (texts.length === 0 || (startsEntry && texts.at(-1).includes("@")))
+      texts.push(piece.trim());
+    else texts.push(`${texts.pop()};${piece}`);
+  }
+  return texts;
+}
 
 /** A `:conditional` tag's entries that can hold for us, as `{value, when, text}`. */
 export function entriesOf(conditional) {
-  return conditional
-    .split(NEXT_ENTRY)
-    .map((entry) => {
-      const text = entry.trim().replace(/;$/, "");
+  return entryTextsOf(conditional)
+    .map((text) => {
       const [, value = "", when = "24/7"] = /^([^@]*)@(.*)$/.exec(text) ?? [];
       return { value: value.trim(), when: unbracketed(when), text };
     })
-    .filter(({ text, when }) => text && datedPartsOf(when));
+    .filter(({ when }) => datedPartsOf(when));
 }
 
 /** Reads keys from the weightiest down, until one gives the usual access. */

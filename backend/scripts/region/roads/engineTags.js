@@ -26,7 +26,7 @@ const directTags = (road, pace) => ({
 function twistyTags(road, cost) {
   if (road.ferry) return { speed: SLOWEST };
   // The router is told to shun service roads, which no speed could make dear enough.
-  if (road.unpaved || !THROUGH_ROADS.test(road.roadClass))
+  if (road.unpaved || cost > 1 || !THROUGH_ROADS.test(road.roadClass))
     return { speed: SLOWEST, highway: "service" };
   if (road.motorway) return { speed: SLOWEST };
   // Far from a route's ends the engine looks only at these classes, so every through road gets one.

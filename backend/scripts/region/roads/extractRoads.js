@@ -10,11 +10,12 @@ import ImportError from "../ImportError.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import OsmWriter from "../osm/OsmWriter.js";
 import readOsm from "../osm/readOsm.js";
+import readCountryside from "./countryside.js";
 import { engineTagsOf } from "./engineTags.js";
 import { renumberRestrictions } from "./restrictions.js";
 import RoadTableWriter from "./RoadTableWriter.js";
 import { ferrySpeedOf, roadOf } from "./roadTags.js";
-import { createTwistyCosts } from "./twistiness.js";
+import { twistyCostOf } from "./twistiness.js";
 
 const PROOF_ROADS = 5;
 const PART_METERS = 1500;
@@ -61,7 +62,11 @@ export default async function extractRoads({
   onRoad,
 }) {
   const nodes = new NodeStore(found.nodes);
-  const twisty = await createTwistyCosts(file, nodes, found.settlements);
+  const { lowland, isBuiltUp } = await readCountryside(
+    file,
+    nodes,
+    found.settlements,
+  );
   const used = new Uint8Array(nodes.ids.length);
   const waysFile = (graph) => path.join(dir, `${graph}.ways`);
   const writers = GRAPHS.map(
@@ -77,7 +82,7 @@ export default async function extractRoads({
   );
   const table = new RoadTableWriter(path.join(dir, REGION_FILES.roads), {
     states: [...found.states],
-    lowland: twisty.lowland,
+    lowland,
   });
   let id = 0;
   let corners = [];
@@ -115,7 +120,10 @@ export default async function extractRoads({
     const { pace, bendShare } = road.ferry
       ? { pace: speed, bendShare: 0 }
       : paceOf(line, along, speed);
-    const twistyCost = twisty.costOf(road, line, bendShare);
+    const twistyCost = twistyCostOf(road, bendShare, {
+      lowland,
+      isBuiltUp: isBuiltUp(road, run),
+    });
     const tags = engineTagsOf(road, way.tags, {
       pace,
       twistyCost,

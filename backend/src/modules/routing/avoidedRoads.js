@@ -16,9 +16,9 @@ import createKeptResults from "./keptResults.js";
  * @typedef {object} AvoidedRoad
  * @property {import("#rules").Position} spot On the road itself, if there is one.
  * @property {string} label
+ * @property {boolean} isDated It is shut at some times.
  * @property {Set<number>} wayIds
- * @property {string[]} polylines
- * @property {{line: import("#rules").Position[], factor: number}[]} dearer
+ * @property {{polyline: string, factor: number}[]} parts And how much dearer each is.
  */
 
 const REACH_METERS = 250;
@@ -113,14 +113,12 @@ function avoidedRoadAt(point, roads) {
   return {
     spot,
     label: first?.label ?? "",
+    isDated: Boolean(first && isDated(first)),
     wayIds: new Set(dear.map(({ way }) => way.id)),
-    polylines: dear.map(({ way }) => encodePolyline(way.line)),
-    dearer: dear.flatMap((part) =>
-      [part.way.line, part.way.line.toReversed()].map((line) => ({
-        line,
-        factor: factorOf(part),
-      })),
-    ),
+    parts: dear.map((part) => ({
+      polyline: encodePolyline(part.way.line),
+      factor: factorOf(part),
+    })),
   };
 }
 

@@ -7,6 +7,7 @@ import { armsAt, bearingFrom, isSameNode, turnBetween } from "./junctions.js";
 const STRAIGHT_DEGREES = 20;
 const TURN_DEGREES = 45;
 const SHARP_DEGREES = 135;
+const BACK_DEGREES = 172;
 /** Another arm that turns no more than this beyond ours could be taken for it. */
 const DOUBT_DEGREES = 20;
 /** Turns this close together are one, as across a dual carriageway. */
@@ -42,6 +43,9 @@ const headingInto = (line, index) => bearingFrom(line, index, -1) + 180;
 
 const angleThrough = (line, first, last) =>
   turnBetween(headingInto(line, first), bearingFrom(line, last, 1));
+
+const turnsBack = (line, index) =>
+  Math.abs(angleThrough(line, index, index)) > BACK_DEGREES;
 
 /** Whether a junction needs a cue, and the `side` to keep to (-1 or 1) where it is a fork. */
 function judge(line, index, before, after, others) {
@@ -101,7 +105,7 @@ function* eventsOf(line, steps) {
       circle = { ...at, turn: "roundabout", exit: 1 };
     else if (isFerry(after)) {
       if (!isFerry(before)) yield { ...at, turn: "ferry" };
-    } else if (isSameNode(line[index - 1], line[index + 1]))
+    } else if (before.id === after.id && turnsBack(line, index))
       yield { ...at, turn: "uTurn" };
     else if (others.length > 0) {
       const { isNeeded, side } = judge(line, index, before, after, others);

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import HttpError from "../../utils/HttpError.js";
 
 // Engine calls run on libuv's pool of four threads and can't be canceled. One
@@ -48,11 +49,11 @@ export default function createEngineQueue() {
   async function run({ work, resolve, reject }, account) {
     running++;
     account.running++;
-    await (async () => work())().then(resolve, reject);
+    // Work that never reaches the engine would otherwise starve the event loop.
+    await nextTurn().then(work).then(resolve, reject);
     running--;
     account.running--;
-    // Not at once: work that never reaches the engine would starve the event loop.
-    setImmediate(startNext);
+    startNext();
   }
 
   return function turnsOf({ accountId, signal } = {}) {

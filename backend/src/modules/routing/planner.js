@@ -1,13 +1,8 @@
-import {
-  MESSAGES,
-  hopOptionsOf,
-  isSamePlace,
-  metersBetween,
-  nearestOnLine,
-} from "#rules";
+import { MESSAGES, hopOptionsOf, isSamePlace, metersBetween } from "#rules";
 import HttpError from "../../utils/HttpError.js";
 import assemble from "./assembly.js";
 import createAvoidedRoads from "./avoidedRoads.js";
+import { indexOfSpot } from "./dearerLines.js";
 import createEngineQueue from "./engineQueue.js";
 import withoutRetracing from "./retracing.js";
 import createSegments from "./segments.js";
@@ -70,10 +65,10 @@ async function closeGaps(hops, between) {
   }
 }
 
-const passes = ({ segment: { line, ways }, from, to }, { spot, wayIds }) =>
-  to > from &&
-  ways.some(({ way }) => wayIds.has(way.id)) &&
-  nearestOnLine(spot, line.slice(from, to + 1)).offMeters < GAP_METERS;
+function passes({ segment, from, to }, road) {
+  const index = indexOfSpot(segment, road);
+  return index >= from && index < to;
+}
 
 /**
  * Returns `plannerFor(caller)`, which turns points into a line on the region's
@@ -88,7 +83,13 @@ export function createPlanners(region) {
   return function plannerFor(caller) {
     const inTurn = turnsOf(caller);
     const snap = (point) => snapInTurn(point, inTurn);
-    const avoidedRoadsOf = (spots = []) => avoidInTurn(spots, inTurn);
+    // Every hop of a plan asks after the same list.
+    const avoidedByList = new WeakMap();
+    function avoidedRoadsOf(spots = []) {
+      if (!avoidedByList.has(spots))
+        avoidedByList.set(spots, avoidInTurn(spots, inTurn));
+      return avoidedByList.get(spots);
+    }
     const { segmentBetween, lineBetween } = segmentsFor(inTurn, avoidedRoadsOf);
     const between = ({ from, to, options, keepOff }) =>
       segmentBetween(from, to, options, keepOff);
@@ -134,7 +135,7 @@ export function createPlanners(region) {
         segments: pieces.map(({ segment }) => segment),
         avoided: avoided.map((road) => ({
           road: road.label,
-          polylines: road.polylines,
+          polylines: road.parts.map(({ polyline }) => polyline),
           isRidden: pieces.some((piece) => passes(piece, road)),
         })),
       };

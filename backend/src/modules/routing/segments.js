@@ -1,15 +1,13 @@
 import { distancesAlong } from "#rules";
-import { hasFlag } from "../../region/roadTable.js";
 import { digestOf } from "../../utils/ids.js";
-import { costingsOf, factorFor, graphNameOf } from "./costing.js";
+import { costingsOf, graphNameOf } from "./costing.js";
+import { linesAvoiding, linesOfSegment, usesRoad } from "./dearerLines.js";
 import describe, { onGrid } from "./describe.js";
 import createKeptResults from "./keptResults.js";
 import { edgesUnder } from "./matching.js";
 
 /** About 70 bytes each. */
 const KEPT_POINTS = 120_000;
-/** Dearer still, and a route would dodge a high street through the estates beside it. */
-const MOST_TOWN_FACTOR = 2;
 
 const locationOf = ({ lat, lng, heading }) => ({ lat, lng, heading });
 
@@ -20,24 +18,6 @@ const sizeOf = (segment) =>
       2 * segment.ways.length +
       segment.seconds.length / 8
     : 5;
-
-/** A segment's roads, both ways, as lines that cost more. */
-function dearerLinesOf({ line, ways }, factor) {
-  const runs = [];
-  for (const { way, from, to } of ways) {
-    const own = hasFlag(way, "inTown")
-      ? Math.min(factor, MOST_TOWN_FACTOR)
-      : factor;
-    if (runs.at(-1)?.factor === own) runs.at(-1).to = to;
-    else runs.push({ from, to, factor: own });
-  }
-  return runs.flatMap(({ from, to, factor }) => {
-    const part = line.slice(from, to + 1);
-    return part.length > 1
-      ? [part, part.toReversed()].map((each) => ({ line: each, factor }))
-      : [];
-  });
-}
 
 /**
  * Returns `segmentsFor(inTurn, avoidedRoadsOf)`, which finds roads for one caller.
@@ -56,13 +36,8 @@ export default function createSegments({ graphs, roads }) {
     return null;
   }
 
-  async function find(from, to, options, avoided, { segments, factor }) {
-    const path = await pathBetween(from, to, options, [
-      ...avoided
-        .flatMap((road) => road.dearer)
-        .map((each) => ({ ...each, factor: factorFor(options, each.factor) })),
-      ...segments.flatMap((segment) => dearerLinesOf(segment, factor)),
-    ]);
+  async function find(from, to, options, dearer) {
+    const path = await pathBetween(from, to, options, dearer);
     if (!path) return null;
     const edges =
       (await graphs[graphNameOf(options)].edgesOf(path)) ??
@@ -84,27 +59,27 @@ export default function createSegments({ graphs, roads }) {
       options,
       keepOff = { segments: [] },
     ) {
-      const avoiding = (avoided) => {
-        const key = JSON.stringify([
-          [from, to].map(locationOf),
-          [options.style, options.avoid, keepOff.factor],
-          avoided.map(({ spot }) => spot),
-          keepOff.segments.map(({ line, encodedTail }) => [
-            line[0],
-            encodedTail,
+      const { segments, factor } = keepOff;
+      const key = JSON.stringify([
+        [from, to].map(locationOf),
+        [options.style, options.avoid, factor],
+        segments.map(({ line, encodedTail }) => [line[0], encodedTail]),
+      ]);
+      const keptAs = (fullKey, linesOf) =>
+        kept(digestOf(fullKey), inTurn, () =>
+          find(from, to, options, [
+            ...linesOf(),
+            ...segments.flatMap((segment) => linesOfSegment(segment, factor)),
           ]),
-        ]);
-        return kept(digestOf(key), inTurn, () =>
-          find(from, to, options, avoided, keepOff),
         );
-      };
       // An avoided road changes nothing for a segment that would not have used it.
-      const usual = await avoiding([]);
+      const usual = await keptAs(key, () => []);
       const avoided = await avoidedRoadsOf(options.avoidRoads);
-      const isOnOne = avoided.some(({ wayIds }) =>
-        usual?.ways.some(({ way }) => wayIds.has(way.id)),
+      if (!usual || !avoided.some((road) => usesRoad(usual, road)))
+        return usual;
+      return keptAs(key + JSON.stringify(avoided.map(({ spot }) => spot)), () =>
+        linesAvoiding(avoided, usual, options),
       );
-      return isOnOne ? avoiding(avoided) : usual;
     }
 
     /** Only the `{line, along}` of that segment, which is quicker, and is not kept. */

@@ -1,0 +1,114 @@
+import { decodePolyline, encodePolyline } from "#rules";
+import { importMadeUp, km } from "./support/madeUpRegion.js";
+import serveRegion from "./support/regionServer.js";
+import { makeTempDir, removeDir } from "./support/testServer.js";
+
+const main = (ref) => ({ highway: "primary", ref });
+const lane = (name) => ({ highway: "unclassified", name });
+const MOTORWAY = { highway: "motorway", ref: "M1" };
+const RING = { highway: "primary", junction: "roundabout" };
+
+// Each junction is at [1, y], on a row of its own.
+const ways = [
+  // A crossroads.
+  [main("A1"), [0, 0], [1, 0], [2, 0]],
+  [main("A2"), [1, -1], [1, 0], [1, 1]],
+  // A main road that bends where a lane goes straight on.
+  [main("A3"), [0, 5], [1, 5], [1, 6]],
+  [lane("Mill Lane"), [1, 5], [2, 5]],
+  // A fork.
+  [main("A4"), [0, 10], [1, 10]],
+  [main("A5"), [1, 10], [2, 10.2]],
+  [main("A6"), [1, 10], [2, 9.8]],
+  // A roundabout, ridden anticlockwise.
+  [RING, [0.97, 15], [1, 14.97], [1.03, 15], [1, 15.03], [0.97, 15]],
+  [main("A7"), [0, 15], [0.97, 15]],
+  [main("A8"), [1, 14.97], [1, 14]],
+  [main("A7"), [1.03, 15], [2, 15]],
+  [main("A9"), [1, 15.03], [1, 16]],
+  // A motorway's exit, and a ferry beyond.
+  [MOTORWAY, [0, 20], [1, 20], [3, 20]],
+  [{ highway: "motorway_link", oneway: "yes" }, [1, 20], [1.5, 19.9]],
+  [main("A10"), [1.5, 19.9], [2, 19.8]],
+  [{ route: "ferry", name: "Isle Ferry" }, [2, 19.8], [4, 18]],
+  [lane("Quay Road"), [4, 18], [5, 18]],
+  // A lane that changes its name at a drive, and passes under a road.
+  [lane("Old Road"), [0, 25], [1, 25]],
+  [lane("New Road"), [1, 25], [1.5, 25.2], [2.5, 25.2]],
+  [{ highway: "service" }, [1, 25], [1.1, 25]],
+  [main("A11"), [2, 24], [2, 26]],
+];
+const nodes = [
+  [{ place: "hamlet", name: "Four Ways" }, [1.05, 0.05]],
+  [{ place: "village", name: "Northby" }, [1, 1.2]],
+];
+
+describe("roads and turns, read off a stored line", () => {
+  let dataDir;
+  const stage = serveRegion(async () =>
+    importMadeUp((dataDir = await makeTempDir()), { ways, nodes }),
+  );
+  afterAll(() => removeDir(dataDir));
+
+  const routing = () => stage.server.services.routing;
+  const routeBy = (...spots) =>
+    routing().route({ points: spots.map((spot) => km(...spot)) });
+
+  test.each([
+    ["straight over a crossroads", [], [0, 0], [2, 0]],
+    ["turning at it", ["right A2"], [0, 0], [1, -1]],
+    ["a main road's bend", [], [0, 5], [1, 6]],
+    ["leaving it straight on", ["straight Mill Lane"], [0, 5], [2, 5]],
+    ["a fork's left", ["slightLeft A5"], [0, 10], [2, 10.2]],
+    ["its right", ["slightRight A6"], [0, 10], [2, 9.8]],
+    ["a roundabout's first exit", ["roundabout 1 A8"], [0, 15], [1, 14]],
+    ["its third", ["roundabout 3 A9"], [0, 15], [1, 16]],
+    ["staying on a motorway", [], [0, 20], [3, 20]],
+    ["leaving it", ["slightRight A10", "ferry Isle Ferry"], [0, 20], [5, 18]],
+    ["a new name, a drive and a bridge", [], [0, 25], [2.5, 25.2]],
+    ["turning round at a stop", ["uTurn A1"], [0, 0], [0.5, 0], [0.1, 0]],
+  ])("%s: %j", async (_, expected, ...spots) => {
+    const { cues } = await routing().withDirections(await routeBy(...spots));
+    expect(
+      cues.map(({ turn, exit, road }) =>
+        [turn, exit, road].filter(Boolean).join(" "),
+      ),
+    ).toEqual(expected);
+  });
+
+  test("a cue says where it is, and where the road leads", async () => {
+    const route = await routeBy([0, 0], [1, 1]);
+    expect((await routing().withDirections(route)).cues).toEqual([
+      {
+        atMeters: expect.closeTo(1000, -1),
+        ...decodePolyline(route.polyline)[1],
+        turn: "left",
+        road: "A2",
+        place: "Four Ways",
+        toward: "Northby",
+      },
+    ]);
+  });
+
+  test("a route stored with no roads gets those of a new one, and nothing else changes", async () => {
+    const route = await routeBy([0, 0], [1, 1], [2, 0]);
+    const legs = route.legs.map((leg) => ({ ...leg, roads: [] }));
+    expect(await routing().withDirections({ ...route, legs })).toEqual({
+      ...route,
+      cues: expect.any(Array),
+    });
+    expect(route.legs.map(({ roads }) => roads)).toEqual([
+      ["A1", "A2"],
+      ["A2", "A1"],
+    ]);
+  });
+
+  test("a line that today's rules forbid is still read, and one off the roads is not", async () => {
+    const route = await routeBy([0, 20], [2, 19.8]);
+    const along = (line) =>
+      routing().withDirections({ ...route, polyline: encodePolyline(line) });
+    const wrongWay = decodePolyline(route.polyline).toReversed();
+    expect(await along(wrongWay)).toMatchObject({ cues: expect.any(Array) });
+    expect(await along([km(0, 30), km(2, 30)])).toBeNull();
+  });
+});

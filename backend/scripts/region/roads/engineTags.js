@@ -68,7 +68,7 @@ export function engineTagsOf(road, tags, { pace, twistyCost, drivingSide }) {
     ...shared,
     ...own,
     // The engine knows no fords, but takes a price for entering an alley.
-    ...(road.ford && { highway: "service", service: "alley" }),
+    ...(road.ford && { highway: "service", service: "alley", surface: "sand" }),
     "maxspeed:practical": String(
       isShunned
         ? SLOWEST

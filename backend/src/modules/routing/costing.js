@@ -10,21 +10,26 @@ const fordPrice = (seconds) => ({
   country_crossing_cost: seconds,
 });
 
-/** What the importer's tags for each graph rely on. Prices are in the graph's own seconds. */
-const GRAPH_COSTS = {
-  direct: () => fordPrice(900),
-  // A straight kilometre is about 1,750, and a metre of a service road is three of it.
-  twisty: ({ lowland }) => ({
-    ...fordPrice(25_000),
+/** The engine takes no greater price. */
+const MOST_SECONDS = 43_200;
+
+function twistyCostsOf({ lowland }) {
+  // In the lowlands the engine's own view of bends is used too, which makes a straight road up to 7 times dearer.
+  const straightKm = 1750 * (1 + 6 * lowland ** 2);
+  return {
+    use_curvature: (1 + lowland) / 2,
     use_highways: 0,
-    use_ferry: 0.25,
     service_factor: 17,
-    gate_penalty: 1750,
     maneuver_penalty: 50,
-    // The engine's own view of bends, between junctions. At 0.5 it has none.
-    use_curvature: 0.5 + lowland / 2,
-  }),
-};
+    gate_penalty: straightKm,
+    use_ferry: 0.25 * (1 - lowland),
+    ferry_cost: straightKm,
+    ...fordPrice(Math.min(MOST_SECONDS, 15 * straightKm)),
+  };
+}
+
+/** What the importer's tags for each graph rely on. Prices are in the graph's own seconds. */
+const GRAPH_COSTS = { direct: () => fordPrice(900), twisty: twistyCostsOf };
 
 export const graphNameOf = ({ style }) =>
   style === "twisty" ? "twisty" : "direct";

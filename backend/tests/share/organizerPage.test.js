@@ -134,6 +134,13 @@ it("lists its own coming rides in order, each until it would have ended", async 
   expect(await text()).not.toMatch(/First run|Foggy run/);
 });
 
+it("says how many rides it has no room for, and feeds them all", async () => {
+  const { text, events, post } = await setUp();
+  for (let day = 1; day <= 47; day++) await post(`Run of day ${day}.`, day);
+  expect(await text()).toMatch(/Run of day 45\.(?!.*Run of day).*And 2 more/);
+  expect(await events()).toHaveLength(47);
+});
+
 it("keeps any title as text, on the page and in a feed with no rides", async () => {
   const { retitle, html, feed } = await setUp();
   await retitle(AWKWARD);

@@ -16,8 +16,8 @@ import { livePage, part } from "./layout.js";
 import { previewTags } from "./previewTags.js";
 import scanCard from "./scanCard.js";
 
-// Two rides a week for as far ahead as one can be posted, and some to spare.
-const MOST_LISTED = 60;
+// As many as keep the page within 70 KB when every text is at its longest.
+const MOST_LISTED = 45;
 
 /** The gravest of its news. The ride's own page has the rest. */
 function alertText(view, reader) {

@@ -220,7 +220,7 @@ const REAL_SEARCHES = {
   ],
   andorra: [["El Pas de la Casa", "Pas de la Casa", "Village"]],
   harrisburg: [
-    ["3401 Paxton St, Harrisburg, PA 17111", "Paxton Street", "Street"],
+    ["3401 Paxton St, Harrisburg, PA 17111", "Paxton Street", "Paxtang"],
   ],
   "faroe-islands": [
     ["niels finsens gota 12", "12 Niels Finsens gøta", "Address · Tórshavn"],

@@ -1,3 +1,5 @@
+import { PURPOSE_OF_KIND } from "#rules";
+
 /** How far from its centre, in metres, a settlement lends its name to a place. */
 export const SETTLEMENT_REACH = {
   city: 7000,
@@ -17,7 +19,7 @@ const kind = (label, importance, rest) => ({
 
 /**
  * Each kind of place: its label and its head start in a search. `words` ask for
- * it, and those `beside` may go with them. `purpose` is why a group would stop there.
+ * it, and those `beside` may go with them.
  */
 export const KINDS = {
   city: kind("City", 36),
@@ -29,37 +31,31 @@ export const KINDS = {
   pass: kind("Pass", 17, {
     words: "pass passes",
     beside: "mountain",
-    purpose: "view",
   }),
   postcode: kind("Postal code", 14),
   fuel: kind("Fuel", 12, {
     words: "fuel petrol gas filling",
     beside: "station stations",
-    purpose: "fuel",
   }),
   cafe: kind("Café", 12, {
     words: "cafe cafes coffee",
     beside: "shop",
-    purpose: "food",
   }),
   viewpoint: kind("Viewpoint", 12, {
     words: "viewpoint viewpoints view",
-    purpose: "view",
   }),
   ferry: kind("Ferry terminal", 11, { words: "ferry terminal" }),
-  sight: kind("Sight", 10, { purpose: "view" }),
+  sight: kind("Sight", 10),
   locality: kind("Locality", 9),
   street: kind("Street", 8),
   food: kind("Food and drink", 8, {
     words: "food restaurant restaurants",
-    purpose: "food",
   }),
-  pub: kind("Pub", 8, { words: "food pub pubs", purpose: "food" }),
+  pub: kind("Pub", 8, { words: "food pub pubs" }),
   lodging: kind("Place to stay", 7, { words: "hotel hotels lodging" }),
   parking: kind("Parking", 6, {
     words: "parking",
     beside: "car park lot",
-    purpose: "meet",
   }),
   shop: kind("Shop", 6, { words: "shop" }),
   place: kind("Place", 5),
@@ -95,7 +91,8 @@ export const isSettlement = (name) => Object.hasOwn(SETTLEMENT_REACH, name);
 
 /** @returns {Place} */
 export function placeOfRow({ name, lat, lng, kind: kindName, address }) {
-  const { label, purpose } = KINDS[kindName];
+  const { label } = KINDS[kindName];
+  const purpose = PURPOSE_OF_KIND[kindName];
   const detail = address ? `${label} · ${address}` : label;
   // A village's neighbour tells it from a namesake in a list, and is no part of its address.
   const own = kindName === "village" ? "" : address;

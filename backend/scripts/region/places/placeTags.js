@@ -55,7 +55,7 @@ const UNNAMED = { fuel: "Fuel station", viewpoint: "Viewpoint", cafe: "Café" };
 
 function kindOf(tags) {
   if (isSettlement(tags.place)) return tags.place;
-  const hasFlights = tags.iata || /international/.test(tags["aerodrome:type"]);
+  const hasFlights = tags.iata || /airport/i.test(tags.name);
   if (tags.aeroway === "aerodrome" && hasFlights) return "airport";
   return KIND_TAGS.find(
     ([, key, values]) => tags[key] && values.test(tags[key]),

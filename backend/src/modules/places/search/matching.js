@@ -8,6 +8,8 @@ const MOST_SEEDS = 4;
 const hitsOf = (rows, terms, near) =>
   rows.map((row) => hitOf(row, terms, near)).filter(Boolean);
 
+export const hasWhole = (hits) => hits.some((hit) => hit.whole);
+
 /** The places that have every word, light ones aside. With a `mark`, only those that hold it. */
 export function matchEveryWord(index, typed, near, mark) {
   function hitsFor(forgiven) {
@@ -20,20 +22,25 @@ export function matchEveryWord(index, typed, near, mark) {
     );
     if (forgiven && terms.every((term) => term.corrections.length === 0))
       return [];
+    function hitsWith(some) {
+      const ids = index.idsWith(some, near, mark);
+      if (!mark && !forgiven) ids.push(...index.idsNamed(keyOf(some)));
+      const hits = hitsOf(index.rowsOf(ids), terms, near);
+      return hits.filter((hit) => hit.missing === 0);
+    }
+    const hits = hitsWith(terms);
     const needed = terms.filter((term) => !term.light);
-    const readings = [terms];
-    if (needed.length > 0 && needed.length < terms.length)
-      readings.push(needed);
-    const ids = readings.flatMap((some) => [
-      ...index.idsWith(some, near, mark),
-      ...(mark || forgiven ? [] : index.idsNamed(keyOf(some))),
-    ]);
-    return hitsOf(index.rowsOf(ids), terms, near).filter(
-      (hit) => hit.missing === 0,
+    const isSpelt = hits.some(
+      (hit) => hit.whole && hit.named.length === terms.length,
     );
+    return isSpelt || needed.length === 0 || needed.length === terms.length
+      ? hits
+      : [...hits, ...hitsWith(needed)];
   }
   const exact = hitsFor(false);
-  if (exact.length >= RESULTS) return ranked(exact);
+  // One word may be a slip for a better-known place, but several that spell a whole name are not.
+  if (exact.length >= RESULTS || (typed.length > 1 && hasWhole(exact)))
+    return ranked(exact);
   const isNew = (hit) => !exact.some(({ row }) => row.id === hit.row.id);
   return ranked([...exact, ...hitsFor(true).filter(isNew)]);
 }
@@ -78,6 +85,17 @@ function areaAmong(index, terms) {
   return areas.find(({ row }) => row.kind === "postcode") ?? areas[0];
 }
 
+/** Few maps have every house. The one nearest in number says which part of a long street is meant. */
+function neighbourOf(index, street, terms) {
+  const number = terms.find(({ word, later }) => !later && parseInt(word));
+  if (street?.kind !== "street" || !number) return null;
+  const apart = ({ name }) => Math.abs(parseInt(name) - parseInt(number.word));
+  return index
+    .housesOn(street)
+    .filter((house) => parseInt(house.name))
+    .sort((a, b) => apart(a) - apart(b))[0];
+}
+
 /**
  * The places that have some of the words, for a search with more in it than the
  * map knows. One is offered only if the words clearly name it.
@@ -101,7 +119,12 @@ export function matchSomeWords(index, typed, bias) {
     terms.filter((term) => !term.light),
     near,
   );
-  return hitsOf(index.rowsOf(ids), terms, near).filter(
-    (hit) => hit.whole || hit.missing === 0 || hit.telling > 1,
-  );
+  const rows = index.rowsOf(ids);
+  const hitsNear = (point) =>
+    ranked(hitsOf(rows, terms, point)).filter(
+      (hit) => hit.whole || hit.missing === 0 || hit.telling > 1,
+    );
+  const hits = hitsNear(near);
+  const neighbour = neighbourOf(index, hits[0]?.row, terms);
+  return neighbour ? hitsNear(neighbour) : hits;
 }

@@ -4,6 +4,7 @@ import Vocabulary, { INDEXED_PREFIX } from "./Vocabulary.js";
 import { synonymsOf } from "./words.js";
 
 const CANDIDATES = 10;
+const MOST_HOUSES = 500;
 
 /**
  * A typed word, with the words of the index that it may stand for.
@@ -15,12 +16,7 @@ const CANDIDATES = 10;
 const anyOf = (words, extra = []) =>
   `(${[...words.map((word) => `"${word}"`), ...extra].join(" OR ")})`;
 
-/** Every term, and at least one of them in the place's own name or kind. */
-function matchOf(terms) {
-  const each = terms.map((term) => term.match);
-  const own = `own: (${each.join(" OR ")})`;
-  return each.length > 1 ? `${each.join(" AND ")} AND ${own}` : own;
-}
+const NO_WORD = anyOf([]);
 
 /** Looks words up in the region's text index. */
 export default function openPlaceIndex(db) {
@@ -40,6 +36,10 @@ export default function openPlaceIndex(db) {
     `SELECT id, name, kind, address, lat, lng, names, typeWords, context FROM places
      WHERE id IN (SELECT value FROM json_each(?))`,
   );
+  const houses = db.prepare(
+    `SELECT name, lat, lng FROM place_words CROSS JOIN places ON id = place_words.rowid
+     WHERE place_words MATCH ? AND kind = 'address' LIMIT ${MOST_HOUSES}`,
+  );
   const anyIn = db.prepare(
     `SELECT 1 FROM place_words CROSS JOIN places ON id = place_words.rowid
      WHERE place_words MATCH ? AND lng >= ? AND lat >= ? AND lng <= ? AND lat <= ?`,
@@ -53,16 +53,23 @@ export default function openPlaceIndex(db) {
     const corrections = forgiven ? vocabulary.correctionsOf(word) : [];
     const indexed = open && word.length <= INDEXED_PREFIX;
     const completions = open && !indexed ? vocabulary.completionsOf(word) : [];
-    const match = anyOf(
-      [...synonyms, ...corrections, ...completions],
-      [indexed ? `"${word}"*` : `"${word}"`],
-    );
+    const known = [word, ...synonyms].filter((each) => vocabulary.has(each));
+    const words = [...known, ...corrections, ...completions];
+    const match = anyOf(words, indexed ? [`"${word}"*`] : []);
     return { word, light, later, open, synonyms, corrections, match };
   }
 
   /** The best-known places that have every term (and `mark`), and the nearest. */
   function idsWith(terms, near, mark) {
-    const match = matchOf(terms) + (mark ? ` AND "${mark}"` : "");
+    const each = terms.map((term) => term.match);
+    if (each.includes(NO_WORD)) return [];
+    const marks = mark ? [`"${mark}"`] : [];
+    const few =
+      each.length > 1 && matching.all([...each, ...marks].join(" AND "));
+    if (few && few.length < CANDIDATES) return few;
+    // Among many, those that only stand in the town or on the street must not crowd out the rest.
+    const own = `own: (${each.join(" OR ")})`;
+    const match = [...(few ? each : []), own, ...marks].join(" AND ");
     const ids = matching.all(match);
     if (near && ids.length === CANDIDATES) {
       for (const cells of cellWordsAround(near)) {
@@ -78,6 +85,14 @@ export default function openPlaceIndex(db) {
     vocabulary,
     termOf,
     idsWith,
+    /** The addresses that have a street's name, in its part of the region. */
+    housesOn(street) {
+      const words = street.names.split("|")[0].split(" ");
+      const own = words.map((word) => anyOf([word, ...synonymsOf(word)]));
+      return houses.all(
+        `own: (${own.join(" AND ")}) AND ${anyOf(cellWordsAround(street)[0])}`,
+      );
+    },
     hasAnyIn: (point, meters) =>
       Boolean(
         anyIn.get(

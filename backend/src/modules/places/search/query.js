@@ -1,5 +1,5 @@
 import { foldWords } from "../../../region/folding.js";
-import { isLight, isStreetWord, synonymsOf } from "./words.js";
+import { isLight, isStreetWord, isTelling, synonymsOf } from "./words.js";
 
 const MOST_WORDS = 16;
 const SHORTEST_PIECE = 3;
@@ -53,6 +53,8 @@ export function typedOf(text, regionWords) {
       some.length < words.length &&
       words.slice(-some.length).join() === some.join(),
   );
+  // "North Street" has no word to spare.
+  const canSpare = words.slice(0, naming).some(isTelling);
   return words.map((word, i) => {
     const isEnding = i >= words.length - (ending?.length ?? 0);
     // The letters of "FO-100" are its country's.
@@ -60,7 +62,10 @@ export function typedOf(text, regionWords) {
       /^[a-z]{1,2}$/.test(word) && /^\d{3,5}$/.test(words[i + 1]);
     return {
       word,
-      light: isEnding || isCountry || (isLight(word) && i < words.length - 1),
+      light:
+        isEnding ||
+        isCountry ||
+        (canSpare && isLight(word) && i < words.length - 1),
       later: isEnding || i >= naming,
     };
   });

@@ -34,7 +34,7 @@ function likeness(term, word) {
 
 const isAmong = (term, words) => words.some((word) => likeness(term, word));
 
-/** How the terms fit one name: its `points`, the terms `used`, and whether it is `named` beyond doubt. */
+/** How the terms fit one name: its `points`, the terms `used`, and whether it was typed `whole`. */
 function nameFit(terms, name, key) {
   const words = name.split(" ");
   const joined = words.join("");

@@ -5,11 +5,14 @@ import { placeOfRow } from "../../../region/placeKinds.js";
 import { addressText, tidyName } from "../../../region/placeNames.js";
 import { roundedOf } from "../../../utils/positions.js";
 import createJunctions, { streetPairsIn } from "./junctions.js";
-import { RESULTS, matchEveryWord, matchSomeWords } from "./matching.js";
+import {
+  RESULTS,
+  hasWhole,
+  matchEveryWord,
+  matchSomeWords,
+} from "./matching.js";
 import { respaced, typedOf } from "./query.js";
 import { ranked } from "./ranking.js";
-
-const hasWhole = (hits) => hits.some((hit) => hit.whole);
 
 /** Returns `search(text, near)`: the places that some words name, the likeliest first. */
 export default function createSearch(db, index, { regionName, settlements }) {

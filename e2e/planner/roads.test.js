@@ -86,7 +86,8 @@ needs("browser", "shared")("choosing roads and stops by touch", () => {
     await marker(page, "Destination").tap();
     await field(page, "Name").tap();
     await page.keyboard.press("End");
-    for (let left = "Peel".length; left > 0; left--) await page.keyboard.press("Backspace");
+    for (let left = "Peel".length; left > 0; left--)
+      await page.keyboard.press("Backspace");
     await tap(page, "Done");
     await marker(page, "Destination: Peel").waitFor();
 

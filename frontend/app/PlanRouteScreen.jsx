@@ -42,7 +42,7 @@ export default function PlanRouteScreen({ navigation }) {
   });
   if (!plan.isRestored) return <Loading />;
 
-  const parts = { editor, plan, actions, isWide, hasMouse };
+  const parts = { editor, plan, actions, hasMouse };
   const box = (
     <FromToBox
       {...parts}

@@ -6,6 +6,7 @@ import { colors, radius, space, type } from "@/constants/theme";
 /** One of a list to choose from, with the `color` of any line that it has. `onPoint` hears a mouse come and go. */
 export default function ChoiceRow({
   title,
+  aside,
   detail,
   color,
   isTaken,
@@ -25,7 +26,10 @@ export default function ChoiceRow({
     >
       {color && <View style={[styles.swatch, { backgroundColor: color }]} />}
       <View style={styles.words}>
-        <Text style={type.strong}>{title}</Text>
+        <View style={styles.titles}>
+          <Text style={styles.title}>{title}</Text>
+          {aside ? <Text style={type.detail}>{aside}</Text> : null}
+        </View>
         {detail ? (
           <Text numberOfLines={2} style={type.detail}>
             {detail}
@@ -53,5 +57,12 @@ const styles = StyleSheet.create({
   },
   taken: { backgroundColor: colors.tint },
   swatch: { width: 5, alignSelf: "stretch", borderRadius: radius.round },
+  titles: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: space.sm,
+  },
+  title: { ...type.strong, flexShrink: 1 },
   words: { flex: 1 },
 });

@@ -4,6 +4,11 @@ import { colors, radius, shadow, space, type } from "@/constants/theme";
 import PlaceField from "./PlaceField";
 import SearchResults from "./SearchResults";
 
+function headingOf({ plan, tool, search }) {
+  if (search && tool?.name === "loops") return "Where does the loop start?";
+  return plan.draft.original ? "Edit ride" : "Plan ride";
+}
+
 /** The search box: a card over a phone's map, and the head of a wide window's panel. */
 export default function FromToBox({
   editor,
@@ -35,7 +40,7 @@ export default function FromToBox({
         numberOfLines={1}
         style={[styles.heading, isWide && type.heading, styles.ink]}
       >
-        {plan.draft.original ? "Edit ride" : "Plan ride"}
+        {headingOf(editor)}
       </Text>
       <View style={styles.box}>
         <IconButton

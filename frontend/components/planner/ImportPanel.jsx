@@ -86,7 +86,11 @@ export default function ImportPanel({ gpx, subtitle, onShow, onClose }) {
       </Panel>
     );
   }
-  const mayPass = error.offline || error.timedOut || error.status >= 429;
+  const mayPass =
+    error.offline ||
+    error.timedOut ||
+    error.status === 401 ||
+    error.status >= 429;
   return (
     <Panel
       title="Couldn't import that file"

@@ -1,10 +1,11 @@
 import { View } from "react-native";
+import { curvinessOf } from "#rules";
 import Banner from "@/components/shared/Banner";
 import Awaited from "./Awaited";
 import ChoiceRow from "./ChoiceRow";
 import Panel from "./Panel";
 import StyleSegments from "./StyleSegments";
-import { curvinessText, dotted, lengthText } from "./routeWords";
+import { dotted, lengthText } from "./routeWords";
 import { wayText } from "./wayWords";
 
 const LIST_HEIGHT = 168;
@@ -45,7 +46,10 @@ export default function LegPanel({
             <ChoiceRow
               key={index}
               title={wayText(way, ways[0])}
-              detail={dotted(lengthText(way.leg), curvinessText(way.leg))}
+              detail={dotted(
+                lengthText(way.leg),
+                curvinessOf(way.leg.bendShare).label,
+              )}
               color={colors[index]}
               isTaken={way === taken}
               onPoint={(isOver) => onPoint(isOver ? index : undefined)}

@@ -38,9 +38,9 @@ const nearestOf = (steps, value) =>
     Math.abs(step - value) < Math.abs(best - value) ? step : best,
   );
 
-/** How long a loop should be, and which way it should lie. */
-export default function LoopWish({ wish, onChange }) {
-  const [isUnfolded, setUnfolded] = useState(false);
+/** How long a loop should be, and which way it should lie. The rarer choices fold away unless it `hasRoom`. */
+export default function LoopWish({ wish, hasRoom, onChange }) {
+  const [isUnfolded, setUnfolded] = useState(hasRoom);
   const { minutes, distanceMeters, heading } = wish;
   const measure = minutes ? "minutes" : "distanceMeters";
   const direction = HEADINGS.find(({ value }) => value === heading);

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from "react-native";
+import { Text, View } from "react-native";
 import { UNREACHABLE, formatDistance, formatDuration } from "#rules";
 import Banner from "@/components/shared/Banner";
 import Button from "@/components/shared/Button";
@@ -17,7 +17,6 @@ const titleOf = (loop) =>
   dotted(
     formatDuration(loop.durationSeconds),
     formatDistance(loop.distanceMeters, READER),
-    curvinessText(loop),
   );
 
 /** A start with no road is told why, and not that "these points" have no route. */
@@ -34,6 +33,7 @@ export default function LoopsPanel({
   suggested,
   colors,
   canAdd,
+  hasRoom,
   onPoint,
   onTake,
   onShowPlace,
@@ -47,7 +47,11 @@ export default function LoopsPanel({
       subtitle={`From ${startName}`}
       onClose={onClose}
     >
-      <LoopWish wish={suggested.wish} onChange={suggested.setWish} />
+      <LoopWish
+        wish={suggested.wish}
+        hasRoom={hasRoom}
+        onChange={suggested.setWish}
+      />
       <Awaited
         error={explained(error)}
         isLoading={!loops}
@@ -62,6 +66,7 @@ export default function LoopsPanel({
             <ChoiceRow
               key={index}
               title={titleOf(loop)}
+              aside={curvinessText(loop)}
               detail={loop.via.join(", ")}
               color={colors[index]}
               isTaken={loop === taken}
@@ -72,7 +77,7 @@ export default function LoopsPanel({
           ))}
         </View>
       )}
-      {offers.length > 0 && <Text style={styles.heading}>On this loop</Text>}
+      {offers.length > 0 && <Text style={type.label}>On this loop</Text>}
       {offers.map((place) => (
         <PlaceRow
           key={place.id}
@@ -95,5 +100,3 @@ export default function LoopsPanel({
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ heading: type.label });

@@ -57,13 +57,8 @@ function toolsOf({ rows, style, isReady }, actions, isWide) {
 }
 
 /** The foot of step 1: the figures beside Next, a warning or a tip, and the tools. */
-export default function PlanSummary({
-  plan,
-  actions,
-  isWide,
-  hasMouse,
-  onNext,
-}) {
+export default function PlanSummary({ editor, actions, hasMouse, onNext }) {
+  const { plan, isWide } = editor;
   const { route, status, points, isReady } = plan;
   return (
     <>
@@ -74,7 +69,7 @@ export default function PlanSummary({
           onNext={onNext}
           onRetry={actions.retry}
           onSignIn={actions.signIn}
-          onSuggest={actions.openLoops}
+          onSuggest={editor.tool?.name !== "loops" && actions.openLoops}
         />
         {route && (isReady || status === "loading") && (
           <RouteNote

@@ -1,8 +1,9 @@
 import { StyleSheet, Text, View } from "react-native";
+import { formatDistance, formatDuration } from "#rules";
 import Button from "@/components/shared/Button";
+import { READER } from "@/config/reader";
 import { colors, space, type } from "@/constants/theme";
 import CurvinessMeter from "./CurvinessMeter";
-import { lengthText } from "./routeWords";
 
 function wordsOf({ status, points, error, fault }, hasMouse) {
   const how = `Search, or ${hasMouse ? "click" : "hold"} the map`;
@@ -46,7 +47,12 @@ export default function RouteStatus({
       >
         {route && (isReady || isLoading) ? (
           <View style={isLoading && styles.stale}>
-            <Text style={styles.figures}>{lengthText(route)}</Text>
+            <Text style={styles.figures}>
+              {formatDistance(route.distanceMeters, READER)} ·{" "}
+              <Text style={styles.unbroken}>
+                {formatDuration(route.durationSeconds)}
+              </Text>
+            </Text>
             <CurvinessMeter route={route} />
           </View>
         ) : (
@@ -60,7 +66,7 @@ export default function RouteStatus({
       </View>
       {status === "guest" ? (
         <Button label="Sign in" onPress={onSignIn} />
-      ) : lacksDestination ? (
+      ) : lacksDestination && onSuggest ? (
         <Button
           label="Suggest a loop"
           compact
@@ -93,6 +99,7 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   figures: { ...type.title, fontWeight: "700", color: colors.slate },
+  unbroken: { whiteSpace: "nowrap" },
   stale: { opacity: 0.45 },
   failure: { ...type.label, color: colors.dangerText },
   suggest: { maxWidth: "50%" },

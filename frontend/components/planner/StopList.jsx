@@ -35,7 +35,11 @@ export default function StopList({ plan, actions, children }) {
           />
         )}
         <StopRow
-          row={row}
+          row={
+            plan.isLoop && row.role === "finish"
+              ? { ...row, name: `Back to ${row.name}` }
+              : row
+          }
           isOpen={point.id === openId}
           grip={at >= 0 ? <StopGrip /> : <View style={styles.noGrip} />}
           onToggle={() => setOpenId(point.id === openId ? null : point.id)}

@@ -87,6 +87,7 @@ const LoopsTool = ({ editor, actions, choices, onClose }) =>
       suggested={editor.loops}
       colors={choiceColorsOf(choices)}
       canAdd={editor.plan.isReady}
+      hasRoom={editor.isWide}
       onPoint={editor.show}
       onTake={actions.takeLoop}
       onShowPlace={({ id }) => editor.show(id)}

@@ -6,9 +6,7 @@ const PLAN = "plan";
 const AROUND_METERS = 9000;
 const CLOSE_METERS = 600;
 
-function planFrame({ drawing, choices }, region) {
-  const { bounds, markers, line } = drawing;
-  if (choices.length > 0) return boundsOf(choices.flatMap((way) => way.line));
+function planFrame({ bounds, markers, line }, region) {
   if (markers.length === 1 && line.length === 0) {
     return boundsAround(markers[0], AROUND_METERS);
   }
@@ -22,7 +20,8 @@ function planFrame({ drawing, choices }, region) {
 export default function useCamera(region) {
   const [target, setTarget] = useState(PLAN);
   return {
-    frameOf: (shown) => (target === PLAN ? planFrame(shown, region) : target),
+    frameOf: (drawing, choicesBounds) =>
+      target === PLAN ? (choicesBounds ?? planFrame(drawing, region)) : target,
     release: () => setTarget(null),
     showPlan: () => setTarget(PLAN),
     showAround: (position) => setTarget(boundsAround(position, AROUND_METERS)),

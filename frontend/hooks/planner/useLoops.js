@@ -27,12 +27,13 @@ export default function useLoops({ draft, points }, isOpen) {
     isOpen,
     delayMs: STEPPING_MS,
   });
-  const taken = value?.loops.find((loop) => isTaken(loop, points));
+  const loops = body ? value?.loops : undefined;
+  const taken = loops?.find((loop) => isTaken(loop, points));
 
   return {
     ...answer,
     wish,
-    loops: value?.loops,
+    loops,
     note: value?.note,
     taken,
     offers: (taken?.offers ?? []).map((place) => ({

@@ -15,9 +15,10 @@ export default function useMapTouches(editor, actions) {
 
   const shape = (from, to) => editPoints(addShapingPoint, from, road, to);
 
+  // A stray tap must not close a list of choices. Loops that wait for their start take it.
   function handlePress(position, { place, isMouse }) {
-    if (spot && !place) editor.closeSpot();
-    else if (isChoosing && !search) editor.closeSpot();
+    if (isChoosing && search) editor.fill("from", placeAt(position, place));
+    else if (isChoosing || (spot && !place)) editor.closeSpot();
     else if (!isWide && (tool || search)) editor.close();
     else if (place || isMouse || isWide) {
       editor.openSpot(placeAt(position, place));
@@ -57,8 +58,8 @@ export default function useMapTouches(editor, actions) {
       else editor.openSpot({ lat, lng, avoided });
     },
     onChoicePress(id) {
-      if (tool.name === "loops") actions.takeLoop(loops.loops[id]);
-      else actions.takeWay(ways.ways[id]);
+      if (tool.name === "leg") actions.takeWay(ways.ways[id]);
+      else if (loops.isCurrent) actions.takeLoop(loops.loops[id]);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { PALETTE, decodePolyline, formatDuration } from "#rules";
+import { PALETTE, boundsOf, decodePolyline, formatDuration } from "#rules";
 import { placeIconOf } from "@/components/planner/placeIcons";
 import { cautionsOf } from "@/components/planner/routeWords";
 import { extraTimeText } from "@/components/planner/wayWords";
@@ -32,18 +32,27 @@ function useDrawing({ plan, spot, loops }) {
   }, [drawing, start, lat, lng]);
 }
 
+/**
+ * The loops or ways on offer, and their `bounds`. Loops overlap so much that once
+ * one is taken, another is drawn only while a mouse is over its row.
+ */
 function useChoices({ loops, ways }, pointedAt) {
   const offered = ways.ways ?? loops.loops;
   const taken = ways.taken ?? loops.taken;
+  const showsAll = !loops.taken;
   const lines = useMemo(
-    () => offered?.map((each) => decodePolyline((each.leg ?? each).polyline)),
+    () =>
+      (offered ?? []).map((each) =>
+        decodePolyline((each.leg ?? each).polyline),
+      ),
     [offered],
   );
   return useMemo(
-    () =>
-      (offered ?? []).map((each, id) => ({
+    () => ({
+      bounds: lines.length > 0 ? boundsOf(lines.flat()) : null,
+      choices: (offered ?? []).map((each, id) => ({
         id,
-        line: lines[id],
+        line: showsAll || (id === pointedAt && each !== taken) ? lines[id] : [],
         label:
           each.leg && id > 0
             ? extraTimeText(each, offered[0])
@@ -51,7 +60,8 @@ function useChoices({ loops, ways }, pointedAt) {
         present: each === taken,
         selected: id === pointedAt,
       })),
-    [offered, lines, taken, pointedAt],
+    }),
+    [offered, lines, taken, showsAll, pointedAt],
   );
 }
 
@@ -100,7 +110,7 @@ const avoidedId = (index) => `avoided ${index}`;
 export default function useMapView(editor) {
   const { plan, tool, spot, search, camera, isWide } = editor;
   const drawing = useDrawing(editor);
-  const choices = useChoices(editor, tool?.shown);
+  const { choices, bounds } = useChoices(editor, tool?.shown);
   const avoided = plan.draft.plan.avoidRoads.map((position, index) => ({
     ...position,
     id: avoidedId(index),
@@ -132,6 +142,6 @@ export default function useMapView(editor) {
       tapped[0]?.id ?? (spot ? avoidedId(spot.avoided) : tool?.shown),
     selectedIndex: spot?.hasHandle ? HANDLE_INDEX : tool?.marker?.index,
     dimmed: !plan.isReady,
-    frame: search && !isWide ? null : camera.frameOf({ drawing, choices }),
+    frame: search && !isWide ? null : camera.frameOf(drawing, bounds),
   };
 }

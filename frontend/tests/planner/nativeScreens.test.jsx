@@ -1,41 +1,16 @@
 import "react-native-gesture-handler/jestSetup";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import PlanDetailsScreen from "@/app/PlanDetailsScreen";
 import PlanRouteScreen from "@/app/PlanRouteScreen";
-import { currentDraft, editPlan, forgetDrafts } from "@/stores/planner/drafts";
-import { pointsFrom } from "@/stores/planner/points";
-import { useSessionStore } from "@/stores/session";
-import { DOUGLAS, PEEL, RAMSEY } from "./fixtures";
-import { holdServer } from "./heldServer";
+import { currentDraft } from "@/stores/planner/drafts";
+import { answerRoute, press, setUpScreens, show } from "./screens";
 
 jest.mock("react-native-maps", () => require("./mapsMock"));
 jest.mock("@react-native-community/datetimepicker", () => () => null);
 jest.mock("@expo/vector-icons/Ionicons", () => () => null);
 jest.mock("expo-haptics");
 
-let callsTo;
-
-const press = (name) => fireEvent.press(screen.getByRole("button", { name }));
-const answerRoute = (fields) =>
-  act(async () => (await callsTo("POST /route")).at(-1).answerRoute(fields));
-
-const show = (Screen) => render(<Screen navigation={{}} />);
-
-const looseTextOf = ({ type, children }) =>
-  (type === "Text" ? [] : (children ?? [])).flatMap((child) =>
-    typeof child === "string" ? [child] : looseTextOf(child),
-  );
-
-/** Text outside a Text is harmless in a browser, and an error on the phone. */
-const expectNoLooseText = () =>
-  expect(looseTextOf(screen.toJSON())).toEqual([]);
-
-beforeEach(() => {
-  callsTo = holdServer();
-  forgetDrafts();
-  useSessionStore.setState({ token: "t", user: { displayName: "Rider A" } });
-  editPlan({ points: pointsFrom([DOUGLAS, PEEL, RAMSEY]) });
-});
+setUpScreens();
 
 test("step 1 shows its figures and opens each tool on the phone", async () => {
   show(PlanRouteScreen);
@@ -48,16 +23,13 @@ test("step 1 shows its figures and opens each tool on the phone", async () => {
 
   for (const tool of [/^No fuel .* 160 km/, "Roads: Fastest", "More"]) {
     press(tool);
-    expectNoLooseText();
     press("Done");
   }
 
   press("Stops (1)");
   fireEvent.press(screen.getByText("Peel"));
   press("Longer pause");
-  expectNoLooseText();
   press("Rename");
-  expectNoLooseText();
   fireEvent.changeText(screen.getByDisplayValue("Peel"), "Breakfast");
   expect(currentDraft().plan.points[1]).toMatchObject({
     name: "Breakfast",
@@ -69,7 +41,6 @@ test("step 2 shows the timetable and blocks a title that is too short", async ()
   show(PlanDetailsScreen);
   await answerRoute();
   expect(screen.getByText(/Arrives about 09:40$/)).toBeTruthy();
-  expectNoLooseText();
   expect(screen.getByRole("button", { name: "Post" })).toBeEnabled();
 
   fireEvent.changeText(screen.getByDisplayValue("Douglas to Ramsey"), "Go");

@@ -81,17 +81,24 @@ needs("browser", "shared")("planning at a desk", () => {
     await gone(marker(page, "Avoided road"));
 
     // Click for a stop. In its name, Delete is the field's own key.
-    await marker(page, "Start").hover();
+    await marker(page, "Start").hover(); // Waits for the double-tap shield to drop.
     await clickAt(KIRK_MICHAEL);
     await inCallout("Add stop").click();
     await marker(page, /^Stop 1: .*Kirk Michael$/).click();
-    await field(page, "Name").fill("Tea!");
+    await field(page, "Name").click();
+    await keyboard.press("Control+a");
+    await keyboard.type("Tea!");
     await keyboard.press("Backspace");
     await keyboard.press("Escape");
     await dragFrom(KIRK_MICHAEL, BALLAUGH);
     await marker(page, "Stop 1: Tea").waitFor();
 
-    // A right click drops a pin at once.
+    // A held button or a right click drops a pin at once.
+    await moveTo(KIRK_MICHAEL);
+    await mouse.down();
+    await marker(page, /Kirk Michael$/).waitFor();
+    await mouse.up();
+    await keyboard.press("Control+z");
     await clickAt(LAXEY, { button: "right" });
     await marker(page, /Laxey$/).waitFor();
     await routeShown(page);

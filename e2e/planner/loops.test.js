@@ -22,7 +22,11 @@ needs("browser")("suggested loops", () => {
     await tap(page, "Suggest a loop");
     await field(page, "From").and(page.locator(":focus")).waitFor();
     await page.keyboard.type("Sampleton");
-    await tap(page, /^Sampleton Town/);
+    await page
+      .getByRole("group", { name: "Suggestions" })
+      .getByRole("button")
+      .first()
+      .tap();
 
     const { loops } = await (await suggested).json();
     const rows = page

@@ -7,6 +7,13 @@ import { HANDLE_INDEX } from "./useMapView";
 const placeAt = (position, place) =>
   place ? { ...place, purpose: PURPOSE_OF_KIND[place.kind] } : position;
 
+/** "EVF" or "Car park" tells nobody where to be, so such a pin waits for a fuller name. */
+function pinAt(position, place) {
+  const pin = placeAt(position, place);
+  const isVague = ["fuel", "food", "meet"].includes(pin.purpose);
+  return isVague ? { ...pin, name: undefined } : pin;
+}
+
 /** What a finger or a mouse on step 1's map does, as the canvas's handlers. */
 export default function useMapTouches(editor, actions) {
   const { plan, camera, tool, spot, search, isWide, loops, ways } = editor;
@@ -17,7 +24,7 @@ export default function useMapTouches(editor, actions) {
 
   // A stray tap must not close a list of choices. Loops that wait for their start take it.
   function handlePress(position, { place, isMouse }) {
-    if (isChoosing && search) editor.fill("from", placeAt(position, place));
+    if (isChoosing && search) editor.fill("from", pinAt(position, place));
     else if (isChoosing || (spot && !place)) editor.closeSpot();
     else if (!isWide && (tool || search)) editor.close();
     else if (place || isMouse || isWide) {
@@ -44,7 +51,7 @@ export default function useMapTouches(editor, actions) {
     onLinePress: handleLinePress,
     onLineDrag: road ? shape : undefined,
     onLongPress: (position, { place }) =>
-      editor.fill(search?.field, placeAt(position, place)),
+      editor.fill(search?.field, pinAt(position, place)),
     onMarkerPress(index) {
       if (index === HANDLE_INDEX) return;
       editor.openTool({ name: "point", id: points[index].id });

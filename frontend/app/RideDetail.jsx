@@ -123,6 +123,11 @@ export default function RideDetail(props) {
       <SavedBanner
         online={online}
         error={status.error}
+        note={
+          online || ride.changes
+            ? null
+            : "Any notes or messages will show when you reconnect"
+        }
         onRetry={status.refresh}
       />
       {organizing && offerUpdate ? (

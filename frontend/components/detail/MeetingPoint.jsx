@@ -50,8 +50,8 @@ export default function MeetingPoint({ ride, progress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, paddingTop: space.xs, padding: space.md },
+  card: { gap: 0, paddingVertical: space.xs, paddingHorizontal: space.md },
   map: { ...type.label, color: colors.deep, textDecorationLine: "underline" },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  button: { flexGrow: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
+  button: { flexGrow: 1, marginBottom: space.sm },
 });

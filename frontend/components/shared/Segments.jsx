@@ -33,7 +33,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: size.touch,
     justifyContent: "center",
     paddingHorizontal: space.xs,

@@ -9,19 +9,13 @@ import path from "node:path";
 import { pipeline } from "node:stream";
 import readSettings from "../backend/scripts/readSettings.js";
 import { listen } from "../backend/src/lib/httpServer.js";
+import freePort from "../backend/tests/support/freePort.js";
 import expo from "../frontend/scripts/expo.js";
 import { ROOT } from "./hashFiles.js";
 
 // The app's page, and what Metro gives it: scripts, assets and its sockets.
 const IS_METROS =
   /^\/(app\/|assets[/?]|_expo\/|hot|message|symbolicate)|^[^?]*\.(bundle|map)(\?|$)/;
-
-async function freePort() {
-  const probe = await listen({ host: "127.0.0.1", port: 0 });
-  const { port } = probe.address();
-  await once(probe.close(), "close");
-  return port;
-}
 
 const config = readSettings();
 const front = await listen(config);

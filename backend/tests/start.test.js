@@ -49,6 +49,7 @@ describe("the start command", () => {
     });
     expect(await command.stop()).toMatchObject({
       code: 0,
+      stderr: "",
       stdout: expect.stringMatching(
         /Base map 100%[^]*made-up sample[^]*To sign in/,
       ),

@@ -1,21 +1,13 @@
 import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { chown } from "node:fs/promises";
-import { createServer } from "node:net";
 import pg from "pg";
+import freePort from "./freePort.js";
 import { findProgram, needs } from "./needs.js";
 import { makeTempDir, removeDir } from "./testServer.js";
 import { waitFor } from "./waitFor.js";
 
 const NOBODY = 65534;
-
-async function freePort() {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address();
-  await once(server.close(), "close");
-  return port;
-}
 
 /** A throwaway PostgreSQL on loopback, which can be stopped and started again. */
 export async function startPostgres() {

@@ -7,7 +7,11 @@ import { markingFaults, rethrowAsFault } from "./faults.js";
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, "rides.sqlite");
 
+// In kilobytes for each connection. The system's own cache holds the rest.
+const CACHE_SIZE = "cache_size = -4000";
+
 const PRAGMAS = [
+  CACHE_SIZE,
   "journal_mode = WAL",
   // A commit reaches the disk before it is acknowledged.
   "synchronous = FULL",
@@ -45,6 +49,7 @@ class SqliteClient extends markingFaults(KnexClient) {
     if (!this.reader) {
       const { filename } = this.connectionSettings;
       this.reader = new Database(filename, { readonly: true });
+      this.reader.pragma(CACHE_SIZE);
     }
     const statement = this.reader.prepare(sql);
     return async (bindings) => {

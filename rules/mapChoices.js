@@ -17,7 +17,7 @@ const COLORS = ["#7c3aed", "#0f766e", "#9a5b13", "#475569"];
 const WIDTH = 4;
 const SELECTED_WIDTH = 6;
 /** Where choices share a road, each shows as this much edge under the one above. */
-const SHARED_EDGE = 4;
+const SHARED_EDGE = 3;
 const CASING = 3;
 
 /** Each choice's colour, for its line and for its row in a list. It goes by the place in the list. */

@@ -27,7 +27,7 @@ export default function MapCallout({ callout, view, insets }) {
   const [size, setSize] = useState(null);
   const spot = toPixel(view, callout);
   const room = boxInside(view, {
-    top: insets.top + space.sm,
+    top: insets.top + insets.topButtons + space.sm,
     bottom: insets.bottom + insets.buttons + space.lg,
     left: insets.left + space.sm,
     right: insets.right + space.sm,

@@ -18,15 +18,24 @@ const BUTTONS_WIDTH = 3 * size.touch + space.sm;
 
 const zoomLiftOf = ({ buttons }) => buttons && buttons + space.lg;
 
-/** What this and the planner's buttons cover, in the two lower corners of the open map. */
+/** What this and the planner's buttons cover, in the corners of the open map. */
 export function cornersOf({ region, insets, controls, interactive }) {
   const lift = zoomLiftOf(insets);
   const notes = [true, region?.sample, controls, interactive].filter(Boolean);
   const zoomHeight = controls ? lift + 2 * size.touch + space.sm : 0;
   return [
-    { side: "left", width: NOTES_WIDTH, height: notes.length * NOTE_HEIGHT },
-    { side: "right", width: BUTTONS_WIDTH, height: lift },
-    { side: "right", width: size.touch + space.sm, height: zoomHeight },
+    {
+      at: "bottom left",
+      width: NOTES_WIDTH,
+      height: notes.length * NOTE_HEIGHT,
+    },
+    { at: "bottom right", width: BUTTONS_WIDTH, height: lift },
+    {
+      at: "bottom right",
+      width: size.touch + space.sm,
+      height: zoomHeight,
+    },
+    { at: "top right", width: BUTTONS_WIDTH, height: insets.topButtons },
   ];
 }
 

@@ -65,7 +65,7 @@ export default function RouteCanvas(given) {
   );
   useEffect(() => map?.on("moveend", () => handleMoved()).unsubscribe, [map]);
 
-  const { buttons, ...sides } = insets;
+  const { buttons, topButtons, ...sides } = insets;
   return (
     <View
       style={[styles.canvas, props.style]}

@@ -34,7 +34,7 @@ export function framePadding(size, { insets, controls, choices }) {
     SIDE_MARGIN,
     ...pills.map(({ radius, stretch }) => radius + stretch + PILL_MARGIN),
   );
-  const down = fit(open.bottom - open.top, MARGIN, foot);
+  const down = fit(open.bottom - open.top, insets.topButtons + MARGIN, foot);
   const across = fit(
     open.right - open.left,
     side,

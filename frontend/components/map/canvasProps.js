@@ -33,9 +33,9 @@
 
 /**
  * How much of each side something covers. `buttons` is the height of any that
- * float at the right, above the bottom.
+ * float at the right above the bottom, and `topButtons` of any below the top.
  *
- * @typedef {{top?: number, bottom?: number, left?: number, right?: number, buttons?: number}} Insets
+ * @typedef {{top?: number, bottom?: number, left?: number, right?: number, buttons?: number, topButtons?: number}} Insets
  */
 
 /**
@@ -51,22 +51,15 @@
  */
 
 const NONE = [];
+const INSETS = ["top", "bottom", "left", "right", "buttons", "topButtons"];
 
 /** @param {CanvasProps} props */
-export function withDefaults(props) {
-  const { spots, choices, insets } = props;
-  const {
-    top = 0,
-    bottom = 0,
-    left = 0,
-    right = 0,
-    buttons = 0,
-  } = insets ?? {};
-  return {
-    ...props,
-    interactive: props.interactive ?? false,
-    spots: spots ?? NONE,
-    choices: choices ?? NONE,
-    insets: { top, bottom, left, right, buttons },
-  };
-}
+export const withDefaults = (props) => ({
+  ...props,
+  interactive: props.interactive ?? false,
+  spots: props.spots ?? NONE,
+  choices: props.choices ?? NONE,
+  insets: Object.fromEntries(
+    INSETS.map((name) => [name, props.insets?.[name] ?? 0]),
+  ),
+});

@@ -81,20 +81,21 @@ export default class BendyRoads {
   #draw(spool, { worth, isMain, minZoom }, line) {
     const road = this.#roads.get(worth);
     const parts = partsOf(line, road.speed);
+    const meters = sumOf(parts, "meters");
+    // A few corners round a green are no match for a kilometre of them.
+    const weight = Math.min(1, meters / PART_METERS);
     const stretches = [];
     parts.forEach((part, i) => {
       // A part counts twice and its neighbours once, so that a road reads in stretches.
       const near = [part, ...parts.slice(Math.max(0, i - 1), i + 2)];
-      const twistiness = twistinessOf(
-        road,
-        sumOf(near, "bent") / sumOf(near, "meters"),
-      );
+      const bendShare = sumOf(near, "bent") / sumOf(near, "meters");
+      const twistiness = twistinessOf(road, bendShare * weight);
       const grade = GRADES.filter((least) => twistiness >= least).length;
       const last = stretches.at(-1);
       if (last?.grade === grade) last.shape.push(...part.shape.slice(1));
       else stretches.push({ grade, shape: part.shape });
     });
-    const isSpeck = sumOf(parts, "meters") < SPECK.meters;
+    const isSpeck = meters < SPECK.meters;
     const first = Math.max(
       minZoom,
       isSpeck ? SPECK.untilZoom : FIRST_ZOOM.primary,

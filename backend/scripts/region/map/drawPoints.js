@@ -11,7 +11,8 @@ import { project } from "./shapes.js";
 
 /** Until `allFrom`, one of each class shows in a square of so many `pixels`. */
 const ROOM = {
-  village: { pixels: 90, allFrom: 9 },
+  town: { pixels: 56, allFrom: 9 },
+  village: { pixels: 72, allFrom: 10 },
   pass: { pixels: 32 },
   peak: { pixels: 200 },
   fuel: { pixels: 80 },
@@ -53,12 +54,18 @@ export function drawTowns(spool, settlements) {
   spoolThinned(spool, "towns", towns);
 }
 
-/** Each is a `landmarkOf` with its `point`. A pass that `isOffRoad` shows only close up. */
+/**
+ * Each is a `landmarkOf` with its `point`. A pass that `isOffRoad`, and a peak of
+ * no known height, show only close up.
+ */
 export function drawLandmarks(spool, landmarks) {
   const points = landmarks.map(
     ({ class: kind, name, label, height, point, isOffRoad }) => ({
       point,
-      minZoom: isOffRoad ? MAX_TILE_ZOOM : FIRST_ZOOM[kind],
+      minZoom:
+        isOffRoad || (kind === "peak" && !height)
+          ? MAX_TILE_ZOOM
+          : FIRST_ZOOM[kind],
       tags: {
         class: kind,
         name,

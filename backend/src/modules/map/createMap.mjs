@@ -2,8 +2,8 @@
 // served beside MapLibre, and makes the images that the style names.
 
 const PIXEL_RATIO = 3;
-/** Labels are kept from the edge by a row of unseen posts, too close for one to pass between. */
-const POST = 24;
+/** Labels are kept from the edges by unseen posts, too close for one to pass between. */
+const POST = { size: 8, spacing: 20 };
 
 const onServer = (path) => new URL(path, import.meta.url).href;
 
@@ -36,38 +36,40 @@ function addImage(map, icons, name) {
   map.addImage(name, new ImageData(width, height));
 }
 
-/** The pixels of posts just outside a box's sides, or just inside them. */
-function postsAround({ left, top, right, bottom }, outward) {
-  const by = (outward * POST) / 2;
-  const posts = [];
-  for (let x = left - by; x < right + by; x += POST)
-    posts.push([x, top - by], [x, bottom + by]);
-  for (let y = top - by; y < bottom + by; y += POST)
-    posts.push([left - by, y], [right + by, y]);
-  return posts;
+/** The pixels of the posts that fill a box. */
+function postsIn([left, top, right, bottom]) {
+  const [columns, rows] = [right - left, bottom - top].map((length) =>
+    Math.max(0, Math.ceil(length / POST.spacing)),
+  );
+  return Array.from({ length: columns * rows }, (_, i) => [
+    left + (((i % columns) + 0.5) * (right - left)) / columns,
+    top + ((Math.floor(i / columns) + 0.5) * (bottom - top)) / rows,
+  ]);
 }
 
 /** Keeps labels from being cut by the map's edge, or by what lies over it. */
 function fence(map, { insets, corners }) {
-  const { clientWidth, clientHeight } = map.getContainer();
-  const { left, top } = insets;
-  const right = clientWidth - insets.right;
-  const bottom = clientHeight - insets.bottom;
-  const cornerBoxOf = ({ side, width, height }) => ({
-    left: side === "left" ? left : right - width,
-    right: side === "left" ? left + width : right,
-    top: bottom - height,
-    bottom,
-  });
+  const { clientWidth: width, clientHeight: height } = map.getContainer();
+  const [left, top] = [insets.left, insets.top];
+  const [right, bottom] = [width - insets.right, height - insets.bottom];
+  function cornerBoxOf(corner) {
+    const x = corner.at.endsWith("left") ? left : right - corner.width;
+    const y = corner.at.startsWith("top") ? top : bottom - corner.height;
+    return [x, y, x + corner.width, y + corner.height];
+  }
+  // Each side takes in the edge itself. A post beyond it might lie in a tile that is not drawn.
   const coordinates = [
-    ...postsAround({ left, top, right, bottom }, 1),
-    ...corners
-      .filter(({ height }) => height > 0)
-      .flatMap((corner) => postsAround(cornerBoxOf(corner), -1)),
-  ].map((pixel) => map.unproject(pixel).toArray());
+    [0, 0, width, top + 1],
+    [0, bottom - 1, width, height],
+    [0, top, left + 1, bottom],
+    [right - 1, top, width, bottom],
+    ...corners.map(cornerBoxOf),
+  ]
+    .flatMap(postsIn)
+    .map((pixel) => map.unproject(pixel).toArray());
   map.getSource("fence")?.setData({
     type: "Feature",
-    properties: { room: `room ${POST} ${POST}` },
+    properties: { room: `room ${POST.size} ${POST.size}` },
     geometry: { type: "MultiPoint", coordinates },
   });
 }
@@ -75,7 +77,8 @@ function fence(map, { insets, corners }) {
 /**
  * A map that stays north up and flat, from MapLibre and the options of its
  * `Map`, with our style among them. `cover({insets, corners})` says what lies
- * over it: the pixels of each side, and `{side, width, height}` at the lower corners.
+ * over it: the pixels of each side, and `{at, width, height}` for a corner such as
+ * "top right".
  */
 export default function createMap(library, options) {
   library.setWorkerUrl(onServer("maplibre-gl-worker.mjs"));

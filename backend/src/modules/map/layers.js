@@ -56,12 +56,12 @@ const ROAD_ZOOMS = [6, 9, 11, 13, 18];
 const ROADS = [
   ["service",   "#ffffff", "#c6c8cb", [0, 0, 0, 0.6, 7],        [0, 0, 0, 1.5, 9]],
   ["street",    "#ffffff", "#c2c5ca", [0, 0, 0.4, 1.6, 13],     [0, 0, 1.2, 2.8, 15]],
-  ["minor",     "#ffffff", "#aeb0b2", [0, 0, 0.7, 2.2, 14],     [0, 0.6, 1.8, 3.6, 16]],
-  ["tertiary",  "#ffffff", "#a7a9ac", [0, 0, 1.6, 3.2, 16],     [0.2, 0.9, 2.9, 4.6, 18]],
-  ["secondary", "#fffce8", "#b0ac98", [0, 0.6, 2, 3.8, 18],     [0.4, 1.6, 3.3, 5.2, 20]],
-  ["primary",   "#fef3c4", "#b9ad84", [0.2, 1.2, 2.6, 4.4, 20], [0.9, 2.2, 3.9, 5.8, 22]],
-  ["trunk",     "#fce9a6", "#b8a468", [0.6, 1.7, 3, 4.8, 21],   [1.4, 2.8, 4.3, 6.2, 23]],
-  ["motorway",  "#d9d3c4", "#9d9580", [0.9, 2, 3.3, 5, 22],     [1.8, 3.1, 4.6, 6.4, 24]],
+  ["minor",     "#ffffff", "#a3a5a8", [0, 0, 0.7, 2.2, 14],     [0, 0.7, 1.8, 3.5, 16]],
+  ["tertiary",  "#ffffff", "#96999e", [0, 0, 1.5, 3.2, 16],     [0.3, 1, 2.8, 4.5, 18]],
+  ["secondary", "#fffbe0", "#9d977d", [0, 0.6, 2, 3.8, 18],     [0.5, 1.8, 3.3, 5.2, 20]],
+  ["primary",   "#fdefb4", "#a8975f", [0.3, 1.4, 2.7, 4.4, 20], [1.3, 2.6, 4, 5.8, 22]],
+  ["trunk",     "#fbe397", "#a78e48", [0.7, 1.8, 3.1, 4.8, 21], [1.7, 3, 4.4, 6.2, 23]],
+  ["motorway",  "#d5cebd", "#8d846c", [1, 2.1, 3.3, 5, 22],     [2, 3.3, 4.6, 6.4, 24]],
 ];
 
 const stopsOf = (widths) => ROAD_ZOOMS.map((zoom, i) => [zoom, widths[i]]);
@@ -167,8 +167,8 @@ export const BASE_LAYERS = [
   ...ROADS.map(([name, color, , widths]) =>
     roadLayer(name, name, color, widths),
   ),
-  ...bendLayers(false, [0.5, 0.9, 1.6, 2.2, 4]),
-  ...bendLayers(true, [0.9, 1.8, 2.7, 3.6, 6]),
+  ...bendLayers(false, [0.5, 1.2, 1.8, 2.4, 4]),
+  ...bendLayers(true, [1, 2, 2.8, 3.6, 6]),
   {
     id: "road-numbers",
     type: "label",

@@ -97,7 +97,7 @@ const DRAWERS = {
     paint: {
       "text-color": layer.color,
       "text-halo-color": "#ffffff",
-      "text-halo-width": 1.4,
+      "text-halo-width": 1.8,
     },
   }),
 };

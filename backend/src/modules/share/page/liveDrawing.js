@@ -10,7 +10,7 @@ import {
 import { routeOf } from "../pictures/subjects.js";
 
 /** Markers are placed for each of these zooms, and hold until the next. */
-const ZOOMS = Array.from({ length: 29 }, (_, i) => 4 + i / 2);
+const ZOOMS = Array.from({ length: 43 }, (_, i) => 4 + i / 3);
 
 function placingAt(markers, zoom) {
   const view = {

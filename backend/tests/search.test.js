@@ -69,6 +69,7 @@ describe("searching as people type and paste", () => {
     ["41 West Birch Avenue, Oakby, MN 55012, United States", [1.5, 0.02]],
     ["41 West Birch Avenue Oakby MN 55012-1234", [1.5, 0.02]],
     ["Not On The Map Ltd, 41 West Birch Avenue, Oakby", [1.5, 0.02]],
+    ["45 West Birch Avenue", [1.5, 0]],
     ["Färberstr. 9b", [2.02, 0.5]],
     ["Faerber Straße 9 b, Oakby", [2.02, 0.5]],
     ["Bonnerstr. 5", [2.02, -0.5]],
@@ -220,7 +221,11 @@ const REAL_SEARCHES = {
   ],
   andorra: [["El Pas de la Casa", "Pas de la Casa", "Village"]],
   harrisburg: [
-    ["3401 Paxton St, Harrisburg, PA 17111", "Paxton Street", "Paxtang"],
+    [
+      "3401 Paxton St, Harrisburg, PA 17111",
+      "Paxton Street",
+      "Street · Paxtang",
+    ],
   ],
   "faroe-islands": [
     ["niels finsens gota 12", "12 Niels Finsens gøta", "Address · Tórshavn"],

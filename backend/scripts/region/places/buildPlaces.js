@@ -81,7 +81,7 @@ export default async function buildPlaces({ file, dir, found, progress }) {
     ].filter(Boolean);
     if (names.length === 0) continue;
     const { lat, lng } = roundedOf(row);
-    const street = standsOnAStreet(kind) && (row.street || streetAt(row));
+    const street = standsOnAStreet(kind) && (row.street || streetAt(row)?.name);
     const context = [street || "", `${town} ${row.context}`].map(wordsOf);
     insertPlace.run(
       ++id,

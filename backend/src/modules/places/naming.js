@@ -17,7 +17,7 @@ export default function createNaming(db, settlements, landmarks) {
     const point = { lat, lng };
     const [landmark] = landmarks.near(point, NAMING_KINDS, LANDMARK_METERS);
     const town = settlements.around(point);
-    const street = landmark ? null : streetAt(point);
+    const street = landmark ? null : streetAt(point)?.name;
     const name =
       addressText(landmark?.name ?? street, town).replace(/^near /, "Near ") ||
       coordinatesText(point);

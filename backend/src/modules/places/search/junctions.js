@@ -3,7 +3,7 @@ import {
   decodePolyline,
   metersBetween,
   nearestOnLine,
-  resample,
+  pointBetween,
 } from "#rules";
 import { foldWords } from "../../../region/folding.js";
 
@@ -11,10 +11,10 @@ const CONNECTOR = /\s*[&@/]\s*|\s+(?:and|at|x|und|ecke|et)\s+/gi;
 const LEAD_IN = /^(the )?(corner|junction|intersection) of /i;
 const MOST_READINGS = 3;
 const MOST_AREAS = 3;
+const MOST_PIECES = 300;
 const AREA_METERS = 12_000;
-/** Streets are stored to within 8 m, and are compared every 10. */
-const STEP_METERS = 10;
-const MEETS_METERS = 18;
+/** Streets are stored to within 8 m. */
+const MEETS_METERS = 15;
 const SAME_JUNCTION_METERS = 250;
 
 /** Each way to read some text as two streets: "Alder Ave & Quarry Rd". */
@@ -30,17 +30,37 @@ export function streetPairsIn(text) {
 
 const keyOf = (text) => foldWords(text).join("");
 
-function meetingOf(a, b) {
+function areClose(a, b) {
   const margin = MEETS_METERS / 20_000;
-  const isApart =
-    a.west > b.east + margin ||
-    b.west > a.east + margin ||
-    a.south > b.north + margin ||
-    b.south > a.north + margin;
-  if (isApart) return null;
-  const [line, other] = [a, b].map((piece) => decodePolyline(piece.line));
-  const spot = [...resample(line, STEP_METERS), line.at(-1)]
-    .map((point) => nearestOnLine(point, other))
+  return (
+    a.west <= b.east + margin &&
+    b.west <= a.east + margin &&
+    a.south <= b.north + margin &&
+    b.south <= a.north + margin
+  );
+}
+
+const sideOf = (a, b, point) =>
+  (b.lng - a.lng) * (point.lat - a.lat) - (b.lat - a.lat) * (point.lng - a.lng);
+
+/** Where two pieces of street cross, or one ends on the other. */
+function meetingOf(first, second) {
+  const [line, other] = [first, second].map((piece) =>
+    decodePolyline(piece.line),
+  );
+  for (let i = 1; i < line.length; i++) {
+    for (let j = 1; j < other.length; j++) {
+      const [a, b, c, d] = [line[i - 1], line[i], other[j - 1], other[j]];
+      const [from, to] = [sideOf(c, d, a), sideOf(c, d, b)];
+      if (from * to < 0 && sideOf(a, b, c) * sideOf(a, b, d) < 0)
+        return { ...pointBetween(a, b, from / (from - to)), offMeters: 0 };
+    }
+  }
+  const spot = [0, -1]
+    .flatMap((end) => [
+      nearestOnLine(line.at(end), other),
+      nearestOnLine(other.at(end), line),
+    ])
     .reduce((best, each) => (each.offMeters < best.offMeters ? each : best));
   return spot.offMeters <= MEETS_METERS ? spot : null;
 }
@@ -53,7 +73,7 @@ export default function createJunctions(db) {
   const piecesIn = db.prepare(
     `SELECT * FROM streets WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?
      AND (name IN (SELECT value FROM json_each(?))
-       OR instr(';' || lower(replace(ref, ' ', '')) || ';', ?))`,
+       OR instr(';' || lower(replace(ref, ' ', '')) || ';', ?)) LIMIT ${MOST_PIECES}`,
   );
 
   /** A numbered road goes by many names, and is called by its number if that was typed. */
@@ -81,7 +101,7 @@ export default function createJunctions(db) {
       const others = piecesOf(second, bounds);
       for (const a of others.length > 0 ? piecesOf(first, bounds) : []) {
         for (const b of others) {
-          const spot = a.name !== b.name && meetingOf(a, b);
+          const spot = a.name !== b.name && areClose(a, b) && meetingOf(a, b);
           if (spot) found.push({ ...spot, name: `${a.name} & ${b.name}` });
         }
       }

@@ -1,9 +1,12 @@
+import { foldWords } from "../../../region/folding.js";
 import { isSettlement } from "../../../region/placeKinds.js";
+import { roundedOf } from "../../../utils/positions.js";
 import { INDEXED_PREFIX } from "./Vocabulary.js";
 import { hitOf, keyOf, ranked } from "./ranking.js";
 
 export const RESULTS = 8;
 const MOST_SEEDS = 4;
+const NEAR_NUMBERS = 20;
 
 const hitsOf = (rows, terms, near) =>
   rows.map((row) => hitOf(row, terms, near)).filter(Boolean);
@@ -15,8 +18,9 @@ export function matchEveryWord(index, typed, near, mark) {
   function hitsFor(forgiven) {
     const terms = typed.map((each, i) =>
       index.termOf(each, {
-        open:
-          (!mark && i === typed.length - 1) || !index.vocabulary.has(each.word),
+        open: index.vocabulary.has(each.word)
+          ? !mark && i === typed.length - 1
+          : !mark || each.word.length > INDEXED_PREFIX,
         forgiven,
       }),
     );
@@ -85,15 +89,24 @@ function areaAmong(index, terms) {
   return areas.find(({ row }) => row.kind === "postcode") ?? areas[0];
 }
 
-/** Few maps have every house. The one nearest in number says which part of a long street is meant. */
-function neighbourOf(index, street, terms) {
-  const number = terms.find(({ word, later }) => !later && parseInt(word));
-  if (street?.kind !== "street" || !number) return null;
-  const apart = ({ name }) => Math.abs(parseInt(name) - parseInt(number.word));
-  return index
+/** Few maps have every house. One with a near number says which part of its street is meant. */
+function besideNeighbour(index, street, terms) {
+  const typed = terms.find(({ word, later }) => !later && parseInt(word));
+  if (street.kind !== "street" || !typed) return street;
+  const number = parseInt(typed.word);
+  const apart = ({ name }) => Math.abs(parseInt(name) - number);
+  const isTownNamed = foldWords(street.town).some((word) =>
+    terms.some((term) => term.word === word),
+  );
+  const [house] = index
     .housesOn(street)
-    .filter((house) => parseInt(house.name))
-    .sort((a, b) => apart(a) - apart(b))[0];
+    .filter((each) => !isTownNamed || each.town === street.town)
+    .filter((each) => apart(each) <= Math.max(NEAR_NUMBERS, number / 10))
+    .sort((a, b) => apart(a) - apart(b));
+  const spot = house && index.streetAt(house, street.name);
+  return spot
+    ? { ...street, ...roundedOf(spot), address: house.address }
+    : street;
 }
 
 /**
@@ -119,12 +132,9 @@ export function matchSomeWords(index, typed, bias) {
     terms.filter((term) => !term.light),
     near,
   );
-  const rows = index.rowsOf(ids);
-  const hitsNear = (point) =>
-    ranked(hitsOf(rows, terms, point)).filter(
-      (hit) => hit.whole || hit.missing === 0 || hit.telling > 1,
-    );
-  const hits = hitsNear(near);
-  const neighbour = neighbourOf(index, hits[0]?.row, terms);
-  return neighbour ? hitsNear(neighbour) : hits;
+  const hits = ranked(hitsOf(index.rowsOf(ids), terms, near)).filter(
+    (hit) => hit.whole || hit.missing === 0 || hit.telling > 1,
+  );
+  if (hits[0]) hits[0].row = besideNeighbour(index, hits[0].row, terms);
+  return hits;
 }

@@ -1,5 +1,6 @@
 import { boundsAround } from "#rules";
 import { cellWordsAround } from "../../../region/placeCells.js";
+import createStreetFinder from "../../../region/placeStreets.js";
 import Vocabulary, { INDEXED_PREFIX } from "./Vocabulary.js";
 import { synonymsOf } from "./words.js";
 
@@ -33,11 +34,11 @@ export default function openPlaceIndex(db) {
     )
     .pluck();
   const rows = db.prepare(
-    `SELECT id, name, kind, address, lat, lng, names, typeWords, context FROM places
+    `SELECT id, name, kind, town, address, lat, lng, names, typeWords, context FROM places
      WHERE id IN (SELECT value FROM json_each(?))`,
   );
   const houses = db.prepare(
-    `SELECT name, lat, lng FROM place_words CROSS JOIN places ON id = place_words.rowid
+    `SELECT name, town, address, lat, lng FROM place_words CROSS JOIN places ON id = place_words.rowid
      WHERE place_words MATCH ? AND kind = 'address' LIMIT ${MOST_HOUSES}`,
   );
   const anyIn = db.prepare(
@@ -83,6 +84,7 @@ export default function openPlaceIndex(db) {
 
   return {
     vocabulary,
+    streetAt: createStreetFinder(db),
     termOf,
     idsWith,
     /** The addresses that have a street's name, in its part of the region. */

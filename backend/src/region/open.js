@@ -16,6 +16,7 @@ export async function openRegion(dir) {
       new Database(path.join(dir, REGION_FILES[name]), { readonly: true }),
   );
   for (const db of [placesDb, roadsDb]) db.pragma(`mmap_size = ${2 ** 30}`);
+  mapDb.pragma("cache_size = -2000");
   return {
     dir,
     info: readRegionJson(dir, "info"),

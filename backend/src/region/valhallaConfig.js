@@ -2,7 +2,8 @@
 import path from "node:path";
 
 const FAR = 5_000_000;
-export const MOST_REACH = 5000;
+/** Each engine thread keeps 13 KB for each of these, for good. */
+export const MOST_REACH = 200;
 /** The search memory that each engine thread keeps for each graph between calls. */
 const KEPT_LABELS = 20_000;
 
@@ -21,6 +22,9 @@ export const valhallaConfig = (tileDir) => ({
   mjolnir: {
     tile_dir: tileDir,
     tile_extract: tileArchiveOf(tileDir),
+    // The default cache indexes the whole planet, in each thread. A mapped tile counts as 1 KB.
+    use_lru_mem_cache: true,
+    max_cache_size: 8e6,
     id_table_size: 1_000_000,
     hierarchy: true,
     shortcuts: true,

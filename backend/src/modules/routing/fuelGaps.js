@@ -1,15 +1,31 @@
 export const FUEL_RANGE_METERS = 150_000;
 const FUEL_REACH_METERS = 2000;
 
-/** Each run of 150 km or more with no fuel station near the line. */
-export default function fuelGapsOf({ line, along, distanceMeters }, places) {
+const stationsBySegment = new WeakMap();
+
+/** Metres along a segment to each station. An edit looks only along the segments that it changes. */
+function stationsOn(segment, places) {
+  if (!stationsBySegment.has(segment)) {
+    const { line, along } = segment;
+    const found = places.along(line, along, ["fuel"], FUEL_REACH_METERS);
+    stationsBySegment.set(
+      segment,
+      found.map(({ alongMeters }) => alongMeters),
+    );
+  }
+  return stationsBySegment.get(segment);
+}
+
+/** Each run of 150 km or more of a traced plan with no fuel station near the line. */
+export default function fuelGapsOf({ pieces, marks, distanceMeters }, places) {
   if (distanceMeters < FUEL_RANGE_METERS) return [];
-  const stations = places.along(line, along, ["fuel"], FUEL_REACH_METERS);
-  const fills = [
-    0,
-    ...stations.map((station) => station.alongMeters),
-    distanceMeters,
-  ];
+  const stations = pieces.flatMap(({ segment, from, to }, i) =>
+    (to > from ? stationsOn(segment, places) : []).map((meters) => {
+      const into = Math.max(0, Math.round(meters - segment.along[from]));
+      return Math.min(marks[i].meters + into, marks[i + 1].meters);
+    }),
+  );
+  const fills = [0, ...stations, distanceMeters];
   return fills
     .slice(1)
     .map((meters, i) => ({

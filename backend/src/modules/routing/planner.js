@@ -132,6 +132,7 @@ export function createPlanners(region) {
       if (route.distanceMeters < SHORTEST_RIDE_METERS) throw tooShort(points);
       return {
         ...route,
+        pieces,
         segments: pieces.map(({ segment }) => segment),
         avoided: avoided.map((road) => ({
           road: road.label,

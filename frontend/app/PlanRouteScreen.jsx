@@ -73,7 +73,11 @@ export default function PlanRouteScreen({ navigation }) {
         <>
           {canvas({
             controls: true,
-            insets: { top: safe.top + MAP_BUTTONS_HEIGHT, bottom: safe.bottom },
+            insets: {
+              top: safe.top,
+              topButtons: MAP_BUTTONS_HEIGHT,
+              bottom: safe.bottom,
+            },
             callout: spot && {
               lat: spot.lat,
               lng: spot.lng,

@@ -9,7 +9,6 @@ import { dotted, lengthText } from "./routeWords";
 import { wayText } from "./wayWords";
 
 const LIST_HEIGHT = 168;
-const ONE_WAY = "The map has no other good way for this leg.";
 
 /** One leg's style and its other ways. `found` is what `useWays` returns. */
 export default function LegPanel({
@@ -24,8 +23,7 @@ export default function LegPanel({
   onTake,
   onClose,
 }) {
-  const { ways, taken } = found;
-  const note = found.note ?? (ways?.length === 1 && ONE_WAY);
+  const { ways, taken, note } = found;
   return (
     <Panel title={title} subtitle={subtitle} onClose={onClose}>
       <StyleSegments

@@ -1,6 +1,10 @@
 import { Text, View } from "react-native";
-import { UNREACHABLE, formatDistance, formatDuration } from "#rules";
-import Banner from "@/components/shared/Banner";
+import {
+  UNREACHABLE,
+  curvinessOf,
+  formatDistance,
+  formatDuration,
+} from "#rules";
 import Button from "@/components/shared/Button";
 import { READER } from "@/config/reader";
 import { type } from "@/constants/theme";
@@ -9,7 +13,7 @@ import ChoiceRow from "./ChoiceRow";
 import LoopWish from "./LoopWish";
 import Panel from "./Panel";
 import PlaceRow from "./PlaceRow";
-import { curvinessText, dotted } from "./routeWords";
+import { dotted } from "./routeWords";
 
 const LIST_HEIGHT = 220;
 
@@ -29,7 +33,7 @@ function explained(error) {
 
 /** Three loops from the start. `suggested` is what `useLoops` returns. */
 export default function LoopsPanel({
-  startName,
+  start,
   suggested,
   colors,
   canAdd,
@@ -44,7 +48,7 @@ export default function LoopsPanel({
   return (
     <Panel
       title="Suggest a loop"
-      subtitle={`From ${startName}`}
+      subtitle={dotted(`From ${start.name}`, start.address)}
       onClose={onClose}
     >
       <LoopWish
@@ -59,14 +63,18 @@ export default function LoopsPanel({
         height={LIST_HEIGHT}
         onRetry={suggested.retry}
       />
-      {note && isCurrent ? <Banner text={note} /> : null}
+      {note && isCurrent ? (
+        <Text role="status" style={type.detail}>
+          {note}
+        </Text>
+      ) : null}
       {loops?.length > 0 && (
         <View role="radiogroup" aria-label="Loops" aria-busy={!isCurrent}>
           {loops.map((loop, index) => (
             <ChoiceRow
               key={index}
               title={titleOf(loop)}
-              aside={curvinessText(loop)}
+              aside={`${curvinessOf(loop.bendShare).percent}% bends`}
               detail={loop.via.join(", ")}
               color={colors[index]}
               isTaken={loop === taken}

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from "react-native";
-import { formatDistance } from "#rules";
+import { formatDistance, placeDetailOf } from "#rules";
 import Icon from "@/components/shared/Icon";
 import IconButton from "@/components/shared/IconButton";
 import Touchable from "@/components/shared/Touchable";
@@ -30,7 +30,8 @@ export default function PlaceRow({
   onSelect,
   onAdd,
 }) {
-  const { name, kind, address, shut, hours, isStop } = place;
+  const { name, kind, shut, hours, isStop } = place;
+  const address = placeDetailOf({ name, detail: place.address });
   return (
     <View role="group" aria-label={name} style={styles.row}>
       <Touchable style={styles.place} onPress={() => onSelect(place)}>

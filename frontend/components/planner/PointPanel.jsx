@@ -33,11 +33,7 @@ export default function PointPanel({
   const isStop = row?.role === "stop";
   const purpose = row?.point.purpose;
   return (
-    <Panel
-      title={roleOf(marker)}
-      subtitle={row?.point.detail}
-      onClose={onClose}
-    >
+    <Panel title={roleOf(marker)} subtitle={row?.address} onClose={onClose}>
       {fault && (
         <Banner tone="danger" text={`${fault}. Drag it, or remove it.`} />
       )}

@@ -1,3 +1,4 @@
+import { placeDetailOf } from "#rules";
 import ActionButtons from "./ActionButtons";
 import Panel from "./Panel";
 import { roadText } from "./routeWords";
@@ -32,7 +33,8 @@ function onPlace({ spot, plan }, actions) {
   const fill = (field) => () => actions.fill(field, spot);
   return {
     title: spot.name ?? "This spot",
-    subtitle: !spot.name?.endsWith(spot.address) && spot.address,
+    subtitle:
+      spot.name && placeDetailOf({ name: spot.name, detail: spot.address }),
     buttons: [
       { label: "Start here", onPress: fill("from") },
       { label: "Add stop", onPress: plan.rows.length > 0 && fill("stop") },

@@ -8,12 +8,12 @@ import PauseStepper from "./PauseStepper";
 import { dotted, movedText } from "./routeWords";
 
 /** An open row's pause is in its stepper, which must not move under the thumb. */
-function detailOf({ role, point, name }, isOpen) {
+function detailOf({ role, point, address }, isOpen) {
   const { purpose, pauseMinutes } = role === "stop" ? point : {};
   return dotted(
     PURPOSE_LABELS[purpose],
     !isOpen && pauseMinutes && `${formatMinutes(pauseMinutes)} pause`,
-    !name.endsWith(point.detail) && point.detail,
+    address,
   );
 }
 

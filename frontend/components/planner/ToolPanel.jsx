@@ -83,7 +83,7 @@ function LegTool({ editor, actions, choices, subtitle, onClose }) {
 const LoopsTool = ({ editor, actions, choices, onClose }) =>
   editor.plan.points[0] && (
     <LoopsPanel
-      startName={editor.plan.rows[0].name}
+      start={editor.plan.rows[0]}
       suggested={editor.loops}
       colors={choiceColorsOf(choices)}
       canAdd={editor.plan.isReady}

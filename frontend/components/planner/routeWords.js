@@ -39,9 +39,10 @@ export function progressText({ status, route }) {
 export const movedText = (offMeters) =>
   `Moved ${formatDistance(offMeters, READER)} to the nearest road`;
 
-/** "the A18" or "Ballamodha Straight", and "a road" for one with no name. */
+/** "the A18", "road 50" or "Ballamodha Straight", and "a road" for one with no name. */
 export function roadText(road) {
   if (!road) return "a road";
+  if (/^\d+$/.test(road)) return `road ${road}`;
   return /^\p{Lu}{1,3}[- ]?\d/u.test(road) ? `the ${road}` : road;
 }
 

@@ -35,7 +35,8 @@ function bendsText(way, first) {
 /** "+12 min, twice the bends, by the A18", against the `first` way. */
 export function wayText(way, first) {
   if (way === first) {
-    return way.roads.length > 0 ? `By ${way.roads.join(", ")}` : "As planned";
+    const roads = way.roads.map(roadText).join(", ");
+    return roads ? `By ${roads}` : "As planned";
   }
   return [
     extraTimeText(way, first),

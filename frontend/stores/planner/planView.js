@@ -1,4 +1,4 @@
-import { UNREACHABLE, drawingOf } from "#rules";
+import { UNREACHABLE, drawingOf, placeDetailOf } from "#rules";
 import {
   lacksLoopStart,
   lacksLoopStop,
@@ -42,7 +42,7 @@ export function drawingOfPlan(points, route, faultyIndex) {
 
 /**
  * The start, stops and destination as rows of a list: `{index, order, point,
- * name, marker, role, leg, offMeters, fault}`. `order` counts places only, `leg`
+ * name, address, marker, role, leg, offMeters, fault}`. `order` counts places only, `leg`
  * is the one that leads there, and `offMeters` is set for a pin far from the
  * road. A missing end has no row. `route` is null until it matches the points.
  */
@@ -58,6 +58,7 @@ export function placeRowsOf(points, { markers }, route, fault) {
       order,
       point,
       name: nameOf(point),
+      address: placeDetailOf({ ...point, name: nameOf(point) }),
       marker: markers.find((marker) => marker.index === index) ?? markers[0],
       role: order === 0 ? "start" : isLast ? "finish" : "stop",
       leg: route?.legs[order - 1] ?? null,

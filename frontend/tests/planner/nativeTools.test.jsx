@@ -139,7 +139,7 @@ test("a leg has its own style and other ways, which stay listed while they are t
   press(/^\+12 min, twice the bends, by the A18/, "radio");
   expect(names()).toEqual(["Douglas", "Peel", undefined, "Ramsey"]);
   touchMap("onChoicePress", 0);
-  expect(screen.getByRole("radio", { name: /^By A3/ })).toBeChecked();
+  expect(screen.getByRole("radio", { name: /^By the A3/ })).toBeChecked();
   expect(names()).toEqual(["Douglas", "Peel", "Ramsey"]);
   press("Done");
   press("Roads: Mixed");

@@ -7,6 +7,7 @@ const way = (km, minutes, bendShare, by) => ({
 
 test.each([
   ["Same time, by Douglas Road", way(20, 20, 0.1, "Douglas Road")],
+  ["+2 min, by road 50", way(20, 22, 0.1, "50")],
   ["−5 min, half the bends", way(20, 15, 0.05, null)],
   ["+1 h 5 min, far more bends, by the CG-3", way(60, 85, 0.2, "CG-3")],
 ])("a way is worded against the first as %s", (text, other) => {

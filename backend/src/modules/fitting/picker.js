@@ -79,10 +79,7 @@ export default function createPicker(
 
   /** @returns {Promise<Span>} */
   async function spanOf(from, to, options) {
-    const wanted = track.samples.slice(
-      track.sampleIndexAt(from.meters),
-      track.sampleIndexAt(to.meters) + 1,
-    );
+    const wanted = track.samplesBetween(from.meters, to.meters);
     const segment = await planner.lineBetween(from.spot, to.spot, options);
     const difference = segment
       ? await differenceOf(wanted, samplesOf(segment.line, segment.along))

@@ -25,6 +25,13 @@ export default class Track {
       : this.samples.length - 1;
   }
 
+  samplesBetween(from, to) {
+    return this.samples.slice(
+      this.sampleIndexAt(from),
+      this.sampleIndexAt(to) + 1,
+    );
+  }
+
   metersAtSample(index) {
     return Math.min(index * SAMPLE_METERS, this.meters);
   }

@@ -1,12 +1,5 @@
-import {
-  LIMITS,
-  indexAtMost,
-  metersBetween,
-  nearestOnLine,
-  planOf,
-  whyNotPlan,
-} from "#rules";
-import { roundedOf } from "../../utils/positions.js";
+import { LIMITS, planOf, whyNotPlan } from "#rules";
+import { passOf, roundedOf } from "../../utils/positions.js";
 import { refuse } from "../../utils/refusals.js";
 import { SAMPLE_METERS, differenceOf, runsOf } from "./likeness.js";
 import createPicker from "./picker.js";
@@ -23,22 +16,6 @@ const MOST_POINTS = 6;
 const TRIED_SHARES = [0.5, 0.15, 0.85];
 const BESIDE_METERS = 150;
 
-/** Where a line passes a stop: near `about` metres along it, or else most closely. */
-function passOf({ line, along, meters: total }, stop, about) {
-  const [from, to] =
-    about === undefined
-      ? [0, total]
-      : [about - PASS_METERS, about + PASS_METERS];
-  const first = Math.min(indexAtMost(along, from), line.length - 2);
-  const spot = nearestOnLine(
-    stop,
-    line.slice(first, indexAtMost(along, to) + 2),
-  );
-  const index = first + spot.index;
-  const meters = along[index] + metersBetween(line[index], spot);
-  return { meters, offMeters: spot.offMeters };
-}
-
 /** The stop in place, in the style of the leg that it splits. */
 function inserted(plan, stop, index) {
   const { style } = plan.points.find(
@@ -49,9 +26,6 @@ function inserted(plan, stop, index) {
   if (message) refuse({ status: 400, code: "badInput", message });
   return planOf({ ...plan, points });
 }
-
-const samplesBetween = (track, from, to) =>
-  track.samples.slice(track.sampleIndexAt(from), track.sampleIndexAt(to) + 1);
 
 /**
  * Returns `judge(entries)`. An entry is a `point` with its `order` in the plan,
@@ -73,8 +47,8 @@ function createJudge(track, plan, planner) {
       const change = to.now - from.now - (to.meters - from.meters);
       if (Math.abs(change) <= 1) continue;
       const { missed } = await differenceOf(
-        samplesBetween(track, from.meters, to.meters),
-        samplesBetween(got, from.now, to.now),
+        track.samplesBetween(from.meters, to.meters),
+        got.samplesBetween(from.now, to.now),
       );
       missedMeters += missed.filter(Boolean).length * SAMPLE_METERS;
       const [run] = runsOf(missed);
@@ -141,7 +115,15 @@ export default async function withStop({ plan, stop, alongMeters }, planner) {
   if (!old) return { plan: inserted(plan, stop, 1), index: 1 };
 
   const track = new Track(old.line);
-  const pass = passOf(track, stop, alongMeters);
+  const pass =
+    alongMeters === undefined
+      ? passOf(stop, track)
+      : passOf(
+          stop,
+          track,
+          alongMeters - PASS_METERS,
+          alongMeters + PASS_METERS,
+        );
   const next = old.marks.findIndex(({ meters }) => meters > pass.meters);
   const index = next < 0 ? old.marks.length - 1 : next;
   const { points, ...options } = inserted(plan, stop, index);

@@ -1,13 +1,7 @@
-import {
-  boundsAround,
-  boundsOf,
-  indexAtMost,
-  metersBetween,
-  nearestOnLine,
-  resample,
-} from "#rules";
+import { boundsAround, boundsOf, metersBetween, resample } from "#rules";
 import { placeOfRow } from "../../region/placeKinds.js";
 import PointGrid from "../../utils/PointGrid.js";
+import { passOf } from "../../utils/positions.js";
 
 const STEP_METERS = 250;
 const STEPS_PER_LOOK = 60;
@@ -21,18 +15,15 @@ function boundsNear(points, meters) {
   ];
 }
 
-/** Where a line comes nearest to a place, within a step of `meters` along it. */
-function passOf(place, line, distances, meters) {
-  const first = indexAtMost(distances, meters - STEP_METERS);
-  const from = Math.min(first, line.length - 2);
-  const to = indexAtMost(distances, meters + STEP_METERS) + 2;
-  const spot = nearestOnLine(place, line.slice(from, to));
-  const index = from + spot.index;
+function visitOf({ row, step }, number, track) {
+  const about = step * STEP_METERS;
+  const pass = passOf(row, track, about - STEP_METERS, about + STEP_METERS);
   return {
-    alongMeters: Math.round(
-      distances[index] + metersBetween(line[index], spot),
-    ),
-    offMeters: Math.round(spot.offMeters),
+    id: `${row.id}-${number}`,
+    ...placeOfRow(row),
+    hours: row.hours ?? undefined,
+    alongMeters: Math.round(pass.meters),
+    offMeters: Math.round(pass.offMeters),
   };
 }
 
@@ -83,12 +74,9 @@ export default function createLandmarks(db) {
       }
       return [...visitsById.values()]
         .flatMap((visits) =>
-          visits.map(({ row, step }, i) => ({
-            id: `${row.id}-${i + 1}`,
-            ...placeOfRow(row),
-            hours: row.hours ?? undefined,
-            ...passOf(row, line, distances, step * STEP_METERS),
-          })),
+          visits.map((visit, i) =>
+            visitOf(visit, i + 1, { line, along: distances }),
+          ),
         )
         .filter((visit) => visit.offMeters <= meters)
         .sort((a, b) => a.alongMeters - b.alongMeters);

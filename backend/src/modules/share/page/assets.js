@@ -16,7 +16,17 @@ const stylesOf = (...names) =>
 
 /** For each kind of page. Inlined, so that its first paint waits for no second request. */
 export const STYLES = {
-  ride: stylesOf("base", "headline", "map", "ride", "paper", "sheet"),
+  ride: stylesOf(
+    "base",
+    "headline",
+    "map",
+    "timetable",
+    "road",
+    "chooser",
+    "ride",
+    "paper",
+    "sheet",
+  ),
   roadbook: stylesOf("base", "headline", "paper", "roadbook"),
   organizer: stylesOf("base", "headline", "paper", "organizer"),
   problem: stylesOf("base"),

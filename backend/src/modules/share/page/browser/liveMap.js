@@ -83,7 +83,7 @@ async function openMap(card, container) {
     style.sources[name].data = data;
   }
   card.querySelector("picture").after(container);
-  const { map } = createMap(maplibre, {
+  const { map, cover } = createMap(maplibre, {
     container,
     style,
     bounds: drawing.bounds,
@@ -91,6 +91,13 @@ async function openMap(card, container) {
     attributionControl: { compact: false },
   });
   map.addControl(new maplibre.NavigationControl({ showCompass: false }));
+  // The zoom buttons and the credit, which labels keep clear of.
+  cover({
+    corners: [
+      { at: "top right", width: 56, height: 100 },
+      { at: "bottom right", width: 200, height: 22 },
+    ],
+  });
   addMarkers(maplibre, map, drawing);
   reportFailedTiles(map, container);
   return map;

@@ -2,47 +2,24 @@ import * as Haptics from "expo-haptics";
 import { Fragment, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import MapView, { Marker, Polyline } from "react-native-maps";
-import { fromPixel } from "#rules";
 import { colors } from "@/constants/theme";
 import DirectionArrow from "./DirectionArrow";
 import MapFurniture from "./MapFurniture";
 import { CREDIT_HEIGHT } from "./canvasLook";
 import { withDefaults } from "./canvasProps";
 import { answerHold, answerTap } from "./mapTouches";
+import {
+  regionOfBounds,
+  regionOfView,
+  toCoordinate,
+  toPosition,
+  viewOfRegion,
+} from "./nativeRegions";
 import useFraming, { useFrame } from "./useFraming";
 import useScene from "./useScene";
 
 const CENTRED = { x: 0.5, y: 0.5 };
 const SCALE_HEIGHT = 20;
-
-const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
-const toPosition = ({ latitude, longitude }) => ({
-  lat: latitude,
-  lng: longitude,
-});
-
-const regionOfBounds = ([west, south, east, north]) => ({
-  latitude: (south + north) / 2,
-  longitude: (west + east) / 2,
-  latitudeDelta: north - south,
-  longitudeDelta: east - west,
-});
-
-function regionOfView(view) {
-  const latAt = (y) => fromPixel(view, { x: 0, y }).lat;
-  return {
-    ...toCoordinate(view.center),
-    latitudeDelta: latAt(0) - latAt(view.height),
-    longitudeDelta: (360 * view.width) / view.worldPixels,
-  };
-}
-
-const viewOfRegion = (region, { width, height }) => ({
-  width,
-  height,
-  center: toPosition(region),
-  worldPixels: (360 * width) / region.longitudeDelta,
-});
 
 const alphaOf = (opacity = 1) =>
   opacity < 1 ? Math.round(opacity * 255).toString(16) : "";
@@ -118,10 +95,13 @@ export default function RouteCanvas(given) {
   );
   const [isReady, setReady] = useState(false);
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const [settled, setSettled] = useState(null);
+  // Apple Maps reports no region until it first moves.
+  const [settled, setSettled] = useState(initialRegion);
   const [moving, setMoving] = useState(null);
   const viewOf = (region) =>
-    region && size.width > 0 ? viewOfRegion(region, size) : null;
+    region?.longitudeDelta > 0 && size.width > 0
+      ? viewOfRegion(region, size)
+      : null;
   const view = viewOf(settled);
 
   const camera = {

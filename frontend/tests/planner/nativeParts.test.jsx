@@ -228,6 +228,16 @@ describe("the phone's map", () => {
     ]);
   });
 
+  test("answers a hold before the map has reported where it is", () => {
+    const onLongPress = jest.fn();
+    render(<RouteCanvas drawing={DRAWING} onLongPress={onLongPress} />);
+    fireEvent(screen.getByTestId("route-map"), "layout", {
+      nativeEvent: { layout: SIZE },
+    });
+    map().onLongPress(eventAt(LAXEY));
+    expect(onLongPress).toHaveBeenCalledTimes(1);
+  });
+
   test("drops a pin on a hold, but not on the hold that starts a drag", () => {
     const [onLongPress, onMarkerMove] = [jest.fn(), jest.fn()];
     show({ onLongPress, onMarkerMove });

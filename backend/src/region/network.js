@@ -16,6 +16,7 @@ import { boundsAround, decodePolyline } from "#rules";
  * @property {number} bLng
  * @property {number} flags Of `LINK_FLAGS`.
  * @property {string} ways The numbers of its ways in the routing graphs, as JSON.
+ * @property {?number} twin The other side of its dual carriageway.
  * @property {number} meters
  * @property {number} seconds
  * @property {number} bendMeters In bends. Those in towns count for less.
@@ -38,7 +39,7 @@ export const LINK_SUMS = [
 ];
 
 export const LINK_COLUMNS = [
-  ...["id", "a", "b", "aLat", "aLng", "bLat", "bLng", "flags", "ways"],
+  ...["id", "a", "b", "aLat", "aLng", "bLat", "bLng", "flags", "ways", "twin"],
   ...LINK_SUMS,
 ];
 

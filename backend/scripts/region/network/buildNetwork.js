@@ -1,6 +1,7 @@
 import { distancesAlong, encodePolyline } from "#rules";
 import {
   LINK_COLUMNS,
+  LINK_FLAGS,
   NETWORK_SCHEMA,
   cellOf,
   networkFileOf,
@@ -8,6 +9,7 @@ import {
 import { rideProfile, totalAt } from "../../../src/region/ridingTime.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import openScratchDatabase from "../scratchDatabase.js";
+import Carriageways from "./Carriageways.js";
 import {
   chainsOf,
   piecesOf,
@@ -65,6 +67,7 @@ function linkOf(id, chain, line) {
     bLng: line.at(-1).lng,
     flags: pieces.reduce((all, { road }) => all | road.flags, 0),
     ways: JSON.stringify([...new Set(pieces.map(({ road }) => road.way))]),
+    twin: null,
     ...sumsOf(pieces, line),
   };
 }
@@ -84,15 +87,24 @@ export default function buildNetwork({ dir, found }) {
     `INSERT INTO links VALUES (?, ?, ${LINK_COLUMNS.map((name) => `@${name}`)})`,
   );
   const addLine = db.prepare("INSERT INTO lines VALUES (?, ?)");
-  let links = 0;
+  const carriageways = new Carriageways();
+  let id = 0;
   for (const chain of chainsOf(pieces)) {
     const line = lineOfChain(chain, nodes);
-    const isLane = chain.every(({ piece }) => piece.road.isLane);
+    const link = linkOf(++id, chain, line);
+    const isLane = Number(chain.every(({ piece }) => piece.road.isLane));
     const cell = cellOf(line[line.length >> 1]);
-    addLink.run(Number(isLane), cell, linkOf(++links, chain, line));
-    addLine.run(links, encodePolyline(line));
+    const polyline = encodePolyline(line);
+    addLink.run(isLane, cell, link);
+    addLine.run(id, polyline);
+    if (link.flags & LINK_FLAGS.oneway)
+      carriageways.add({ isLane, cell, id, polyline }, line);
   }
+  const setTwin = db.prepare(
+    "UPDATE links SET twin = @twin WHERE isLane = @isLane AND cell = @cell AND id = @id",
+  );
+  for (const link of carriageways.twinned()) setTwin.run(link);
   db.exec("COMMIT");
   db.close();
-  return { links };
+  return { links: id };
 }

@@ -26,8 +26,14 @@ const FIELDS = [
 const NUMBERS_IN_WRITE = 2 ** 16;
 const TOWN_SPEED = 45;
 
-/** How much a metre of each kind of road takes from a ride. The worst that applies counts. */
-const DULL_PERCENT = { motorway: 100, inTown: 100, narrow: 90, lane: 30 };
+/** How much a metre of each kind of road takes from a ride. The worst that applies counts. One-way roads are mostly dual carriageways. */
+const DULL_PERCENT = {
+  motorway: 200,
+  oneway: 200,
+  inTown: 100,
+  narrow: 90,
+  lane: 30,
+};
 
 /** Many a village street is the same winding road, with a lower limit. */
 const TOWN_BEND_PERCENT = 60;

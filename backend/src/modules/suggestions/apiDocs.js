@@ -23,7 +23,9 @@ export const REPLIES = {
       shape({
         plan,
         ...line,
-        retracedShare: number.description("Of its length, on a road again"),
+        retracedShare: number.description(
+          "On roads ridden twice. Out and back is 1",
+        ),
         via: listOf(text).description("A few places that it passes, in order"),
         offers: listOf(placeAlong).description("A café, and fuel if needed"),
       }),

@@ -1,4 +1,5 @@
-import { metersBetween } from "#rules";
+import { distancesAlong, metersBetween } from "#rules";
+import { paceOf } from "../../region/ridingTime.js";
 
 // Lines from our router have the same points wherever they have the same road.
 
@@ -15,18 +16,21 @@ export function stepsOf(line) {
     const key = keyOfSpot(line[i - 1]) + keyOfSpot(line[i]);
     const length = metersBetween(line[i - 1], line[i]);
     if (steps.has(key)) repeated += length;
-    steps.set(key, length);
+    steps.set(key, length + (steps.get(key) ?? 0));
     meters += length;
   }
   return { steps, meters, repeated };
 }
 
-/** The share of the shorter of two lines' roads that the other rides too. Each is a `stepsOf`. */
-export function sharedShareOf(a, b) {
+function shareOn(own, other) {
   let shared = 0;
-  for (const [key, meters] of a.steps) if (b.steps.has(key)) shared += meters;
-  return shared / Math.min(a.meters - a.repeated, b.meters - b.repeated);
+  for (const [key, meters] of own.steps)
+    if (other.steps.has(key)) shared += meters;
+  return shared / own.meters;
 }
+
+/** The larger of the shares of two lines that are on the other's roads. Each is a `stepsOf`. */
+export const sharedShareOf = (a, b) => Math.max(shareOn(a, b), shareOn(b, a));
 
 export const figuresOf = ({
   polyline,
@@ -39,3 +43,13 @@ export const figuresOf = ({
   durationSeconds,
   bendShare,
 });
+
+/** A road's speed has no bearing on it. */
+export const bendShareOf = (line) =>
+  paceOf(line, distancesAlong(line), 1).bendShare;
+
+/** How often a line goes straight back the way that it came. */
+export const turnsRoundIn = (line) =>
+  line.filter(
+    (point, i) => i > 1 && keyOfSpot(point) === keyOfSpot(line[i - 2]),
+  ).length;

@@ -6,10 +6,15 @@ import {
   planOf,
   whyNotPlan,
 } from "#rules";
-import { paceOf } from "../../../region/ridingTime.js";
 import { faultsAmong } from "../faults.js";
 import { MARKS, WANTED } from "../marks.js";
-import { figuresOf, sharedShareOf, stepsOf } from "../measures.js";
+import {
+  bendShareOf,
+  figuresOf,
+  sharedShareOf,
+  stepsOf,
+  turnsRoundIn,
+} from "../measures.js";
 import createWayFinder from "./ways.js";
 
 /** Another way may take this many times as long as the present one, and this much more. */
@@ -87,10 +92,7 @@ function roadApartOf({ segments }, others) {
 
 function replyOf(choice, _, choices) {
   const { plan, route, line, fromIndex, toIndex, roads } = choice;
-  const along = route.along
-    .slice(fromIndex, toIndex + 1)
-    .map((meters) => meters - route.along[fromIndex]);
-  const bendShare = Math.round(1000 * paceOf(line, along, 1).bendShare) / 1000;
+  const bendShare = Math.round(1000 * bendShareOf(line)) / 1000;
   const polyline = encodePolyline(line);
   return {
     plan,
@@ -129,7 +131,11 @@ export default async function choicesOf(request, tools) {
     const choice = await choiceOf(other, leg, tools);
     const isNew = ({ kind }) =>
       !present.faults.some((fault) => fault.kind === kind);
-    if (!(sharedOf(choice) <= MARKS.shared) || choice.faults.some(isNew))
+    if (
+      !(sharedOf(choice) <= MARKS.shared) ||
+      choice.faults.some(isNew) ||
+      turnsRoundIn(choice.line) > 0
+    )
       return false;
     return chosen.push(choice) > 0;
   }
@@ -170,7 +176,7 @@ export default async function choicesOf(request, tools) {
       1.5 * sharedOf(way) ** 2 -
       2 * way.bendShare -
       (way.style ? 0.2 : 0);
-    let ways = await finder.plain();
+    let ways = await finder.plain(plan.style);
     while (chosen.length < WANTED) {
       const known = [
         ...chosen.flatMap((choice) => choice.segments),

@@ -16,13 +16,6 @@ import { stepsOf } from "../measures.js";
 /** How much dearer the roads already on offer are made. A little finds a near way, and a lot a wholly other one. */
 const FACTORS = [1.5, 3, 8];
 
-/** A leg that keeps off motorways is offered no style that would take one. */
-const OTHER_STYLE = {
-  fastest: "twisty",
-  noMotorways: "twisty",
-  twisty: "noMotorways",
-};
-
 /** @returns {?Way} */
 function wayOf(segment, style) {
   if (!segment || segment.line.length < 2) return null;
@@ -44,9 +37,20 @@ export default function createWayFinder(from, to, options, planner) {
       keepOff ? undefined : style,
     );
   const all = async (finding) => (await Promise.all(finding)).filter(Boolean);
-  const styles = [options.style, OTHER_STYLE[options.style]];
+
+  /** The other of quick and twisty. A leg that keeps off motorways still does. */
+  async function inOtherStyle(planStyle) {
+    if (options.style !== "twisty") return find("twisty");
+    const fastest = planStyle !== "noMotorways" && (await find("fastest"));
+    const hasMotorway = ({ stretches }) =>
+      stretches.some(({ kind }) => kind === "motorway");
+    return fastest && !hasMotorway(fastest.segment)
+      ? fastest
+      : find("noMotorways");
+  }
+
   return {
-    plain: () => all(styles.map((style) => find(style))),
+    plain: (planStyle) => all([find(options.style), inOtherStyle(planStyle)]),
     keepingOff: (segments) =>
       all(
         FACTORS.map((factor) =>

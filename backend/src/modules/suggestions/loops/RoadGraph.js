@@ -49,6 +49,12 @@ export default class RoadGraph {
       meters[i] = link.meters;
     });
     Object.assign(this, { links, head, isOpen, costs, meters, east, north });
+    const indexes = new Map(links.map(({ id }, i) => [id, i]));
+    /** For each link, the other side of its dual carriageway, or else a number past the last link. */
+    this.twins = Int32Array.from(
+      links,
+      ({ twin }) => indexes.get(twin) ?? links.length,
+    );
     this.size = numbers.size;
     this.reach = reach;
 

@@ -9,16 +9,20 @@ import {
   WORTH,
 } from "./scoring.js";
 
+/** Back on a road within this, a rider has turned round, if only by a roundabout or a block. */
+const TURNING_METERS = 1500;
+
 /**
  * Adds up ways on a graph, as lists of `SUMS`. It remembers the roads of the last
  * `ride`, and what follows pays for using or crossing them again.
  */
 export default class Tally {
   #graph;
-  #figures;
   #lead = new Float64Array(SUMS);
   #loopMeters;
   #uses;
+  /** How far into the last ride each link was left behind, or 0. */
+  #leftAt;
   #visits;
   #totals;
   #onPath;
@@ -27,31 +31,33 @@ export default class Tally {
   /** `figures` are the links'. */
   constructor({ graph, lead }, figures, { measure, aboutMeters }) {
     this.#graph = graph;
-    this.#figures = figures;
-    this.#lead[SIZE] = 2 * lead[measure];
-    this.#lead[METERS] = 2 * lead.meters;
-    this.#lead[TWICE] = lead.meters;
+    this.figures = figures;
+    this.#lead[SIZE] = lead[measure];
+    this.#lead[METERS] = lead.meters;
+    this.#lead[TWICE] = lead.meters / 2;
     this.#loopMeters = aboutMeters;
-    this.#uses = new Uint8Array(graph.links.length);
-    this.#onPath = new Int32Array(graph.links.length);
+    this.#uses = new Uint8Array(graph.links.length + 1);
+    this.#onPath = new Int32Array(graph.links.length + 1);
+    this.#leftAt = new Float32Array(graph.links.length + 1);
     this.#visits = new Uint8Array(graph.size);
     this.#totals = [0, 1].map(() => new Float32Array(SUMS * graph.size));
   }
 
   /** Sets the other loops, each a list of arcs, with which sharing is counted. */
   setRivals(rivals) {
-    const figures = this.#figures;
+    const { meters, twins } = this.#graph;
     for (let place = SHARED; place < SUMS; place++) {
-      const arcs = rivals[place - SHARED] ?? [];
-      for (let at = place; at < figures.length; at += SUMS) figures[at] = 0;
-      for (const arc of arcs)
-        figures[SUMS * (arc >> 1) + place] = this.#graph.meters[arc >> 1];
-      this.#lead[place] = arcs.length > 0 ? this.#lead[METERS] : 0;
+      const ridden = new Set(rivals[place - SHARED]?.map((arc) => arc >> 1));
+      meters.forEach((length, link) => {
+        const isShared = ridden.has(link) || ridden.has(twins[link]);
+        this.figures[SUMS * link + place] = isShared ? length : 0;
+      });
+      this.#lead[place] = ridden.size > 0 ? this.#lead[METERS] : 0;
     }
   }
 
-  sizeOf(arc) {
-    return this.#figures[SUMS * (arc >> 1) + SIZE];
+  #usesOf(link) {
+    return this.#uses[link] + this.#uses[this.#graph.twins[link]];
   }
 
   /** What it takes from a loop's worth to turn round at a junction. */
@@ -65,10 +71,10 @@ export default class Tally {
 
   /** Writes to `to` the sums in `from` with one more arc, which is ridden backwards when `inward` is 1. */
   step(from, fromAt, to, toAt, arc, inward) {
-    const figures = this.#figures;
+    const { figures } = this;
     const at = SUMS * (arc >> 1);
     const meters = figures[at + METERS];
-    const uses = this.#uses[arc >> 1];
+    const uses = this.#usesOf(arc >> 1);
     let worth = figures[at + WORTH];
     if (uses > 1) worth = -WEIGHTS.thrice * meters;
     else if (uses === 0 && this.#visits[this.#graph.head[arc]])
@@ -86,18 +92,25 @@ export default class Tally {
 
   /** The sums of the lead and some runs of arcs. */
   ride(...runs) {
-    const { head } = this.#graph;
+    const { head, twins } = this.#graph;
     const sums = this.#lead.slice();
     this.#uses.fill(0);
+    this.#leftAt.fill(0);
     this.#visits.fill(0);
     for (const arcs of runs) {
-      arcs.forEach((arc, i) => {
+      let turnedAt = sums[METERS];
+      for (const arc of arcs) {
+        const link = arc >> 1;
+        const leftAt = Math.max(this.#leftAt[link], this.#leftAt[twins[link]]);
+        if (leftAt > turnedAt && sums[METERS] - leftAt < TURNING_METERS) {
+          sums[WORTH] -= this.turnLossAt(head[arc ^ 1]);
+          turnedAt = sums[METERS] + 1;
+        }
         this.step(sums, 0, sums, 0, arc, 0);
-        if ((arc ^ 1) === arcs[i + 1])
-          sums[WORTH] -= this.turnLossAt(head[arc]);
-        this.#uses[arc >> 1]++;
+        this.#uses[link]++;
+        this.#leftAt[link] = sums[METERS];
         this.#visits[head[arc]] = 1;
-      });
+      }
     }
     return sums;
   }
@@ -129,18 +142,26 @@ export default class Tally {
 
   /** Adds to `sums` what the way `out` through an arc and the way `back` from it both ride. */
   addOverlap(sums, arc, out, back) {
-    const { head, meters } = this.#graph;
+    const { head, meters, twins } = this.#graph;
     const path = ++this.#paths;
     for (let on = arc; on >= 0; on = out.arcTo[head[on ^ 1]])
       this.#onPath[on >> 1] = path;
+    let apart = 0;
     for (
       let on = back.arcTo[head[arc]];
       on >= 0;
       on = back.arcTo[head[on ^ 1]]
     ) {
-      if (this.#onPath[on >> 1] !== path) continue;
-      if (this.#uses[on >> 1]) sums[WORTH] -= WEIGHTS.thrice * meters[on >> 1];
-      else sums[TWICE] += meters[on >> 1];
+      const link = on >> 1;
+      if (this.#onPath[link] !== path && this.#onPath[twins[link]] !== path) {
+        apart += meters[link];
+        continue;
+      }
+      if (apart + (apart && meters[arc >> 1]) < TURNING_METERS)
+        sums[WORTH] -= this.turnLossAt(head[on]);
+      apart = Infinity;
+      if (this.#usesOf(link)) sums[WORTH] -= WEIGHTS.thrice * meters[link];
+      else sums[TWICE] += meters[link];
     }
     this.#graph.work += 4;
   }

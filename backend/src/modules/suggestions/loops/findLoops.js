@@ -1,30 +1,13 @@
-import { faultsAmong } from "../faults.js";
 import { MARKS, WANTED, isGood } from "../marks.js";
-import { sharedShareOf, stepsOf } from "../measures.js";
+import { sharedShareOf } from "../measures.js";
 import { allowedLinks, linksAround } from "./area.js";
-import courseOf from "./course.js";
 import groundOf from "./home.js";
-import { SIZE } from "./scoring.js";
+import ridesOf, { NEAR_ENOUGH, isMisjudged } from "./riding.js";
 import createSearch from "./search.js";
 
-/**
- * A loop as the router rides it.
- *
- * @typedef {object} FoundLoop
- * @property {import("./Rerouter.js").Loop} loop
- * @property {import("#rules").Plan} plan
- * @property {object} route What the planner traced.
- * @property {object} steps Its `stepsOf`.
- * @property {number} off The share by which it is longer than was asked.
- * @property {number} retraced
- * @property {import("#rules").Warning[]} faults
- */
-
-/** The router may take another street through a town without a point to stop it. */
-const TOLERANCE_METERS = 300;
-const NEAR_ENOUGH = 0.04;
 /** Beside a good loop, one this far from what was asked is not worth a look. */
 const FAR_OFF = 0.3;
+const SPUR_LOSS = 0.1;
 /** A ride may be slower than was guessed. */
 const SLOW_RIDE = 1.25;
 
@@ -32,6 +15,7 @@ const SLOW_RIDE = 1.25;
 const meritOf = (found) =>
   (isGood(found) ? 1 : 0) +
   found.route.bendShare -
+  (found.hasSpur ? SPUR_LOSS : 0) -
   Math.max(0, Math.abs(found.off) - NEAR_ENOUGH) -
   Math.max(0, found.retraced - MARKS.retraced / 2);
 
@@ -58,85 +42,42 @@ async function groundFor(wish, tools) {
     await planner.waysAvoided(options.avoidRoads),
     (way) => isShut(way, SLOW_RIDE * aboutSeconds),
   );
-  const lineOf = (link) => link.line ?? network.lineOf(link.id);
+  const lineOf = (link) => (link.line ??= network.lineOf(link.id));
   return groundOf(spot, links, wish, { planner, lineOf, pause });
-}
-
-/** @returns {Promise<?FoundLoop>} Null where the router can't be kept to good roads. */
-async function routed(loop, ground, wish, { planAlong, preview, kickoff }) {
-  const { start, options, measure, size } = wish;
-  const { line, hints } = courseOf(loop, ground);
-  const places = [0, line.length - 1].map((lineIndex) => ({
-    ...start,
-    lineIndex,
-  }));
-  const leadMeters = ground.lead.meters + TOLERANCE_METERS;
-  for (const toleranceMeters of [TOLERANCE_METERS, undefined]) {
-    const { plan, route } = await planAlong({
-      line,
-      places,
-      options,
-      hints,
-      toleranceMeters,
-    });
-    const { along, distanceMeters, durationSeconds } = route;
-    const faults = faultsAmong(
-      (await preview(plan)).warnings,
-      options,
-      kickoff,
-    );
-    const isOnLead = ({ fromIndex, toIndex }) =>
-      along[fromIndex] < leadMeters ||
-      along[toIndex] > distanceMeters - leadMeters;
-    if (!faults.every(isOnLead)) continue;
-    const steps = stepsOf(route.line);
-    const off =
-      (measure === "seconds" ? durationSeconds : distanceMeters) / size - 1;
-    return {
-      loop,
-      plan,
-      route,
-      steps,
-      faults,
-      off,
-      retraced: steps.repeated / steps.meters,
-    };
-  }
-  return null;
 }
 
 /**
  * Searches the network for loops, then has the router ride them.
  *
- * @returns {Promise<FoundLoop[]>} Up to three that differ, the best first.
+ * @param {import("./wish.js").Wish} wish
+ * @returns {Promise<import("./riding.js").RiddenLoop[]>} Up to three that differ, the best first.
  */
 export default async function findLoops(wish, tools) {
   const ground = await groundFor(wish, tools);
   if (!ground) return [];
   const search = createSearch(ground, wish, tools.pause);
-  const ride = (loop) =>
-    loop &&
-    routed(loop, ground, wish, tools).catch((error) => {
-      if (error.status !== 422) throw error;
-    });
+  const ride = (loop) => ridesOf(loop, ground, wish, tools);
 
+  // The router rides each loop while the next is looked for.
   const loops = [];
+  const riding = [];
   while (loops.length < WANTED) {
-    const loop = await search.find(wish.size, loops);
+    const loop = await search.find(loops);
     if (!loop) break;
     loops.push(loop);
+    riding.push(ride(loop));
+    riding.at(-1).catch(() => {}); // Its failure is met below.
   }
-  const found = (await Promise.all(loops.map(ride))).filter(Boolean);
+  const rides = await Promise.all(riding);
 
   // Where the router's time is not the one foreseen, the search aims off by as much.
-  for (const { loop, off } of [...found]) {
-    const misjudged = ((1 + off) * wish.size) / loop.sums[SIZE];
-    if (Math.min(Math.abs(off), Math.abs(misjudged - 1)) <= NEAR_ENOUGH)
-      continue;
-    const rivals = loops.filter((other) => other !== loop);
-    found.push(
-      await ride(await search.resized(loop, wish.size / misjudged, rivals)),
+  for (const [i, loop] of loops.entries()) {
+    const last = rides[i].at(-1);
+    if (!last || !isMisjudged(last, MARKS.off / 2)) continue;
+    const size = wish.size / last.ofForeseen;
+    rides.push(
+      await ride(await search.resized(loop, size, loops.toSpliced(i, 1))),
     );
   }
-  return bestOf(found.filter(Boolean));
+  return bestOf(rides.flat());
 }

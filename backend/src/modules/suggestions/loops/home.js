@@ -12,7 +12,7 @@ import RoadGraph from "./RoadGraph.js";
  * @property {RoadGraph} graph
  * @property {(link: object) => import("#rules").Position[]} lineOf
  * @property {number} home A junction of the graph.
- * @property {{meters: number, seconds: number, out: object[], back: object[]}} lead The lines from the start to home and back, and one's figures.
+ * @property {{meters: number, seconds: number, out: object[], back: object[]}} lead The lines from the start to home and back, and their figures together.
  */
 
 const ON_LINK_METERS = 15;
@@ -117,10 +117,10 @@ export default async function groundOf(spot, links, wish, tools) {
       step: out.line.length - 1,
     };
     const back = await between(gate, spot);
-    const meters = out.along[gate.step];
+    const [there, home] = [out.along[gate.step], back?.along.at(-1)];
     const lead = back && {
-      meters,
-      seconds: totalAt(out.seconds, meters),
+      meters: there + home,
+      seconds: totalAt(out.seconds, there) + totalAt(back.seconds, home),
       out: out.line.slice(0, gate.step),
       back: back.line.slice(1),
     };
@@ -146,7 +146,7 @@ export default async function groundOf(spot, links, wish, tools) {
     const home = graph.head[0];
     const joined = new Set(linksJoinedTo(graph, home));
     const meters = metersOf([...joined]);
-    const worth = Math.min(meters, enough) - 2 * lead?.meters;
+    const worth = Math.min(meters, enough) - lead?.meters;
     if (worth > best.worth)
       best = { ground: { graph, home, lead, lineOf }, worth };
     if (lead && meters >= enough) break;

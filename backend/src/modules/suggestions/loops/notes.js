@@ -1,10 +1,10 @@
 import { RADIANS, bearingBetween, boundsOf } from "#rules";
-import { MARKS, WANTED, isGood } from "../marks.js";
+import { MARKS, WANTED } from "../marks.js";
 
-const ON_COURSE_DEGREES = 75;
+const ORDINALS = ["first", "second", "third"];
 
 const NO_ROADS =
-  "No paved through road can be reached from here, so there is no loop to offer. Try another start.";
+  "The map has too few open, paved roads here to make a loop. Try another start.";
 
 /** What the way from the start to the through roads may have. */
 const LEAD_FAULTS = {
@@ -22,32 +22,41 @@ function leadNote([{ faults }]) {
   return has && `The way out from this start ${LEAD_FAULTS[has]}.`;
 }
 
-function shortfallNote(loops) {
-  const missing = loops.filter((loop) => !isGood(loop));
-  if (missing.length === 0) return null;
-  const isOne = missing.length === 1;
-  const [all, some] = isOne
-    ? ["this one", "the last one"]
-    : ["these", "the last two"];
-  const which = missing.length === loops.length ? all : some;
-  const [is, rides] = isOne ? ["is", "rides"] : ["are", "ride"];
-  const ways = [
-    ["shorter", ({ off }) => off < -MARKS.off],
-    ["longer", ({ off }) => off > MARKS.off],
-  ].flatMap(([word, test]) => (missing.some(test) ? [word] : []));
-  const retraces = missing.some(({ retraced }) => retraced > MARKS.retraced);
-  const isOff = (loop) => Math.abs(loop.off) > MARKS.off;
-  const may = (test) => (missing.every(test) ? "" : "may ");
-  const faults = [
-    ways.length > 0 &&
-      `${missing.every(isOff) ? is : "may be"} ${ways.join(" or ")} than you asked`,
-    retraces &&
-      `${may(({ retraced }) => retraced > MARKS.retraced)}${rides} part of the way twice`,
-  ].filter(Boolean);
-  const why = retraces
-    ? "Too few roads from here join up"
+/** `[subject, isOne]` for the loops that pass a test, as in "the second and third", or null for none. */
+function subjectOf(loops, test) {
+  const ordinals = ORDINALS.filter((_, i) => loops[i] && test(loops[i]));
+  if (ordinals.length === 0) return null;
+  const isOne = ordinals.length === 1;
+  const all = isOne ? "this one" : "these";
+  return [
+    ordinals.length === loops.length ? all : `the ${ordinals.join(" and ")}`,
+    isOne,
+  ];
+}
+
+function retracingNote(loops) {
+  const [which, isOne] =
+    subjectOf(loops, ({ retraced }) => retraced > MARKS.retraced) ?? [];
+  return (
+    which &&
+    `Too few roads from here join up, so ${which} ${isOne ? "rides" : "ride"} part of the way twice.`
+  );
+}
+
+function lengthNote(loops) {
+  const misses = [
+    ["shorter", subjectOf(loops, ({ off }) => off < -MARKS.off)],
+    ["longer", subjectOf(loops, ({ off }) => off > MARKS.off)],
+  ]
+    .filter(([, subject]) => subject)
+    .map(
+      ([word, [which, isOne]]) => `${which} ${isOne ? "is" : "are"} ${word}`,
+    );
+  if (misses.length === 0) return null;
+  const why = loops.every(({ off }) => off < -MARKS.off)
+    ? "There are too few roads here for so long a ride"
     : "The roads from here leave little choice of length";
-  return `${why}, so ${which} ${faults.join(" and ")}.`;
+  return `${why}, so ${misses.join(" and ")} than you asked.`;
 }
 
 function countNote({ length }) {
@@ -63,7 +72,7 @@ function headingNote(loops, { start, heading }) {
     const [west, south, east, north] = boundsOf(route.line);
     const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
     const turn = (bearingBetween(start, middle) - heading) * RADIANS;
-    return Math.cos(turn) >= Math.cos(ON_COURSE_DEGREES * RADIANS);
+    return Math.cos(turn) > 0;
   };
   return loops.some(isOnCourse)
     ? null
@@ -73,8 +82,12 @@ function headingNote(loops, { start, heading }) {
 /** Says how and why some loops, best first, are less than was asked. Undefined when they are not. */
 export default function noteOn(loops, wish) {
   if (loops.length === 0) return NO_ROADS;
-  const notes = [shortfallNote, countNote, headingNote, leadNote].map((note) =>
-    note(loops, wish),
-  );
+  const notes = [
+    retracingNote,
+    lengthNote,
+    countNote,
+    headingNote,
+    leadNote,
+  ].map((note) => note(loops, wish));
   return notes.filter(Boolean).join(" ") || undefined;
 }

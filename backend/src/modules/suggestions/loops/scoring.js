@@ -1,10 +1,11 @@
 import { RADIANS } from "#rules";
 import { LINK_FLAGS } from "../../../region/network.js";
+import seededRandom from "../../../utils/seededRandom.js";
 import { MARKS, WANTED } from "../marks.js";
 
 /**
  * What adds up along a loop, as places in a list: its `SIZE` in the measure
- * that was asked for, its `WORTH` in metres of bends, the metres ridden `TWICE`,
+ * that was asked for, its `WORTH` in metres of bends, the metres of road ridden `TWICE`,
  * the area that it `SWEEP`s, and the metres `SHARED` with each rival loop.
  */
 export const [SIZE, METERS, WORTH, TWICE, SWEEP, SHARED] = [0, 1, 2, 3, 4, 5];
@@ -17,62 +18,78 @@ export const WEIGHTS = {
   otherBends: 0.15,
   dull: 0.05,
   dated: 0.1,
-  heading: 0.2,
+  heading: 0.3,
   mood: 0.16,
-  twice: 1.2,
+  twice: 0.75,
   thrice: 8,
   shared: 0.06,
-  sharedTooMuch: 2.5,
-  off: 0.7,
+  sharedTooMuch: 10,
+  off: 0.5,
   farOff: 3,
   // For each one:
   waypoint: 0.002,
-  crossing: 0.005,
-  turnAtDeadEnd: 0.04,
-  turnInRoad: 0.12,
+  dullWaypoint: 0.03,
+  crossing: 0.008,
+  turnAtDeadEnd: 0.15,
+  turnInRoad: 0.22,
   // For the whole loop:
   retracing: 0.3,
-  roundness: 0.08,
+  thin: 0.08,
 };
 
 const FREE_OFF = 0.01;
 const FAR_OFF = 0.6 * MARKS.off;
-const SHARED_ENOUGH = 0.85 * MARKS.shared;
+const SHARED_ENOUGH = 0.88 * MARKS.shared;
 /** A circle has 1, and a loop that goes out and back by roads side by side next to none. */
 const ROUND_ENOUGH = 0.3;
 /** Links are timed alone, and a rider slows where they meet. */
 const JUNCTION_SECONDS = 2;
-
-/** No loop scores more than this before its loss for missing the size. */
-export const BEST_SCORE = 1;
+/** Links shorter than this are parts of one junction. */
+const JUNCTION_METERS = 200;
 
 const over = (value, limit) => Math.max(0, value - limit);
 
-export const lossForMissing = (off) =>
-  WEIGHTS.off * Math.max(off / 10, off - FREE_OFF) +
-  WEIGHTS.farOff * over(off, FAR_OFF);
+/** Junctions count too, since they give away a town whose speed limits are not mapped. */
+const dullMetersOf = (link) => link.dullMeters + JUNCTION_METERS;
+
+/** What a waypoint takes from a score. One in a town is mostly a way to waste time there. */
+export function priceOf({ links }, arc) {
+  const link = links[arc >> 1];
+  return dullMetersOf(link) > link.meters
+    ? WEIGHTS.dullWaypoint
+    : WEIGHTS.waypoint;
+}
 
 /**
- * `off` is the share by which a loop misses its size. Early in a search the
- * marks count for less, by a `strictness` below 1.
+ * The score of a loop that is round and like no other, which no loop with these
+ * figures can beat. `off` is the share by which it misses its size. Early in a
+ * search the marks count for less, by a `strictness` below 1.
  */
-export function scoreOf(sums, off, waypoints, strictness) {
+export function roughScoreOf(worth, twice, meters, off, price, strictness) {
+  const retraced = (2 * twice) / meters;
+  const marksLoss =
+    WEIGHTS.off * Math.max(off / 10, off - FREE_OFF) +
+    WEIGHTS.farOff * over(off, FAR_OFF) +
+    WEIGHTS.retracing * Math.min(1, over((2 * retraced) / MARKS.retraced, 1));
+  return (
+    worth / meters - price - WEIGHTS.twice * retraced - strictness * marksLoss
+  );
+}
+
+export function scoreOf(sums, off, price, strictness) {
   const meters = sums[METERS];
-  const twice = sums[TWICE] / meters;
   const roundness = (4 * Math.PI * Math.abs(sums[SWEEP])) / (meters * meters);
-  let score =
-    sums[WORTH] / meters +
-    WEIGHTS.roundness * Math.min(roundness, ROUND_ENOUGH) -
-    WEIGHTS.waypoint * waypoints -
-    WEIGHTS.twice * twice;
-  let marksLoss =
-    lossForMissing(off) +
-    WEIGHTS.retracing * Math.min(1, over((2 * twice) / MARKS.retraced, 1));
+  let loss = WEIGHTS.thin * over(ROUND_ENOUGH, roundness);
   for (let i = SHARED; i < SUMS; i++) {
-    score -= (WEIGHTS.shared * sums[i]) / meters;
-    marksLoss += WEIGHTS.sharedTooMuch * over(sums[i] / meters, SHARED_ENOUGH);
+    const shared = sums[i] / meters;
+    loss +=
+      WEIGHTS.shared * shared +
+      strictness * WEIGHTS.sharedTooMuch * over(shared, SHARED_ENOUGH);
   }
-  return score - strictness * marksLoss;
+  return (
+    roughScoreOf(sums[WORTH], sums[TWICE], meters, off, price, strictness) -
+    loss
+  );
 }
 
 /** A liking for some parts of the map over others, from -1 to 1, that differs with each draw. */
@@ -89,10 +106,10 @@ function moodOf(random, loopMeters) {
     ) / waves.length;
 }
 
-/** `SUMS` figures for each link of a graph, ridden from its `a`. Every seed but 0 has a mood of its own. */
-export function linkFiguresOf({ links, head, east, north }, wish, random) {
+/** `SUMS` figures for each link of a graph, ridden from its `a`. Bends count `keenness` times. Every seed but 0 has a mood of its own. */
+export function linkFiguresOf({ links, head, east, north }, wish, keenness) {
   const { options, heading, measure, seed, aboutMeters } = wish;
-  const mood = seed > 0 ? moodOf(random, aboutMeters) : () => 0;
+  const mood = seed > 0 ? moodOf(seededRandom(~seed), aboutMeters) : () => 0;
   const bends =
     options.style === "twisty" ? WEIGHTS.twistyBends : WEIGHTS.otherBends;
   const figures = new Float32Array(SUMS * links.length);
@@ -109,12 +126,15 @@ export function linkFiguresOf({ links, head, east, north }, wish, random) {
       (link.flags & LINK_FLAGS.dated ? WEIGHTS.dated : 0);
     const at = SUMS * i;
     figures[at + SIZE] =
-      measure === "seconds" ? link.seconds + JUNCTION_SECONDS : link.meters;
+      measure === "seconds"
+        ? link.seconds +
+          JUNCTION_SECONDS * Math.min(1, link.meters / JUNCTION_METERS)
+        : link.meters;
     figures[at + METERS] = link.meters;
     figures[at + SWEEP] = (east[a] * north[b] - east[b] * north[a]) / 2;
     figures[at + WORTH] =
-      bends * link.bendMeters -
-      WEIGHTS.dull * link.dullMeters +
+      keenness * bends * link.bendMeters -
+      WEIGHTS.dull * dullMetersOf(link) +
       liking * link.meters;
   });
   return figures;

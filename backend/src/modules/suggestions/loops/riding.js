@@ -1,0 +1,114 @@
+import { faultsAmong } from "../faults.js";
+import { MARKS } from "../marks.js";
+import { bendShareOf, stepsOf, turnsRoundIn } from "../measures.js";
+import courseOf from "./course.js";
+import { arcsOf } from "./reroute.js";
+import { METERS, SIZE, TWICE } from "./scoring.js";
+
+/**
+ * A loop as the router rides it.
+ *
+ * @typedef {object} RiddenLoop
+ * @property {import("#rules").Plan} plan
+ * @property {object} route What the planner traced.
+ * @property {object} steps Its `stepsOf`.
+ * @property {number} matchedShare How much of it keeps to the loop that was found.
+ * @property {boolean} hasSpur It turns round where the loop that was found does not.
+ * @property {number} off The share by which it is longer than was asked.
+ * @property {number} ofForeseen Its size, over the one that the search foresaw.
+ * @property {number} retraced The share of its length that is on roads ridden twice, both times counted.
+ * @property {import("#rules").Warning[]} faults Those between the start and the through roads.
+ */
+
+/** A miss of this share is not worth more work. */
+export const NEAR_ENOUGH = 0.03;
+
+/**
+ * How far the router may stray between two shaping points, as a share of the
+ * loop. It is first left free to take another street through a village.
+ */
+const LOOSELY = 0.025;
+const CLOSELY = 0.002;
+const FOLLOWED = 0.99;
+const BESIDE_LEAD_METERS = 300;
+
+export const isMisjudged = ({ off, ofForeseen }, share) =>
+  Math.min(Math.abs(off), Math.abs(ofForeseen - 1)) > share;
+
+const nullWhereNoRoute = (error) => {
+  if (error.status !== 422) throw error;
+  return null;
+};
+
+/**
+ * Makes a loop into a plan with few points, and then, if the router made it
+ * worse, into one with more. A plan that takes a bad road is left out.
+ *
+ * @returns {Promise<RiddenLoop[]>}
+ */
+export default async function ridesOf(loop, ground, wish, tools) {
+  const { planAlong, preview, kickoff } = tools;
+  const { start, options, measure, size } = wish;
+  const { sums } = loop;
+  const { line, hints } = courseOf(loop, ground);
+  const places = [0, line.length - 1].map((lineIndex) => ({
+    ...start,
+    lineIndex,
+  }));
+  const leadMeters = ground.lead.meters + BESIDE_LEAD_METERS;
+  const turnsRound = arcsOf(loop).filter(
+    (arc, i, arcs) => (arc ^ 1) === arcs[i + 1],
+  ).length;
+  /** Ridden back along the other side of a dual carriageway. */
+  const acrossMeters = Math.max(0, sums[TWICE] - stepsOf(line).repeated);
+
+  async function ride(tolerance) {
+    const toleranceMeters = tolerance * sums[METERS];
+    const { plan, route, matchedShare } = await planAlong({
+      line,
+      places,
+      options,
+      hints,
+      toleranceMeters,
+    });
+    const { along, distanceMeters, durationSeconds } = route;
+    const faults = faultsAmong(
+      (await preview(plan)).warnings,
+      options,
+      kickoff,
+    );
+    const isOnLead = ({ kind, fromIndex, toIndex }) =>
+      kind !== "ferry" &&
+      (along[fromIndex] < leadMeters ||
+        along[toIndex] > distanceMeters - leadMeters);
+    if (!faults.every(isOnLead)) return null;
+    const steps = stepsOf(route.line);
+    const got = measure === "seconds" ? durationSeconds : distanceMeters;
+    return {
+      ...{ plan, route, steps, faults, matchedShare },
+      hasSpur: turnsRoundIn(route.line) > turnsRound,
+      off: got / size - 1,
+      ofForeseen: got / sums[SIZE],
+      retraced: Math.min(
+        1,
+        (2 * (steps.repeated + acrossMeters)) / steps.meters,
+      ),
+    };
+  }
+
+  const isWorse = (ridden) =>
+    isMisjudged(ridden, NEAR_ENOUGH) ||
+    ridden.retraced > (2 * sums[TWICE]) / sums[METERS] + NEAR_ENOUGH ||
+    (ridden.route.bendShare < MARKS.surelyBends &&
+      bendShareOf(line) >
+        Math.max(MARKS.bends, ridden.route.bendShare + 0.003));
+
+  const loose = await ride(LOOSELY).catch(nullWhereNoRoute);
+  if (
+    loose &&
+    !loose.hasSpur &&
+    (loose.matchedShare > FOLLOWED || !isWorse(loose))
+  )
+    return [loose];
+  return [loose, await ride(CLOSELY).catch(nullWhereNoRoute)].filter(Boolean);
+}

@@ -53,6 +53,19 @@ function totalText(warnings, reader) {
   return `${warningText({ kind, distanceMeters }, reader)} in ${warnings.length} stretches${near}`;
 }
 
+/** Lines that read the same, as a road ridden out and back does, as one that says how often. */
+function withoutRepeats(cautions) {
+  return [...new Set(cautions.map(({ text }) => text))].map((text) => {
+    const same = cautions.filter((caution) => caution.text === text);
+    const times = same.length === 2 ? "twice" : `${same.length} times`;
+    return {
+      kind: same[0].kind,
+      text: same.length > 1 ? `${text} (${times})` : text,
+      warnings: same.flatMap(({ warnings }) => warnings),
+    };
+  });
+}
+
 function roadCautionsOf(all, kind, reader, mostListed) {
   const ofKind = all.filter((warning) => warning.kind === kind);
   const one = (warning) => ({
@@ -63,9 +76,11 @@ function roadCautionsOf(all, kind, reader, mostListed) {
   // A total would lose the map's words.
   const quoted = ofKind.filter(({ rule }) => rule).map(one);
   const warnings = ofKind.filter(({ rule }) => !rule);
-  return warnings.length > mostListed
-    ? [{ kind, text: totalText(warnings, reader), warnings }, ...quoted]
-    : [...warnings.map(one), ...quoted];
+  return withoutRepeats(
+    warnings.length > mostListed
+      ? [{ kind, text: totalText(warnings, reader), warnings }, ...quoted]
+      : [...warnings.map(one), ...quoted],
+  );
 }
 
 /**

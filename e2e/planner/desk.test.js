@@ -11,6 +11,7 @@ import {
   shareKept,
 } from "./isleOfMan.js";
 import { marker, openPlanner, rerouted, routeShown } from "./steps.js";
+import { centreOf } from "./touch.js";
 
 const DESK = { ...DESKTOP, viewport: { width: 1440, height: 900 } };
 
@@ -76,12 +77,15 @@ needs("browser", "shared")("planning at a desk", () => {
     );
     expect(shareKept(route, round)).toBeLessThan(0.5);
     await see(page, "Avoiding the A18");
+    await centreOf(marker(page, "Avoided road"));
     await marker(page, "Avoided road").click();
     await inCallout("Allow this road").click();
     await gone(marker(page, "Avoided road"));
+    await routeShown(page);
+    await button(page, "Show the whole route").click();
+    await centreOf(marker(page, "Start"));
 
     // Click for a stop. In its name, Delete is the field's own key.
-    await marker(page, "Start").hover(); // Waits for the double-tap shield to drop.
     await clickAt(KIRK_MICHAEL);
     await inCallout("Add stop").click();
     await marker(page, /^Stop 1: .*Kirk Michael$/).click();

@@ -38,14 +38,14 @@ function Days({ days, day, onChoose }) {
 
 /** Green only when the plan holds all of the file. */
 function Report({ report, onShow }) {
-  const { hasLine, matchedShare, leftOut, departures, notes } = report;
+  const { hasLine, matchedShare, leftOut, departures, notes, days } = report;
   const isWhole = departures.length === 0 && !leftOut;
   return (
     <>
       {hasLine && (
         <Banner
           tone={isWhole ? "success" : "caution"}
-          text={`The plan follows ${Math.floor(matchedShare * 100)}% of the file's line.`}
+          text={`The plan follows ${Math.floor(matchedShare * 100)}% of ${days.length > 1 ? "this ride's" : "the file's"} line.`}
         />
       )}
       {notes.map((note) => (

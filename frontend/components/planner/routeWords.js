@@ -43,7 +43,7 @@ export const movedText = (offMeters) =>
 export function roadText(road) {
   if (!road) return "a road";
   if (/^\d+$/.test(road)) return `road ${road}`;
-  return /^\p{Lu}{1,3}[- ]?\d/u.test(road) ? `the ${road}` : road;
+  return /^\p{Lu}{1,3}-?\d/u.test(road) ? `the ${road}` : road;
 }
 
 const stretchesOf = ({ warnings, fuelGaps }) =>

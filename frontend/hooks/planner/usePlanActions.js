@@ -102,6 +102,12 @@ export default function usePlanActions(editor) {
     openLeg(rows.find(({ index }) => index >= gap));
   }
 
+  /** The way round may lie well outside the view. */
+  function avoidRoad(spot) {
+    avoidRoadAt(spot);
+    camera.showPlan();
+  }
+
   const open = (name) => editor.openTool({ name });
 
   return {
@@ -124,7 +130,7 @@ export default function usePlanActions(editor) {
     setOptions: (changes) => editPlan(changes),
     setStyle: (style) => changePlan(withOneStyle, style),
     setLegStyle: (leg, style) => changePlan(withLegStyle, leg, style),
-    avoidRoad: guard(avoidRoadAt),
+    avoidRoad: guard(avoidRoad),
     allowRoad: guard((index) => changePlan(withoutAvoidedRoad, index)),
     takeLoop,
     takeWay: (way) => takeWay(way, tool.leg),

@@ -24,7 +24,6 @@ import { DOUGLAS, PEEL, RAMSEY, SEEDED } from "./fixtures";
 // Plans made by random runs of every edit, and what holds of one more edit to them.
 
 const { hasEnds, isLoop, lastOf, legStylesOf, shapingOf, stopsOf } = edit;
-const FAR_AWAY = { lat: 56, lng: -3 };
 
 const choose = (list, pick) => list[pick % list.length];
 const indexesOf = (points, isWanted) =>
@@ -176,11 +175,12 @@ describe("after any edits", () => {
     ));
 
   test("a replaced or cleared end takes its own leg's shaping, and no other's", () =>
-    holds(wholePlan, ({ points }) => {
+    holds(wholePlan, ({ points }, at) => {
+      fc.pre(metersBetween(at, lastOf(points)) > 2000);
       const others = legsOf(points)
         .slice(0, -1)
         .flatMap((leg) => leg.shaping);
-      expect(shapingOf(edit.setDestination(points, FAR_AWAY))).toEqual(others);
+      expect(shapingOf(edit.setDestination(points, at))).toEqual(others);
       expect(shapingOf(edit.clearEnd(points, points.length - 1))).toEqual(
         others,
       );

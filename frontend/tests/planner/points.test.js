@@ -272,6 +272,16 @@ describe("shaping", () => {
     expect(clearEnd(clearEnd(shaped, 0), 1)).toEqual(NO_POINTS);
   });
 
+  test("of a long loop goes when it is to end in the next town", () => {
+    const round = [PEEL, RAMSEY, CASTLETOWN].map((at) => ({
+      ...at,
+      shaping: true,
+    }));
+    const loop = pointsFrom([DOUGLAS, ...round, DOUGLAS]);
+    const onchan = { name: "Onchan", lat: 54.175, lng: -4.455 };
+    expect(textOf(setDestination(loop, onchan))).toBe("Douglas Onchan");
+  });
+
   test("stays when the meeting point moves across town", () => {
     const carPark = { name: "Car park", lat: 54.157, lng: -4.49 };
     expect(textOf(setStart(shaped, carPark))).toBe("Car park · Ramsey");

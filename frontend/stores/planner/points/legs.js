@@ -5,8 +5,8 @@ import { lastOf, placeIndexesOf } from "./reading";
 // points. An edit that moves places therefore works on legs, each
 // `{from, to, shaping, style, isNew?}`.
 
-/** An end that moves less than this, or than this share of its leg, is the same end. */
-const SAME_END = { meters: 2000, share: 0.1 };
+/** An end that moves less than this is still in the same town. */
+const SAME_END_METERS = 2000;
 
 export function legsOf(points) {
   const indexes = placeIndexesOf(points);
@@ -65,11 +65,15 @@ export const turnedRound = ({ from, to, shaping, style }) => ({
 export const lengthOf = ({ from, shaping, to }) =>
   lastOf(distancesAlong([from, ...shaping, to].filter(Boolean)));
 
-/** Gives places new values. A leg whose end has gone, or gone far, loses its shaping. */
-export function replacePlaces(points, replace) {
+/**
+ * Gives places new values. A leg loses its shaping when an end has gone, or has
+ * left its town and moved by more than `share` of the distance between the two.
+ */
+export function replacePlaces(points, replace, share = 0) {
   const legs = legsOf(points).map((leg, order) => {
     const [from, to] = [replace(leg.from, order), replace(leg.to, order + 1)];
-    const reach = Math.max(SAME_END.meters, SAME_END.share * lengthOf(leg));
+    const span = lengthOf({ ...leg, shaping: [] });
+    const reach = Math.max(SAME_END_METERS, share * span);
     const holds = (was, now) =>
       !was || (now && metersBetween(was, now) <= reach);
     return holds(leg.from, from) && holds(leg.to, to)

@@ -6,6 +6,8 @@ import { lacksLoopStart, lastOf, placeIndexesOf } from "./reading";
 
 /** A name that came with a stored plan may be the rider's own, so it outlasts a nudge. */
 const NUDGE_METERS = 2000;
+/** On a long leg, seen from afar, a drag of this share of it is slight. */
+const SLIGHT_SHARE = 0.1;
 
 function moved(point, { lat, lng }) {
   if (isSamePlace(point, { lat, lng })) return { ...point, lat, lng };
@@ -20,7 +22,9 @@ export function movePoint(points, index, position) {
   const twins = twinsOf(points, index).map((i) => points[i]);
   const move = (point) =>
     twins.includes(point) ? moved(point, position) : point;
-  return points[index].shaping ? points.map(move) : replacePlaces(points, move);
+  return points[index].shaping
+    ? points.map(move)
+    : replacePlaces(points, move, SLIGHT_SHARE);
 }
 
 /** The same roads the other way, so each leg keeps its shaping and its style. */

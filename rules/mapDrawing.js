@@ -9,11 +9,6 @@ import { PALETTE } from "./palette.js";
 import { decodePolyline } from "./polyline.js";
 import { WARNING_LABELS } from "./warnings.js";
 
-export * from "./mapChoices.js";
-export * from "./mapLayout.js";
-export * from "./mapSources.js";
-export * from "./mapView.js";
-
 /** The base map's roads, from some bends to the most. */
 export const BEND_COLORS = ["#f3b5c6", "#e886a7", "#d1558a"];
 export const DIMMED_OPACITY = 0.35;
@@ -91,7 +86,7 @@ function strokesOf(line, warnings) {
 /** A road to keep off is dashed, on a white bed that hides the base map's own colours. */
 function avoidedStrokesOf(avoided) {
   const lines = avoided.flatMap(({ polylines }) =>
-    polylines.map(decodePolyline),
+    polylines.map((polyline) => decodePolyline(polyline)),
   );
   return [
     { kind: "casing", color: PALETTE.ground, width: 6 },

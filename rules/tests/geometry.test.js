@@ -86,6 +86,20 @@ test("a closure is drawn over a toll, and the line over both", () => {
   ]);
 });
 
+test("every piece of an avoided road is drawn where it lies", () => {
+  const pieces = [1, 2, 3].map((lat) => [
+    { lat, lng: 0 },
+    { lat, lng: 1 },
+  ]);
+  const avoided = [
+    { polylines: pieces.map((line) => rules.encodePolyline(line)) },
+  ];
+  const { strokes } = rules.drawingOf({ points: [], avoided });
+  expect(
+    strokes.filter(({ kind }) => kind === "avoided").map(({ line }) => line),
+  ).toEqual(pieces);
+});
+
 test("stops are numbered past shaping points, and a loop has one marker for both ends", () => {
   const [home, far] = [
     { lat: 0, lng: 0 },

@@ -1,10 +1,10 @@
 import { StyleSheet, Text, View } from "react-native";
 import { curvinessOf, formatDistance, formatDuration } from "#rules";
-import Button from "@/components/shared/Button";
 import IconButton from "@/components/shared/IconButton";
 import Touchable from "@/components/shared/Touchable";
 import { READER } from "@/config/reader";
 import { space, type } from "@/constants/theme";
+import ActionButtons from "../ActionButtons";
 import RouteSketch from "./RouteSketch";
 
 const figuresText = ({ sketch, distanceMeters, durationSeconds, bendShare }) =>
@@ -47,19 +47,7 @@ export default function SavedRouteRow({
           onPress={onToggle}
         />
       </View>
-      {isUnfolded && (
-        <View style={styles.actions}>
-          {actions.map((action) => (
-            <Button
-              key={action.label}
-              variant="secondary"
-              compact
-              style={styles.action}
-              {...action}
-            />
-          ))}
-        </View>
-      )}
+      {isUnfolded && <ActionButtons actions={actions} />}
     </View>
   );
 }
@@ -74,6 +62,4 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   words: { flex: 1 },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
-  action: { flexGrow: 1 },
 });

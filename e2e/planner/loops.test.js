@@ -53,5 +53,11 @@ needs("browser")("suggested loops", () => {
     await button(page, "Edit").waitFor();
     await see(page, "Loop from Sampleton");
     expect(await page.evaluate(() => globalThis.taps)).toBeLessThanOrEqual(8);
+
+    // The next ride can start from the same place without a search.
+    await page.goto("/app/plan");
+    await field(page, "From").tap();
+    await tap(page, /^Sampleton/);
+    await marker(page, "Start: Sampleton").waitFor();
   });
 });

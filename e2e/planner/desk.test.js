@@ -53,7 +53,7 @@ needs("browser", "shared")("planning at a desk", () => {
     const map = await page.getByTestId("route-map").boundingBox();
     expect(map).toEqual({ x: 420, y: 0, width: 1020, height: 900 });
     const direct = await routeShown(page);
-    await button(page, /^Leg to Ramsey: \d+ km · \d+ min · .*A18/).waitFor();
+    await button(page, /^\d+ km · \d+ min .*A18 Other ways/).waitFor();
     await page.getByRole("radio", { name: "Twisty" }).waitFor();
     await button(page, "Zoom in").waitFor();
     await see(page, /^Drag the line/);

@@ -22,7 +22,8 @@ import {
 } from "./isleOfMan.js";
 import { centreOf, drag, hold, projectionBy } from "./touch.js";
 
-const stopRow = (page, name) => page.getByRole("group", { name }).first();
+const stopRow = (page, name) =>
+  page.getByRole("group", { name, exact: true }).first();
 
 needs("browser", "shared")("planning on the Isle of Man", () => {
   const stage = setUpStage({ region: "isle-of-man" });

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { curvinessOf } from "#rules";
 import Banner from "@/components/shared/Banner";
+import Button from "@/components/shared/Button";
 import Awaited from "./Awaited";
 import ChoiceRow from "./ChoiceRow";
 import Panel from "./Panel";
@@ -21,6 +22,7 @@ export default function LegPanel({
   onStyle,
   onPoint,
   onTake,
+  onUnshape,
   onClose,
 }) {
   const { ways, taken, note } = found;
@@ -57,6 +59,14 @@ export default function LegPanel({
         </View>
       )}
       {note ? <Banner text={note} /> : null}
+      {onUnshape && (
+        <Button
+          label="Clear this leg's shaping points"
+          variant="quiet"
+          compact
+          onPress={onUnshape}
+        />
+      )}
     </Panel>
   );
 }

@@ -16,25 +16,23 @@ export default function LegRow({ toName, texts, legStyle, onPress }) {
     STYLE_LABELS[legStyle],
   );
   return (
-    <Touchable
-      label={`Leg to ${toName}: ${dotted(figures, texts?.roads)}`}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <View style={styles.rail}>
-        <View style={styles.line} />
-      </View>
-      <View style={styles.words}>
-        <Text style={styles.figures}>{figures}</Text>
-        {texts?.roads ? (
-          <Text numberOfLines={1} style={styles.roads}>
-            {texts.roads}
-          </Text>
-        ) : null}
-      </View>
-      <Text style={styles.action}>Other ways</Text>
-      <Icon name="chevron-forward" size={16} color={colors.deep} />
-    </Touchable>
+    <View role="group" aria-label={`Leg to ${toName}`}>
+      <Touchable onPress={onPress} style={styles.row}>
+        <View style={styles.rail}>
+          <View style={styles.line} />
+        </View>
+        <View style={styles.words}>
+          <Text style={styles.figures}>{figures}</Text>
+          {texts?.roads ? (
+            <Text numberOfLines={1} style={styles.roads}>
+              {texts.roads}
+            </Text>
+          ) : null}
+        </View>
+        <Text style={styles.action}>Other ways</Text>
+        <Icon name="chevron-forward" size={16} color={colors.deep} />
+      </Touchable>
+    </View>
   );
 }
 

@@ -61,6 +61,7 @@ const RoadsTool = ({ editor, actions, subtitle, onClose }) => (
 function LegTool({ editor, actions, choices, subtitle, onClose }) {
   const { plan, tool } = editor;
   const [from, to] = tool.ends;
+  const isShaped = to.index - from.index > 1;
   const isWholeLoop = plan.isLoop && plan.rows.length === 2;
   return (
     <LegPanel
@@ -76,6 +77,9 @@ function LegTool({ editor, actions, choices, subtitle, onClose }) {
       onStyle={(style) => actions.setLegStyle(tool.leg, style)}
       onPoint={editor.show}
       onTake={actions.takeWay}
+      onUnshape={
+        isShaped && !isWholeLoop && (() => actions.unshapeLeg(tool.leg))
+      }
     />
   );
 }

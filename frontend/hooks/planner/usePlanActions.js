@@ -35,6 +35,7 @@ import {
   spotOn,
   stopsOf,
   toggleShaping,
+  unshapeLeg,
 } from "@/stores/planner/points";
 import { retryRoute } from "@/stores/planner/routing";
 import { showFailure, showToast } from "@/stores/toast";
@@ -130,6 +131,7 @@ export default function usePlanActions(editor) {
     setOptions: (changes) => editPlan(changes),
     setStyle: (style) => changePlan(withOneStyle, style),
     setLegStyle: (leg, style) => changePlan(withLegStyle, leg, style),
+    unshapeLeg: guard((leg) => editPoints(unshapeLeg, leg)),
     avoidRoad: guard(avoidRoad),
     allowRoad: guard((index) => changePlan(withoutAvoidedRoad, index)),
     takeLoop,

@@ -138,6 +138,10 @@ test("a leg has its own style and other ways, which stay listed while they are t
   expect(body.leg).toBe(1);
   press(/^\+12 min, twice the bends, by the A18/, "radio");
   expect(names()).toEqual(["Douglas", "Peel", undefined, "Ramsey"]);
+  press("Clear this leg's shaping points");
+  expect(names()).toEqual(["Douglas", "Peel", "Ramsey"]);
+  touchMap("onChoicePress", 1);
+  expect(names()).toHaveLength(4);
   touchMap("onChoicePress", 0);
   expect(screen.getByRole("radio", { name: /^By the A3/ })).toBeChecked();
   expect(names()).toEqual(["Douglas", "Peel", "Ramsey"]);
@@ -307,7 +311,7 @@ test("a tablet has the stops, legs and options in sight, and a callout for a tap
   useIsWide.mockReturnValue(true);
   editPlan({ points: pointsFrom([DOUGLAS, RAMSEY]) });
   await showRouted();
-  expect(screen.getByRole("button", { name: /^Leg to Ramsey/ })).toBeTruthy();
+  expect(screen.getByLabelText("Leg to Ramsey")).toBeTruthy();
   expect(screen.getByRole("radio", { name: "Fastest" })).toBeChecked();
   touchMap("onPress", { lat: PEEL.lat, lng: PEEL.lng });
   await answer("GET /geocode/reverse", {

@@ -1,5 +1,5 @@
 import { nearestOnLine, pointAlong } from "#rules";
-import { nextId } from "./reading";
+import { legAt, nextId } from "./reading";
 
 /**
  * The line of some points, and where each of them falls on it.
@@ -28,6 +28,9 @@ export const insertAt = (points, index, point) => [
   point,
   ...points.slice(index),
 ];
+
+export const unshapeLeg = (points, leg) =>
+  points.filter((point, i) => !point?.shaping || legAt(points, i) !== leg);
 
 /** Pulls the line from a position on it to `target`, or else holds it there. */
 export function addShapingPoint(points, position, road, target) {

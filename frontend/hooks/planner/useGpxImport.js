@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { pickGpxFile } from "@/platform/gpxPicker";
-import { importGpx } from "@/stores/planner/gpxImport";
+import { FILE_UNREADABLE, importGpx } from "@/stores/planner/gpxImport";
+import { showFailure } from "@/stores/toast";
 
 /**
  * `outcome` is `{loading}`, `{error}` or `{report}` from the moment a file is
@@ -29,7 +30,9 @@ export default function useGpxImport({ onChosen, onImported }) {
   }
 
   async function start() {
-    const file = await pickGpxFile();
+    const file = await pickGpxFile().catch(() => {
+      showFailure({ message: FILE_UNREADABLE });
+    });
     if (!file) return;
     onChosen();
     load({ file });

@@ -3,6 +3,8 @@ import { postGpx } from "@/api/routes";
 import { editablePlanOf, withPlan } from "./draft";
 import { currentDraft, updateDraft } from "./drafts";
 
+export const FILE_UNREADABLE = "Couldn't open that file";
+
 /**
  * Replaces the plan with a file's, as one undoable step, and resolves to
  * the server's report. A failure leaves the draft alone. Without a `day`, the
@@ -12,7 +14,7 @@ export async function importGpx(file, signal, day) {
   if (file.size > LIMITS.gpxBytes) throw new Error(MESSAGES.gpxTooLarge);
   const { requestId } = currentDraft();
   const bytes = await file.arrayBuffer().catch(() => {
-    throw new Error("Couldn't open that file");
+    throw new Error(FILE_UNREADABLE);
   });
   const { points, style, title, ...report } = await postGpx(bytes, day, signal);
   const plan = editablePlanOf({ points, style });

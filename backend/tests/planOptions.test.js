@@ -25,6 +25,17 @@ const ways = [
   [road("V1"), [0, 40], [5, 40]],
   [road("V2"), [0, 40], [0, 52], [5, 52], [5, 40]],
   [road("V3", { surface: "gravel" }), [0, 40], [2.5, 39], [5, 40]],
+  // A dual carriageway, and the old road.
+  [road("D1", { oneway: "yes" }), [0, 70], [0.1, 69.99], [5.9, 69.99], [6, 70]],
+  [
+    road("D1", { oneway: "yes" }),
+    [6, 70],
+    [5.9, 70.01],
+    [3, 70.01],
+    [0.1, 70.01],
+    [0, 70],
+  ],
+  [road("D2"), [-1, 70], [0, 70], [3, 73], [6, 70], [7, 70]],
   // A motorway, and the old road.
   [road("A5"), [-1, 60], [0, 60], [0, 61], [9, 61], [9, 60], [10, 60]],
   [road("M1", { highway: "motorway", oneway: "no" }), [0, 60], [9, 60]],
@@ -109,7 +120,13 @@ describe("a plan's options", () => {
       ]).toEqual([["A1", "A2"], ["A1 A2"], ["A1", "A1"]]);
     });
 
-    test("but not when the other ways are very long, or loose", async () => {
+    test("the other side of a dual carriageway is no different way", async () => {
+      const points = [km(-0.1, 70), km(6.1, 70), km(-0.1, 70)];
+      const route = await stage.route(points, { style, noRetrace: true });
+      expect(roadsOf(route)).toEqual(["D1", "D2"]);
+    });
+
+    test("no other way back is taken that is very long, or loose", async () => {
       const route = await stage.route([km(0, 40), km(5, 40), km(0, 40)], {
         style,
         noRetrace: true,

@@ -28,6 +28,18 @@ const runsOf = ({ segment: { ways, along }, from, to }) =>
     ),
   }));
 
+function wholeLineOf(pieces, starts) {
+  const [line, along] = [[], []];
+  pieces.forEach(({ segment, from, to }, i) => {
+    const { joins, meters } = starts[i];
+    for (let index = joins ? from + 1 : from; index <= to; index++) {
+      line.push(segment.line[index]);
+      along.push(meters + segment.along[index] - segment.along[from]);
+    }
+  });
+  return { line, along };
+}
+
 /** Riding seconds to any distance, from the `clocks` set at each piece's start and on each ferry. */
 const timerOf = (clocks) => (meters) => {
   const clock = clocks.findLast((each) => each.meters <= meters) ?? clocks[0];
@@ -40,14 +52,14 @@ const timerOf = (clocks) => (meters) => {
 /**
  * Joins the pieces between a route's points into one `line`, with the metres
  * `along` it. `marks` says where each point falls on it, and `stretches` where
- * the roads worth a warning do.
+ * the roads worth a warning do. The line is only built when it is asked for.
  */
 export default function assemble(pieces, points) {
   const legs = [];
   const stretches = [];
   const marks = [{ lineIndex: 0, meters: 0 }];
-  const clocks = [];
-  const whole = { line: [], along: [] };
+  const [clocks, starts] = [[], []];
+  let whole;
   let polyline = "";
   let legRuns = [];
   let lastPoint;
@@ -71,6 +83,7 @@ export default function assemble(pieces, points) {
         offset: along[index],
       });
     setClock(from);
+    starts.push({ joins, meters });
 
     for (const { kind, closure, at, ...range } of segment.stretches) {
       const [start, end] = [Math.max(range.from, from), Math.min(range.to, to)];
@@ -99,10 +112,6 @@ export default function assemble(pieces, points) {
       });
     }
 
-    for (let index = joins ? from + 1 : from; index <= to; index++) {
-      whole.line.push(line[index]);
-      whole.along.push(meters + along[index] - along[from]);
-    }
     legRuns.push(...runsOf(piece));
     lineIndex += to - from;
     meters += along[to] - along[from];
@@ -122,7 +131,12 @@ export default function assemble(pieces, points) {
   });
 
   return {
-    ...whole,
+    get line() {
+      return (whole ??= wholeLineOf(pieces, starts)).line;
+    },
+    get along() {
+      return (whole ??= wholeLineOf(pieces, starts)).along;
+    },
     polyline,
     distanceMeters: Math.round(meters),
     durationSeconds: Math.round(seconds),

@@ -2,6 +2,7 @@
 // its own direction.
 import { decodePolyline, indexAtMost, nearestOnLine } from "#rules";
 import { hasFlag } from "../../region/roadTable.js";
+import otherCarriagewaysOf from "./carriageways.js";
 import { factorFor } from "./costing.js";
 
 /** Dearer still, and a route would dodge a high street through the estates beside it. */
@@ -13,19 +14,15 @@ const AT_SPOT_METERS = 2;
 const bothWays = (line, factor) =>
   [line, line.toReversed()].map((each) => ({ line: each, factor }));
 
+const factorOn = (way, factor) =>
+  hasFlag(way, "inTown") ? Math.min(factor, MOST_TOWN_FACTOR) : factor;
+
 /** The roads of a segment, or of the part between two of its indexes. */
-export function linesOfSegment(
-  { line, ways },
-  factor,
-  first = 0,
-  last = Infinity,
-) {
+function linesOfSegment({ line, ways }, factor, first = 0, last = Infinity) {
   const runs = [];
   for (const { way, from, to } of ways) {
     if (to <= first || from >= last || from === to) continue;
-    const own = hasFlag(way, "inTown")
-      ? Math.min(factor, MOST_TOWN_FACTOR)
-      : factor;
+    const own = factorOn(way, factor);
     if (runs.at(-1)?.factor === own) runs.at(-1).to = to;
     else runs.push({ from, to, factor: own });
   }
@@ -33,6 +30,16 @@ export function linesOfSegment(
     bothWays(line.slice(run.from, run.to + 1), run.factor),
   );
 }
+
+/** For keeping off the roads of other segments. */
+export const linesKeepingOff = ({ segments, factor }, roads) =>
+  segments.flatMap((segment) => [
+    ...linesOfSegment(segment, factor),
+    ...otherCarriagewaysOf(segment, roads).map((way) => ({
+      line: hasFlag(way, "forward") ? way.line : way.line.toReversed(),
+      factor: factorOn(way, factor),
+    })),
+  ]);
 
 export const usesRoad = ({ ways }, { wayIds }) =>
   ways.some(({ way }) => wayIds.has(way.id));

@@ -14,17 +14,17 @@ const STEPS_AT_ONCE = 16;
 const CROSSWISE_METERS = 10;
 const STAYING_METERS = 0.5;
 
-function paddedBoundsOf(points) {
+export function paddedBoundsOf(points, meters) {
   const [west, south, east, north] = boundsOf(points);
   return [
-    ...boundsAround({ lat: south, lng: west }, REACH_METERS).slice(0, 2),
-    ...boundsAround({ lat: north, lng: east }, REACH_METERS).slice(2),
+    ...boundsAround({ lat: south, lng: west }, meters).slice(0, 2),
+    ...boundsAround({ lat: north, lng: east }, meters).slice(2),
   ];
 }
 
 /** The steps of the ways that pass some points, as `{way, index, a, b}`. */
 function wayStepsAround(points, roads) {
-  const bounds = paddedBoundsOf(points);
+  const bounds = paddedBoundsOf(points, REACH_METERS);
   const [west, south, east, north] = bounds;
   const steps = [];
   for (const way of roads.within(bounds)) {

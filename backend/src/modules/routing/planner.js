@@ -125,13 +125,13 @@ export function createPlanners(region) {
       const { points } = plan;
       const avoided = await avoidedRoadsOf(plan.avoidRoads);
       let hops = await hopsOf(plan);
-      if (plan.noRetrace) hops = await withoutRetracing(hops, between);
+      if (plan.noRetrace)
+        hops = await withoutRetracing(hops, between, region.roads);
       await closeGaps(hops, between);
       const pieces = await withoutSpurs(hops, points, between);
       const route = assemble(pieces, points);
       if (route.distanceMeters < SHORTEST_RIDE_METERS) throw tooShort(points);
-      return {
-        ...route,
+      return Object.assign(route, {
         pieces,
         segments: pieces.map(({ segment }) => segment),
         avoided: avoided.map((road) => ({
@@ -139,7 +139,7 @@ export function createPlanners(region) {
           polylines: road.parts.map(({ polyline }) => polyline),
           isRidden: pieces.some((piece) => passes(piece, road)),
         })),
-      };
+      });
     }
 
     /** The numbers of the ways that some spots keep a plan off. */

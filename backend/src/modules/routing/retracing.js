@@ -1,5 +1,6 @@
-import { boundsAround, pointAlong } from "#rules";
+import { boundsAround, isInBounds, pointAlong } from "#rules";
 import { totalAt } from "../../region/ridingTime.js";
+import otherCarriagewaysOf from "./carriageways.js";
 import { factorFor } from "./costing.js";
 
 /** The way into a café and out again is no reason to look for another. */
@@ -8,6 +9,8 @@ const SLIGHT_METERS = 500;
 const FACTORS = [4, 2];
 /** Another way is reasonable if each minute not ridden twice costs at most this many more. */
 const MOST_EXTRA_EACH = 1.5;
+/** How much earlier road a search keeps off: this many of its own lengths. */
+const KEPT_OFF = { lengths: 3, leastMeters: 60_000 };
 const UNWANTED = ["unpaved", "ford", "ferry"];
 
 const runKeys = new WeakMap();
@@ -29,7 +32,9 @@ function weigh(segment, ridden) {
   const metersOf = (runs) =>
     runs.reduce((sum, { from, to }) => sum + along[to] - along[from], 0);
   const keys = runKeysOf(segment);
-  const again = ways.filter((_, i) => ridden.has(keys[i]));
+  const again = ways.filter(
+    ({ way }, i) => ridden.has(keys[i]) || ridden.has(way.id),
+  );
   const secondsAgain = again.reduce(
     (sum, { from, to }) => sum + secondsAt(to) - secondsAt(from),
     0,
@@ -41,24 +46,37 @@ function weigh(segment, ridden) {
   };
 }
 
-/** Those segments that another way for this one might meet. The rest would only slow the search. */
-function withinReach(segments, { line, along }) {
+/**
+ * The earlier segments that another way for this one should keep off: those that
+ * it repeats most, then the latest within its reach. Each slows the search, so a
+ * plan that crosses itself endlessly gets only so many.
+ */
+function mostInTheWay(earlier, segment) {
+  const { line, along } = segment;
   const meters = along.at(-1);
-  const [west, south, east, north] = boundsAround(
-    pointAlong(line, meters / 2, along),
-    1.5 * meters,
-  );
-  return segments.filter((other) =>
-    other.line.some(
-      ({ lat, lng }) => lng > west && lng < east && lat > south && lat < north,
-    ),
-  );
+  const reach = boundsAround(pointAlong(line, meters / 2, along), 1.5 * meters);
+  const keys = new Set(runKeysOf(segment));
+  let room = Math.max(KEPT_OFF.leastMeters, KEPT_OFF.lengths * meters);
+  return earlier
+    .filter((other) => other.line.some((point) => isInBounds(point, reach)))
+    .map((other) => ({
+      other,
+      shared: runKeysOf(other).filter((key) => keys.has(key)).length,
+    }))
+    .reverse()
+    .sort((a, b) => b.shared - a.shared)
+    .map(({ other }) => other)
+    .filter((other) => {
+      const fits = room > 0;
+      room -= other.along.at(-1);
+      return fits;
+    });
 }
 
 async function freshHop(hop, earlier, ridden, segmentOf) {
   const usual = weigh(hop.segment, ridden);
   if (usual.metersAgain <= SLIGHT_METERS) return hop;
-  const segments = withinReach(earlier, hop.segment);
+  const segments = mostInTheWay(earlier, hop.segment);
   for (const factor of FACTORS) {
     const keepOff = { segments, factor: factorFor(hop.options, factor) };
     const segment = await segmentOf({ ...hop, keepOff });
@@ -75,13 +93,16 @@ async function freshHop(hop, earlier, ridden, segmentOf) {
  * The hops, each kept off the roads of those before it where there is a
  * reasonable other way. One that repeats little or nothing stays as it is.
  */
-export default async function withoutRetracing(hops, segmentOf) {
+export default async function withoutRetracing(hops, segmentOf, roads) {
   const settled = [];
+  // The keys of runs, and the numbers of whole ways.
   const ridden = new Set();
   for (const hop of hops) {
     const earlier = settled.map(({ segment }) => segment);
     settled.push(await freshHop(hop, earlier, ridden, segmentOf));
-    for (const key of runKeysOf(settled.at(-1).segment)) ridden.add(key);
+    const { segment } = settled.at(-1);
+    for (const key of runKeysOf(segment)) ridden.add(key);
+    for (const { id } of otherCarriagewaysOf(segment, roads)) ridden.add(id);
   }
   return settled;
 }

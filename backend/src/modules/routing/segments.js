@@ -1,7 +1,7 @@
 import { distancesAlong } from "#rules";
 import { digestOf } from "../../utils/ids.js";
 import { costingsOf, graphNameOf } from "./costing.js";
-import { linesAvoiding, linesOfSegment, usesRoad } from "./dearerLines.js";
+import { linesAvoiding, linesKeepingOff, usesRoad } from "./dearerLines.js";
 import describe, { onGrid } from "./describe.js";
 import createKeptResults from "./keptResults.js";
 import { edgesUnder } from "./matching.js";
@@ -69,7 +69,7 @@ export default function createSegments({ graphs, roads }) {
         kept(digestOf(fullKey), inTurn, () =>
           find(from, to, options, [
             ...linesOf(),
-            ...segments.flatMap((segment) => linesOfSegment(segment, factor)),
+            ...linesKeepingOff(keepOff, roads),
           ]),
         );
       // An avoided road changes nothing for a segment that would not have used it.

@@ -28,6 +28,12 @@ export { spurBetween } from "./spurs.js";
 
 const PLANNING_DAYS = 200;
 
+/** Where a traced plan's line passes one of its points. */
+function spotOf({ pieces }, index) {
+  const { segment, from, to } = pieces[Math.max(0, index - 1)];
+  return segment.line[index === 0 ? from : to];
+}
+
 export const USES = ["region", "places", "clock"];
 
 export default function createRoutingService({ region, places, clock }) {
@@ -94,9 +100,7 @@ export default function createRoutingService({ region, places, clock }) {
     reply.avoided = traced.avoided;
     reply.points = request.points.map((point, i) => {
       const { lineIndex } = found.marks[i];
-      const offMeters = Math.round(
-        metersBetween(point, traced.line[lineIndex]),
-      );
+      const offMeters = Math.round(metersBetween(point, spotOf(traced, i)));
       return { ...named(point), lineIndex, offMeters };
     });
     const kickoffAt = kickoffOf(request, found.timezone);

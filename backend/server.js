@@ -13,7 +13,10 @@ import { holdRegion } from "./src/region/inUse.js";
 import { openCurrentRegion } from "./src/region/open.js";
 import { closeServices, createServices } from "./src/services.js";
 
-const jobsOf = ({ auth, notices, rides, users }, { mailer, config }) => [
+const jobsOf = (
+  { auth, notices, reports, rides, users },
+  { mailer, config },
+) => [
   {
     name: "Checking the mail server",
     everyMs: 5000,
@@ -21,6 +24,8 @@ const jobsOf = ({ auth, notices, rides, users }, { mailer, config }) => [
   },
   { name: "Mailing notices", everyMs: 5000, run: notices.deliverDue },
   { name: "Mailing codes", everyMs: 5000, run: auth.deliverDue },
+  { name: "Mailing reports", everyMs: 5000, run: reports.deliverDue },
+  { name: "Settling with Apple", everyMs: 5000, run: auth.settleWithApple },
   { name: "Pruning notices", everyMs: HOUR, run: notices.prune },
   { name: "Pruning sessions", everyMs: HOUR, run: auth.prune },
   { name: "Finishing deletions", everyMs: 10_000, run: users.finishDeletions },

@@ -103,6 +103,7 @@ export const FIELDS = {
   notes: text("Notes", LIMITS.notes, tidyParagraphs),
   message: text("A message", LIMITS.message),
   cancelReason: text("The reason", LIMITS.cancelReason),
+  reportReason: text("A report", LIMITS.reportReason),
   placeName: text("A place name", LIMITS.placeName),
   placeDetail: text("A place's street and town", LIMITS.placeDetail),
   routeName: text("A route's name", LIMITS.routeName),

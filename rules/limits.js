@@ -8,6 +8,7 @@ export const LIMITS = {
   notes: { min: 0, max: 1000 },
   message: { min: 0, max: 200 },
   cancelReason: { min: 0, max: 200 },
+  reportReason: { min: 0, max: 500 },
   placeName: { min: 1, max: 120 },
   placeDetail: { min: 0, max: 200 },
   routeName: { min: 1, max: 60 },
@@ -34,5 +35,7 @@ export const AVOIDABLE = ["tolls", "ferries"];
 export const STOP_PURPOSES = ["fuel", "food", "view", "meet"];
 /** Who can find a ride, the widest first. */
 export const AUDIENCES = ["nearby", "page", "link"];
+/** A long sign-in code starts so, and no short one is this, so a form can tell them apart. */
+export const LONG_CODE_START = "242424";
 export const MAP_CREDIT = "© OpenStreetMap contributors";
 export const PRODUCT_NAME = "Ride Organizer";

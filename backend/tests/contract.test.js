@@ -189,6 +189,30 @@ function contract(start) {
     await expectRefusal(edit(a, { title: "Too late" }), 409, "rideStarted");
   });
 
+  test("an edit that changes nothing keeps the revision", async () => {
+    const ride = await a.postRide({ notes: "Full tanks" });
+    const { title, notes, kickoffAt, startPoint, stops } = ride;
+    clock.advance(MINUTE);
+    const same = { title, notes, kickoffAt, startPoint, stops };
+    expect(
+      await expectReply(a.patch(`/rides/${ride.id}`, same), "Ride"),
+    ).toEqual(ride);
+  });
+
+  test("anyone may report a ride that exists", async () => {
+    const { id } = await a.postRide();
+    const report = (rideId, body) =>
+      api.guest.post(`/rides/${rideId}/report`, body);
+    await expectReply(report(id, { reason: "An advert" }), "Done", 202);
+    await expectReply(report(id), "Done", 202);
+    await expectRefusal(report(a.id), 404, "rideNotFound");
+    await expectRefusal(
+      report(id, { reason: "x".repeat(501) }),
+      400,
+      "badInput",
+    );
+  });
+
   test("an RSVP sets a state, and the count follows", async () => {
     const ride = await a.postRide();
     const going = {

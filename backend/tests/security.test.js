@@ -8,12 +8,13 @@ import { startTestServer } from "./support/testServer.js";
 const keep = closeAfterEach();
 const start = (env, overrides) => keep(startTestServer({ env, overrides }));
 
-test("every write but signing in, and all of /me, needs a token", async () => {
+test("every write but signing in and reporting, and all of /me, needs a token", async () => {
   const server = await start();
   const guarded = allEndpoints(server).filter(
     ({ method, path }) =>
       path.startsWith("/me") ||
-      (method !== "GET" && !/^\/auth\/(code|verify|apple)$/.test(path)),
+      (method !== "GET" &&
+        !/^\/auth\/(code|verify|apple)$|\/report$/.test(path)),
   );
   expect(guarded.length).toBeGreaterThan(14);
   for (const { method, path } of guarded) {

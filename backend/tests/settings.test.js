@@ -1,4 +1,7 @@
+import path from "node:path";
 import { loadConfig } from "../src/config/settings.js";
+import { writeDeveloperKey } from "./support/appleServer.js";
+import { closeAfterEach, tempDirFor } from "./support/cleanup.js";
 
 const SMTP_URL = "smtp://127.0.0.1:2525";
 
@@ -10,7 +13,10 @@ test("the defaults are private to this machine", () => {
     dataDir: "/srv/club/data",
     databaseUrl: null,
     smtpUrl: null,
+    contactEmail: null,
     appleClientId: null,
+    appleKey: null,
+    appleUrl: "https://appleid.apple.com",
     trustProxy: false,
     rateLimits: true,
   });
@@ -37,6 +43,10 @@ test.each([
     "Club Mòto <rides@example.test>",
     '"Club, The" <a@example.test>',
   ].map((mailFrom) => [{ MAIL_FROM: mailFrom }, { mailFrom }]),
+  [
+    { CONTACT_EMAIL: "Club@example.test" },
+    { contactEmail: "club@example.test" },
+  ],
   [{ TRUST_PROXY: "2" }, { trustProxy: 2 }],
   [
     { TRUST_PROXY: "loopback, 10.0.0.0/8" },
@@ -73,8 +83,37 @@ test.each([
     "a@example.test, B <b@example.test>",
     "Club\r\nBcc: <a@example.test>",
   ].map((MAIL_FROM) => [{ MAIL_FROM }, "Set MAIL_FROM"]),
+  [{ CONTACT_EMAIL: "Club <club@example.test>" }, "Set CONTACT_EMAIL"],
+  [{ APPLE_URL: "http://apple.example.test" }, "https://"],
+  [
+    { APPLE_CLIENT_ID: "test.example.rides", APPLE_KEY_ID: "KEY1234567" },
+    "Set APPLE_TEAM_ID and APPLE_KEY_FILE too",
+  ],
   [{ RATE_LIMITS: "no" }, "on, off"],
   [{ DATA_DIR: "/srv/node_modules/x" }, "outside node_modules"],
 ])("%j is refused, naming the cure", (env, cure) => {
   expect(() => loadConfig(env)).toThrow(cure);
+});
+
+describe("Apple's key", () => {
+  const keep = closeAfterEach();
+
+  test("is read from beside the settings, and refused when it is no such key", async () => {
+    const dir = await tempDirFor(keep);
+    await writeDeveloperKey(path.join(dir, "good.p8"));
+    await writeDeveloperKey(path.join(dir, "other.p8"), "P-384");
+    const load = (env) =>
+      loadConfig({
+        INIT_CWD: dir,
+        APPLE_CLIENT_ID: "test.example.rides",
+        APPLE_TEAM_ID: "TEAM123456",
+        APPLE_KEY_ID: "KEY1234567",
+        APPLE_KEY_FILE: "good.p8",
+        ...env,
+      });
+    expect(load().appleKey.privateKey.type).toBe("private");
+    expect(() => load({ APPLE_KEY_FILE: "other.p8" })).toThrow("another kind");
+    expect(() => load({ APPLE_KEY_FILE: "gone.p8" })).toThrow("ENOENT");
+    expect(() => load({ APPLE_TEAM_ID: "Our team" })).toThrow("APPLE_TEAM_ID");
+  });
 });

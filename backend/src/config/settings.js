@@ -3,7 +3,8 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 import Joi from "joi";
 import parseAddresses from "nodemailer/lib/addressparser";
-import { PRODUCT_NAME } from "#rules";
+import { FIELDS, PRODUCT_NAME, check } from "#rules";
+import { APPLE_ISSUER, readAppleKey } from "./apple.js";
 
 const DEFAULT_WEB_APP = fileURLToPath(
   new URL("../../../frontend/dist", import.meta.url),
@@ -120,6 +121,24 @@ function readMailFrom({ MAIL_FROM }, publicUrl) {
   );
 }
 
+function readContactEmail({ CONTACT_EMAIL }) {
+  if (!CONTACT_EMAIL) return null;
+  const { value, message } = check(FIELDS.email, CONTACT_EMAIL);
+  if (!message) return value;
+  throw new Error(
+    `Set CONTACT_EMAIL to one bare address, like club@example.org, not ${JSON.stringify(CONTACT_EMAIL)}.`,
+  );
+}
+
+function readAppleUrl(env) {
+  const given = readUrl(env, "APPLE_URL", ["https", "http"]);
+  const url = new URL(given ?? APPLE_ISSUER);
+  if (url.protocol === "https:" || isLoopback(url.hostname)) return url.origin;
+  throw new Error(
+    "APPLE_URL is sent secrets, so set it to an https:// address.",
+  );
+}
+
 function readDataDir(env, workDir) {
   const dataDir = path.resolve(workDir, env.DATA_DIR || "data");
   if (!dataDir.split(path.sep).includes("node_modules")) return dataDir;
@@ -134,6 +153,7 @@ export function loadConfig(env) {
   const host = env.HOST || "127.0.0.1";
   const port = readPort(env);
   const publicUrl = readPublicUrl(env, host, port);
+  const appleUrl = readAppleUrl(env);
   return {
     host,
     port,
@@ -144,9 +164,12 @@ export function loadConfig(env) {
     databaseUrl: readUrl(env, "DATABASE_URL", ["postgres", "postgresql"]),
     smtpUrl: readUrl(env, "SMTP_URL", ["smtps", "smtp"]),
     mailFrom: readMailFrom(env, publicUrl),
+    contactEmail: readContactEmail(env),
     appleClientId: env.APPLE_CLIENT_ID || null,
     appleAppId: env.APPLE_APP_ID || null,
-    appleKeysUrl: "https://appleid.apple.com/auth/keys",
+    appleKey: readAppleKey(env, workDir),
+    appleUrl,
+    appleKeysUrl: `${appleUrl}/auth/keys`,
     trustProxy: readTrustProxy(env, publicUrl),
     importMemoryMb: readMegabytes(env, "IMPORT_MEMORY_MB"),
     rateLimits: readChoice(env, "RATE_LIMITS", ["on", "off"], "on") === "on",

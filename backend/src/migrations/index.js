@@ -1,7 +1,12 @@
 import * as first from "./001-first.js";
 import * as plans from "./002-plans.js";
+import * as reportsAndApple from "./003-reports-and-apple.js";
 
-const MIGRATIONS = { "001-first": first, "002-plans": plans };
+const MIGRATIONS = {
+  "001-first": first,
+  "002-plans": plans,
+  "003-reports-and-apple": reportsAndApple,
+};
 
 /** Every table that holds an installation's data, parents before children. */
 export const TABLES = [
@@ -16,6 +21,9 @@ export const TABLES = [
   "notices",
   "savedRoutes",
   "pages",
+  "appleGrants",
+  "reportMails",
+  "reports",
 ];
 
 export default {

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { isDeepStrictEqual } from "node:util";
 import express from "express";
 import * as rules from "#rules";
 import { kickoffOf, zoneOf } from "../../src/lib/timeZones.js";
+import { newReport } from "../../src/modules/reports/validators.js";
 import { newSlug } from "../../src/utils/ids.js";
 import { SIGN_IN_NEEDED, refuse } from "../../src/utils/refusals.js";
 import { clientOf, signInHelper } from "./client.js";
@@ -135,6 +137,10 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
       message,
       toldMinutes,
     });
+    const contentOf = (each) =>
+      without(viewOf(each), ["revision", "updatedAt"]);
+    if (!change && isDeepStrictEqual(contentOf(ride), contentOf(after)))
+      return ride;
     return Object.assign(ride, after, {
       lastEdit,
       toldMinutes: change?.finishWas ? rules.minutesOutOf(after) : toldMinutes,
@@ -199,6 +205,12 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
     },
     "post /rides/:id/cancel": (req) =>
       viewOf(cancel(allowed(req, rules.whyNotCancel), req.body?.reason)),
+    "post /rides/:id/report": ({ params, body }, res) => {
+      valid(newReport.body, body);
+      find("id", params.id);
+      res.status(202);
+      return { success: true };
+    },
     "put /rides/:id/rsvp": (req) => {
       const ride = allowed(req, rules.whyNotRsvp);
       ride.attendees[req.body.state === "going" ? "add" : "delete"](req.me());

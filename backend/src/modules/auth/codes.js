@@ -1,11 +1,11 @@
 import { createHmac, timingSafeEqual } from "node:crypto";
-import { DAY, MINUTE, PRODUCT_NAME } from "#rules";
+import { DAY, LONG_CODE_START, MINUTE, PRODUCT_NAME } from "#rules";
 import { locking, transact } from "../../lib/database/index.js";
 import createOutbox, { FIRST_RETRY_MS } from "../../lib/outbox.js";
 import { newId, randomText } from "../../utils/ids.js";
 
 const LIFE_MINUTES = 10;
-const SHORT_DIGITS = 6;
+const SHORT_DIGITS = LONG_CODE_START.length;
 const LONG_DIGITS = 24;
 const TRIES_A_CODE = 5;
 const WRONG_TRIES_A_DAY = 20;
@@ -30,6 +30,14 @@ const isLive = (row, now) =>
 const needsNoMail = (row, now) =>
   isLive(row, now) &&
   timesInLastDay(row.mailedTimes, now).length >= MAILS_A_DAY;
+
+const randomDigits = (length) => randomText("0123456789", length);
+
+function newCode(long) {
+  if (long) return LONG_CODE_START + randomDigits(LONG_DIGITS - SHORT_DIGITS);
+  const code = randomDigits(SHORT_DIGITS);
+  return code === LONG_CODE_START ? newCode(long) : code;
+}
 
 const codeMail = (to, code) => ({
   id: newId(),
@@ -58,7 +66,7 @@ export default function createCodes(deps) {
 
   // A code is made as it is mailed, so that a retry needs no copy of it.
   async function compose({ id, email, long, expiresAt }) {
-    const code = randomText("0123456789", long ? LONG_DIGITS : SHORT_DIGITS);
+    const code = newCode(long);
     const stored = await db("signInCodes")
       .where({ id, expiresAt })
       .where("expiresAt", ">", clock.now())

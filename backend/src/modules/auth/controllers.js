@@ -11,7 +11,7 @@ export default ({ auth }) => ({
   },
 
   async verifyApple(req, res) {
-    res.json(await auth.signInWithApple(req.valid.body.identityToken));
+    res.json(await auth.signInWithApple(req.valid.body));
   },
 
   async signOut(req, res) {

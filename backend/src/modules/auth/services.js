@@ -1,6 +1,7 @@
 import { transact } from "../../lib/database/index.js";
 import { refuse } from "../../utils/refusals.js";
 import createAppleCheck from "./apple.js";
+import createAppleGrants from "./appleGrants.js";
 import createCodes from "./codes.js";
 import createSessions from "./sessions.js";
 
@@ -23,6 +24,7 @@ export default function createAuthService(deps) {
   const codes = createCodes(deps);
   const sessions = createSessions(deps);
   const checkAppleToken = createAppleCheck(deps);
+  const appleGrants = createAppleGrants(deps);
 
   async function signIn(trx, identity) {
     const user = await users.admit(trx, identity);
@@ -51,10 +53,15 @@ export default function createAuthService(deps) {
       return session ?? refuse(WRONG_CODE);
     },
 
-    async signInWithApple(identityToken) {
-      const identity = await checkAppleToken(identityToken);
-      return transact(db, (trx) => signIn(trx, identity));
+    async signInWithApple({ authorizationCode, ...proof }) {
+      const identity = await checkAppleToken(proof);
+      return transact(db, async (trx) => {
+        const session = await signIn(trx, identity);
+        await appleGrants.keep(trx, session.user.id, authorizationCode);
+        return session;
+      });
     },
+    settleWithApple: appleGrants.settleDue,
 
     userOfToken: sessions.userOfToken,
     signOut: (user) => sessions.revoke(user.sessionId),

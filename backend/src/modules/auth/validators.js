@@ -21,6 +21,20 @@ export const codeAnswer = {
   }),
 };
 
+const plainText = (most) =>
+  Joi.string()
+    .max(most)
+    .pattern(/^[ -~]+$/)
+    .messages({ "string.pattern.base": "{#label} must be plain ASCII" });
+
 export const appleToken = {
-  body: Joi.object({ identityToken: Joi.string().max(8192).required() }),
+  body: Joi.object({
+    identityToken: Joi.string().max(8192).required(),
+    nonce: plainText(256).description(
+      "The token's nonce, or the text whose SHA-256 in hex it is",
+    ),
+    authorizationCode: plainText(1024).description(
+      "From Apple's sheet. Lets a deletion revoke the sign-in",
+    ),
+  }),
 };

@@ -1,3 +1,13 @@
 import { Router } from "express";
+import validate from "../../middleware/validate.js";
+import createControllers from "./controllers.js";
+import { newReport } from "./validators.js";
 
-export default () => Router();
+export default ({ services, guards: { limit, json } }) =>
+  Router().post(
+    "/rides/:id/report",
+    limit("report"),
+    json,
+    validate(newReport),
+    createControllers(services).add,
+  );

@@ -21,6 +21,7 @@ export const OPERATIONS = {
   "GET /r/{slug}/ride.ics": ["The ride as a calendar event", "text/calendar"],
   "GET /p/{slug}": ["An organizer's coming rides", "text/html"],
   "GET /p/{slug}/rides.ics": ["Those rides as a feed", "text/calendar"],
+  "GET /privacy": ["What is kept, and whom to contact", "text/html"],
 };
 
 export const REPLIES = {

@@ -79,6 +79,8 @@ export default function createControllers(share) {
     organizerPicture: sendingPicture("preview", organizer.picture),
     notUnderOrganizer: (req) => organizer.refuseUnder(req.params.slug),
 
+    privacy: sendingPage("privacy", share.privacyPage),
+
     async role({ params, user }, res) {
       res.json({ role: await share.roleOf(params.slug, user.id) });
     },

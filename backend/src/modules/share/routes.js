@@ -28,6 +28,7 @@ export default function shareRoutes({ services, guards }) {
     router
       .get("/public/rides/:slug", read, answer.publicRide, countMisses)
       .get("/me/role/:slug", signedIn, limit("read"), answer.role)
+      .get("/privacy", read, answer.privacy)
       .get("/share/page.js", answer.script)
       .get("/.well-known/apple-app-site-association", answer.appLinks)
       // Whatever else is asked under a link, and whatever failed there, gets a page.

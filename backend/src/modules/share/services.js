@@ -1,6 +1,7 @@
 import HttpError from "../../utils/HttpError.js";
 import createDocuments from "./documents.js";
 import createOrganizerLink from "./organizerLink.js";
+import privacyPage from "./page/privacyPage.js";
 import createPictureRenderer from "./pictures/pictureRenderer.js";
 import createRideLink from "./rideLink.js";
 
@@ -24,6 +25,9 @@ export default function createShareService(deps) {
   return {
     ride,
     organizer: createOrganizerLink(shared),
+
+    privacyPage: () =>
+      shared.documents.memo("privacy", { context: () => privacyPage(config) }),
 
     roleOf: (slug, userId) => rides.roleOf(slug, userId),
 

@@ -4,16 +4,19 @@ import { emptyLog, transact } from "../../lib/database/index.js";
 
 /** Deletes accounts, and everything that would tell of them afterwards. */
 export default function createDeletion(deps) {
-  const { db, clock, mailer, logger, rides } = deps;
+  const { db, clock, config, mailer, logger, rides } = deps;
   const keepers = [deps.noticeQueue, deps.pages, deps.savedRoutes];
   let hasTraces = false;
 
   async function eraseRides(trx, id) {
     await rides.eraseRidesOf(trx, id);
+    const posted = trx("rides").select("id").where({ organizerId: id });
+    await trx("reports").whereIn("rideId", posted).delete();
     await trx("users").where({ id }).update({ erasedAt: clock.now() });
   }
 
   const isInUse = async (email) =>
+    email === config.contactEmail ||
     Boolean(
       (await db("users").where({ email }).first("id")) ??
       (await db("signInCodes").where({ email }).first("id")),
@@ -34,6 +37,12 @@ export default function createDeletion(deps) {
         await eraseRides(trx, id);
         for (const keeper of keepers) await keeper.forgetUser(trx, id);
         await trx("sessions").where({ userId: id }).delete();
+        // Apple is told later, by tokens that no longer say whose they were.
+        const since = clock.now();
+        const dueAt = trx.raw("coalesce(??, ?)", ["dueAt", since]);
+        await trx("appleGrants")
+          .where({ userId: id })
+          .update({ userId: null, dueAt, since });
         if (email) await trx("signInCodes").where({ email }).delete();
         await trx("users").where({ id }).update({
           email: null,

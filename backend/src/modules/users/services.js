@@ -14,6 +14,7 @@ const BLOCKED = {
 export const USES = [
   "db",
   "clock",
+  "config",
   "mailer",
   "logger",
   "rides",

@@ -29,6 +29,7 @@ export const STYLES = {
   ),
   roadbook: stylesOf("base", "headline", "paper", "roadbook"),
   organizer: stylesOf("base", "headline", "paper", "organizer"),
+  privacy: stylesOf("base", "privacy"),
   problem: stylesOf("base"),
 };
 

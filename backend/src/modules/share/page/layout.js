@@ -34,8 +34,22 @@ export default function layout({ look, title, head, body }) {
     </html>`;
 }
 
-/** A page that keeps itself up to date, and whose `parts` are made by `part`. */
-export const livePage = ({ head, classes, parts, footnote, ...page }) =>
+/** A page takes no input, so a report is written in the app. */
+const reportLink = (slug) =>
+  slug && markup`<a href="/app/r/${slug}?report=1">Report this ride</a>`;
+
+/**
+ * A page that keeps itself up to date, and whose `parts` are made by `part`.
+ * `reportSlug` names the ride that a reader may report from it.
+ */
+export const livePage = ({
+  head,
+  classes,
+  parts,
+  footnote,
+  reportSlug,
+  ...page
+}) =>
   layout({
     ...page,
     head: markup`${head}
@@ -44,5 +58,6 @@ export const livePage = ({ head, classes, parts, footnote, ...page }) =>
       ${parts}</main>
       <footer><p>${footnote}
       Times are estimates. Planned with <a href="/app/">${PRODUCT_NAME}</a>.
-      Map data <a href="https://www.openstreetmap.org/copyright">${MAP_CREDIT}</a></p></footer>`,
+      Map data <a href="https://www.openstreetmap.org/copyright">${MAP_CREDIT}</a></p>
+      <p class="help">${reportLink(reportSlug)}<a href="/privacy">Privacy and contact</a></p></footer>`,
   });

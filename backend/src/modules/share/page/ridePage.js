@@ -93,5 +93,6 @@ export default function ridePage(input) {
       ${ofRoute("scan", () => scanCard(view.shareUrl))}
       </div>`,
     footnote: openInApp(page),
+    reportSlug: !isErased && view.shareSlug,
   });
 }

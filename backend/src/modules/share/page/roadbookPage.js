@@ -97,6 +97,7 @@ export default function roadbookPage(input) {
     title: `Roadbook: ${headlineOf(view, reader)}`,
     head: ridePreviewTags(page, "/roadbook"),
     classes: page.progress.phase,
+    reportSlug: view.shareSlug,
     parts: markup`<nav class="tools">
       <a href="/r/${view.shareSlug}">${icon("back")}The ride</a>
       <button type="button" class="print">${icon("print")}Print</button>

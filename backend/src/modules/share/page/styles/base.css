@@ -128,6 +128,10 @@ footer {
   font-size: 0.8125rem;
   text-align: center;
 }
+.help a {
+  display: inline-block;
+  padding: 13px 10px;
+}
 .problem {
   max-width: 380px;
   padding-top: 22vh;

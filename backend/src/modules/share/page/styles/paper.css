@@ -9,7 +9,8 @@
   body {
     line-height: 1.25;
   }
-  body::before {
+  body::before,
+  .help {
     display: none;
   }
   main,

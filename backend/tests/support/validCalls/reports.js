@@ -1,0 +1,3 @@
+export default () => ({
+  "POST /rides/{id}/report": { body: { reason: "It's an advert" } },
+});

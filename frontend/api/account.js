@@ -7,13 +7,18 @@ export const requestCode = (email) => http.post("/auth/code", { email });
 export const verifyCode = (email, code) =>
   bodyOf(http.post("/auth/verify", { email, code }));
 
-export const verifyApple = (identityToken) =>
-  bodyOf(http.post("/auth/apple", { identityToken }));
+export const verifyApple = (proof) => bodyOf(http.post("/auth/apple", proof));
+
+const asSession = (token) => ({
+  headers: { Authorization: `Bearer ${token}` },
+});
 
 export const revokeToken = (token) =>
-  http.post("/auth/sign-out", undefined, {
-    headers: { Authorization: `Bearer ${token}` },
-  });
+  http.post("/auth/sign-out", undefined, asSession(token));
+
+/** Names the account of a session that the app has yet to take up. */
+export const nameAccount = (token, displayName) =>
+  bodyOf(http.patch("/me", { displayName }, asSession(token)));
 
 export const fetchMe = () => bodyOf(http.get("/me"));
 

@@ -17,6 +17,9 @@ export const patchRide = (id, body) => bodyOf(http.patch(ridePath(id), body));
 export const postCancel = (id, reason) =>
   bodyOf(http.post(`${ridePath(id)}/cancel`, { reason }));
 
+export const postReport = (id, reason) =>
+  http.post(`${ridePath(id)}/report`, { reason });
+
 export const putRsvp = (id, going) =>
   bodyOf(
     http.put(`${ridePath(id)}/rsvp`, { state: going ? "going" : "canceled" }),

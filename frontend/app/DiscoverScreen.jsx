@@ -23,6 +23,7 @@ import {
   useDiscoverStore,
 } from "@/stores/discover";
 import { ifOnline, useNetworkStore } from "@/stores/network";
+import { isByOneOf, usePreferencesStore } from "@/stores/preferences";
 import { useRegionStore } from "@/stores/region";
 import { useRidesStore } from "@/stores/rides";
 import { showFailure } from "@/stores/toast";
@@ -44,8 +45,11 @@ function awayText(origin, ride) {
   return `${formatDistance(meters, READER)} ${origin.kind === "device" ? "away" : `from ${origin.name}`}`;
 }
 
-const emptyText = (origin, radiusKm) =>
-  `Nothing is planned within ${radiusText(radiusKm)} of ${origin.kind === "region" ? "the region's centre" : origin.name}. Start one, and share its link with your club.`;
+function emptyText(origin, radiusKm, hasHidden) {
+  const centre = origin.kind === "region" ? "the region's centre" : origin.name;
+  const besides = hasHidden ? ", except by organizers that you hid" : "";
+  return `Nothing is planned within ${radiusText(radiusKm)} of ${centre}${besides}. Start one, and share its link with your club.`;
+}
 
 async function askForLocation() {
   if (await locate()) return;
@@ -64,7 +68,9 @@ export default function DiscoverScreen({ navigation }) {
   const { planNew } = useOpenPlanner();
   const now = useNow();
   const byId = useRidesStore((state) => state.byId);
-  const rides = nearbyRidesOf(byId, results, now, radiusKm);
+  const hidden = usePreferencesStore((state) => state.hiddenOrganizers);
+  const found = nearbyRidesOf(byId, results, now, radiusKm);
+  const rides = found.filter((ride) => !isByOneOf(hidden, ride));
   // Until a wider search is answered, only the last one's circle is known.
   const knownKm = Math.min(radiusKm, results?.radiusKm ?? radiusKm);
   const status = useLiveLoad(loadDiscover, {
@@ -107,7 +113,7 @@ export default function DiscoverScreen({ navigation }) {
     <EmptyState
       icon="compass-outline"
       title={MESSAGES.noRidesNearby}
-      text={emptyText(results.origin, knownKm)}
+      text={emptyText(results.origin, knownKm, found.length > 0)}
       actionLabel="Post a ride"
       onAction={post}
     >

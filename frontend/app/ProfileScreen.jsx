@@ -1,12 +1,14 @@
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { MESSAGES } from "#rules";
+import HiddenOrganizers from "@/components/profile/HiddenOrganizers";
 import NotificationSettings from "@/components/profile/NotificationSettings";
 import PageCard from "@/components/profile/PageCard";
 import Avatar from "@/components/shared/Avatar";
 import Banner from "@/components/shared/Banner";
 import Card from "@/components/shared/Card";
 import Figures from "@/components/shared/Figures";
+import PrivacyLink from "@/components/shared/PrivacyLink";
 import Row from "@/components/shared/Row";
 import Screen from "@/components/shared/Screen";
 import Sheet from "@/components/shared/Sheet";
@@ -23,6 +25,7 @@ import {
   useNoticesStore,
 } from "@/stores/notices";
 import { forgetDrafts } from "@/stores/planner/drafts";
+import { showOrganizer, usePreferencesStore } from "@/stores/preferences";
 import { forgetRides } from "@/stores/rides";
 import {
   deleteAccount,
@@ -91,7 +94,12 @@ export default function ProfileScreen() {
   const stats = useMyRidesStore((state) => state.stats);
   const permission = useNoticesStore((state) => state.permission);
   const { error, refresh } = useLiveLoad(loadProfile, { trigger: rider?.id });
+  const hidden = usePreferencesStore((state) => state.hiddenOrganizers);
   if (naming && !rider) setNaming(false);
+
+  const hiddenOrganizers = (
+    <HiddenOrganizers organizers={hidden} onShow={showOrganizer} />
+  );
 
   if (!rider) {
     return (
@@ -101,7 +109,10 @@ export default function ProfileScreen() {
         title="You're browsing as a guest"
         text="Sign in to join rides, post your own and get reminders."
         onSignIn={promptSignIn}
-      />
+      >
+        {hiddenOrganizers}
+        <PrivacyLink />
+      </SignInInvitation>
     );
   }
 
@@ -151,6 +162,7 @@ export default function ProfileScreen() {
         onAllow={offerNotifications}
         onOpenSettings={openNotificationSettings}
       />
+      {hiddenOrganizers}
       <Card title="Account">
         <View>
           <Row
@@ -172,6 +184,7 @@ export default function ProfileScreen() {
           />
         </View>
       </Card>
+      <PrivacyLink />
       <Sheet
         visible={naming}
         title="Edit name"

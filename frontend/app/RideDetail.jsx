@@ -7,7 +7,9 @@ import LinkCard from "@/components/detail/LinkCard";
 import MeetingPoint from "@/components/detail/MeetingPoint";
 import MessageSheet from "@/components/detail/MessageSheet";
 import NavigationChooser from "@/components/detail/NavigationChooser";
+import Objections from "@/components/detail/Objections";
 import OrganizerActions from "@/components/detail/OrganizerActions";
+import ReportSheet from "@/components/detail/ReportSheet";
 import RideBanners from "@/components/detail/RideBanners";
 import RideDay from "@/components/detail/RideDay";
 import RideHeading from "@/components/detail/RideHeading";
@@ -25,10 +27,18 @@ import useOpenPlanner from "@/hooks/planner/useOpenPlanner";
 import useIsWide from "@/hooks/useIsWide";
 import { ifOnline, useNetworkStore } from "@/stores/network";
 import { offerNotifications } from "@/stores/notices";
+import {
+  chooseWayToNavigate,
+  hideOrganizer,
+  isByOneOf,
+  showOrganizer,
+  usePreferencesStore,
+} from "@/stores/preferences";
 import { useRegionStore } from "@/stores/region";
 import {
   cancelRide,
   messageRiders,
+  reportRide,
   withWholeRide,
   isWholeRide,
 } from "@/stores/rides";
@@ -36,13 +46,18 @@ import { setRsvp } from "@/stores/rsvp";
 import { copyLink, sendGpx, shareRide, shareUpdate } from "@/stores/sharing";
 import { showToast } from "@/stores/toast";
 
-/** Ride detail, once there is a ride to show. `onTold` is called when its riders have been sent news. */
+/**
+ * Ride detail, once there is a ride to show. `onTold` is called when its riders
+ * have been sent news. `isReporting` is the screen's, as a link can ask for it.
+ */
 export default function RideDetail(props) {
   const { frame, ride, rider, going, now, status, offerUpdate, onTold } = props;
+  const { isReporting, onReporting } = props;
   const [sheet, setSheet] = useState(null);
   const scrollRef = useRef(null);
   const region = useRegionStore((state) => state.region);
   const online = useNetworkStore((state) => state.online);
+  const { hiddenOrganizers, wayToNavigate } = usePreferencesStore();
   const isWide = useIsWide();
   const planner = useOpenPlanner();
   const organizing = ride.organizerId === rider?.id;
@@ -83,6 +98,12 @@ export default function RideDetail(props) {
     offerSharing();
   }
 
+  async function report(reason) {
+    await reportRide(ride.id, reason);
+    onReporting(false);
+    showToast({ text: "Report sent. Thank you", tone: "success" });
+  }
+
   const footer = organizing ? (
     <OrganizerActions
       ride={ride}
@@ -115,7 +136,8 @@ export default function RideDetail(props) {
         )
       }
       map={
-        isWide && hasMap && <RideMap ride={ride} region={region} interactive />
+        isWide &&
+        hasMap && <RideMap ride={ride} region={region} interactive controls />
       }
       footer={footer}
       scrollRef={scrollRef}
@@ -157,6 +179,8 @@ export default function RideDetail(props) {
       {!ride.canceledAt && (
         <NavigationChooser
           ride={ride}
+          chosenId={wayToNavigate}
+          onChoose={chooseWayToNavigate}
           onSendGpx={(url) => sendGpx(ride, url)}
         />
       )}
@@ -171,6 +195,19 @@ export default function RideDetail(props) {
         icon="repeat-outline"
         variant="secondary"
         onPress={openPlanner(planner.rideAgain)}
+      />
+      {!organizing && (
+        <Objections
+          isHidden={isByOneOf(hiddenOrganizers, ride)}
+          onReport={() => ifOnline(() => onReporting(true))}
+          onHide={() => hideOrganizer(ride.organizer)}
+          onShow={() => showOrganizer(ride.organizer)}
+        />
+      )}
+      <ReportSheet
+        visible={isReporting}
+        onReport={report}
+        onClose={() => onReporting(false)}
       />
       <MessageSheet
         visible={organizing && sheet === "message"}

@@ -58,6 +58,8 @@ export default function RideDetailScreen({ navigation, route }) {
     <RideDetail
       {...{ frame, ride, rider, going, now, status }}
       offerUpdate={route.params.offerUpdate}
+      isReporting={Boolean(route.params.report)}
+      onReporting={(report) => navigation.setParams({ report })}
       onTold={() => navigation.setParams({ offerUpdate: true })}
     />
   );

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import Button from "@/components/shared/Button";
 import Emblem from "@/components/shared/Emblem";
+import PrivacyLink from "@/components/shared/PrivacyLink";
 import Screen from "@/components/shared/Screen";
 import AppleButton from "@/components/signIn/AppleButton";
 import CodeStep from "@/components/signIn/CodeStep";
@@ -38,6 +39,14 @@ const resend = (email) =>
       }),
     showFailure,
   );
+
+async function continueWithApple(answer) {
+  const name = await signInWithApple(answer);
+  if (!name) return;
+  showToast({
+    text: `Others see you as ${name}, guests too. You can change that in Profile`,
+  });
+}
 
 export default function SignInScreen({ navigation }) {
   const [methods, setMethods] = useState({ apple: false, mail: true });
@@ -107,8 +116,9 @@ export default function SignInScreen({ navigation }) {
       {heading("mail-outline")}
       <EmailStep email={email} onSubmit={sendCode} />
       {methods.apple && (
-        <AppleButton onToken={signInWithApple} onFailure={showFailure} />
+        <AppleButton onAnswer={continueWithApple} onFailure={showFailure} />
       )}
+      <PrivacyLink />
     </Screen>
   );
 }

@@ -4,6 +4,8 @@ import notifee, {
   EventType,
   TriggerType,
 } from "@notifee/react-native";
+import { getCalendars } from "expo-localization";
+import { HOUR } from "#rules";
 
 // A notice is `{id, kind, rideId, title, body}`, and a reminder adds `sendAt`.
 
@@ -30,11 +32,13 @@ export async function openSettings() {
   return true;
 }
 
+const phoneZone = () => getCalendars()[0].timeZone ?? "";
+
 const notificationOf = ({ id, kind, rideId, title, body }) => ({
   id,
   title,
   body,
-  data: { kind, rideId },
+  data: { kind, rideId, zone: phoneZone() },
   ios: { sound: "default", threadId: rideId },
 });
 
@@ -57,7 +61,28 @@ export const removeTriggers = (ids) => notifee.cancelTriggerNotifications(ids);
 
 export async function listTriggers() {
   const triggers = await notifee.getTriggerNotifications();
-  return triggers.map(({ notification }) => noticeOf(notification));
+  return triggers.map(({ notification, trigger }) => ({
+    ...noticeOf(notification),
+    sendAt: trigger.timestamp,
+  }));
+}
+
+/**
+ * notifee gives iOS a reading of the phone's clock with no zone, so a trigger
+ * set in one zone is hours out in the next. This sets each such one again.
+ */
+export async function retimeTriggers() {
+  for (const reminder of await listTriggers()) {
+    if (reminder.zone === phoneZone()) continue;
+    const late = Date.now() - reminder.sendAt;
+    if (late < 0) {
+      await addTrigger(reminder);
+    } else {
+      await removeTriggers([reminder.id]);
+      // The server was told not to mail it, and the ride has yet to leave.
+      if (late < HOUR) await display(reminder);
+    }
+  }
 }
 
 /** `onOpen` gets a notice that the rider tapped. The system shows due reminders by itself. */

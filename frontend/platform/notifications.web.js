@@ -65,6 +65,9 @@ export async function removeTriggers(ids) {
 export const listTriggers = async () =>
   [...triggers.values()].map(({ reminder }) => reminder);
 
+/** A timer counts real time, whatever the zone. */
+export async function retimeTriggers() {}
+
 export function listen(handlers) {
   listener = handlers;
 }

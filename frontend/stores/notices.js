@@ -7,6 +7,7 @@ import {
   getPermission,
   openSettings,
   requestPermission,
+  retimeTriggers,
 } from "@/platform/notifications";
 import PushChannel, { holdReminders, showNotice } from "@/platform/PushChannel";
 import { readStored, writeStored } from "@/platform/storage";
@@ -106,6 +107,8 @@ export const syncNotices = coalesce(async () => {
     await holdReminders([]);
     return;
   }
+  // Before any call, since a rider who has crossed a border may be offline.
+  await retimeTriggers();
   const deviceToken = await registeredDevice();
   const { notices, reminders } = await fetchNotices();
   // A notice comes again until its acknowledgement gets through.

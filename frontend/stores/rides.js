@@ -114,6 +114,8 @@ export const saveRide = async (id, body) =>
 export const cancelRide = async (id, reason) =>
   keepWritten(await api.postCancel(id, reason));
 
+export const reportRide = (id, reason) => api.postReport(id, reason);
+
 export async function saveRsvp(id, going) {
   const { goingCount, attendees } = await api.putRsvp(id, going);
   const isGoing = listsRider({ attendees });

@@ -1,5 +1,6 @@
 import Joi from "joi";
 import { create } from "zustand";
+import { FIELDS, check } from "#rules";
 import * as account from "@/api/account";
 import { httpHooks } from "@/api/http";
 import { readStored, writeStored } from "@/platform/storage";
@@ -65,8 +66,22 @@ export async function restoreSession() {
 export const signInWithCode = async (email, code) =>
   keep(await account.verifyCode(email, code));
 
-export const signInWithApple = async (identityToken) =>
-  keep(await account.verifyApple(identityToken));
+/**
+ * A new account takes the first of Apple's `names` that will do, and this
+ * resolves to it. With none, or if it can't be saved, Sign-in asks for one.
+ */
+export async function signInWithApple({ proof, names }) {
+  const { token, user } = await account.verifyApple(proof);
+  const name = names.find(
+    (each) => !check(FIELDS.displayName.required(), each).message,
+  );
+  const named =
+    name &&
+    !user.displayName &&
+    (await account.nameAccount(token, name).catch(() => null));
+  keep({ token, user: named || user });
+  return named ? named.displayName : null;
+}
 
 export async function refreshUser() {
   if (getState().token) await keepUser(account.fetchMe());

@@ -6,6 +6,7 @@ import { onForeground } from "@/platform/foreground";
 import { syncMyRides } from "./myRides";
 import { isOnline, useNetworkStore, watchNetwork } from "./network";
 import { listenForNotices, syncNotices } from "./notices";
+import { restorePreferences } from "./preferences";
 import { loadRegion, restoreRegion } from "./region";
 import { useRidesStore } from "./rides";
 import { restoreSession, useSessionStore } from "./session";
@@ -40,11 +41,12 @@ function followChanges() {
   );
 }
 
-/** Runs as the bundle loads, since a background launch draws no screen. */
+/** Runs as the bundle loads, since the background task draws no screen. */
 export async function startApp() {
   const restored = Promise.all([
     restoreSession().then(restoreRides).then(keepRidesStored),
     restoreSignIn(),
+    restorePreferences(),
     restoreRegion(),
     watchNetwork(),
   ]);

@@ -145,6 +145,46 @@ test("a reminder that is past on the phone's clock is left to the mail", async (
   expect((await sync({ reminders })).reminderIds).toEqual([reminders[1].id]);
 });
 
+test("a reminder that has just fallen due is left to show", async () => {
+  await sync({ reminders: remindersFor("r1", 25) });
+  now += HOUR;
+  await sync({ reminders: remindersFor("r1", 25) });
+  phone.fireDue();
+  expect(phone.shown).toMatchObject([{ data: { kind: "remind24h" } }]);
+});
+
+describe("in another time zone, and offline", () => {
+  beforeEach(() => sync({ reminders: remindersFor("r1", 10) }));
+
+  async function openIn(zone) {
+    phone.zone = zone;
+    api.fetchNotices.mockRejectedValue(new Error("offline"));
+    await expect(syncNotices()).rejects.toThrow("offline");
+  }
+
+  test.each(["Europe/London", "Europe/Athens"])(
+    "the reminder keeps its moment in %s",
+    async (zone) => {
+      await openIn(zone);
+      wait(8.9);
+      expect(phone.shown).toEqual([]);
+      wait(0.1);
+      expect(phone.shown).toHaveLength(1);
+    },
+  );
+
+  test.each([
+    ["shows at once before kickoff", 9.5, 1],
+    ["never shows after kickoff", 10.5, 0],
+  ])("one that the journey made late %s", async (_, hours, count) => {
+    phone.zone = "Atlantic/Azores";
+    wait(hours);
+    expect(phone.shown).toEqual([]);
+    await openIn(phone.zone);
+    expect([phone.shown.length, held()]).toEqual([count, []]);
+  });
+});
+
 test("after any syncs the phone holds, and acknowledges, exactly the soonest 60", () =>
   fc.assert(
     fc.asyncProperty(

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { NAVIGATION_QUESTION, waysToNavigateOf } from "#rules";
 import Banner from "@/components/shared/Banner";
@@ -18,8 +17,12 @@ const actionOf = (url, onSendGpx) =>
     : { icon: "open-outline", ...linkTo(url) };
 
 /** Each device's file or links, with a line on how to use them. */
-export default function NavigationChooser({ ride, onSendGpx }) {
-  const [chosenId, choose] = useState(null);
+export default function NavigationChooser({
+  ride,
+  chosenId,
+  onChoose,
+  onSendGpx,
+}) {
   const chosenOf = (ways) => ways.find(({ id }) => id === chosenId);
   const needsLinks = chosenOf(waysToNavigateOf(ride))?.links === null;
   const { mapsLinks, error, retry } = useMapsLinks(ride, needsLinks);
@@ -37,7 +40,7 @@ export default function NavigationChooser({ ride, onSendGpx }) {
             key={way.id}
             role="radio"
             aria-checked={way === chosen}
-            onPress={() => choose(way.id)}
+            onPress={() => onChoose(way.id)}
             style={[styles.way, way === chosen && styles.chosen]}
           >
             <Text style={[styles.label, way === chosen && styles.chosenLabel]}>

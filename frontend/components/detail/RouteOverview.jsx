@@ -28,7 +28,7 @@ export default function RouteOverview({ ride, region }) {
             scroll={false}
             onBack={close}
           >
-            <RideMap ride={ride} region={region} interactive />
+            <RideMap ride={ride} region={region} interactive controls />
           </Screen>
         </Cover>
       )}

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -7,6 +8,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, column, size, space, type } from "@/constants/theme";
+import useFocusedFieldInView from "@/hooks/useFocusedFieldInView";
 import Footer from "./Footer";
 import Frame from "./Frame";
 import IconButton from "./IconButton";
@@ -28,6 +30,9 @@ export default function Screen({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const ownRef = useRef(null);
+  const ref = scrollRef ?? ownRef;
+  const fieldInView = useFocusedFieldInView(ref);
   return (
     <Frame map={map}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -53,7 +58,8 @@ export default function Screen({
         </View>
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
+            ref={ref}
+            {...fieldInView}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >

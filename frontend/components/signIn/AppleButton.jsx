@@ -2,23 +2,19 @@ import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle,
   AppleAuthenticationButtonType,
-  AppleAuthenticationScope,
-  signInAsync,
 } from "expo-apple-authentication";
+import Constants from "expo-constants";
 import { StyleSheet, Text } from "react-native";
 import { radius, size, type } from "@/constants/theme";
+import { askApple } from "@/platform/appleSignIn";
 
-export default function AppleButton({ onToken, onFailure }) {
-  async function signIn() {
-    try {
-      const { identityToken } = await signInAsync({
-        requestedScopes: [AppleAuthenticationScope.EMAIL],
-      });
-      await onToken(identityToken);
-    } catch (error) {
-      if (error.code !== "ERR_REQUEST_CANCELED") onFailure(error);
-    }
-  }
+export default function AppleButton({ onAnswer, onFailure }) {
+  if (!Constants.expoConfig.extra.appleSignIn) return null;
+
+  const signIn = () =>
+    askApple()
+      .then((answer) => answer && onAnswer(answer))
+      .catch(onFailure);
 
   return (
     <>

@@ -1,5 +1,6 @@
 import Joi from "joi";
 import { StyleSheet } from "react-native";
+import { LONG_CODE_START } from "#rules";
 import Banner from "@/components/shared/Banner";
 import Button from "@/components/shared/Button";
 import TextField from "@/components/shared/TextField";
@@ -11,7 +12,10 @@ const codeSchema = Joi.string()
   .messages({ "string.empty": "Enter the code from the e-mail" });
 
 /** The usual code. The long one, for an address under attack, waits for Continue. */
-const isComplete = (typed) => /^\s*(\d\s*){6}$/.test(typed);
+function isComplete(typed) {
+  const digits = typed.replace(/\s/g, "");
+  return /^\d{6}$/.test(digits) && digits !== LONG_CODE_START;
+}
 
 /** `mailed` is false on a server with no mail set up, which prints the code instead. */
 export default function CodeStep({ email, mailed, onSubmit, onResend }) {

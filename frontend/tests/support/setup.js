@@ -11,7 +11,7 @@ jest.mock("expo-constants", () => ({
   default: {
     expoConfig: {
       scheme: "rideorganizer",
-      extra: { apiUrl: "https://rides.example.test" },
+      extra: { apiUrl: "https://rides.example.test", appleSignIn: true },
     },
     executionEnvironment: "bare",
   },
@@ -23,8 +23,13 @@ jest.mock("expo-constants", () => ({
 }));
 jest.mock("expo-localization", () => ({
   getLocales: jest.fn(() => [{ languageTag: "en-IE" }]),
-  getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
+  getCalendars: jest.fn(() => [
+    { uses24hourClock: true, timeZone: require("./notifeeMock").phone.zone },
+  ]),
 }));
 jest.mock("expo-crypto", () => ({
   getRandomBytes: require("node:crypto").randomBytes,
+  CryptoDigestAlgorithm: { SHA256: "SHA-256" },
+  digestStringAsync: async (algorithm, text) =>
+    require("node:crypto").hash(algorithm, text),
 }));

@@ -59,6 +59,7 @@ jest.mock("expo-apple-authentication", () => {
       <Button title="Sign in with Apple" onPress={onPress} />
     ),
     signInAsync: jest.fn(),
+    formatFullName: ({ givenName, familyName }) => `${givenName} ${familyName}`,
   };
 });
 jest.mock("@/api/places", () => ({

@@ -1,0 +1,4 @@
+/** A browser scrolls to the focused field by itself. */
+export default function useFocusedFieldInView() {
+  return null;
+}

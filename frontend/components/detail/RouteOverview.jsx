@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "@/components/shared/Button";
 import Cover from "@/components/shared/Cover";
 import Screen from "@/components/shared/Screen";
@@ -9,6 +10,7 @@ import RideMap from "./RideMap";
 /** The route on a still map that scrolls with the page, and opens to one that can be explored. */
 export default function RouteOverview({ ride, region }) {
   const [exploring, setExploring] = useState(false);
+  const { bottom } = useSafeAreaInsets();
   const close = () => setExploring(false);
   return (
     <View style={styles.frame}>
@@ -28,7 +30,13 @@ export default function RouteOverview({ ride, region }) {
             scroll={false}
             onBack={close}
           >
-            <RideMap ride={ride} region={region} interactive controls />
+            <RideMap
+              ride={ride}
+              region={region}
+              insets={{ bottom }}
+              interactive
+              controls
+            />
           </Screen>
         </Cover>
       )}

@@ -16,15 +16,18 @@ const limits = {
   max_matrix_location_pairs: 0,
 };
 
+/** A mapped tile counts as 1 KB. The builder's are loose, and the largest must fit. */
+export const CACHE_BYTES = { reading: 8e6, building: 256 * 2 ** 20 };
+
 /** Settings for building and reading the graph in `tileDir`. */
-export const valhallaConfig = (tileDir) => ({
+export const valhallaConfig = (tileDir, cacheBytes = CACHE_BYTES.reading) => ({
   logging: { type: "" },
   mjolnir: {
     tile_dir: tileDir,
     tile_extract: tileArchiveOf(tileDir),
-    // The default cache indexes the whole planet, in each thread. A mapped tile counts as 1 KB.
+    // The default cache indexes the whole planet, in each thread.
     use_lru_mem_cache: true,
-    max_cache_size: 8e6,
+    max_cache_size: cacheBytes,
     id_table_size: 1_000_000,
     hierarchy: true,
     shortcuts: true,

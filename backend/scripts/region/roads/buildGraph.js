@@ -3,7 +3,10 @@ import { once } from "node:events";
 import { rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { graphBuilderPath } from "../../../src/region/valhalla.js";
-import { valhallaConfig } from "../../../src/region/valhallaConfig.js";
+import {
+  CACHE_BYTES,
+  valhallaConfig,
+} from "../../../src/region/valhallaConfig.js";
 import ImportError from "../ImportError.js";
 import { graphSourceOf } from "./extractRoads.js";
 import packTiles from "./packTiles.js";
@@ -11,7 +14,10 @@ import packTiles from "./packTiles.js";
 /** Runs Valhalla's own builder. Its npm wrapper exits 0 when the builder aborts. */
 export async function runGraphBuilder(source, tileDir) {
   const configFile = `${tileDir}.json`;
-  await writeFile(configFile, JSON.stringify(valhallaConfig(tileDir)));
+  await writeFile(
+    configFile,
+    JSON.stringify(valhallaConfig(tileDir, CACHE_BYTES.building)),
+  );
   const builder = spawn(graphBuilderPath(), ["-c", configFile, source], {
     stdio: ["ignore", "ignore", "pipe"],
   });

@@ -12,3 +12,9 @@ export function faultsAmong(warnings, { style, avoid }, kickoff) {
   ];
   return warnings.filter(({ kind }) => kinds.includes(kind));
 }
+
+/** For a `catch`: points that the router can't join are one suggestion fewer, and no failure. */
+export function nullWhereNoRoute(error) {
+  if (error.status !== 422) throw error;
+  return null;
+}

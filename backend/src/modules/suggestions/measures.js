@@ -48,8 +48,11 @@ export const figuresOf = ({
 export const bendShareOf = (line) =>
   paceOf(line, distancesAlong(line), 1).bendShare;
 
-/** How often a line goes straight back the way that it came. */
+/** The spots at which a line goes straight back the way that it came. */
 export const turnsRoundIn = (line) =>
   line.filter(
-    (point, i) => i > 1 && keyOfSpot(point) === keyOfSpot(line[i - 2]),
-  ).length;
+    (_, i) =>
+      i > 0 &&
+      i < line.length - 1 &&
+      keyOfSpot(line[i - 1]) === keyOfSpot(line[i + 1]),
+  );

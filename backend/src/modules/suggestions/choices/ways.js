@@ -14,7 +14,9 @@ import { stepsOf } from "../measures.js";
  */
 
 /** How much dearer the roads already on offer are made. A little finds a near way, and a lot a wholly other one. */
-const FACTORS = [1.5, 3, 8];
+const factorsFor = (options) => [
+  ...new Set([1.5, 3, factorFor(options, 2), factorFor(options, 8)]),
+];
 
 /** @returns {?Way} */
 function wayOf(segment, style) {
@@ -53,8 +55,8 @@ export default function createWayFinder(from, to, options, planner) {
     plain: (planStyle) => all([find(options.style), inOtherStyle(planStyle)]),
     keepingOff: (segments) =>
       all(
-        FACTORS.map((factor) =>
-          find(options.style, { segments, factor: factorFor(options, factor) }),
+        factorsFor(options).map((factor) =>
+          find(options.style, { segments, factor }),
         ),
       ),
   };

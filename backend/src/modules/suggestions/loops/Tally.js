@@ -56,6 +56,11 @@ export default class Tally {
     }
   }
 
+  shun(links) {
+    for (const link of links)
+      this.figures[SUMS * link + WORTH] -= WEIGHTS.trouble * this.#loopMeters;
+  }
+
   #usesOf(link) {
     return this.#uses[link] + this.#uses[this.#graph.twins[link]];
   }

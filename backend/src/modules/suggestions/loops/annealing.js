@@ -81,6 +81,7 @@ export default function createAnnealer(
   return {
     judge,
     adopted,
+    shun: (links) => tally.shun(links),
     setRivals: (rivals) => tally.setRivals(rivals.map(arcsOf)),
 
     /** The best loop of each of as many runs as `effort` allows. None where no road leads anywhere. */

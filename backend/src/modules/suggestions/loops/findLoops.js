@@ -2,7 +2,7 @@ import { MARKS, WANTED, isGood } from "../marks.js";
 import { sharedShareOf } from "../measures.js";
 import { allowedLinks, linksAround } from "./area.js";
 import groundOf from "./home.js";
-import ridesOf, { NEAR_ENOUGH, isMisjudged } from "./riding.js";
+import ridesOf, { isMisjudged, troublesOf } from "./riding.js";
 import createSearch from "./search.js";
 
 /** Beside a good loop, one this far from what was asked is not worth a look. */
@@ -11,13 +11,15 @@ const SPUR_LOSS = 0.1;
 /** A ride may be slower than was guessed. */
 const SLOW_RIDE = 1.25;
 
-/** Good loops first, and of those the one with most bends. */
-const meritOf = (found) =>
-  (isGood(found) ? 1 : 0) +
-  found.route.bendShare -
-  (found.hasSpur ? SPUR_LOSS : 0) -
-  Math.max(0, Math.abs(found.off) - NEAR_ENOUGH) -
-  Math.max(0, found.retraced - MARKS.retraced / 2);
+/** Good loops come first, the one with most bends at their head. The rest go by how little they miss. */
+function meritOf(found) {
+  const misses = Math.abs(found.off) + found.retraced;
+  return (
+    (isGood(found) ? 1 - misses / 20 : -misses) +
+    found.route.bendShare -
+    SPUR_LOSS * found.spurs.length
+  );
+}
 
 function bestOf(candidates) {
   const best = [];
@@ -70,14 +72,19 @@ export default async function findLoops(wish, tools) {
   }
   const rides = await Promise.all(riding);
 
-  // Where the router's time is not the one foreseen, the search aims off by as much.
+  // Where the router did not do as foreseen, the search keeps clear of the spot, or aims off by as much.
   for (const [i, loop] of loops.entries()) {
     const last = rides[i].at(-1);
-    if (!last || !isMisjudged(last, MARKS.off / 2)) continue;
-    const size = wish.size / last.ofForeseen;
-    rides.push(
-      await ride(await search.resized(loop, size, loops.toSpliced(i, 1))),
-    );
+    if (!last) continue;
+    const troubles = troublesOf(last);
+    const isOff = isMisjudged(last, MARKS.off / 2);
+    if (!isOff && troubles.length === 0) continue;
+    loops[i] = await search.mended(loop, {
+      size: wish.size / (troubles.length > 0 ? 1 : last.ofForeseen),
+      troubles,
+      rivals: loops.toSpliced(i, 1),
+    });
+    if (loops[i].hops !== loop.hops) rides.push(await ride(loops[i]));
   }
-  return bestOf(rides.flat());
+  return bestOf(rides.flat().filter(({ faults }) => faults.length === 0));
 }

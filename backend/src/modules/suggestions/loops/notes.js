@@ -15,9 +15,9 @@ const LEAD_FAULTS = {
   toll: "has a toll",
 };
 
-function leadNote([{ faults }]) {
+function leadNote([{ leadFaults }]) {
   const has = Object.keys(LEAD_FAULTS).find((kind) =>
-    faults.some((fault) => fault.kind === kind),
+    leadFaults.some((fault) => fault.kind === kind),
   );
   return has && `The way out from this start ${LEAD_FAULTS[has]}.`;
 }

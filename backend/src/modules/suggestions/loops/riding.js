@@ -1,9 +1,9 @@
-import { faultsAmong } from "../faults.js";
+import { faultsAmong, nullWhereNoRoute } from "../faults.js";
 import { MARKS } from "../marks.js";
 import { bendShareOf, stepsOf, turnsRoundIn } from "../measures.js";
 import courseOf from "./course.js";
 import { arcsOf } from "./reroute.js";
-import { METERS, SIZE, TWICE } from "./scoring.js";
+import { METERS, SIZE, TWICE, retracedShareOf } from "./scoring.js";
 
 /**
  * A loop as the router rides it.
@@ -13,15 +13,16 @@ import { METERS, SIZE, TWICE } from "./scoring.js";
  * @property {object} route What the planner traced.
  * @property {object} steps Its `stepsOf`.
  * @property {number} matchedShare How much of it keeps to the loop that was found.
- * @property {boolean} hasSpur It turns round where the loop that was found does not.
+ * @property {import("#rules").Position[]} spurs Where it turns round and the loop that was found does not, as after a banned turn.
  * @property {number} off The share by which it is longer than was asked.
  * @property {number} ofForeseen Its size, over the one that the search foresaw.
  * @property {number} retraced The share of its length that is on roads ridden twice, both times counted.
- * @property {import("#rules").Warning[]} faults Those between the start and the through roads.
+ * @property {import("#rules").Warning[]} leadFaults Those between the start and the through roads, which can't be helped.
+ * @property {import("#rules").Warning[]} faults The rest.
  */
 
 /** A miss of this share is not worth more work. */
-export const NEAR_ENOUGH = 0.03;
+const NEAR_ENOUGH = 0.03;
 
 /**
  * How far the router may stray between two shaping points, as a share of the
@@ -32,17 +33,14 @@ const CLOSELY = 0.002;
 const FOLLOWED = 0.99;
 const BESIDE_LEAD_METERS = 300;
 
+export const troublesOf = ({ faults, spurs }) => [...faults, ...spurs];
+
 export const isMisjudged = ({ off, ofForeseen }, share) =>
   Math.min(Math.abs(off), Math.abs(ofForeseen - 1)) > share;
 
-const nullWhereNoRoute = (error) => {
-  if (error.status !== 422) throw error;
-  return null;
-};
-
 /**
  * Makes a loop into a plan with few points, and then, if the router made it
- * worse, into one with more. A plan that takes a bad road is left out.
+ * worse, into one with more.
  *
  * @returns {Promise<RiddenLoop[]>}
  */
@@ -72,21 +70,19 @@ export default async function ridesOf(loop, ground, wish, tools) {
       toleranceMeters,
     });
     const { along, distanceMeters, durationSeconds } = route;
-    const faults = faultsAmong(
-      (await preview(plan)).warnings,
-      options,
-      kickoff,
-    );
+    const all = faultsAmong((await preview(plan)).warnings, options, kickoff);
     const isOnLead = ({ kind, fromIndex, toIndex }) =>
       kind !== "ferry" &&
       (along[fromIndex] < leadMeters ||
         along[toIndex] > distanceMeters - leadMeters);
-    if (!faults.every(isOnLead)) return null;
+    const turns = turnsRoundIn(route.line);
     const steps = stepsOf(route.line);
     const got = measure === "seconds" ? durationSeconds : distanceMeters;
     return {
-      ...{ plan, route, steps, faults, matchedShare },
-      hasSpur: turnsRoundIn(route.line) > turnsRound,
+      ...{ plan, route, steps, matchedShare },
+      leadFaults: all.filter(isOnLead),
+      faults: all.filter((fault) => !isOnLead(fault)),
+      spurs: turns.length > turnsRound ? turns : [],
       off: got / size - 1,
       ofForeseen: got / sums[SIZE],
       retraced: Math.min(
@@ -98,7 +94,7 @@ export default async function ridesOf(loop, ground, wish, tools) {
 
   const isWorse = (ridden) =>
     isMisjudged(ridden, NEAR_ENOUGH) ||
-    ridden.retraced > (2 * sums[TWICE]) / sums[METERS] + NEAR_ENOUGH ||
+    ridden.retraced > retracedShareOf(sums) + NEAR_ENOUGH ||
     (ridden.route.bendShare < MARKS.surelyBends &&
       bendShareOf(line) >
         Math.max(MARKS.bends, ridden.route.bendShare + 0.003));
@@ -106,7 +102,7 @@ export default async function ridesOf(loop, ground, wish, tools) {
   const loose = await ride(LOOSELY).catch(nullWhereNoRoute);
   if (
     loose &&
-    !loose.hasSpur &&
+    troublesOf(loose).length === 0 &&
     (loose.matchedShare > FOLLOWED || !isWorse(loose))
   )
     return [loose];

@@ -19,7 +19,7 @@ export const WEIGHTS = {
   dull: 0.05,
   dated: 0.1,
   heading: 0.3,
-  mood: 0.16,
+  mood: 0.22,
   twice: 0.75,
   thrice: 8,
   shared: 0.06,
@@ -30,6 +30,7 @@ export const WEIGHTS = {
   waypoint: 0.002,
   dullWaypoint: 0.03,
   crossing: 0.008,
+  trouble: 0.1,
   turnAtDeadEnd: 0.15,
   turnInRoad: 0.22,
   // For the whole loop:
@@ -46,6 +47,8 @@ const ROUND_ENOUGH = 0.3;
 const JUNCTION_SECONDS = 2;
 /** Links shorter than this are parts of one junction. */
 const JUNCTION_METERS = 200;
+
+export const retracedShareOf = (sums) => (2 * sums[TWICE]) / sums[METERS];
 
 const over = (value, limit) => Math.max(0, value - limit);
 

@@ -1,34 +1,50 @@
+import { nearestOnLine } from "#rules";
 import seededRandom from "../../../utils/seededRandom.js";
-import { MARKS } from "../marks.js";
+import { MARKS, isGood } from "../marks.js";
 import { bendShareOf } from "../measures.js";
 import createAnnealer from "./annealing.js";
 import courseOf from "./course.js";
-import { linkFiguresOf } from "./scoring.js";
+import { arcsOf } from "./reroute.js";
+import { SIZE, linkFiguresOf, retracedShareOf } from "./scoring.js";
 
 /** The junctions to look at for each loop, and how many of the best runs go on. */
 const FIRST = { effort: 250_000, polished: 2 };
 const LATER = { effort: 100_000, polished: 1 };
 
-/** A first loop that has nearly the bends that it should is looked for again, with bends counting for more. */
-const NEARLY_BENDS = MARKS.bends - 0.025;
-const KEENER_ROUNDS = [2, 2, 3, 3];
-/** How much it counts that a loop falls short of each bend share. */
-const SHORTFALLS = [
-  [MARKS.surelyBends, 2],
-  [MARKS.bends + 0.005, 8],
+const ENOUGH_BENDS = MARKS.bends + 0.007;
+/**
+ * While the first loop's bend share is in a round's range, it is looked for
+ * again with no mood, and with bends counting `keenness` times.
+ */
+const KEENER_ROUNDS = [
+  { ...FIRST, keenness: 2, from: MARKS.bends - 0.03, to: MARKS.surelyBends },
+  ...[2, 3, 3].map((keenness) => ({
+    effort: 2 * FIRST.effort,
+    polished: FIRST.polished,
+    keenness,
+    from: MARKS.bends - 0.012,
+    to: ENOUGH_BENDS,
+  })),
 ];
+/** What it is worth to meet every mark with room to spare, and to come nearer the bends aimed at. */
+const MERITS = { marks: 0.5, bends: 3 };
+const ROOM = 1.25;
 const MEASURED_METERS = 800_000;
+const TROUBLE_METERS = 30;
+
+const isInRange = ({ bendShare }, { from, to }) =>
+  bendShare >= from && bendShare < to;
 
 /** Returns the search for one wish on its ground. */
 export default function createSearch(ground, wish, pause) {
   const random = seededRandom(wish.seed);
-  const annealerOf = (keenness) =>
+  const annealerOf = (keenness, seed) =>
     createAnnealer(ground, wish, {
-      figures: linkFiguresOf(ground.graph, wish, keenness),
+      figures: linkFiguresOf(ground.graph, { ...wish, seed }, keenness),
       random,
       pause,
     });
-  const usual = annealerOf(1);
+  const usual = annealerOf(1, wish.seed);
   /** The best of every run so far. */
   const kept = [];
 
@@ -38,20 +54,34 @@ export default function createSearch(ground, wish, pause) {
     return annealer.polished([...earlier, ...fresh], wish.size, polished);
   }
 
+  function meritOf(loop, bendShare) {
+    const { sums } = loop;
+    const meetsMarks =
+      bendShare >= ENOUGH_BENDS &&
+      isGood({
+        off: ROOM * (sums[SIZE] / wish.size - 1),
+        retraced: ROOM * retracedShareOf(sums),
+      });
+    return (
+      usual.judge(loop, wish.size) +
+      MERITS.bends * Math.min(bendShare, MARKS.surelyBends) +
+      (meetsMarks ? MERITS.marks : 0)
+    );
+  }
+
   /** Links hide the bends where they meet, so the best few loops are measured on their whole lines. */
   async function curviestOf(loops, earlier = { merit: -Infinity }) {
     let best = earlier;
     const count = Math.ceil(MEASURED_METERS / wish.aboutMeters);
     for (const loop of loops.slice(0, count).map(usual.adopted)) {
       await pause();
-      const bendShare = bendShareOf(courseOf(loop, ground).line);
-      const merit = SHORTFALLS.reduce(
-        (left, [share, loss]) => left - loss * Math.max(0, share - bendShare),
-        usual.judge(loop, wish.size),
-      );
+      const { line } = courseOf(loop, ground);
+      // Measured from both ends, lest a loop win by where the steps happen to fall.
+      const bendShare =
+        (bendShareOf(line) + bendShareOf(line.toReversed())) / 2;
+      const merit = meritOf(loop, bendShare);
       if (merit > best.merit) best = { loop, bendShare, merit };
-      if (best.bendShare >= MARKS.surelyBends || best.bendShare < NEARLY_BENDS)
-        break;
+      if (!isInRange(best, KEENER_ROUNDS[0])) break;
     }
     return best;
   }
@@ -60,10 +90,12 @@ export default function createSearch(ground, wish, pause) {
     const loops = await loopsBy(usual, FIRST);
     if (wish.options.style !== "twisty" || loops.length === 0) return loops[0];
     let best = await curviestOf(loops);
-    for (const [round, keenness] of KEENER_ROUNDS.entries()) {
-      const enough = SHORTFALLS[Math.min(round, 1)][0];
-      if (best.bendShare < NEARLY_BENDS || best.bendShare >= enough) break;
-      best = await curviestOf(await loopsBy(annealerOf(keenness), FIRST), best);
+    for (const round of KEENER_ROUNDS) {
+      if (!isInRange(best, round)) break;
+      best = await curviestOf(
+        await loopsBy(annealerOf(round.keenness, 0), round),
+        best,
+      );
     }
     return best.loop;
   }
@@ -77,9 +109,19 @@ export default function createSearch(ground, wish, pause) {
         : (await loopsBy(usual, LATER, [...kept]))[0];
     },
 
-    /** Much the same loop, at another size. */
-    async resized(loop, size, rivals) {
+    /** Much the same loop, at another `size` and clear of its `troubles`, which are spots on or beside it. */
+    async mended(loop, { size, troubles, rivals }) {
       usual.setRivals(rivals);
+      const links = arcsOf(loop).map((arc) => arc >> 1);
+      for (const spot of troubles) {
+        const offs = links.map(
+          (link) =>
+            nearestOnLine(spot, ground.lineOf(ground.graph.links[link]))
+              .offMeters,
+        );
+        const near = Math.min(...offs) + TROUBLE_METERS;
+        usual.shun(links.filter((_, i) => offs[i] <= near));
+      }
       return (await usual.polished([loop], size, 1))[0];
     },
   };

@@ -11,15 +11,15 @@ import { SIZE, linkFiguresOf, retracedShareOf } from "./scoring.js";
 const FIRST = { effort: 250_000, polished: 2 };
 const LATER = { effort: 100_000, polished: 1 };
 
-const ENOUGH_BENDS = MARKS.bends + 0.007;
+const ENOUGH_BENDS = MARKS.bends + 0.01;
 /**
  * While the first loop's bend share is in a round's range, it is looked for
  * again with no mood, and with bends counting `keenness` times.
  */
 const KEENER_ROUNDS = [
-  { ...FIRST, keenness: 2, from: MARKS.bends - 0.03, to: MARKS.surelyBends },
-  ...[2, 3, 3].map((keenness) => ({
-    effort: 2 * FIRST.effort,
+  { ...FIRST, keenness: 3, from: MARKS.bends - 0.03, to: MARKS.surelyBends },
+  ...[4, 4, 4].map((keenness) => ({
+    effort: 1.5 * FIRST.effort,
     polished: FIRST.polished,
     keenness,
     from: MARKS.bends - 0.012,

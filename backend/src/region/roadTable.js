@@ -42,15 +42,9 @@ export const WARNED_KINDS = [
 
 /** `forward` and `backward` are the directions of its line that can be ridden. */
 export const ROAD_FLAGS = Object.fromEntries(
-  [
-    ...WARNED_KINDS,
-    "forward",
-    "backward",
-    "inTown",
-    "link",
-    "roundabout",
-    "numbered",
-  ].map((name, bit) => [name, 1 << bit]),
+  [...WARNED_KINDS, "forward", "backward", "inTown", "link", "roundabout"].map(
+    (name, bit) => [name, 1 << bit],
+  ),
 );
 
 /** The classes of road, the greatest first. */

@@ -2,6 +2,7 @@
 import path from "node:path";
 
 const FAR = 5_000_000;
+export const UNLIMITED = 1e8;
 /** Each engine thread keeps 13 KB for each of these, for good. */
 export const MOST_REACH = 200;
 /** The search memory that each engine thread keeps for each graph between calls. */
@@ -14,6 +15,11 @@ const limits = {
   max_locations: 100,
   max_matrix_distance: 0,
   max_matrix_location_pairs: 0,
+};
+
+const mostSearched = {
+  max_allowed_up_transitions: { 1: UNLIMITED, 2: 100 },
+  max_expand_within_distance: { 0: UNLIMITED, 1: UNLIMITED, 2: 5000 },
 };
 
 /** A mapped tile counts as 1 KB. The builder's are loose, and the largest must fit. */
@@ -91,6 +97,11 @@ export const valhallaConfig = (tileDir, cacheBytes = CACHE_BYTES.reading) => ({
     max_radius: 200,
     max_timedep_distance: FAR,
     max_alternates: 0,
+    hierarchy_limits: {
+      allow_modification: true,
+      bidirectional_astar: mostSearched,
+      unidirectional_astar: mostSearched,
+    },
     min_linear_cost_factor: 1,
     max_linear_cost_edges: 1_000_000,
     allow_hard_exclusions: true,

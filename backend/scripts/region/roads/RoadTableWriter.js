@@ -8,15 +8,11 @@ import {
 import openScratchDatabase from "../scratchDatabase.js";
 import { labelOf } from "./roadTags.js";
 
-function flagsOf(road, tags) {
-  const facts = {
-    ...road,
-    forward: road.oneway !== "-1",
-    backward: road.oneway !== "yes",
-    numbered: tags.ref,
-  };
-  let flags = 0;
-  for (const name in ROAD_FLAGS) if (facts[name]) flags |= ROAD_FLAGS[name];
+function flagsOf(road) {
+  let flags =
+    (road.oneway !== "-1" && ROAD_FLAGS.forward) |
+    (road.oneway !== "yes" && ROAD_FLAGS.backward);
+  for (const name in ROAD_FLAGS) if (road[name]) flags |= ROAD_FLAGS[name];
   return flags;
 }
 
@@ -42,7 +38,7 @@ export default class RoadTableWriter {
     this.#addWay.run(
       id,
       Math.max(3, Math.round(speed)),
-      flagsOf(road, tags),
+      flagsOf(road),
       ROAD_RANKS.indexOf(road.roadClass),
       labelOf(tags),
       closures.length + spots.length > 0

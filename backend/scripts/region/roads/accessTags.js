@@ -13,6 +13,9 @@ import { datedPartsOf, unbracketed } from "../../../src/region/conditions.js";
  */
 
 export const MODES = ["motorcycle", "motor_vehicle", "vehicle"];
+/** Every key that is read here. */
+export const PASSAGE_KEY =
+  /^(access|vehicle|motor_vehicle|motorcycle|oneway|locked|highway|junction|opening_hours|seasonal|ford)(:|$)/;
 const OPEN = /^(yes|designated|permissive|public|official|unknown)$/;
 const LOCAL_ONLY = /^(destination|customers?|discouraged)$/;
 const CLOSED =

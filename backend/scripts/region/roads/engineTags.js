@@ -4,8 +4,8 @@ import { labelOf } from "./roadTags.js";
 
 const SLOWEST = 10; // Valhalla ignores a tagged speed below this.
 const FASTEST = 140;
-/** The router is told to shun trunk roads in twisty, by this much. It widens the range of costs. */
-const TRUNK_FACTOR = 5.7;
+/** How much dearer the engine makes a loose surface. Twisty widens its range of costs with it. */
+const LOOSE_FACTOR = 5.7;
 
 const THROUGH_ROADS =
   /^(motorway|trunk|primary|secondary|tertiary|unclassified)$/;
@@ -23,18 +23,22 @@ const directTags = (road, pace) => ({
   speed: pace * (1 - (SAVING_NEEDED[road.roadClass] ?? 0)),
 });
 
+/** The builder takes 5 km/h off a loose road above 15, and 10 from 50. */
+const looseSpeedFor = (speed) =>
+  speed + (speed >= 44.5 ? 10 : speed >= 15.5 ? 5 : 0);
+
 function twistyTags(road, cost) {
   if (road.ferry) return { speed: SLOWEST };
   // The router is told to shun service roads, which no speed could make dear enough.
   if (road.unpaved || cost > 1 || !THROUGH_ROADS.test(road.roadClass))
     return { speed: SLOWEST, highway: "service" };
-  if (road.motorway) return { speed: SLOWEST };
-  // Far from a route's ends the engine looks only at these classes, so every through road gets one.
-  const isDear = cost > 1 / TRUNK_FACTOR;
-  return {
-    speed: SLOWEST / cost / (isDear ? 1 : TRUNK_FACTOR),
-    highway: (isDear ? "trunk" : "primary") + (road.link ? "_link" : ""),
-  };
+  if (road.motorway) return { speed: SLOWEST, surface: "sand" };
+  // Far from a route's ends the engine looks only at classified roads. A higher
+  // class would crowd them all into its few largest tiles.
+  const highway = road.link ? "tertiary_link" : "tertiary";
+  return cost > 1 / LOOSE_FACTOR
+    ? { highway, surface: "sand", speed: looseSpeedFor(SLOWEST / cost) }
+    : { highway, speed: SLOWEST / cost / LOOSE_FACTOR };
 }
 
 function highwayOf(road, { highway }) {

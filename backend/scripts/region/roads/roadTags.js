@@ -1,5 +1,6 @@
 // What OpenStreetMap's tags mean for a motorcycle.
 import {
+  PASSAGE_KEY,
   accessOf,
   closuresOf,
   flowOf,
@@ -116,6 +117,18 @@ function directionsOf(tags, usual) {
   });
 }
 
+const knownDirections = new Map();
+
+/** Few ways differ in the tags that say who may pass, so each set of them is read once. */
+function knownDirectionsOf(tags, usual) {
+  const deciding = {};
+  for (const key in tags) if (PASSAGE_KEY.test(key)) deciding[key] = tags[key];
+  const key = usual + JSON.stringify(deciding);
+  if (!knownDirections.has(key))
+    knownDirections.set(key, directionsOf(deciding, usual));
+  return knownDirections.get(key);
+}
+
 function onewayOf([{ direction }, other]) {
   if (other) return "no";
   return direction === "forward" ? "yes" : "-1";
@@ -128,7 +141,7 @@ export function roadOf(tags) {
   if (!roadClass || tags.smoothness === "impassable") return null;
   if (tags.service === "emergency_access" || isNoRoadInSummer(tags))
     return null;
-  const directions = directionsOf(
+  const directions = knownDirectionsOf(
     tags,
     ferry && isForPeopleOnly(tags) ? "closed" : "open",
   );

@@ -1,3 +1,5 @@
+import { UNLIMITED } from "../../region/valhallaConfig.js";
+
 const SHUNNING = {
   motorways: { firm: { exclude_highways: true }, soft: { use_highways: 0 } },
   tolls: { firm: { exclude_tolls: true }, soft: { use_tolls: 0 } },
@@ -18,9 +20,12 @@ function twistyCostsOf({ lowland }) {
   const straightKm = 1750 * (1 + 6 * lowland ** 2);
   return {
     use_curvature: (1 + lowland) / 2,
-    use_highways: 0,
+    // Through roads are searched all the way, and not only near the ends.
+    hierarchy_limits: {
+      1: { max_up_transitions: UNLIMITED, expand_within_distance: UNLIMITED },
+    },
     service_factor: 17,
-    maneuver_penalty: 50,
+    maneuver_penalty: 50 * (1 - lowland),
     gate_penalty: straightKm,
     use_ferry: 0.25 * (1 - lowland),
     ferry_cost: straightKm,

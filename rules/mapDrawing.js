@@ -28,7 +28,7 @@ const MARKER_COLORS = {
 
 function markersOf(points, faultyIndex) {
   const last = points.length - 1;
-  const isLoop = last > 1 && isSamePlace(points[0], points[last]);
+  const isLoop = last > 0 && isSamePlace(points[0], points[last]);
   let stops = 0;
   const describe = (point, index) => {
     if (index === 0) return [isLoop ? "loop" : "start", "A"];

@@ -4,7 +4,7 @@ import { clipText, textLength } from "./text.js";
 import {
   finishPartsOf,
   finishTimeOf,
-  meetText,
+  meetTimeOf,
   rideClockOf,
 } from "./timetable.js";
 import { toMillis } from "./zone.js";
@@ -53,12 +53,35 @@ function startWords({ startPoint: { name } }, changes) {
     : { text: `The meeting point is now called “${name}”, was “${was}”` };
 }
 
+/** The times at which riders were once asked to meet, oldest first. */
+function formerMeetTimes({ meetMinutes }, changes) {
+  return changes
+    .flatMap(({ kickoffAt, kickoffWas = kickoffAt, meetMinutesWas }) => {
+      meetMinutes = meetMinutesWas ?? meetMinutes;
+      return meetMinutes
+        ? meetTimeOf({ kickoffAt: kickoffWas, meetMinutes })
+        : [];
+    })
+    .reverse();
+}
+
 function meetWords(ride, changes, reader) {
-  const text = meetText(ride, reader);
-  if (text) return { text };
+  const clock = (time) => formatClock(time, ride.zone, reader);
+  const meet = clock(meetTimeOf(ride));
+  const was = formerMeetTimes(ride, changes)
+    .map(clock)
+    .find((time) => time !== meet);
+  if (!ride.meetMinutes) {
+    return (
+      was && {
+        text: `No earlier meeting time now: be ready to leave at ${meet}`,
+      }
+    );
+  }
+  if (was) return { text: `Now meets at ${meet}, was ${was}` };
   return (
     changes.some((change) => hasNews(change, "meetMinutesWas")) && {
-      text: `No earlier meeting time now: be ready to leave at ${formatClock(ride.kickoffAt, ride.zone, reader)}`,
+      text: `Now meets at ${meet}, to leave at ${clock(ride.kickoffAt)}`,
     }
   );
 }

@@ -53,7 +53,9 @@ export const joinNotice = (ride, riderName) => ({
 /** Null when nothing that changed still stands. */
 export function changeNotice(ride, untoldSince) {
   const news = newsOf(ride, undefined, untoldSince).map(newsText);
-  const body = [...news, departureText(ride)].join("\n");
+  const body = [...news, departureText(ride), meetText(ride)]
+    .filter(Boolean)
+    .join("\n");
   return news.length > 0 ? { title: `Updated: ${ride.title}`, body } : null;
 }
 

@@ -47,11 +47,9 @@ export const updateUrlOf = (ride) => `${ride.shareUrl}?v=${ride.revision}`;
 /** What the share sheet sends. It stands alone where no preview is shown. */
 export function shareText(ride, { update = false, reader } = {}) {
   const lead = ride.canceledAt ? "Canceled: " : update ? "Updated: " : "";
-  const news = update
-    ? newsOf(ride, reader).filter(
-        ({ kind }) => kind !== "meet" || !ride.meetMinutes,
-      )
-    : newsOf(ride, reader).filter(({ kind }) => kind === "message");
+  const news = newsOf(ride, reader).filter(
+    ({ kind }) => update || kind === "message",
+  );
   return [
     lead + ride.title,
     departureText(ride, reader),

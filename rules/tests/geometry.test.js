@@ -111,4 +111,7 @@ test("stops are numbered past shaping points, and a loop has one marker for both
       .markers.map(({ kind, label }) => `${kind} ${label}`);
   expect(labels(far)).toEqual(["start A", "shaping ", "stop 1", "finish B"]);
   expect(labels(home)).toEqual(["loop A", "shaping ", "stop 1"]);
+  expect(rules.drawingOf({ points: [home, home] }).markers).toMatchObject([
+    { kind: "loop" },
+  ]);
 });

@@ -96,7 +96,16 @@ export const EDIT_SEQUENCES = [
     [lunch(160), leaves("17T09:15")],
     ["Now leaves 09:15, was 08:15", "Now arrives about 12:38, was 09:58"],
   ],
-  ["sets a meeting time", [{ meetMinutes: 15 }], ["Meet 08:00, leave 08:15"]],
+  [
+    "sets a meeting time",
+    [{ meetMinutes: 15 }],
+    ["Now meets at 08:00, to leave at 08:15"],
+  ],
+  [
+    "sets a meeting time, then moves the kickoff",
+    [{ meetMinutes: 15 }, leaves("17T09:15")],
+    ["Now leaves 09:15, was 08:15", "Now meets at 09:00, was 08:00"],
+  ],
   [
     "sets a meeting time, then drops it",
     [{ meetMinutes: 15 }, { meetMinutes: 0 }],

@@ -34,7 +34,7 @@ function eventOf(view) {
   const { startPoint } = view;
   const start = meetTimeOf(view);
   const isOn = !view.canceledAt && !isErasedRide(view);
-  const news = newsOf(view).filter(({ kind }) => kind !== "meet");
+  const news = newsOf(view);
   return {
     id: `${view.shareSlug}@ride-organizer`,
     sequence: view.revision,

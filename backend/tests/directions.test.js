@@ -20,9 +20,10 @@ const ways = [
   [main("A4"), [0, 10], [1, 10]],
   [main("A5"), [1, 10], [2, 10.2]],
   [main("A6"), [1, 10], [2, 9.8]],
-  // A roundabout, ridden anticlockwise.
+  // A roundabout, ridden anticlockwise, before which the road parts.
   [RING, [0.97, 15], [1, 14.97], [1.03, 15], [1, 15.03], [0.97, 15]],
-  [main("A7"), [0, 15], [0.97, 15]],
+  [main("A7"), [0, 15], [0.93, 15], [0.97, 15]],
+  [main("A7"), [0.93, 15], [0.97, 15.012]],
   [main("A8"), [1, 14.97], [1, 14]],
   [main("A7"), [1.03, 15], [2, 15]],
   [main("A9"), [1, 15.03], [1, 16]],
@@ -100,6 +101,14 @@ describe("roads and turns, read off a stored line", () => {
     expect(route.legs.map(({ roads }) => roads)).toEqual([
       ["A1", "A2"],
       ["A2", "A1"],
+    ]);
+  });
+
+  test("roads ridden out and back are listed as they are first met", async () => {
+    const points = [km(0, 0), { ...km(1, 1), shaping: true }, km(0.1, 0)];
+    expect((await routing().route({ points })).legs[0].roads).toEqual([
+      "A1",
+      "A2",
     ]);
   });
 

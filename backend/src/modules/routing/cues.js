@@ -13,6 +13,7 @@ const DOUBT_DEGREES = 20;
 /** Turns this close together are one, as across a dual carriageway. */
 const ONE_TURN_METERS = 25;
 const SLIP_LANE_METERS = 80;
+const SPLAY_METERS = 60;
 
 const isRoundabout = (way) => Boolean(way) && hasFlag(way, "roundabout");
 const isFerry = (way) => hasFlag(way, "ferry");
@@ -153,15 +154,33 @@ function roadFrom(steps, index) {
   return steps[at].way?.label ?? "";
 }
 
+/** Whether a move is only the road parting round an island, into a roundabout or out of one. */
+function isSplay(moves, i, along) {
+  const [before, move, after] = [moves[i - 1], moves[i], moves[i + 1]];
+  const isNear = (a, b) => along[b.first] - along[a.last] < SPLAY_METERS;
+  return (
+    /^(straight|slight)/.test(move.turn) &&
+    ((after?.exit && isNear(move, after)) ||
+      (before?.exit && before.road === move.road && isNear(before, move)))
+  );
+}
+
 /**
  * The turns that a rider needs, as `{index, turn, road, exit?}`. `steps` give the
  * `way` under each step of the line, and the `others` that meet at its start.
  */
 export default function turnsAlong(line, along, steps) {
-  return joined(eventsOf(line, steps), steps, along).map((move) => ({
-    index: move.first,
+  const moves = joined(eventsOf(line, steps), steps, along).map((move) => ({
+    ...move,
     turn: turnOf(line, move),
     road: roadFrom(steps, move.last),
-    ...(move.exit && { exit: move.exit }),
   }));
+  return moves
+    .filter((_, i) => !isSplay(moves, i, along))
+    .map(({ first, turn, road, exit }) => ({
+      index: first,
+      turn,
+      road,
+      ...(exit && { exit }),
+    }));
 }

@@ -1,27 +1,31 @@
 const MOST_ROADS = 4;
 const LEAST_SHARE = 0.06;
+/** A road takes its place once this much of it is ridden, and not where it is only touched. */
+const BEGUN_SHARE = 0.25;
 
 /** The few roads that carry a leg, in riding order, from its runs: `{label, meters}`. */
 export default function legRoadsOf(runs) {
-  const roads = new Map();
+  const lengths = new Map();
   let total = 0;
   for (const { label, meters } of runs) {
     total += meters;
-    if (!label) continue;
-    if (!roads.has(label)) roads.set(label, { label, meters: 0, moment: 0 });
-    const road = roads.get(label);
-    road.meters += meters;
-    road.moment += meters * (total - meters / 2);
+    if (label && meters > 0)
+      lengths.set(label, (lengths.get(label) ?? 0) + meters);
   }
-  // A road that is touched early and ridden later goes where most of it is.
-  const middleOf = ({ moment, meters }) => moment / meters;
-  return [...roads.values()]
-    .sort((a, b) => b.meters - a.meters)
-    .filter(
-      ({ meters }, i) =>
-        meters >= LEAST_SHARE * total || (i === 0 && meters > 0),
-    )
-    .slice(0, MOST_ROADS)
-    .sort((a, b) => middleOf(a) - middleOf(b))
-    .map(({ label }) => label);
+  const unridden = new Map(
+    [...lengths]
+      .sort((a, b) => b[1] - a[1])
+      .filter(([, meters], i) => i === 0 || meters >= LEAST_SHARE * total)
+      .slice(0, MOST_ROADS)
+      .map(([label, meters]) => [label, BEGUN_SHARE * meters]),
+  );
+  const roads = [];
+  for (const { label, meters } of runs) {
+    if (!unridden.has(label)) continue;
+    unridden.set(label, unridden.get(label) - meters);
+    if (unridden.get(label) > 0) continue;
+    unridden.delete(label);
+    roads.push(label);
+  }
+  return roads;
 }

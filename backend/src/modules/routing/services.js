@@ -21,7 +21,6 @@ import { warningsOf } from "./warnings.js";
 
 export { factorFor } from "./costing.js";
 export { FUEL_RANGE_METERS } from "./fuelGaps.js";
-export { default as legRoadsOf } from "./legRoads.js";
 export { createPlanner } from "./planner.js";
 export { isNearRegion } from "./snapping.js";
 export { spurBetween } from "./spurs.js";

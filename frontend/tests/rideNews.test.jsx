@@ -42,9 +42,12 @@ const textOf = (node) =>
 
 const newsShown = () => screen.queryAllByTestId("news").map(textOf);
 
-/** The shared text between its title and departure, and its link. */
+/** The shared text between its title, departure and meeting time, and its link. */
 const newsShared = () =>
-  share.mock.lastCall[0].message.split("\n").slice(2, -1);
+  share.mock.lastCall[0].message
+    .split("\n")
+    .slice(2, -1)
+    .filter((line) => !line.startsWith("Meet "));
 
 test.each(EDIT_SEQUENCES)("when the organizer %s", async (_, edits, lines) => {
   const ride = await rideAfter(edits);

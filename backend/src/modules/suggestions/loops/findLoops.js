@@ -77,7 +77,8 @@ export default async function findLoops(wish, tools) {
     const last = rides[i].at(-1);
     if (!last) continue;
     const troubles = troublesOf(last);
-    const isOff = isMisjudged(last, MARKS.off / 2);
+    const isOff =
+      isMisjudged(last, MARKS.off / 2) && Math.abs(last.off) < FAR_OFF;
     if (!isOff && troubles.length === 0) continue;
     loops[i] = await search.mended(loop, {
       size: wish.size / (troubles.length > 0 ? 1 : last.ofForeseen),

@@ -1,5 +1,5 @@
 import { faultsAmong, nullWhereNoRoute } from "../faults.js";
-import { MARKS } from "../marks.js";
+import { MARKS, isGood } from "../marks.js";
 import { bendShareOf, stepsOf, turnsRoundIn } from "../measures.js";
 import courseOf from "./course.js";
 import { arcsOf } from "./reroute.js";
@@ -26,14 +26,19 @@ const NEAR_ENOUGH = 0.03;
 
 /**
  * How far the router may stray between two shaping points, as a share of the
- * loop. It is first left free to take another street through a village.
+ * loop and in metres. It is first left free to take another street through a village.
  */
-const LOOSELY = 0.025;
-const CLOSELY = 0.002;
-const FOLLOWED = 0.99;
+const LOOSELY = { share: 0.025, meters: 2000 };
+const CLOSELY = { share: 0.002, meters: 300 };
+/** A second try would change little for a loop followed this well, and take too long for one this long. */
+const SETTLED = { matchedShare: 0.99, meters: 200_000 };
 const BESIDE_LEAD_METERS = 300;
 
-export const troublesOf = ({ faults, spurs }) => [...faults, ...spurs];
+/** The spots worth another try. A long loop that misses the marks anyway keeps its spurs. */
+export function troublesOf(ridden) {
+  const isLost = ridden.steps.meters > SETTLED.meters && !isGood(ridden);
+  return [...ridden.faults, ...(isLost ? [] : ridden.spurs)];
+}
 
 export const isMisjudged = ({ off, ofForeseen }, share) =>
   Math.min(Math.abs(off), Math.abs(ofForeseen - 1)) > share;
@@ -60,8 +65,8 @@ export default async function ridesOf(loop, ground, wish, tools) {
   /** Ridden back along the other side of a dual carriageway. */
   const acrossMeters = Math.max(0, sums[TWICE] - stepsOf(line).repeated);
 
-  async function ride(tolerance) {
-    const toleranceMeters = tolerance * sums[METERS];
+  async function ride({ share, meters }) {
+    const toleranceMeters = Math.min(meters, share * sums[METERS]);
     const { plan, route, matchedShare } = await planAlong({
       line,
       places,
@@ -100,11 +105,10 @@ export default async function ridesOf(loop, ground, wish, tools) {
         Math.max(MARKS.bends, ridden.route.bendShare + 0.003));
 
   const loose = await ride(LOOSELY).catch(nullWhereNoRoute);
-  if (
-    loose &&
-    troublesOf(loose).length === 0 &&
-    (loose.matchedShare > FOLLOWED || !isWorse(loose))
-  )
-    return [loose];
+  const willDo = (ridden) =>
+    ridden.matchedShare > SETTLED.matchedShare ||
+    sums[METERS] > SETTLED.meters ||
+    !isWorse(ridden);
+  if (loose && troublesOf(loose).length === 0 && willDo(loose)) return [loose];
   return [loose, await ride(CLOSELY).catch(nullWhereNoRoute)].filter(Boolean);
 }

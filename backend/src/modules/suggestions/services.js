@@ -70,7 +70,7 @@ export default function createSuggestionsService(used) {
         along.placesOnRoute(route, { ...plan, ...tools.kickoff }, kinds),
       ),
     }));
-    return { loops: await Promise.all(described), note: noteOn(found, wish) };
+    return { loops: await Promise.all(described), note: noteOn(found) };
   }
 
   async function choices(request, caller) {

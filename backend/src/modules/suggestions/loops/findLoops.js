@@ -8,6 +8,7 @@ import createSearch from "./search.js";
 /** Beside a good loop, one this far from what was asked is not worth a look. */
 const FAR_OFF = 0.3;
 const SPUR_LOSS = 0.1;
+const COURSE_MERIT = 0.15;
 /** A ride may be slower than was guessed. */
 const SLOW_RIDE = 1.25;
 
@@ -16,7 +17,8 @@ function meritOf(found) {
   const misses = Math.abs(found.off) + found.retraced;
   return (
     (isGood(found) ? 1 - misses / 20 : -misses) +
-    found.route.bendShare -
+    found.route.bendShare +
+    COURSE_MERIT * found.onCourse -
     SPUR_LOSS * found.spurs.length
   );
 }

@@ -1,4 +1,3 @@
-import { RADIANS, bearingBetween, boundsOf } from "#rules";
 import { MARKS, WANTED } from "../marks.js";
 
 const ORDINALS = ["first", "second", "third"];
@@ -66,21 +65,12 @@ function countNote({ length }) {
     : "A third loop would use much the same roads.";
 }
 
-function headingNote(loops, { start, heading }) {
-  if (heading === undefined) return null;
-  const isOnCourse = ({ route }) => {
-    const [west, south, east, north] = boundsOf(route.line);
-    const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
-    const turn = (bearingBetween(start, middle) - heading) * RADIANS;
-    return Math.cos(turn) > 0;
-  };
-  return loops.some(isOnCourse)
-    ? null
-    : "Too few roads lead in that direction from here.";
-}
+const headingNote = (loops) =>
+  loops.every(({ onCourse }) => onCourse <= 0) &&
+  "Too few roads lead in that direction from here.";
 
 /** Says how and why some loops, best first, are less than was asked. Undefined when they are not. */
-export default function noteOn(loops, wish) {
+export default function noteOn(loops) {
   if (loops.length === 0) return NO_ROADS;
   const notes = [
     retracingNote,
@@ -88,6 +78,6 @@ export default function noteOn(loops, wish) {
     countNote,
     headingNote,
     leadNote,
-  ].map((note) => note(loops, wish));
+  ].map((note) => note(loops));
   return notes.filter(Boolean).join(" ") || undefined;
 }

@@ -1,3 +1,4 @@
+import { RADIANS, bearingBetween, boundsOf } from "#rules";
 import { faultsAmong, nullWhereNoRoute } from "../faults.js";
 import { MARKS, isGood } from "../marks.js";
 import { bendShareOf, stepsOf, turnsRoundIn } from "../measures.js";
@@ -14,6 +15,7 @@ import { METERS, SIZE, TWICE, retracedShareOf } from "./scoring.js";
  * @property {object} steps Its `stepsOf`.
  * @property {number} matchedShare How much of it keeps to the loop that was found.
  * @property {import("#rules").Position[]} spurs Where it turns round and the loop that was found does not, as after a banned turn.
+ * @property {number} onCourse From 1 where it lies in the direction asked for, or none was, to -1.
  * @property {number} off The share by which it is longer than was asked.
  * @property {number} ofForeseen Its size, over the one that the search foresaw.
  * @property {number} retraced The share of its length that is on roads ridden twice, both times counted.
@@ -38,6 +40,13 @@ const BESIDE_LEAD_METERS = 300;
 export function troublesOf(ridden) {
   const isLost = ridden.steps.meters > SETTLED.meters && !isGood(ridden);
   return [...ridden.faults, ...(isLost ? [] : ridden.spurs)];
+}
+
+function onCourseOf(line, { start, heading }) {
+  if (heading === undefined) return 1;
+  const [west, south, east, north] = boundsOf(line);
+  const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  return Math.cos((bearingBetween(start, middle) - heading) * RADIANS);
 }
 
 export const isMisjudged = ({ off, ofForeseen }, share) =>
@@ -88,6 +97,7 @@ export default async function ridesOf(loop, ground, wish, tools) {
       leadFaults: all.filter(isOnLead),
       faults: all.filter((fault) => !isOnLead(fault)),
       spurs: turns.length > turnsRound ? turns : [],
+      onCourse: onCourseOf(route.line, wish),
       off: got / size - 1,
       ofForeseen: got / sums[SIZE],
       retraced: Math.min(

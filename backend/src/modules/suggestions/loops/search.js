@@ -88,7 +88,9 @@ export default function createSearch(ground, wish, pause) {
 
   async function first() {
     const loops = await loopsBy(usual, FIRST);
-    if (wish.options.style !== "twisty" || loops.length === 0) return loops[0];
+    const isForBends =
+      wish.options.style === "twisty" && wish.heading === undefined;
+    if (!isForBends || loops.length === 0) return loops[0];
     let best = await curviestOf(loops);
     for (const round of KEENER_ROUNDS) {
       if (!isInRange(best, round)) break;

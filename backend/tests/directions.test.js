@@ -77,6 +77,19 @@ describe("roads and turns, read off a stored line", () => {
     ).toEqual(expected);
   });
 
+  test.each([
+    ["turning round", "uTurn", [0.1, 0]],
+    ["turning off", "right", [1, -1]],
+  ])(
+    "%s just past a stop up a side road comes no earlier than the stop",
+    async (_, turn, end) => {
+      const route = await routeBy([0, 0], [1, 0.01], end);
+      expect((await routing().withDirections(route)).cues).toMatchObject([
+        { turn, atMeters: route.marks[1].meters },
+      ]);
+    },
+  );
+
   test("a cue says where it is, and where the road leads", async () => {
     const route = await routeBy([0, 0], [1, 1]);
     expect((await routing().withDirections(route)).cues).toEqual([

@@ -168,8 +168,9 @@ function isSplay(moves, i, along) {
 /**
  * The turns that a rider needs, as `{index, turn, road, exit?}`. `steps` give the
  * `way` under each step of the line, and the `others` that meet at its start.
+ * `stops` are indexes of the line.
  */
-export default function turnsAlong(line, along, steps) {
+export default function turnsAlong(line, along, steps, stops) {
   const moves = joined(eventsOf(line, steps), steps, along).map((move) => ({
     ...move,
     turn: turnOf(line, move),
@@ -177,8 +178,11 @@ export default function turnsAlong(line, along, steps) {
   }));
   return moves
     .filter((_, i) => !isSplay(moves, i, along))
-    .map(({ first, turn, road, exit }) => ({
-      index: first,
+    .map(({ first, last, turn, road, exit }) => ({
+      // A move with a stop in the middle of it is finished after that stop.
+      index: exit
+        ? first
+        : (stops.find((stop) => stop > first && stop <= last) ?? first),
       turn,
       road,
       ...(exit && { exit }),

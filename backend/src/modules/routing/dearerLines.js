@@ -6,7 +6,7 @@ import otherCarriagewaysOf from "./carriageways.js";
 import { factorFor } from "./costing.js";
 
 /** Dearer still, and a route would dodge a high street through the estates beside it. */
-const MOST_TOWN_FACTOR = 2;
+const MOST_TOWN_FACTOR = 3;
 /** So that a route does not hop round an avoided spot, its old line is dearer this far each way. */
 const AROUND_SPOT = { meters: 8000, share: 0.33, factor: 2.5 };
 const AT_SPOT_METERS = 2;

@@ -24,15 +24,14 @@ async function stepsOf(line, roads, inTurn) {
   return steps;
 }
 
-/** Each leg's steps. A leg ends at the mark that its distance reaches, since marks don't say which are stops. */
-function stepsOfLegs({ legs, marks }, steps) {
-  let [meters, from] = [0, 0];
+/** The index of the line at which each leg ends: the mark that its distance reaches, since marks don't say which are stops. */
+function legEndsOf({ legs, marks }) {
+  let meters = 0;
   return legs.map((leg) => {
     meters += leg.distanceMeters;
-    const { lineIndex } = marks.reduce((a, b) =>
+    return marks.reduce((a, b) =>
       Math.abs(b.meters - meters) < Math.abs(a.meters - meters) ? b : a,
-    );
-    return steps.slice(from, (from = lineIndex));
+    ).lineIndex;
   });
 }
 
@@ -65,8 +64,8 @@ export default async function withDirections(route, { roads, places, inTurn }) {
     .reduce((sum, { meters }) => sum + meters, 0);
   if (!(matched >= LEAST_MATCHED * along.at(-1))) return null;
 
-  const legRuns = stepsOfLegs(route, runs);
-  const cues = turnsAlong(line, along, steps).map(
+  const ends = legEndsOf(route);
+  const cues = turnsAlong(line, along, steps, ends).map(
     ({ index, ...turn }, i, all) => {
       const point = line[index];
       const next = line[all[i + 1]?.index ?? line.length - 1];
@@ -82,7 +81,9 @@ export default async function withDirections(route, { roads, places, inTurn }) {
     },
   );
   const legs = route.legs.map((leg, i) =>
-    leg.roads?.length ? leg : { ...leg, roads: legRoadsOf(legRuns[i]) },
+    leg.roads?.length
+      ? leg
+      : { ...leg, roads: legRoadsOf(runs.slice(ends[i - 1] ?? 0, ends[i])) },
   );
   return { ...route, legs, cues };
 }

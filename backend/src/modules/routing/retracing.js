@@ -6,7 +6,7 @@ import { factorFor } from "./costing.js";
 /** The way into a café and out again is no reason to look for another. */
 const SLIGHT_METERS = 500;
 /** How much dearer ridden roads are made, in the order tried. */
-const FACTORS = [4, 2];
+const FACTORS = [8, 4, 2];
 /** Another way is reasonable if each minute not ridden twice costs at most this many more. */
 const MOST_EXTRA_EACH = 1.5;
 /** How much earlier road a search keeps off: this many of its own lengths. */

@@ -67,9 +67,10 @@ function firstMeeting({ line, along }, links, lineOf) {
 /** A link as two that meet at a spot on it. */
 function halvesOf({ link, index, lat, lng }, lineOf) {
   const line = lineOf(link);
+  const next = Math.min(index + 1, line.length - 1);
   const lines = [
-    [...line.slice(0, index + 1), { lat, lng }],
-    [{ lat, lng }, ...line.slice(index + 1)],
+    [...line.slice(0, next), { lat, lng }],
+    [{ lat, lng }, ...line.slice(next)],
   ];
   const lengths = lines.map((half) => distancesAlong(half).at(-1));
   const ends = [

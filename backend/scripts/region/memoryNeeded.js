@@ -4,12 +4,15 @@ import ImportError from "./ImportError.js";
 import { asImportError } from "./osm/blocks.js";
 import readOsm from "./osm/readOsm.js";
 
-// A line just above the peaks in docs/regions.md, which `npm run bench -- importMemory` measures.
-const BASE_MB = 240;
-const MB_A_MILLION_NODES = 100;
-
-export const megabytesToImport = (nodes) =>
-  Math.ceil((BASE_MB + (MB_A_MILLION_NODES * nodes) / 1e6) / 10) * 10;
+/**
+ * A little above the peaks in docs/regions.md, which `npm run bench -- importMemory`
+ * measures. The builders' caches fill over the first few million nodes.
+ */
+export function megabytesToImport(nodes) {
+  const millions = nodes / 1e6;
+  const caches = Math.min(300, 90 * millions);
+  return 10 * Math.ceil((200 + caches + 65 * millions) / 10);
+}
 
 function freeSwap() {
   if (process.platform !== "linux") return 0;

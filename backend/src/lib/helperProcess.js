@@ -9,7 +9,7 @@ const THRIFTY_MALLOC = {
   MALLOC_MMAP_THRESHOLD_: String(2 ** 19),
   MALLOC_TRIM_THRESHOLD_: String(2 ** 21),
 };
-const THRIFTY_HEAP = ["--max-semi-space-size=2", "--heap-growing-percent=30"];
+const THRIFTY_HEAP = ["--max-semi-space-size=2", "--heap-growing-percent=20"];
 
 /** A helper's process died, or was stopped, before it answered. */
 export class HelperEnded extends Error {

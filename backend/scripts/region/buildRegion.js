@@ -76,15 +76,16 @@ export default async function buildRegion(dir, identity, progress) {
     }
     progress("Routing graphs", 1);
   }
-  async function buildRoads() {
-    const result = await build("roads", "Roads");
-    await allOnceSettled([buildGraphs(), runWorker("network", job)]);
-    return result;
-  }
-  const [roads, places] = await allOnceSettled([
-    buildRoads(),
+  const workers = [
+    build("roads", "Roads"),
     build("places", "Places"),
     build("map", "Base map"),
+  ];
+  const [[roads, places]] = await allOnceSettled([
+    allOnceSettled(workers),
+    workers[0].then(buildGraphs),
+    // It waits for the other workers, so that its memory does not add to theirs.
+    allOnceSettled(workers).then(() => runWorker("network", job)),
   ]);
 
   const bounds = trimBounds(roads.bounds, found.declaredBounds);

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { pack } from "./packed.js";
 
-const CACHE_BYTES = 8 * 2 ** 20;
+const CACHE_BYTES = 4 * 2 ** 20;
 
 /** Pages and files, packed, under keys that name all that they depend on. */
 export default function createDocuments() {

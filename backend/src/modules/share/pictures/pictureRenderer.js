@@ -11,7 +11,7 @@ import { frameAround, tilesOf } from "./frame.js";
 import { PICTURES } from "./kinds.js";
 import { subjectOf } from "./subjects.js";
 
-const CACHE_BYTES = 8 * 2 ** 20;
+const CACHE_BYTES = 4 * 2 ** 20;
 /** A new ride asks for its pictures within moments, and then the memory can go. */
 const HELPER = { idleMs: MINUTE / 2, timeLimitMs: MINUTE };
 const MAX_WAITING = 24;

@@ -10,6 +10,7 @@ export const httpHooks = {
   token: () => null,
   isOnline: () => true,
   onReply() {},
+  async onNoReply() {},
   onUnauthorized() {},
 };
 
@@ -66,7 +67,8 @@ http.interceptors.response.use(
     httpHooks.onReply();
     return response;
   },
-  (error) => {
+  async (error) => {
+    if (error.code === "ERR_NETWORK") await httpHooks.onNoReply();
     const failed = failureOf(error);
     const sentToken = error.config?.headers.get("Authorization");
     if (failed.status === 401 && sentToken === `Bearer ${httpHooks.token()}`) {

@@ -12,13 +12,17 @@ function setOnline(online) {
   if (online !== isOnline()) useNetworkStore.setState({ online });
 }
 
+const follow = ({ isConnected }) => setOnline(isConnected !== false);
+const askDevice = async () => follow(await getNetworkStateAsync());
+
 httpHooks.isOnline = isOnline;
 httpHooks.onReply = () => setOnline(true);
+// The device's own event can come late, or just before a last reply.
+httpHooks.onNoReply = askDevice;
 
-export async function watchNetwork() {
-  const follow = ({ isConnected }) => setOnline(isConnected !== false);
+export function watchNetwork() {
   addNetworkStateListener(follow);
-  follow(await getNetworkStateAsync());
+  return askDevice();
 }
 
 /** Runs `action`, or says that the device is offline. */

@@ -100,7 +100,7 @@ describe("a deleted account's rides", () => {
 describe("a deleted account's address", () => {
   const keep = closeAfterEach();
 
-  test("is in no file of the data folder, and other riders' mail stays", async () => {
+  test("is in no file of the data folder, when several leave at once, and other riders' mail stays", async () => {
     const env = { DATA_DIR: await tempDirFor(keep) };
     const folder = createMailer(loadConfig(env));
     const mails = [];
@@ -109,10 +109,12 @@ describe("a deleted account's address", () => {
     const server = await keep(
       startTestServer({ env, mails, mailer: { ...folder, send } }),
     );
-    const leaver = await server.signIn("Leaver", "leaver@example.test");
+    const leavers = [];
+    for (let i = 0; i < 8; i++)
+      leavers.push(await server.signIn("Leaver", `${i}-leaver@example.test`));
     await server.signIn("Stayer", "stayer@example.test");
-    await leaver.postRide({ notes: "Ring 555 0100" });
-    await bodyOf(leaver.delete("/me"));
+    await leavers[0].postRide({ notes: "Ring 555 0100" });
+    await Promise.all(leavers.map((leaver) => bodyOf(leaver.delete("/me"))));
 
     const holding = async (pattern) => {
       const files = await readdir(env.DATA_DIR, {

@@ -61,6 +61,14 @@ function folderMailer(config) {
     streamTransport: true,
     buffer: true,
   });
+  /** The address in each file that was there at the last look, so that it is read once. */
+  let addresses = new Map();
+
+  async function addressIn(name) {
+    const text = await readFile(path.join(folder, name), "utf8");
+    return /^To:\s+<?([^\s<>]+)/m.exec(text)?.[1];
+  }
+
   return {
     isLocal: true,
     async send(mail) {
@@ -76,12 +84,14 @@ function folderMailer(config) {
     /** Removes the mail to every address that `isInUse` doesn't vouch for. */
     async keepOnly(isInUse) {
       await mkdir(folder, { recursive: true });
+      const kept = new Map();
       for (const name of await readdir(folder)) {
         if (!name.endsWith(".eml")) continue;
-        const file = path.join(folder, name);
-        const to = /^To:\s+<?([^\s<>]+)/m.exec(await readFile(file, "utf8"));
-        if (to && !(await isInUse(to[1]))) await rm(file, { force: true });
+        const to = addresses.get(name) ?? (await addressIn(name));
+        if (!to || (await isInUse(to))) kept.set(name, to);
+        else await rm(path.join(folder, name), { force: true });
       }
+      addresses = kept;
     },
   };
 }

@@ -1,11 +1,13 @@
+import pLimit from "p-limit";
 import { MESSAGES } from "#rules";
 import lockActiveUser from "../../lib/database/activeUser.js";
-import { emptyLog, transact } from "../../lib/database/index.js";
+import { emptyLog, prepareRead, transact } from "../../lib/database/index.js";
 
 /** Deletes accounts, and everything that would tell of them afterwards. */
 export default function createDeletion(deps) {
   const { db, clock, config, mailer, logger, rides } = deps;
   const keepers = [deps.noticeQueue, deps.pages, deps.savedRoutes];
+  const inTurn = pLimit(1);
   let hasTraces = false;
 
   async function eraseRides(trx, id) {
@@ -15,19 +17,23 @@ export default function createDeletion(deps) {
     await trx("users").where({ id }).update({ erasedAt: clock.now() });
   }
 
+  const readUses = prepareRead(db, (arg) => {
+    const inTable = (table) =>
+      db(table)
+        .select("email")
+        .where({ email: arg("email") });
+    return inTable("users").unionAll(inTable("signInCodes"));
+  });
   const isInUse = async (email) =>
-    email === config.contactEmail ||
-    Boolean(
-      (await db("users").where({ email }).first("id")) ??
-      (await db("signInCodes").where({ email }).first("id")),
-    );
+    email === config.contactEmail || (await readUses({ email })).length > 0;
 
   /** What the rows leave behind outside the database's tables. */
-  async function wipeTraces() {
-    hasTraces = true;
-    await mailer.keepOnly?.(isInUse);
-    hasTraces = !(await emptyLog(db));
-  }
+  const wipeTraces = () =>
+    inTurn(async () => {
+      hasTraces = true;
+      await mailer.keepOnly?.(isInUse);
+      hasTraces = !(await emptyLog(db));
+    });
 
   return {
     async remove(id) {

@@ -1,16 +1,19 @@
 import { ANY_READER } from "./reader.js";
 import { spanAt, wallClock } from "./zone.js";
 
-/** For each system, the unit of short distances and of the rest, with its metres. */
+export const METERS_IN = { m: 1, km: 1000, yd: 0.9144, mi: 1609.344 };
+
+/** For each system, the unit of short distances and of the rest. */
 const UNITS = {
-  km: { shortBelow: 995, short: ["m", 1], long: ["km", 1000] },
-  mi: { shortBelow: 155, short: ["yd", 0.9144], long: ["mi", 1609.344] },
+  km: { shortBelow: 995, short: "m", long: "km" },
+  mi: { shortBelow: 155, short: "yd", long: "mi" },
 };
 
 /** The step that a distance is rounded to, and the words for a number of steps. */
 function scaleOf(meters, { units }) {
   const { shortBelow, short, long } = UNITS[units];
-  const [unit, unitMeters] = meters < shortBelow ? short : long;
+  const unit = meters < shortBelow ? short : long;
+  const unitMeters = METERS_IN[unit];
   let step = meters / unitMeters < 9.95 ? 0.1 : 1;
   if (meters < shortBelow) step = 10;
   return {
@@ -27,7 +30,7 @@ export function formatDistance(meters, reader = ANY_READER) {
 
 /** A distance as a trip meter shows it: in tenths, with no unit. */
 export const tripMeterOf = (meters, { units } = ANY_READER) =>
-  Math.round((10 * meters) / UNITS[units].long[1]) / 10;
+  Math.round((10 * meters) / METERS_IN[units]) / 10;
 
 /** Parts of a whole in whole steps. The running total is rounded, so they add up to it. */
 export function wholeStepsOf(parts, step) {

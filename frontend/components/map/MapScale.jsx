@@ -1,28 +1,29 @@
 import { StyleSheet, Text, View } from "react-native";
-import { metersPerPixelOf } from "#rules";
+import { METERS_IN, metersPerPixelOf } from "#rules";
 import { READER } from "@/config/reader";
 import { colors } from "@/constants/theme";
 
 export const SCALE_WIDTH = 100;
 
-/** The units of a bar, the longest first, with their metres and the fewest worth showing. */
+/** The units of a bar, the longest first, with the fewest worth showing. */
 const UNITS = {
   km: [
-    ["km", 1000, 1],
-    ["m", 1, 0],
+    ["km", 1],
+    ["m", 0],
   ],
   mi: [
-    ["mi", 1609.344, 0.2],
-    ["yd", 0.9144, 0],
+    ["mi", 0.2],
+    ["yd", 0],
   ],
 };
 
 /** The longest round distance that fits the bar: `{width, text}`. */
 export function scaleBarOf(metersPerPixel, { units }) {
   const most = SCALE_WIDTH * metersPerPixel;
-  const [unit, meters] = UNITS[units].find(
-    ([, length, fewest]) => most >= length * fewest,
+  const [unit] = UNITS[units].find(
+    ([name, fewest]) => most >= METERS_IN[name] * fewest,
   );
+  const meters = METERS_IN[unit];
   const power = 10 ** Math.floor(Math.log10(most / meters));
   const count = [5, 2, 1]
     .map((digit) => digit * power)

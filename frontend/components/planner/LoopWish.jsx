@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatDistance, formatMinutes } from "#rules";
+import { METERS_IN, formatDistance, formatMinutes } from "#rules";
 import Button from "@/components/shared/Button";
 import Segments from "@/components/shared/Segments";
 import { READER } from "@/config/reader";
@@ -8,16 +8,13 @@ import { space } from "@/constants/theme";
 import Stepper from "./Stepper";
 
 const MINUTES = [30, 45, 60, 90, 120, 150, 180, 210, 240, 300, 360, 420, 480];
-const MILES = [
-  10, 15, 20, 30, 40, 50, 60, 80, 100, 125, 150, 200, 250, 300, 350,
-];
-const KILOMETRES = [
-  20, 30, 40, 50, 60, 80, 100, 125, 150, 200, 250, 300, 400, 500, 600,
-];
-const METERS =
-  READER.units === "mi"
-    ? MILES.map((miles) => Math.round(miles * 1609.344))
-    : KILOMETRES.map((km) => km * 1000);
+const DISTANCES = {
+  mi: [10, 15, 20, 30, 40, 50, 60, 80, 100, 125, 150, 200, 250, 300, 350],
+  km: [20, 30, 40, 50, 60, 80, 100, 125, 150, 200, 250, 300, 400, 500, 600],
+};
+const METERS = DISTANCES[READER.units].map((count) =>
+  Math.round(count * METERS_IN[READER.units]),
+);
 /** A pace for good roads, to carry a wish over between time and distance. */
 const METERS_PER_MINUTE = 830;
 

@@ -3,6 +3,7 @@ import {
   MESSAGES,
   MINUTE,
   decodePolyline,
+  metersBetween,
   nearestOnLine,
 } from "#rules";
 import { bodyOf } from "./support/client.js";
@@ -152,5 +153,20 @@ needs("shared")("a wayside stop on the Isle of Man", () => {
       expect(overlapOf(lineOf(before), lineOf(route))).toBeGreaterThan(0.9);
       expect(after.points.length - points.length).toBeLessThan(5);
     }
+  });
+});
+
+needs("shared")("places along a route on the Faroes", () => {
+  const stage = serveRegion("faroe-islands");
+
+  test("a station that is mapped twice is listed once, by its name", async () => {
+    const bridge = { lat: 62.209, lng: -6.9996 };
+    const offers = await offersFor(stage, {
+      points: [bridge, { lat: 62.2005, lng: -6.8539 }],
+    });
+    const fuel = offers.filter(
+      (offer) => offer.kind === "fuel" && metersBetween(offer, bridge) < 100,
+    );
+    expect(fuel.map(({ name }) => name)).toEqual(["Magn v. Streymin"]);
   });
 });

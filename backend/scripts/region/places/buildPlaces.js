@@ -12,6 +12,7 @@ import createStreetFinder from "../../../src/region/placeStreets.js";
 import { roundedOf } from "../../../src/utils/positions.js";
 import openScratchDatabase from "../scratchDatabase.js";
 import collectPlaces from "./collectPlaces.js";
+import { UNNAMED } from "./placeTags.js";
 
 // A place's `own` words are its names and what it is. Its `context` is
 // where it is: its street, then its town and postal code.
@@ -24,6 +25,22 @@ const SCHEMA = `
     own, context, content='', columnsize=0, detail=column, tokenize=ascii, prefix='1 2 3');
   CREATE VIRTUAL TABLE streets USING rtree(id, west, east, south, north, +name, +ref, +line);
   CREATE VIRTUAL TABLE landmarks USING rtree(id, west, east, south, north, +kind)`;
+
+const TWIN_DEGREES = 0.0003;
+
+/** A station is often mapped twice, as a point and as a roof, and only one has its name. */
+function dropUnnamedTwins(db) {
+  const mayBeUnnamed = `kind IN ('${Object.keys(UNNAMED).join("', '")}')`;
+  db.exec(`CREATE INDEX temp.twins ON found (kind, lat) WHERE ${mayBeUnnamed}`);
+  const drop = db.prepare(`
+    DELETE FROM found AS plain WHERE kind = :kind AND name = :name AND EXISTS (
+      SELECT 1 FROM found INDEXED BY twins
+      WHERE ${mayBeUnnamed} AND kind = :kind AND name <> :name
+        AND lat BETWEEN plain.lat - :near AND plain.lat + :near
+        AND abs(lng - plain.lng) < :near)`);
+  for (const [kind, name] of Object.entries(UNNAMED))
+    drop.run({ kind, name, near: TWIN_DEGREES });
+}
 
 // SQLite takes the plain columns from the row that holds max(). A postal code
 // lies amid the places that use it.
@@ -64,6 +81,7 @@ export default async function buildPlaces({ file, dir, found, progress }) {
     found,
     progress: (share) => progress(share / 2),
   });
+  dropUnnamedTwins(db);
 
   const streetAt = createStreetFinder(db);
   const insertPlace = db.prepare(

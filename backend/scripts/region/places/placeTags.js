@@ -51,7 +51,11 @@ const TELLING_KEYS = [
 
 const NAME_KEYS =
   /^((alt|short|official|loc|int|old)_name|name:(en|zh|zh-Hans|de|fr|es|it)|brand)$/;
-const UNNAMED = { fuel: "Fuel station", viewpoint: "Viewpoint", cafe: "Café" };
+export const UNNAMED = {
+  fuel: "Fuel station",
+  viewpoint: "Viewpoint",
+  cafe: "Café",
+};
 
 function kindOf(tags) {
   if (isSettlement(tags.place)) return tags.place;

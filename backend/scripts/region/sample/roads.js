@@ -118,7 +118,7 @@ export const ROADS = [
   ["Folly", "Nevermore", 1.1, bRoad("B6", "Raven Wood Road")],
   ["Nevermore", "Figment", 0.95, bRoad("B6", "Nevermore Road")],
   ["Folly", "Hearsay", 0.9, lane("Gossip Lane")],
-  ["Nevermore", "Riddle", 0.6, byway("Puzzle Lane", { lanes: "1" })],
+  ["Nevermore", "Riddle", 0.6, byway("Puzzle Lane")],
   ["Hearsay", "Reverie", 1, lane("Woolgather Lane")],
   ["Riddle", "Reverie", 1.05, lane("Common Road")],
   ["Notion", "Reverie", 0.95, bRoad("B7", "Reverie Road")],
@@ -142,5 +142,5 @@ export const ROADS = [
   ["Pipedream", "Vagary", 0.9, lane("Wanderers Lane")],
   ["Caprice", "Pipedream", 1.05, lane("Caprice Hill")],
   ["Humbug", "Chimera", 0.95, lane("Griffin Lane")],
-  ["Caprice", "Chimera", 0.6, byway("Watersplash Lane")],
+  ["Caprice", "Chimera", 0.6, byway("Watersplash Lane", { lanes: "1" })],
 ];

@@ -16,7 +16,7 @@ const BREAK_FROM_SECONDS = 2 * 60 * 60;
 /** How far from half way a break may be, as a share of the ride. */
 const BREAK_LEEWAY = 0.3;
 /** A café is worth this much more of that leeway than each other kind. */
-const BREAK_KINDS = { cafe: 0, food: 0.12, pub: 0.12 };
+const BREAK_KINDS = { cafe: 0, food: 0.18, pub: 0.22 };
 /** A kilometre off the line is as bad as a tenth of the ride from the right spot. */
 const OFF_LINE_METERS = 10_000;
 

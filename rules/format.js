@@ -28,6 +28,10 @@ export function formatDistance(meters, reader = ANY_READER) {
   return say(Math.round(meters / stepMeters));
 }
 
+/** A road's number or name. A bare number would read as one more figure, so it is "road 10". */
+export const formatRoad = (road) =>
+  /^\d+$/.test(road) ? `road ${road}` : road;
+
 /** A distance as a trip meter shows it: in tenths, with no unit. */
 export const tripMeterOf = (meters, { units } = ANY_READER) =>
   Math.round((10 * meters) / METERS_IN[units]) / 10;

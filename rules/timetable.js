@@ -4,6 +4,7 @@ import {
   formatClockAfter,
   formatDistanceParts,
   formatMinutes,
+  formatRoad,
   wholeStepsOf,
 } from "./format.js";
 import { MINUTE } from "./limits.js";
@@ -35,7 +36,7 @@ export function legTextsOf(legs, reader) {
   return legMinutesOf(legs).map((minutes, i) => ({
     distance: distances[i],
     duration: minutes > 0 ? formatMinutes(minutes) : "under 1 min",
-    roads: legs[i].roads?.join(", ") ?? "",
+    roads: legs[i].roads?.map(formatRoad).join(", ") ?? "",
   }));
 }
 

@@ -132,6 +132,11 @@ describe("the timetable", () => {
     );
   });
 
+  test("a road with a bare number doesn't read as one of a leg's figures", () => {
+    const leg = { distanceMeters: 1, durationSeconds: 1, roads: ["10", "A5"] };
+    expect(rules.legTextsOf([leg])[0].roads).toBe("road 10, A5");
+  });
+
   test("a ride is under way through a long lunch, when its status is completed", () => {
     const ride = { ...loopAt("2027-01-10T09:00Z"), durationSeconds: 7920 };
     ride.stops[0].pauseMinutes = 240;

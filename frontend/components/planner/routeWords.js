@@ -3,6 +3,7 @@ import {
   curvinessOf,
   formatDistance,
   formatDuration,
+  formatRoad,
   cautionsOf as cautionsOfRoute,
 } from "#rules";
 import { READER } from "@/config/reader";
@@ -42,8 +43,7 @@ export const movedText = (offMeters) =>
 /** "the A18", "road 50" or "Ballamodha Straight", and "a road" for one with no name. */
 export function roadText(road) {
   if (!road) return "a road";
-  if (/^\d+$/.test(road)) return `road ${road}`;
-  return /^\p{Lu}{1,3}-?\d/u.test(road) ? `the ${road}` : road;
+  return /^\p{Lu}{1,3}-?\d/u.test(road) ? `the ${road}` : formatRoad(road);
 }
 
 const stretchesOf = ({ warnings, fuelGaps }) =>

@@ -35,8 +35,12 @@ function bendsText(way, first) {
 /** "+12 min, twice the bends, by the A18", against the `first` way. */
 export function wayText(way, first) {
   if (way === first) {
-    const roads = way.roads.map(roadText).join(", ");
-    return roads ? `By ${roads}` : "As planned";
+    const roads = way.roads.map(roadText);
+    const last = roads.pop();
+    if (!last) return "As planned";
+    return roads.length > 0
+      ? `By ${roads.join(", ")} and ${last}`
+      : `By ${last}`;
   }
   return [
     extraTimeText(way, first),

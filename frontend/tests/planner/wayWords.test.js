@@ -20,3 +20,12 @@ test("no ratio is given to a way with hardly a bend", () => {
   );
   expect(wayText(way(20, 25, 0.01), way(20, 20, 0))).toBe("+5 min");
 });
+
+test.each([
+  ["As planned", []],
+  ["By the A18", ["A18"]],
+  ["By the A46, road 10 and Glen Road", ["A46", "10", "Glen Road"]],
+])("the first way is worded %s", (text, roads) => {
+  const first = { ...way(20, 20, 0.1), roads };
+  expect(wayText(first, first)).toBe(text);
+});

@@ -2,6 +2,7 @@ import {
   TURN_LABELS,
   cautionsOf,
   formatDistance,
+  formatRoad,
   progressOf,
   tripMeterOf,
 } from "#rules";
@@ -34,7 +35,7 @@ function turnEntry({ atMeters, turn, exit, road, place, toward }, i, cues) {
     meters: atMeters,
     kind: "turn",
     body: markup`<span class="sign">${icon(turn)}</span>
-      <span>${label}${road && markup`${JOINERS[turn] ?? " onto"} <b><bdi>${road}</bdi></b>`}
+      <span>${label}${road && markup`${JOINERS[turn] ?? " onto"} <b><bdi>${formatRoad(road)}</bdi></b>`}
       ${where.length > 0 && markup`<small><bdi>${where.join(", ")}</bdi></small>`}</span>`,
   };
 }

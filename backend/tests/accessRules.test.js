@@ -1,3 +1,4 @@
+import { jest } from "@jest/globals";
 import roadNodeOf from "../scripts/region/roads/nodeTags.js";
 import { restrictionOf } from "../scripts/region/roads/restrictions.js";
 import { roadOf } from "../scripts/region/roads/roadTags.js";
@@ -140,7 +141,10 @@ describe("times", () => {
     ["SH", "germany", WEDNESDAY, null],
   ])("%s in %s at %s: %s", async (text, place, at, expected) => {
     const moment = { ...PLACES[place], time: Date.parse(at) };
+    const printed = jest.spyOn(console, "error");
     expect(await holdsAt(text, moment)).toBe(expected);
+    expect(printed).not.toHaveBeenCalled();
+    printed.mockRestore();
   });
 
   test("a holiday of some states is sure only where all of them keep it", async () => {

@@ -32,17 +32,27 @@ const WEEKDAYS = ["Su", "Mo", "Tu", "We", "Th", "Fr", "Sa"];
 
 const schedules = new LRUCache({ max: 200 });
 
+/** Null where the library throws. It would also print a bug report into our log. */
+function attempt(call) {
+  const { error } = console;
+  console.error = () => {};
+  try {
+    return call();
+  } catch {
+    return null;
+  } finally {
+    console.error = error;
+  }
+}
+
 /** The library's reading of a text, or null. It is large, so it loads on demand. */
 async function scheduleOf(text, address) {
   const { default: OpeningHours } = await import("opening_hours");
   const key = JSON.stringify([text, address]);
   if (!schedules.has(key)) {
-    let schedule = null;
-    try {
-      schedule = new OpeningHours(text, address ? { address } : null);
-    } catch {
-      // Not about time, or not in the notation.
-    }
+    const schedule = attempt(
+      () => new OpeningHours(text, address ? { address } : null),
+    );
     schedules.set(key, { schedule });
   }
   return schedules.get(key).schedule;
@@ -50,12 +60,12 @@ async function scheduleOf(text, address) {
 
 async function stateOf({ text, address }, wallClock) {
   const schedule = await scheduleOf(text, address);
-  try {
-    if (!schedule || schedule.getUnknown(wallClock)) return null;
-    return schedule.getState(wallClock);
-  } catch {
-    return null; // Such as a year beyond its school calendars.
-  }
+  // It throws for a year beyond its school calendars.
+  return attempt(() =>
+    !schedule || schedule.getUnknown(wallClock)
+      ? null
+      : schedule.getState(wallClock),
+  );
 }
 
 /** The calendars that could hold at a point: its nation's, or those of the states around. */

@@ -80,35 +80,43 @@ export const encodeShape = (line) =>
   );
 export const decodeShape = (text) => decodePolyline(text, 6);
 
-const parsed = (row) =>
-  Object.assign(
-    row,
-    row.hazards && { hazards: JSON.parse(row.hazards) },
-    row.line && { line: decodeShape(row.line) },
-  );
+// Rows come as lists, which the driver makes much faster than objects.
+const wayOf = ([id, speed, flags, rank, label, hazards, shape]) => ({
+  id,
+  speed,
+  flags,
+  rank,
+  label,
+  hazards: hazards && JSON.parse(hazards),
+  line: shape && decodeShape(shape),
+});
 
 /**
  * Reads the ways that the importer wrote beside the graphs. With them come the
  * names of the `states` that the region touches, and how `lowland` it is.
  */
 export function readRoadTable(db) {
-  const byIds = db.prepare(
-    "SELECT * FROM ways WHERE id IN (SELECT value FROM json_each(?))",
-  );
-  const within = db.prepare(
-    `SELECT ways.*, line FROM shapes JOIN ways USING (id)
+  const byIds = db
+    .prepare("SELECT * FROM ways WHERE id IN (SELECT value FROM json_each(?))")
+    .raw();
+  const within = db
+    .prepare(
+      `SELECT ways.*, line FROM shapes JOIN ways USING (id)
      WHERE east >= ? AND north >= ? AND west <= ? AND south <= ? ORDER BY id`,
-  );
+    )
+    .raw();
   const lineOf = db.prepare("SELECT line FROM shapes WHERE id = ?").pluck();
   return {
     ...JSON.parse(db.prepare("SELECT facts FROM region").pluck().get()),
     /** @returns {Map<number, Way>} Without their lines. */
     byIds: (ids) =>
       new Map(
-        byIds.all(JSON.stringify(ids)).map((row) => [row.id, parsed(row)]),
+        byIds
+          .all(JSON.stringify([...new Set(ids)]))
+          .map((row) => [row[0], wayOf(row)]),
       ),
     lineOf: (id) => decodeShape(lineOf.get(id)),
     /** @returns {Way[]} Those whose boxes touch some bounds, with their lines. */
-    within: (bounds) => within.all(bounds).map(parsed),
+    within: (bounds) => within.all(bounds).map(wayOf),
   };
 }

@@ -33,21 +33,24 @@ function spotOf({ pieces }, index) {
   return segment.line[index === 0 ? from : to];
 }
 
+/** Keeps a look-up's answers, since each edit asks again about the points that it left alone. */
+function keptByPoint(lookUp) {
+  const kept = new LRUCache({
+    max: 3000,
+    memoMethod: (_key, _stale, { context }) => lookUp(context),
+  });
+  return (point) => kept.memo(keyOfPoint(point), { context: point });
+}
+
 export const USES = ["region", "places", "clock"];
 
 export default function createRoutingService({ region, places, clock }) {
   const { roads } = region;
   const plannerFor = createPlanners(region);
-  const placed = (spot) => ({ ...spot, place: places.townAt(spot) });
-  const names = new LRUCache({
-    max: 3000,
-    memoMethod: (_key, _stale, { context }) => places.nameAt(context),
-  });
-
+  const [nameAt, townAt] = [places.nameAt, places.townAt].map(keptByPoint);
+  const placed = (spot) => ({ ...spot, place: townAt(spot) });
   const named = (point) =>
-    point.name || point.shaping
-      ? point
-      : { ...point, name: names.memo(keyOfPoint(point), { context: point }) };
+    point.name || point.shaping ? point : { ...point, name: nameAt(point) };
 
   /** What is kept of a traced plan. @returns {import("#rules").Route} */
   function routeOf(traced, plan) {

@@ -76,16 +76,17 @@ export default async function buildRegion(dir, identity, progress) {
     }
     progress("Routing graphs", 1);
   }
-  const workers = [
-    build("roads", "Roads"),
+  const roadsBuilt = build("roads", "Roads");
+  const parts = allOnceSettled([
+    roadsBuilt,
     build("places", "Places"),
     build("map", "Base map"),
-  ];
+  ]);
   const [[roads, places]] = await allOnceSettled([
-    allOnceSettled(workers),
-    workers[0].then(buildGraphs),
+    parts,
+    roadsBuilt.then(buildGraphs),
     // It waits for the other workers, so that its memory does not add to theirs.
-    allOnceSettled(workers).then(() => runWorker("network", job)),
+    parts.then(() => runWorker("network", job)),
   ]);
 
   const bounds = trimBounds(roads.bounds, found.declaredBounds);

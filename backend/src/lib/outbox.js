@@ -10,6 +10,10 @@ const CLAIM_MS = 2 * MINUTE;
 
 export const FIRST_RETRY_MS = 15_000;
 
+/** The wait after a failure, which doubles with each of the `tries` before it. */
+export const retryWaitOf = (tries, longestMs) =>
+  Math.min(FIRST_RETRY_MS * 2 ** tries, longestMs);
+
 /**
  * Mails the rows of a table with `id`, `mailAt` and `mailTries` columns, each at
  * least once, whichever server gets there first. `compose(row)` gives the mail,
@@ -29,9 +33,6 @@ export default function createOutbox({
   const passes = pLimit(1);
   const running = new Set();
   let closed = false;
-
-  const retryDelay = (tries) =>
-    Math.min(FIRST_RETRY_MS * 2 ** tries, longestRetryMs);
 
   async function trySending(mail) {
     try {
@@ -56,7 +57,11 @@ export default function createOutbox({
       !mail || (await trySending({ ...mail, isRetry: mailTries > 0 }));
     await db(table)
       .where(claim)
-      .update({ mailAt: done ? null : clock.now() + retryDelay(mailTries) });
+      .update({
+        mailAt: done
+          ? null
+          : clock.now() + retryWaitOf(mailTries, longestRetryMs),
+      });
     return done;
   }
 

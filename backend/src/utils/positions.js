@@ -1,10 +1,25 @@
-import { indexAtMost, metersBetween, nearestOnLine } from "#rules";
+import {
+  boundsAround,
+  boundsOf,
+  indexAtMost,
+  metersBetween,
+  nearestOnLine,
+} from "#rules";
 
 /** A position to a tenth of a metre, with no other field. */
 export const roundedOf = ({ lat, lng }) => ({
   lat: Math.round(lat * 1e6) / 1e6,
   lng: Math.round(lng * 1e6) / 1e6,
 });
+
+/** The bounds of all that lies within `meters` of some points. */
+export function paddedBoundsOf(points, meters) {
+  const [west, south, east, north] = boundsOf(points);
+  return [
+    ...boundsAround({ lat: south, lng: west }, meters).slice(0, 2),
+    ...boundsAround({ lat: north, lng: east }, meters).slice(2),
+  ];
+}
 
 /** Where a line comes nearest to a point, between two distances along it: `{meters, offMeters}`. */
 export function passOf(point, { line, along }, from = 0, to = Infinity) {

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import { DAY, HOUR, MINUTE } from "#rules";
-import { FIRST_RETRY_MS } from "../../lib/outbox.js";
+import { retryWaitOf } from "../../lib/outbox.js";
 import { newId } from "../../utils/ids.js";
 import createAppleApi from "./appleApi.js";
 
@@ -36,7 +36,7 @@ export default function createAppleGrants(deps) {
   async function settle(grant) {
     const { id, code, since, dueAt, tries } = grant;
     const now = clock.now();
-    const wait = Math.min(FIRST_RETRY_MS * 2 ** tries, LONGEST_RETRY_MS);
+    const wait = retryWaitOf(tries, LONGEST_RETRY_MS);
     const isClaimed = await grants()
       .where({ id, dueAt, tries })
       .update({ dueAt: now + wait, tries: tries + 1 });

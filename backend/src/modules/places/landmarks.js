@@ -1,19 +1,11 @@
-import { boundsAround, boundsOf, metersBetween, resample } from "#rules";
+import { boundsAround, metersBetween, resample } from "#rules";
 import { placeOfRow } from "../../region/placeKinds.js";
 import PointGrid from "../../utils/PointGrid.js";
-import { passOf } from "../../utils/positions.js";
+import { paddedBoundsOf, passOf } from "../../utils/positions.js";
 
 const STEP_METERS = 250;
 const STEPS_PER_LOOK = 60;
 const SAME_VISIT_METERS = 5000;
-
-function boundsNear(points, meters) {
-  const [west, south, east, north] = boundsOf(points);
-  return [
-    ...boundsAround({ lat: south, lng: west }, meters).slice(0, 2),
-    ...boundsAround({ lat: north, lng: east }, meters).slice(2),
-  ];
-}
 
 function visitOf({ row, step }, number, track) {
   const about = step * STEP_METERS;
@@ -65,7 +57,7 @@ export default function createLandmarks(db) {
       }
       for (let first = 0; first < steps.length; first += STEPS_PER_LOOK) {
         const some = steps.slice(first, first + STEPS_PER_LOOK);
-        const rows = within(boundsNear(some, reach), kinds);
+        const rows = within(paddedBoundsOf(some, reach), kinds);
         if (rows.length === 0) continue;
         const grid = new PointGrid(2 * reach, rows);
         some.forEach((point, i) =>

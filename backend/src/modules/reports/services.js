@@ -1,17 +1,11 @@
-import { MESSAGES } from "#rules";
 import { locking, transact } from "../../lib/database/index.js";
 import { digestOf, isId } from "../../utils/ids.js";
 import { refuse } from "../../utils/refusals.js";
+import { RIDE_NOT_FOUND } from "../rides/services.js";
 import createReportMail, { takeDownCommandOf } from "./mail.js";
 
 /** More of them would tell the operator nothing new. */
 const WAITING_A_RIDE = 5;
-
-const RIDE_NOT_FOUND = {
-  status: 404,
-  code: "rideNotFound",
-  message: MESSAGES.rideNotFound,
-};
 
 export const USES = ["db", "clock", "config", "mailer", "logger", "rides"];
 

@@ -9,6 +9,8 @@ import createRsvps from "./rsvps.js";
 import createSamples from "./samples.js";
 import { createRideView } from "./views.js";
 
+export { RIDE_NOT_FOUND } from "./refusals.js";
+
 export const USES = [
   "db",
   "clock",

@@ -1,26 +1,17 @@
 import {
   RADIANS,
   bearingBetween,
-  boundsAround,
-  boundsOf,
   metersBetween,
   pointBetween,
   projectOnStep,
 } from "#rules";
+import { paddedBoundsOf } from "../../utils/positions.js";
 
 const REACH_METERS = 15;
 const STEPS_AT_ONCE = 16;
 /** A way at right angles counts as this much farther off, or the step's length if that is less. */
 const CROSSWISE_METERS = 10;
 const STAYING_METERS = 0.5;
-
-export function paddedBoundsOf(points, meters) {
-  const [west, south, east, north] = boundsOf(points);
-  return [
-    ...boundsAround({ lat: south, lng: west }, meters).slice(0, 2),
-    ...boundsAround({ lat: north, lng: east }, meters).slice(2),
-  ];
-}
 
 /** The steps of the ways that pass some points, as `{way, index, a, b}`. */
 function wayStepsAround(points, roads) {

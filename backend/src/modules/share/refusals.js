@@ -1,11 +1,6 @@
-import { MESSAGES } from "#rules";
 import { NOT_FOUND } from "../../utils/refusals.js";
 
-export const RIDE_NOT_FOUND = {
-  status: 404,
-  code: "rideNotFound",
-  message: MESSAGES.rideNotFound,
-};
+export { RIDE_NOT_FOUND } from "../rides/services.js";
 
 export const PAGE_NOT_FOUND = {
   status: 404,

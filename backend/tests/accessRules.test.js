@@ -4,7 +4,7 @@ import { restrictionOf } from "../scripts/region/roads/restrictions.js";
 import { roadOf } from "../scripts/region/roads/roadTags.js";
 import { twistinessOf } from "../scripts/region/roads/twistiness.js";
 import { holdsAt } from "../src/lib/openingHours.js";
-import { verdictDuring } from "../src/modules/routing/closures.js";
+import { verdictDuring } from "../src/modules/routing/warnings/closures.js";
 
 const PLACES = {
   germany: { lat: 50.5, lng: 10, timezone: "Europe/Berlin" },

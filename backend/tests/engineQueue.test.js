@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import createEngineQueue from "../src/modules/routing/engineQueue.js";
-import createKeptResults from "../src/modules/routing/keptResults.js";
+import createKeptResults from "../src/modules/routing/line/keptResults.js";
 
 /** A queue whose jobs run until the test finishes them. */
 function stagedQueue() {

@@ -162,7 +162,7 @@ describe("points picked on the sample region's roads", () => {
     const ride = rideThrough([at.Figment, at.Mockford]);
     const fitting = createFitting({
       region: stage.region,
-      routing: { plannerFor: () => ({ snap }) },
+      routing: { routerFor: () => ({ snap }) },
     });
     expect(await fitting.pinsOf(ride)).toEqual({
       ...pinsByShape(ride),
@@ -181,7 +181,7 @@ describe("points picked on the sample region's roads", () => {
       );
       const found = await fitting.planAlong(
         { line, places: route.points, options: { style: "fastest" }, hints },
-        routing.plannerFor({}),
+        routing.routerFor({}),
       );
       expect(found.plan).toEqual(planOf(found.plan));
       expect(found.plan.points.filter((p) => !p.shaping)).toMatchObject(loop);

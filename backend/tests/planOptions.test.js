@@ -1,5 +1,5 @@
 import { decodePolyline, nearestOnLine } from "#rules";
-import { createPlanner } from "../src/modules/routing/services.js";
+import { createRouter } from "../src/modules/routing/services.js";
 import { importMadeUp, km } from "./support/madeUpRegion.js";
 import serveRegion from "./support/regionServer.js";
 import { makeTempDir, removeDir } from "./support/testServer.js";
@@ -146,19 +146,19 @@ describe("a plan's options", () => {
           })),
         ),
     );
-    const linesBy = (plannerOf) =>
+    const linesBy = (routerOf) =>
       Promise.all(
-        plans.map(async (plan) => (await plannerOf().trace(plan)).polyline),
+        plans.map(async (plan) => (await routerOf().trace(plan)).polyline),
       );
-    const used = createPlanner(stage.region);
-    const fresh = await linesBy(() => createPlanner(stage.region));
+    const used = createRouter(stage.region);
+    const fresh = await linesBy(() => createRouter(stage.region));
     expect(await linesBy(() => used)).toEqual(fresh);
     expect(await linesBy(() => used)).toEqual(fresh);
     expect(new Set(fresh).size).toBeGreaterThan(3);
   });
 
   test("a traced line, its distances and its clock agree with the route's figures", async () => {
-    const traced = await createPlanner(stage.region).trace({
+    const traced = await createRouter(stage.region).trace({
       points: [west, km(6, 2), east],
     });
     expect(traced.line).toEqual(decodePolyline(traced.polyline));

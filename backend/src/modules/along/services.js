@@ -10,7 +10,7 @@ export { placeAlong } from "./apiDocs.js";
 export const USES = ["routing", "places"];
 
 export default function createAlongService({ routing, places }) {
-  /** `request` is a plan, with a kickoff or none, and `traced` what a planner's `trace` made of it. */
+  /** `request` is a plan, with a kickoff or none, and `traced` what a router's `trace` made of it. */
   async function placesOnRoute(traced, request, kinds = WAYSIDE_KINDS) {
     const offers = placesAlongRoute(traced, places, kinds);
     const { points } = planOf(request);
@@ -25,6 +25,6 @@ export default function createAlongService({ routing, places }) {
   return {
     placesOnRoute,
     placesAlong: async (request, caller) =>
-      placesOnRoute(await routing.plannerFor(caller).trace(request), request),
+      placesOnRoute(await routing.routerFor(caller).trace(request), request),
   };
 }

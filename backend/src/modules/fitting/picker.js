@@ -67,20 +67,20 @@ function* splitsOf({ from, to, missed }, track) {
  */
 export default function createPicker(
   track,
-  planner,
+  router,
   { shaping, toleranceMeters = TOLERANCE_METERS },
 ) {
   /** @returns {Promise<?Anchor>} Null where the track is on no road. */
   async function anchorAt(meters) {
     const { lat, lng } = track.pointAt(meters);
-    const spot = await planner.snap({ lat, lng, shaping });
+    const spot = await router.snap({ lat, lng, shaping });
     return spot?.offMeters <= ON_ROAD_METERS ? { meters, spot } : null;
   }
 
   /** @returns {Promise<Span>} */
   async function spanOf(from, to, options) {
     const wanted = track.samplesBetween(from.meters, to.meters);
-    const segment = await planner.lineBetween(from.spot, to.spot, options);
+    const segment = await router.lineBetween(from.spot, to.spot, options);
     const difference = segment
       ? await differenceOf(wanted, samplesOf(segment.line, segment.along))
       : { ...(await differenceOf(wanted, [])), meters: NO_ROUTE_METERS };

@@ -46,10 +46,10 @@ export function pointsOfSpans(track, spans) {
  */
 export default async function planAlong(
   { line, places, options, hints = [], toleranceMeters },
-  planner,
+  router,
 ) {
   const track = new Track(line);
-  const picker = createPicker(track, planner, {
+  const picker = createPicker(track, router, {
     shaping: true,
     toleranceMeters,
   });
@@ -61,7 +61,7 @@ export default async function planAlong(
     await Promise.all([
       ...(places ?? ends).map(async ({ lineIndex, ...place }) => ({
         meters: track.along[lineIndex],
-        spot: await planner.snap(place),
+        spot: await router.snap(place),
         place,
       })),
       ...hints
@@ -77,7 +77,7 @@ export default async function planAlong(
     anchors.map(({ place, spot }) => place ?? { ...spot, shaping: true }),
   );
   // The router's own refusal says which place is on no road.
-  if (anchors.some(({ spot }) => !spot)) await planner.trace(first);
+  if (anchors.some(({ spot }) => !spot)) await router.trace(first);
 
   const hops = hopOptionsOf(first);
   const spans = await fittedSpans(
@@ -85,7 +85,7 @@ export default async function planAlong(
     await picker.spansThrough(anchors, (i) => hops[i]),
   );
   const plan = planThrough(pointsOfSpans(track, spans));
-  const route = await planner.trace(plan);
+  const route = await router.trace(plan);
   const got = samplesOf(route.line, route.along);
   return {
     plan,

@@ -16,7 +16,7 @@ export default function createFittingService({ region, places, routing }) {
   const imports = createImports({
     info: region.info,
     places,
-    plannerFor: routing.plannerFor,
+    routerFor: routing.routerFor,
   });
   const inTurn = pLimit(MOST_PINNED_AT_ONCE);
 
@@ -28,8 +28,7 @@ export default function createFittingService({ region, places, routing }) {
 
   return {
     planAlong,
-    withStop: (request, caller) =>
-      withStop(request, routing.plannerFor(caller)),
+    withStop: (request, caller) => withStop(request, routing.routerFor(caller)),
 
     /**
      * `places` are the ride's start, stops and finish, each with a `lineIndex`.
@@ -40,7 +39,7 @@ export default function createFittingService({ region, places, routing }) {
       const stopgap = () => ({ ...pinsByShape(ride), basis: "busy" });
       if (inTurn.pendingCount >= MOST_WAITING) return stopgap();
       try {
-        return await inTurn(pinsByRoads, ride, routing.plannerFor({}));
+        return await inTurn(pinsByRoads, ride, routing.routerFor({}));
       } catch (error) {
         if (error.code !== "busy") throw error;
         return stopgap();

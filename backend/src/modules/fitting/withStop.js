@@ -32,11 +32,11 @@ function inserted(plan, stop, index) {
  * and for an old point its `meters` along the old line. The verdict has the
  * `cost` in metres, and the longest `gap` in the old line.
  */
-function createJudge(track, plan, planner) {
+function createJudge(track, plan, router) {
   return async function judge(unsorted) {
     const entries = unsorted.toSorted((a, b) => a.order - b.order);
     const points = entries.map(({ point }) => point);
-    const { line, marks } = await planner.trace({ ...plan, points });
+    const { line, marks } = await router.trace({ ...plan, points });
     const got = new Track(line);
     const old = entries
       .map(({ meters }, i) => ({ meters, now: marks[i].meters }))
@@ -78,8 +78,8 @@ function unlessNoRoute(error) {
   return { cost: Infinity };
 }
 
-async function heldToLine(first, { track, pass, judge, planner }) {
-  const picker = createPicker(track, planner, { shaping: true });
+async function heldToLine(first, { track, pass, judge, router }) {
+  const picker = createPicker(track, router, { shaping: true });
   async function withPointAt(entries, { meters, order }) {
     const anchor = await picker.anchorAt(track.clearOfJunctions(meters));
     const point = anchor && { ...roundedOf(anchor.spot), shaping: true };
@@ -108,8 +108,8 @@ async function heldToLine(first, { track, pass, judge, planner }) {
 }
 
 /** `{plan, index}`: the plan with a stop that costs only its detour, and the stop's place in it. */
-export default async function withStop({ plan, stop, alongMeters }, planner) {
-  const old = await planner.trace(plan).catch((error) => {
+export default async function withStop({ plan, stop, alongMeters }, router) {
+  const old = await router.trace(plan).catch((error) => {
     if (error.code !== "loopNeedsStop") throw error;
   });
   if (!old) return { plan: inserted(plan, stop, 1), index: 1 };
@@ -136,12 +136,12 @@ export default async function withStop({ plan, stop, alongMeters }, planner) {
   // The ends stay the ends, wherever the stop is.
   [entries[0].order, entries.at(-1).order] = [-Infinity, Infinity];
 
-  const judge = createJudge(track, options, planner);
+  const judge = createJudge(track, options, router);
   const best = await heldToLine(await judge(entries), {
     track,
     pass,
     judge,
-    planner,
+    router,
   });
   return {
     plan: { ...options, points: best.entries.map(({ point }) => point) },

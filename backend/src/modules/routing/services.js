@@ -12,18 +12,18 @@ import {
   closedStretches,
   unreadableStretches,
   verdictDuring,
-} from "./closures.js";
-import withDirections from "./directions.js";
-import fuelGapsOf from "./fuelGaps.js";
-import { createPlanners } from "./planner.js";
-import { keyOfPoint } from "./snapping.js";
-import { warningsOf } from "./warnings.js";
+} from "./warnings/closures.js";
+import withDirections from "./turns/directions.js";
+import fuelGapsOf from "./warnings/fuelGaps.js";
+import { createRouters } from "./router.js";
+import { keyOfPoint } from "./line/snapping.js";
+import { warningsOf } from "./warnings/warnings.js";
 
-export { factorFor } from "./costing.js";
-export { FUEL_RANGE_METERS } from "./fuelGaps.js";
-export { createPlanner } from "./planner.js";
-export { isNearRegion } from "./snapping.js";
-export { spurBetween } from "./spurs.js";
+export { factorFor } from "./line/costing.js";
+export { FUEL_RANGE_METERS } from "./warnings/fuelGaps.js";
+export { createRouter } from "./router.js";
+export { isNearRegion } from "./line/snapping.js";
+export { spurBetween } from "./line/spurs.js";
 
 const PLANNING_DAYS = 200;
 
@@ -46,7 +46,7 @@ export const USES = ["region", "places", "clock"];
 
 export default function createRoutingService({ region, places, clock }) {
   const { roads } = region;
-  const plannerFor = createPlanners(region);
+  const routerFor = createRouters(region);
   const [nameAt, townAt] = [places.nameAt, places.townAt].map(keptByPoint);
   const placed = (spot) => ({ ...spot, place: townAt(spot) });
   const named = (point) =>
@@ -94,7 +94,7 @@ export default function createRoutingService({ region, places, clock }) {
 
   /** The reply to `POST /route`. */
   async function preview(request, caller) {
-    const traced = await plannerFor(caller).trace(request);
+    const traced = await routerFor(caller).trace(request);
     const found = routeOf(traced, request);
     const { closures, cues, ...reply } = found;
     const now = clock.now();
@@ -130,14 +130,14 @@ export default function createRoutingService({ region, places, clock }) {
 
   return {
     route: async (plan, caller) =>
-      routeOf(await plannerFor(caller).trace(plan), plan),
+      routeOf(await routerFor(caller).trace(plan), plan),
     warningsOn,
     preview,
-    plannerFor,
+    routerFor,
     named,
     isShutDuring,
     /** A stored route with its `cues` and its legs' `roads`, or null where the region lacks its line. */
     withDirections: (route) =>
-      withDirections(route, { roads, places, inTurn: plannerFor().inTurn }),
+      withDirections(route, { roads, places, inTurn: routerFor().inTurn }),
   };
 }

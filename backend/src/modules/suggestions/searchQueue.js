@@ -15,26 +15,26 @@ const BUSY = {
   message: "Too many loops are being looked for. Try again in a moment",
 };
 
-/** The planner's turn is asked for because it is refused once the caller has hung up. */
-function pauseOf(planner) {
+/** The router's turn is asked for because it is refused once the caller has hung up. */
+function pauseOf(router) {
   let since = -Infinity;
   return async () => {
     if (performance.now() - since < SLICE_MS) return;
     await setImmediate();
-    await planner.inTurn(() => {});
+    await router.inTurn(() => {});
     since = performance.now();
   };
 }
 
 /**
- * Returns `queued(accountId, planner, search)`, which runs `search(pause)` in
+ * Returns `queued(accountId, router, search)`, which runs `search(pause)` in
  * its turn. The search awaits `pause()` often, to let other work run.
  */
 export default function createSearchQueue() {
   const running = pLimit(MOST_RUNNING);
   const accounts = new Map();
 
-  return async function queued(accountId, planner, search) {
+  return async function queued(accountId, router, search) {
     const own = accounts.get(accountId) ?? { inTurn: pLimit(1), count: 0 };
     if (own.count > MOST_WAITING_EACH || running.pendingCount >= MOST_WAITING)
       refuse(BUSY);
@@ -42,7 +42,7 @@ export default function createSearchQueue() {
     own.count++;
     try {
       return await own.inTurn(running, async () => {
-        const pause = pauseOf(planner);
+        const pause = pauseOf(router);
         await pause();
         return search(pause);
       });

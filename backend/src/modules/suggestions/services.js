@@ -14,7 +14,7 @@ import createSearchQueue from "./searchQueue.js";
  * What one request works with.
  *
  * @typedef {object} Tools
- * @property {object} planner The caller's share of the router.
+ * @property {object} router The caller's share of the router.
  * @property {{kickoffAt?: string, kickoffLocal?: string}} kickoff
  * @property {(way: number, seconds: number) => Promise<boolean>} isShut At any time within so long of the kickoff.
  * @property {(course: object) => Promise<object>} planAlong
@@ -30,13 +30,13 @@ export default function createSuggestionsService(used) {
 
   /** @returns {Tools} */
   function toolsFor({ kickoffAt, kickoffLocal }, start, caller) {
-    const planner = routing.plannerFor(caller);
+    const router = routing.routerFor(caller);
     const kickoff = { kickoffAt, kickoffLocal };
     const timezone = timezoneAt(start);
     const from = kickoffOf(kickoff, timezone);
     if (from !== undefined) refuse(whyNotOnTheClock(from));
     return {
-      planner,
+      router,
       kickoff,
       isShut: async (way, seconds) =>
         from !== undefined &&
@@ -45,13 +45,13 @@ export default function createSuggestionsService(used) {
           to: from + 1000 * seconds,
           timezone,
         }),
-      planAlong: (course) => fitting.planAlong(course, planner),
+      planAlong: (course) => fitting.planAlong(course, router),
       preview: (plan) => routing.preview({ ...plan, ...kickoff }, caller),
     };
   }
 
   const search = (wish, tools, caller) =>
-    queued(caller?.accountId, tools.planner, (pause) => {
+    queued(caller?.accountId, tools.router, (pause) => {
       network ??= openNetwork(region.dir);
       return findLoops(wish, { ...tools, network, pause });
     });

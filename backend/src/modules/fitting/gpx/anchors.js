@@ -14,11 +14,11 @@ const SNAP_TRIES = 400;
 const MOST_STOPS_PLACED = 100;
 
 /** The first of some indexes at which the track is on a road, or null. */
-async function firstOnRoad(samples, indexes, planner) {
+async function firstOnRoad(samples, indexes, router) {
   const stride = Math.ceil(indexes.length / SNAP_TRIES);
   for (let i = 0; i < indexes.length; i += i < 50 ? 1 : stride) {
     const point = samples[indexes[i]];
-    const spot = await planner.snap(point);
+    const spot = await router.snap(point);
     if (spot?.offMeters <= ON_ROAD_METERS)
       return { index: indexes[i], point, spot };
   }
@@ -78,15 +78,15 @@ function nearTo(samples, points) {
 export default async function anchorsOf(
   { points, unordered },
   track,
-  { planner, bounds, losses },
+  { router, bounds, losses },
 ) {
   const { samples } = track;
   const inside = samples.flatMap((sample, i) =>
     isNearRegion(sample, bounds) ? [i] : [],
   );
-  const start = await firstOnRoad(samples, inside, planner);
+  const start = await firstOnRoad(samples, inside, router);
   const finish =
-    start && (await firstOnRoad(samples, inside.reverse(), planner));
+    start && (await firstOnRoad(samples, inside.reverse(), router));
   if (!finish || finish.index <= start.index) return null;
 
   const named = [...points];
@@ -101,10 +101,10 @@ export default async function anchorsOf(
     const index = passingIndex(samples, point, after, finish.index);
     if (index < start.index + margin || index > finish.index - margin) continue;
     // A stop stays where it was put only if that does not pull the line off the track.
-    const own = await planner.snap(point);
+    const own = await router.snap(point);
     const isOnTrack =
       own && metersBetween(own, samples[index]) <= SAMPLE_METERS;
-    const spot = isOnTrack ? own : await planner.snap(samples[index]);
+    const spot = isOnTrack ? own : await router.snap(samples[index]);
     if (spot)
       stops.push({
         index,

@@ -22,7 +22,7 @@ const GAVE_UP = {
  * Runs imports one at a time. A file is read in a process of its own, since the
  * parser would stall the server and never gives its memory back.
  */
-export default function createImports({ info, places, plannerFor }) {
+export default function createImports({ info, places, routerFor }) {
   const inTurn = pLimit(1);
   const reader = createHelper(new URL("readingProcess.js", import.meta.url), {
     idleMs: IDLE_MS,
@@ -31,14 +31,14 @@ export default function createImports({ info, places, plannerFor }) {
 
   async function importNow({ bytes, day }, { accountId, signal }) {
     const overtime = AbortSignal.timeout(TIME_LIMIT_MS);
-    const planner = plannerFor({
+    const router = routerFor({
       accountId,
       signal: AbortSignal.any([overtime, ...(signal ? [signal] : [])]),
     });
     try {
       const { refusal, ...file } = await reader.ask(bytes);
       refuse(refusal);
-      return await planOfFile(file, day, { info, places, planner });
+      return await planOfFile(file, day, { info, places, router });
     } catch (error) {
       if (error instanceof HelperEnded || overtime.aborted) refuse(GAVE_UP);
       throw error;

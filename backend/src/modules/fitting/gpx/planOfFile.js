@@ -32,8 +32,8 @@ function probesOf({ line, points }) {
   );
 }
 
-async function shareNearRoads(course, planner) {
-  const spots = await Promise.all(probesOf(course).map(planner.snap));
+async function shareNearRoads(course, router) {
+  const spots = await Promise.all(probesOf(course).map(router.snap));
   return spots.filter(Boolean).length / spots.length;
 }
 
@@ -73,7 +73,7 @@ const dayNameOf = ({ name, partCount }, number) =>
  * index of the reply's `days`, and by default the first that is in the region.
  */
 export default async function planOfFile({ courses, total }, day, context) {
-  const { info, planner } = context;
+  const { info, router } = context;
   if (day >= courses.length)
     throw badFile(
       "badInput",
@@ -81,7 +81,7 @@ export default async function planOfFile({ courses, total }, day, context) {
     );
   const shares = [];
   for (const course of courses)
-    shares.push(await shareNearRoads(course, planner));
+    shares.push(await shareNearRoads(course, router));
   const chosen = day ?? firstChoice(courses, shares);
   const course = courses[chosen];
   if (isTooLong(course)) {
@@ -94,7 +94,7 @@ export default async function planOfFile({ courses, total }, day, context) {
 
   const losses = new Losses();
   const plan = await (course.line ? planOfLine : planOfPoints)(course, {
-    planner,
+    router,
     bounds: info.bounds,
     losses,
   });

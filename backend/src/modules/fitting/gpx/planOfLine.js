@@ -48,12 +48,12 @@ function departuresOf(samples, missed) {
 
 /** The plan that follows a course's line, with where it leaves it. Null when the line is on no road. */
 export default async function planOfLine(course, context) {
-  const { planner } = context;
+  const { router } = context;
   const deadline = performance.now() + FITTING_MS;
   const track = new Track(course.line);
   const fixed = await anchorsOf(course, track, context);
   if (!fixed) return null;
-  const picker = createPicker(track, planner, { shaping: true });
+  const picker = createPicker(track, router, { shaping: true });
   const spans = await fittedSpans(
     picker,
     await spansInBestStyle(track, picker, fixed),
@@ -63,7 +63,7 @@ export default async function planOfLine(course, context) {
     points: pointsOfSpans(track, spans),
     style: spans[0].options.style,
   };
-  const { line, along } = await planner.trace(plan);
+  const { line, along } = await router.trace(plan);
   const difference = await differenceOf(track.samples, samplesOf(line, along));
   return {
     ...plan,

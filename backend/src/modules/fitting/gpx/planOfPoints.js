@@ -6,7 +6,7 @@ import { stopsThatFit } from "./stops.js";
 const MOST_POINTS = 5000;
 
 /** The plan of a course with no line, whose own points are all there is. Null when under two are near roads. */
-export default async function planOfPoints({ points }, { planner, losses }) {
+export default async function planOfPoints({ points }, { router, losses }) {
   if (points.length > MOST_POINTS) {
     throw badFile(
       "gpxTooLong",
@@ -14,7 +14,7 @@ export default async function planOfPoints({ points }, { planner, losses }) {
       422,
     );
   }
-  const spots = await Promise.all(points.map(planner.snap));
+  const spots = await Promise.all(points.map(router.snap));
   const reachable = points.filter((_, i) => spots[i]);
   if (reachable.length < 2) return null;
   const far = points.length - reachable.length;

@@ -122,9 +122,9 @@ async function fewestPartsOf(picker, spans) {
 }
 
 /** @returns {Promise<Pins>} */
-export async function pinsByRoads(given, planner) {
+export async function pinsByRoads(given, router) {
   const ride = rideOf(given);
-  const picker = createPicker(ride.track, planner, { shaping: false });
+  const picker = createPicker(ride.track, router, { shaping: false });
   const onRoad = await Promise.all(
     ride.places.map(({ meters }) => picker.anchorAt(meters)),
   );

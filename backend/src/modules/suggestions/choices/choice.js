@@ -24,8 +24,8 @@ export function withLeg(plan, leg, shaping, style) {
 }
 
 /** A whole plan as the router rides it, with the line, figures and faults of one leg. */
-export async function choiceOf(plan, leg, { planner, preview, kickoff }) {
-  const route = await planner.trace(plan);
+export async function choiceOf(plan, leg, { router, preview, kickoff }) {
+  const route = await router.trace(plan);
   const [first, last] = endsOf(plan, leg);
   const [fromIndex, toIndex] = [first, last].map(
     (i) => route.marks[i].lineIndex,

@@ -18,7 +18,7 @@ const NOTES = [
 
 /** The reply to `POST /route/choices`. */
 export default async function choicesOf(request, tools) {
-  const { planner, planAlong, loopsFrom } = tools;
+  const { router, planAlong, loopsFrom } = tools;
   const { leg } = request;
   const plan = planOf(request);
   const present = await choiceOf(plan, leg, tools);
@@ -68,8 +68,8 @@ export default async function choicesOf(request, tools) {
   }
 
   async function offerWays() {
-    const spots = await Promise.all(ends.map(planner.snap));
-    const finder = createWayFinder(...spots, options, planner);
+    const spots = await Promise.all(ends.map(router.snap));
+    const finder = createWayFinder(...spots, options, router);
     const otherLegs = options.noRetrace
       ? present.route.segments.toSpliced(first, last - first)
       : [];

@@ -6,7 +6,7 @@ import { stepsOf } from "../measures.js";
  * One way between a leg's two ends.
  *
  * @typedef {object} Way
- * @property {import("../../routing/describe.js").Segment} segment
+ * @property {import("../../routing/line/describe.js").Segment} segment
  * @property {object} steps Its `stepsOf`.
  * @property {number} seconds
  * @property {number} bendShare
@@ -32,10 +32,10 @@ function wayOf(segment, style) {
 }
 
 /** Returns what finds ways between two snapped points, for a leg with these options. */
-export default function createWayFinder(from, to, options, planner) {
+export default function createWayFinder(from, to, options, router) {
   const find = async (style, keepOff) =>
     wayOf(
-      await planner.segmentBetween(from, to, { ...options, style }, keepOff),
+      await router.segmentBetween(from, to, { ...options, style }, keepOff),
       keepOff ? undefined : style,
     );
   const all = async (finding) => (await Promise.all(finding)).filter(Boolean);

@@ -35,19 +35,19 @@ function bestOf(candidates) {
 }
 
 async function groundFor(wish, tools) {
-  const { network, planner, isShut, pause } = tools;
+  const { network, router, isShut, pause } = tools;
   const { start, options, aboutMeters, aboutSeconds } = wish;
-  const spot = await planner.snap(start);
+  const spot = await router.snap(start);
   // The router's own refusal says why the start is on no road.
-  if (!spot) await planner.trace({ ...options, points: [start, start] });
+  if (!spot) await router.trace({ ...options, points: [start, start] });
   const links = await allowedLinks(
     await linksAround(network, spot, aboutMeters, pause),
     options,
-    await planner.waysAvoided(options.avoidRoads),
+    await router.waysAvoided(options.avoidRoads),
     (way) => isShut(way, SLOW_RIDE * aboutSeconds),
   );
   const lineOf = (link) => (link.line ??= network.lineOf(link.id));
-  return groundOf(spot, links, wish, { planner, lineOf, pause });
+  return groundOf(spot, links, wish, { router, lineOf, pause });
 }
 
 /**

@@ -103,8 +103,8 @@ const metersOf = (links) => links.reduce((sum, link) => sum + link.meters, 0);
  * @returns {Promise<?Ground>} Null where the start reaches no through road.
  */
 export default async function groundOf(spot, links, wish, tools) {
-  const { planner, lineOf, pause } = tools;
-  const between = (from, to) => planner.segmentBetween(from, to, wish.options);
+  const { router, lineOf, pause } = tools;
+  const between = (from, to) => router.segmentBetween(from, to, wish.options);
 
   /** `{gate, lead}`. There is no lead where only a ferry, or with `isFussy` any road worth a warning, gets there. */
   async function wayTo(nearest, among, isFussy) {

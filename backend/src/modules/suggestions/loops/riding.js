@@ -11,7 +11,7 @@ import { METERS, SIZE, TWICE, retracedShareOf } from "./scoring.js";
  *
  * @typedef {object} RiddenLoop
  * @property {import("#rules").Plan} plan
- * @property {object} route What the planner traced.
+ * @property {object} route What the router traced.
  * @property {object} steps Its `stepsOf`.
  * @property {number} matchedShare How much of it keeps to the loop that was found.
  * @property {import("#rules").Position[]} spurs Where it turns round and the loop that was found does not, as after a banned turn.

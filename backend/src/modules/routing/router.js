@@ -1,13 +1,13 @@
 import { MESSAGES, hopOptionsOf, isSamePlace, metersBetween } from "#rules";
 import HttpError from "../../utils/HttpError.js";
-import assemble from "./assembly.js";
-import createAvoidedRoads from "./avoidedRoads.js";
-import { indexOfSpot } from "./dearerLines.js";
+import assemble from "./line/assembly.js";
+import createAvoidedRoads from "./line/avoidedRoads.js";
+import { indexOfSpot } from "./line/dearerLines.js";
 import createEngineQueue from "./engineQueue.js";
-import withoutRetracing from "./retracing.js";
-import createSegments from "./segments.js";
-import createSnapping, { isNearRegion } from "./snapping.js";
-import withoutSpurs from "./spurs.js";
+import withoutRetracing from "./line/retracing.js";
+import createSegments from "./line/segments.js";
+import createSnapping, { isNearRegion } from "./line/snapping.js";
+import withoutSpurs from "./line/spurs.js";
 
 const SHORTEST_RIDE_METERS = 50;
 const GAP_METERS = 2;
@@ -71,16 +71,16 @@ function passes({ segment, from, to }, road) {
 }
 
 /**
- * Returns `plannerFor(caller)`, which turns points into a line on the region's
+ * Returns `routerFor(caller)`, which turns points into a line on the region's
  * roads, in that caller's share of the engine. It knows nothing of places or dates.
  */
-export function createPlanners(region) {
+export function createRouters(region) {
   const turnsOf = createEngineQueue();
   const snapInTurn = createSnapping(region);
   const avoidInTurn = createAvoidedRoads(region);
   const segmentsFor = createSegments(region);
 
-  return function plannerFor(caller) {
+  return function routerFor(caller) {
     const inTurn = turnsOf(caller);
     const snap = (point) => snapInTurn(point, inTurn);
     // Every hop of a plan asks after the same list.
@@ -150,5 +150,5 @@ export function createPlanners(region) {
   };
 }
 
-/** A planner for a process that has the region to itself. */
-export const createPlanner = (region) => createPlanners(region)();
+/** A router for a process that has the region to itself. */
+export const createRouter = (region) => createRouters(region)();

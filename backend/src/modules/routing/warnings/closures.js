@@ -1,6 +1,6 @@
 import { MINUTE } from "#rules";
-import { holdsAt, isReadable } from "../../lib/openingHours.js";
-import { datedPartsOf } from "../../region/conditions.js";
+import { holdsAt, isReadable } from "../../../lib/openingHours.js";
+import { datedPartsOf } from "../../../region/conditions.js";
 
 const CHECK_EVERY = 15 * MINUTE;
 

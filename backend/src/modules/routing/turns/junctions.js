@@ -1,11 +1,11 @@
 import { bearingBetween, metersBetween } from "#rules";
-import { hasFlag } from "../../region/roadTable.js";
+import { hasFlag } from "../../../region/roadTable.js";
 
 /**
  * One of the roads that leave a point.
  *
  * @typedef {object} Arm
- * @property {import("../../region/roadTable.js").Way} way
+ * @property {import("../../../region/roadTable.js").Way} way
  * @property {number} bearing
  * @property {boolean} isOpen It can be ridden away from the point.
  */

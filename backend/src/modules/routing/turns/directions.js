@@ -1,7 +1,7 @@
 import { decodePolyline, distancesAlong } from "#rules";
 import turnsAlong, { otherArmsAt } from "./cues.js";
-import legRoadsOf from "./legRoads.js";
-import { matchSteps } from "./matching.js";
+import legRoadsOf from "../line/legRoads.js";
+import { matchSteps } from "../line/matching.js";
 
 /** A line with less than this on the region's roads is from another map. */
 const LEAST_MATCHED = 0.9;

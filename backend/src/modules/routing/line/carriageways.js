@@ -1,6 +1,6 @@
 import { nearestOnLine, pointBetween } from "#rules";
-import { hasFlag } from "../../region/roadTable.js";
-import { paddedBoundsOf } from "../../utils/positions.js";
+import { hasFlag } from "../../../region/roadTable.js";
+import { paddedBoundsOf } from "../../../utils/positions.js";
 
 const BESIDE_METERS = 60;
 

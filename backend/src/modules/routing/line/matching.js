@@ -5,7 +5,7 @@ import {
   pointBetween,
   projectOnStep,
 } from "#rules";
-import { paddedBoundsOf } from "../../utils/positions.js";
+import { paddedBoundsOf } from "../../../utils/positions.js";
 
 const REACH_METERS = 15;
 const STEPS_AT_ONCE = 16;

@@ -6,8 +6,8 @@ import {
   metersBetween,
   nearestOnLine,
 } from "#rules";
-import { hasFlag } from "../../region/roadTable.js";
-import { armsAt, turnBetween } from "./junctions.js";
+import { hasFlag } from "../../../region/roadTable.js";
+import { armsAt, turnBetween } from "../turns/junctions.js";
 import createKeptResults from "./keptResults.js";
 
 /**

@@ -1,5 +1,5 @@
 import { encodePolyline, metersBetween, pointAlong } from "#rules";
-import { totalAt } from "../../region/ridingTime.js";
+import { totalAt } from "../../../region/ridingTime.js";
 import legRoadsOf from "./legRoads.js";
 
 const FERRY_BOARDING_SECONDS = 15 * 60;

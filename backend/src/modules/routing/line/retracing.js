@@ -1,5 +1,5 @@
 import { boundsAround, isInBounds, pointAlong } from "#rules";
-import { totalAt } from "../../region/ridingTime.js";
+import { totalAt } from "../../../region/ridingTime.js";
 import otherCarriagewaysOf from "./carriageways.js";
 import { factorFor } from "./costing.js";
 

@@ -1,5 +1,5 @@
 import { distancesAlong } from "#rules";
-import { digestOf } from "../../utils/ids.js";
+import { digestOf } from "../../../utils/ids.js";
 import { costingsOf, graphNameOf } from "./costing.js";
 import { linesAvoiding, linesKeepingOff, usesRoad } from "./dearerLines.js";
 import describe, { onGrid } from "./describe.js";

@@ -1,4 +1,4 @@
-import { hasFlag, isMinor } from "../../region/roadTable.js";
+import { hasFlag, isMinor } from "../../../region/roadTable.js";
 import { armsAt, bearingFrom, isSameNode, turnBetween } from "./junctions.js";
 
 // A rider with no cue keeps to the road that they are on, and failing that goes

@@ -1,7 +1,7 @@
 // What the engine is told costs more, as `{line, factor}`. A line counts only in
 // its own direction.
 import { decodePolyline, indexAtMost, nearestOnLine } from "#rules";
-import { hasFlag } from "../../region/roadTable.js";
+import { hasFlag } from "../../../region/roadTable.js";
 import otherCarriagewaysOf from "./carriageways.js";
 import { factorFor } from "./costing.js";
 

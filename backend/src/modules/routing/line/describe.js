@@ -1,6 +1,6 @@
 import { distancesAlong, encodePolyline, metersBetween } from "#rules";
-import { rideProfile } from "../../region/ridingTime.js";
-import { WARNED_KINDS, hasFlag } from "../../region/roadTable.js";
+import { rideProfile } from "../../../region/ridingTime.js";
+import { WARNED_KINDS, hasFlag } from "../../../region/roadTable.js";
 
 /**
  * The road between two snapped points. Segments are shared, so none is ever changed.
@@ -10,7 +10,7 @@ import { WARNED_KINDS, hasFlag } from "../../region/roadTable.js";
  * @property {Float64Array} along Metres to each point of the line.
  * @property {Float32Array} seconds A running total, for `totalAt`.
  * @property {Float32Array} bendMeters Likewise.
- * @property {{way: import("../../region/roadTable.js").Way, forward: boolean, from: number, to: number}[]} ways
+ * @property {{way: import("../../../region/roadTable.js").Way, forward: boolean, from: number, to: number}[]} ways
  *   The way under each run of the line, from one junction to the next.
  * @property {{kind: string, from: number, to: number, at?: number, closure?: object}[]} stretches
  *   The runs worth a warning. `at` is a gate or a ford within one.

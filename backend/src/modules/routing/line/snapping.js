@@ -1,5 +1,5 @@
 import { boundsAround, metersBetween } from "#rules";
-import { hasFlag, isMinor } from "../../region/roadTable.js";
+import { hasFlag, isMinor } from "../../../region/roadTable.js";
 import createKeptResults from "./keptResults.js";
 
 const REACH_METERS = 1000;

@@ -1,4 +1,4 @@
-import { UNLIMITED } from "../../region/valhallaConfig.js";
+import { UNLIMITED } from "../../../region/valhallaConfig.js";
 
 const SHUNNING = {
   motorways: { firm: { exclude_highways: true }, soft: { use_highways: 0 } },

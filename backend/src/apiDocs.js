@@ -8,6 +8,7 @@ import * as notices from "./modules/notices/apiDocs.js";
 import * as pages from "./modules/pages/apiDocs.js";
 import * as places from "./modules/places/apiDocs.js";
 import * as reports from "./modules/reports/apiDocs.js";
+import * as rideFiles from "./modules/rideFiles/apiDocs.js";
 import * as rides from "./modules/rides/apiDocs.js";
 import * as routing from "./modules/routing/apiDocs.js";
 import * as savedRoutes from "./modules/savedRoutes/apiDocs.js";
@@ -21,6 +22,7 @@ const MODULES = [
   routing,
   along,
   fitting,
+  rideFiles,
   suggestions,
   places,
   map,

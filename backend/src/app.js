@@ -15,6 +15,7 @@ import noticesRoutes from "./modules/notices/routes.js";
 import pagesRoutes from "./modules/pages/routes.js";
 import placesRoutes from "./modules/places/routes.js";
 import reportsRoutes from "./modules/reports/routes.js";
+import rideFilesRoutes from "./modules/rideFiles/routes.js";
 import ridesRoutes from "./modules/rides/routes.js";
 import routingRoutes from "./modules/routing/routes.js";
 import savedRoutesRoutes from "./modules/savedRoutes/routes.js";
@@ -30,6 +31,7 @@ const API = [
   routingRoutes,
   alongRoutes,
   fittingRoutes,
+  rideFilesRoutes,
   suggestionsRoutes,
   placesRoutes,
   mapRoutes,

@@ -7,6 +7,7 @@ import * as notices from "./modules/notices/services.js";
 import * as pages from "./modules/pages/services.js";
 import * as places from "./modules/places/services.js";
 import * as reports from "./modules/reports/services.js";
+import * as rideFiles from "./modules/rideFiles/services.js";
 import * as rides from "./modules/rides/services.js";
 import * as routing from "./modules/routing/services.js";
 import * as savedRoutes from "./modules/savedRoutes/services.js";
@@ -34,6 +35,7 @@ const ALL_SERVICES = {
   routing,
   along,
   fitting,
+  rideFiles,
   suggestions,
   ...DATA_SERVICES,
   share,

@@ -98,7 +98,7 @@ needs("nginx", "openssl")("behind the manual's nginx", () => {
 
   test("the largest GPX file arrives whole", async () => {
     const sizes = [];
-    server.services.fitting.importFile = async ({ bytes }) => ({
+    server.services.rideFiles.importFile = async ({ bytes }) => ({
       size: sizes.push(bytes.length),
     });
     const { status } = await call("/route/gpx", {

@@ -1,26 +1,9 @@
-import { ROUTE_STYLES } from "#rules";
-import {
-  flag,
-  listOf,
-  number,
-  oneOf,
-  plan,
-  point,
-  position,
-  shape,
-  text,
-  whole,
-} from "../../lib/replyShapes.js";
+import { plan, shape, whole } from "../../lib/replyShapes.js";
 
 export const OPERATIONS = {
   "POST /route/stop": [
     "Add a stop to a plan, and keep its line",
     "PlanWithStop",
-  ],
-  "POST /route/gpx": [
-    "Turn a GPX, KML or KMZ file into points",
-    "ImportedPlan",
-    { takes: "application/gpx+xml" },
   ],
 };
 
@@ -28,21 +11,5 @@ export const REPLIES = {
   PlanWithStop: shape({
     plan,
     index: whole.description("Of the new stop among the plan's points"),
-  }),
-  ImportedPlan: shape({
-    points: listOf(point),
-    style: oneOf(ROUTE_STYLES),
-    title: text.optional(),
-    hasLine: flag.description("False when the file has only separate points"),
-    matchedShare: number.description(
-      "Of the line, or else of the file's points",
-    ),
-    departures: listOf(shape({ ...position, distanceMeters: whole })),
-    notes: listOf(text),
-    leftOut: whole.description("How many points and stops the plan lacks"),
-    days: listOf(
-      shape({ name: text, distanceMeters: whole, outside: flag }),
-    ).description("The rides that the file holds"),
-    day: whole.description("The index of the one that this is"),
   }),
 };

@@ -1,25 +1,16 @@
 import { Router } from "express";
 import validate from "../../middleware/validate.js";
 import createControllers from "./controllers.js";
-import { fileChoice, gpxBody, newStop } from "./validators.js";
+import { newStop } from "./validators.js";
 
 export default ({ services, guards: { signedIn, limit, json } }) => {
   const fitting = createControllers(services);
-  return Router()
-    .post(
-      "/route/stop",
-      signedIn,
-      limit("route"),
-      json,
-      validate(newStop),
-      fitting.addStop,
-    )
-    .post(
-      "/route/gpx",
-      signedIn,
-      limit("gpx"),
-      validate(fileChoice),
-      gpxBody,
-      fitting.importFile,
-    );
+  return Router().post(
+    "/route/stop",
+    signedIn,
+    limit("route"),
+    json,
+    validate(newStop),
+    fitting.addStop,
+  );
 };

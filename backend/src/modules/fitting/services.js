@@ -1,30 +1,28 @@
 import pLimit from "p-limit";
-import createImports from "./gpx/imports.js";
 import { pinsByRoads, pinsByShape } from "./pins/pins.js";
 import planAlong from "./planAlong.js";
 import withStop from "./withStop.js";
 
+export {
+  SAMPLE_METERS,
+  differenceOf,
+  matchedShareOf,
+  runsOf,
+  samplesOf,
+} from "./likeness.js";
+export { default as createPicker, totalOf } from "./picker.js";
+export { fittedSpans, pointsOfSpans } from "./planAlong.js";
+export { default as Track } from "./track.js";
 export { pinsByShape };
 
 const MOST_PINNED_AT_ONCE = 2;
 const MOST_WAITING = 8;
 
-export const USES = ["region", "places", "routing"];
+export const USES = ["routing"];
 
 /** Finds the few points that make our router follow a given line. */
-export default function createFittingService({ region, places, routing }) {
-  const imports = createImports({
-    info: region.info,
-    places,
-    routerFor: routing.routerFor,
-  });
+export default function createFittingService({ routing }) {
   const inTurn = pLimit(MOST_PINNED_AT_ONCE);
-
-  function described(point) {
-    if (point.shaping) return point;
-    const { name, address } = places.placeAt(point);
-    return { name, ...point, detail: address };
-  }
 
   return {
     planAlong,
@@ -45,18 +43,5 @@ export default function createFittingService({ region, places, routing }) {
         return stopgap();
       }
     },
-
-    async importFile(request, caller) {
-      const found = await imports.run(request, caller);
-      return {
-        ...found,
-        points: found.points.map(described),
-        departures: found.departures.map((spot) => ({
-          ...spot,
-          place: places.townAt(spot),
-        })),
-      };
-    },
-    close: imports.close,
   };
 }

@@ -3,7 +3,7 @@ import { isSamePlace, metersBetween } from "#rules";
 import PointGrid from "../../../utils/PointGrid.js";
 import { roundedOf } from "../../../utils/positions.js";
 import { isNearRegion } from "../../routing/services.js";
-import { SAMPLE_METERS } from "../likeness.js";
+import { SAMPLE_METERS } from "../../fitting/services.js";
 import { evenly, stopsThatFit } from "./stops.js";
 
 const ON_ROAD_METERS = 50;
@@ -73,7 +73,7 @@ function nearTo(samples, points) {
 /**
  * A track's start, named stops and finish, or null when it is on no road.
  *
- * @returns {Promise<?import("../picker.js").Anchor[]>}
+ * @returns {Promise<?import("../../fitting/picker.js").Anchor[]>}
  */
 export default async function anchorsOf(
   { points, unordered },

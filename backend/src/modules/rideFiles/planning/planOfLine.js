@@ -6,10 +6,12 @@ import {
   matchedShareOf,
   runsOf,
   samplesOf,
-} from "../likeness.js";
-import createPicker, { totalOf } from "../picker.js";
-import { fittedSpans, pointsOfSpans } from "../planAlong.js";
-import Track from "../track.js";
+  Track,
+  createPicker,
+  fittedSpans,
+  pointsOfSpans,
+  totalOf,
+} from "../../fitting/services.js";
 import anchorsOf from "./anchors.js";
 
 const FITTING_MS = 6000;

@@ -1,6 +1,6 @@
 import { LIMITS, simplifyLine } from "#rules";
 import { roundedOf } from "../../../utils/positions.js";
-import badFile from "./badFile.js";
+import badFile from "../reading/badFile.js";
 import { stopsThatFit } from "./stops.js";
 
 const MOST_POINTS = 5000;

@@ -1,5 +1,5 @@
 import { LIMITS, clipText, distancesAlong, pointAlong } from "#rules";
-import badFile from "./badFile.js";
+import badFile from "../reading/badFile.js";
 import planOfLine from "./planOfLine.js";
 import planOfPoints from "./planOfPoints.js";
 import { evenly } from "./stops.js";

@@ -44,8 +44,14 @@ const API = [
   reportsRoutes,
 ];
 
-/** Every API route, as one list of Express's layers. */
-export const apiLayers = (deps) => API.flatMap((routes) => routes(deps).stack);
+/**
+ * A method of Express's app, such as "get" or "use", then its path and handlers.
+ *
+ * @typedef {[string, string | string[], ...(Function | Function[])[]]} RouteLine
+ */
+
+/** @returns {RouteLine[]} */
+export const apiRoutes = (deps) => API.flatMap((routesOf) => routesOf(deps));
 
 export default function createApp(deps) {
   const { config, logger } = deps;
@@ -59,9 +65,9 @@ export default function createApp(deps) {
 
   // One flat list: Express spends a turn of the event loop on each nested
   // router that a request passes through unanswered.
-  const layers = apiLayers(deps);
-  app.router.stack.push(...layers);
-  app.use(webAppRoutes(deps), docsRoutes({ ...deps, layers, apiDocs }));
+  const routes = apiRoutes(deps);
+  for (const [method, ...rest] of routes) app[method](...rest);
+  app.use(webAppRoutes(deps), docsRoutes({ ...deps, routes, apiDocs }));
 
   app.use(() => refuse(NOT_FOUND));
   app.use(errorHandler(logger));

@@ -1,32 +1,35 @@
-import { Router } from "express";
 import validate from "../../middleware/validate.js";
 import createControllers from "./controllers.js";
 import { appleToken, codeAnswer, codeRequest } from "./validators.js";
 
 export default ({ services, guards: { signedIn, limit, json } }) => {
   const auth = createControllers(services);
-  return Router()
-    .get("/auth/methods", limit("read"), auth.methods)
-    .post(
+  return [
+    ["get", "/auth/methods", limit("read"), auth.methods],
+    [
+      "post",
       "/auth/code",
       limit("code"),
       json,
       validate(codeRequest),
       auth.requestCode,
-    )
-    .post(
+    ],
+    [
+      "post",
       "/auth/verify",
       limit("signIn"),
       json,
       validate(codeAnswer),
       auth.verifyCode,
-    )
-    .post(
+    ],
+    [
+      "post",
       "/auth/apple",
       limit("signIn"),
       json,
       validate(appleToken),
       auth.verifyApple,
-    )
-    .post("/auth/sign-out", signedIn, auth.signOut);
+    ],
+    ["post", "/auth/sign-out", signedIn, auth.signOut],
+  ];
 };

@@ -8,15 +8,15 @@ const contentOf = (reply) =>
     ? { [reply]: {} }
     : asJson({ $ref: `#/components/schemas/${reply}` });
 
-/** Every route among a router's layers: `{method, path, needsToken, schemas}`. */
-export const endpointsOf = (layers, guards) =>
-  layers
-    .filter((layer) => layer.route)
-    .map(({ route }) => {
-      const handlers = route.stack.map((layer) => layer.handle);
+/** The calls that some route lines answer: `{method, path, needsToken, schemas}`. */
+export const endpointsOf = (routes, guards) =>
+  routes
+    .filter(([method]) => method !== "use")
+    .map(([method, path, ...rest]) => {
+      const handlers = rest.flat();
       return {
-        method: route.stack[0].method.toUpperCase(),
-        path: route.path.replace(/:(\w+)/g, "{$1}"),
+        method: method.toUpperCase(),
+        path: path.replace(/:(\w+)/g, "{$1}"),
         needsToken: handlers.includes(guards.signedIn),
         schemas: handlers.find((handler) => handler.schemas)?.schemas ?? {},
       };

@@ -30,14 +30,14 @@ const policy = contentPolicy({
   connectSrc: ["'self'"],
 });
 
-export default ({ layers, guards, apiDocs }) => {
+export default ({ routes, guards, apiDocs }) => {
   let document;
   const limit = guards.limit("page");
   const router = Router()
     .get("/api-docs", policy, (_req, res) => res.send(PAGE))
     .get("/api-docs/start.js", (_req, res) => res.type("js").send(START))
     .get("/api-docs/openapi.json", limit, (_req, res) => {
-      document ??= describeApi(endpointsOf(layers, guards), apiDocs);
+      document ??= describeApi(endpointsOf(routes, guards), apiDocs);
       res.json(document);
     });
   for (const file of ["swagger-ui.css", "swagger-ui-bundle.js"]) {

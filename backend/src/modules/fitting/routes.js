@@ -1,16 +1,18 @@
-import { Router } from "express";
 import validate from "../../middleware/validate.js";
 import createControllers from "./controllers.js";
 import { newStop } from "./validators.js";
 
 export default ({ services, guards: { signedIn, limit, json } }) => {
   const fitting = createControllers(services);
-  return Router().post(
-    "/route/stop",
-    signedIn,
-    limit("route"),
-    json,
-    validate(newStop),
-    fitting.addStop,
-  );
+  return [
+    [
+      "post",
+      "/route/stop",
+      signedIn,
+      limit("route"),
+      json,
+      validate(newStop),
+      fitting.addStop,
+    ],
+  ];
 };

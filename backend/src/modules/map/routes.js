@@ -1,4 +1,3 @@
-import { Router } from "express";
 import { contentPolicy } from "../../middleware/headers.js";
 import createMapControllers from "./controllers.js";
 import { validateLibraryFile, validateTile } from "./validators.js";
@@ -12,15 +11,23 @@ const workerPolicy = contentPolicy({
 export default function createMapRoutes({ services, guards }) {
   const controllers = createMapControllers(services);
   const limit = guards.limit("tile");
-  return Router()
-    .get("/region", controllers.region)
-    .get("/map/style.json", limit, controllers.style)
-    .get("/map/tiles/:region/:z/:x/:y", limit, validateTile, controllers.tile)
-    .get(
+  return [
+    ["get", "/region", controllers.region],
+    ["get", "/map/style.json", limit, controllers.style],
+    [
+      "get",
+      "/map/tiles/:region/:z/:x/:y",
+      limit,
+      validateTile,
+      controllers.tile,
+    ],
+    [
+      "get",
       "/map/lib/:version/:file",
       limit,
       validateLibraryFile,
       workerPolicy,
       controllers.library,
-    );
+    ],
+  ];
 }

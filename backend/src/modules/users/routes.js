@@ -1,19 +1,20 @@
-import { Router } from "express";
 import validate from "../../middleware/validate.js";
 import createControllers from "./controllers.js";
 import { profileEdit } from "./validators.js";
 
 export default ({ services, guards: { signedIn, limit, json } }) => {
   const me = createControllers(services);
-  return Router()
-    .get("/me", signedIn, limit("read"), me.show)
-    .patch(
+  return [
+    ["get", "/me", signedIn, limit("read"), me.show],
+    [
+      "patch",
       "/me",
       signedIn,
       limit("write"),
       json,
       validate(profileEdit),
       me.update,
-    )
-    .delete("/me", signedIn, me.remove);
+    ],
+    ["delete", "/me", signedIn, me.remove],
+  ];
 };

@@ -17,6 +17,7 @@ export const LIMITS = {
   stops: 8,
   shapingPoints: 60,
   avoidRoads: 20,
+  rideRoads: 3,
   pauseMinutes: 720,
   meetMinutes: 120,
   loopMinutes: { min: 30, max: 480 },
@@ -30,9 +31,11 @@ export const LIMITS = {
 
 export const RADII_KM = [25, 50, 100];
 export const DEFAULT_RADIUS_KM = 50;
-export const ROUTE_STYLES = ["fastest", "noMotorways", "twisty"];
-export const AVOIDABLE = ["tolls", "ferries"];
-export const STOP_PURPOSES = ["fuel", "food", "view", "meet"];
+export const ROUTE_STYLES = ["fastest", "noMotorways", "twisty", "extraTwisty"];
+export const AVOIDABLE = ["tolls", "ferries", "singleTrack"];
+export const STOP_PURPOSES = ["fuel", "coffee", "food", "view", "meet"];
+/** How fast a group rides, the slowest first. */
+export const PACES = ["relaxed", "steady", "brisk"];
 /** Who can find a ride, the widest first. */
 export const AUDIENCES = ["nearby", "page", "link"];
 /** A long sign-in code starts so, and no short one is this, so a form can tell them apart. */

@@ -1,6 +1,12 @@
 import Joi from "joi";
 import { FIELDS, POSITION } from "./fields.js";
-import { AVOIDABLE, LIMITS, ROUTE_STYLES, STOP_PURPOSES } from "./limits.js";
+import {
+  AVOIDABLE,
+  LIMITS,
+  PACES,
+  ROUTE_STYLES,
+  STOP_PURPOSES,
+} from "./limits.js";
 import { MESSAGES } from "./messages.js";
 
 /**
@@ -25,23 +31,26 @@ import { MESSAGES } from "./messages.js";
  * @property {string[]} avoid
  * @property {import("./geo.js").Position[]} avoidRoads A spot on each road not to use.
  * @property {boolean} noRetrace Later legs keep off the roads of earlier ones.
+ * @property {string} pace Changes the times, and moves no line.
  */
 
 const style = Joi.string().valid(...ROUTE_STYLES);
 const PLACE = ["start", "stop", "finish"];
 
 // These two tables are the only lists of a plan's fields. Validation, storage,
-// replies, drafts and caches all follow them.
+// replies, drafts and caches all follow them. A row says `movesLine` when the
+// field has a say in which roads are taken.
 
-/** The options of a whole plan. Each moves the line. */
+/** The options of a whole plan. */
 export const PLAN_OPTIONS = {
-  style: { schema: style, fallback: "fastest" },
+  style: { schema: style, fallback: "fastest", movesLine: true },
   avoid: {
     schema: Joi.array()
       .max(AVOIDABLE.length)
       .items(Joi.string().valid(...AVOIDABLE))
       .unique(),
     fallback: [],
+    movesLine: true,
   },
   avoidRoads: {
     schema: Joi.array()
@@ -49,8 +58,10 @@ export const PLAN_OPTIONS = {
       .items(Joi.object(POSITION))
       .messages({ "array.max": MESSAGES.tooManyAvoidedRoads }),
     fallback: [],
+    movesLine: true,
   },
-  noRetrace: { schema: Joi.boolean(), fallback: false },
+  noRetrace: { schema: Joi.boolean(), fallback: false, movesLine: true },
+  pace: { schema: Joi.string().valid(...PACES), fallback: "steady" },
 };
 
 /** The options of one point, and the roles that can have each. */
@@ -108,7 +119,7 @@ export const placesOfPlan = ({ points }) =>
 
 /**
  * All that decides a plan's line, in one form for plans that mean the same.
- * Names, pauses and dates never move it.
+ * Names, pauses, the pace and dates never move it.
  */
 export function linePlanOf(source) {
   const plan = planOf(source);
@@ -116,7 +127,9 @@ export function linePlanOf(source) {
     !(key in POINT_OPTIONS) ||
     (POINT_OPTIONS[key].movesLine && value !== plan[key]);
   return {
-    ...plan,
+    ...Object.fromEntries(
+      Object.entries(plan).filter(([key]) => PLAN_OPTIONS[key]?.movesLine),
+    ),
     points: plan.points.map((point) =>
       Object.fromEntries(Object.entries(point).filter(isKept)),
     ),
@@ -128,18 +141,20 @@ export function linePlanOf(source) {
 export const lineKeyOf = (plan) => JSON.stringify(linePlanOf(plan));
 
 /**
- * For the way from each point to the next, the plan's options as its leg has
+ * For each segment, the options that move its line, as its leg has
  * them: a point's own hold for the leg that ends there.
  */
-export function hopOptionsOf(source) {
+export function segmentOptionsOf(source) {
   const { points, ...options } = linePlanOf(source);
-  return points.slice(1).map((_, hop) => {
+  return points.slice(1).map((_, segment) => {
     const { lat, lng, ...own } = points.find(
-      (point, i) => i > hop && !point.shaping,
+      (point, i) => i > segment && !point.shaping,
     );
     return { ...options, ...own };
   });
 }
+
+export const hopOptionsOf = segmentOptionsOf;
 
 /** The limit that a plan breaks, as a message, or null. Its ends may be missing. */
 export function whyNotPlan({ points, avoidRoads = [] }) {

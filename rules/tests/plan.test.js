@@ -4,7 +4,7 @@ import {
   ROUTE_STYLES,
   STOP_PURPOSES,
   check,
-  hopOptionsOf,
+  segmentOptionsOf,
   lineKeyOf,
   newRideSchema,
   planOf,
@@ -59,7 +59,7 @@ test("a plan is valid, and survives storage and the spec's fields", () => {
   });
 });
 
-test("names, purposes, pauses and the order of what is avoided never move the line", () => {
+test("names, purposes, pauses, the pace and the order of what is avoided never move the line", () => {
   holds((plan) => {
     const points = plan.points.map((each) => ({
       style: plan.style,
@@ -67,7 +67,9 @@ test("names, purposes, pauses and the order of what is avoided never move the li
       ...{ name: "Other", detail: "Other", purpose: "view", pauseMinutes: 7 },
     }));
     const avoid = [...plan.avoid].reverse();
-    expect(lineKeyOf({ ...plan, points, avoid })).toBe(lineKeyOf(plan));
+    expect(lineKeyOf({ ...plan, points, avoid, pace: "brisk" })).toBe(
+      lineKeyOf(plan),
+    );
     expect(lineKeyOf({ ...plan, noRetrace: !plan.noRetrace })).not.toBe(
       lineKeyOf(plan),
     );
@@ -82,7 +84,7 @@ test("a stop's style holds for the whole of the leg that ends there", () => {
     at(2, { style: "twisty" }),
     at(3),
   ];
-  expect(hopOptionsOf({ points }).map((options) => options.style)).toEqual([
+  expect(segmentOptionsOf({ points }).map((options) => options.style)).toEqual([
     "twisty",
     "twisty",
     "fastest",

@@ -1,4 +1,4 @@
-import { MESSAGES, hopOptionsOf, isSamePlace, metersBetween } from "#rules";
+import { MESSAGES, segmentOptionsOf, isSamePlace, metersBetween } from "#rules";
 import HttpError from "../../utils/HttpError.js";
 import assemble from "./line/assembly.js";
 import createAvoidedRoads from "./line/avoidedRoads.js";
@@ -109,7 +109,7 @@ export function createRouters(region) {
     async function hopsOf(plan) {
       const spots = await snapAll(plan.points);
       const hops = await Promise.all(
-        hopOptionsOf(plan).map(async (options, i) => {
+        segmentOptionsOf(plan).map(async (options, i) => {
           const hop = { from: spots[i], to: spots[i + 1], options };
           return { ...hop, segment: await between(hop) };
         }),

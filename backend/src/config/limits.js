@@ -2,6 +2,8 @@ import { HOUR, MINUTE } from "#rules";
 
 export const JSON_BODY_BYTES = 100 * 1024;
 
+export const NIGHTLY_BACKUPS_KEPT = 14;
+
 const per = (windowMs, limit) => ({ windowMs, limit });
 
 /**

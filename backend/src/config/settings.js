@@ -1,9 +1,10 @@
-import { BlockList, isIP } from "node:net";
+import { isIP } from "node:net";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import Joi from "joi";
 import parseAddresses from "nodemailer/lib/addressparser";
 import { FIELDS, PRODUCT_NAME, check } from "#rules";
+import { reachOfUrl } from "../../../rules/reach.js";
 import { APPLE_ISSUER, readAppleKey } from "./apple.js";
 
 const DEFAULT_WEB_APP = fileURLToPath(
@@ -15,29 +16,13 @@ const SENDER = Joi.string()
   .email({ tlds: false, minDomainSegments: 1 })
   .required();
 
-/** A test of whether a host is one of some names or lies in one of some subnets. */
-function hostTest(names, subnets) {
-  const list = new BlockList();
-  for (const subnet of subnets) {
-    const [address, bits] = subnet.split("/");
-    list.addSubnet(address, Number(bits), `ipv${isIP(address)}`);
-  }
-  return (host) => {
-    const bare = host.replace(/^\[|\]$/g, "");
-    return isIP(bare) ? list.check(bare, `ipv${isIP(bare)}`) : names.test(bare);
-  };
-}
-
-export const isLoopback = hostTest(/^localhost$/i, ["127.0.0.0/8", "::1/128"]);
-const isOnLan = hostTest(/\.local$/i, [
-  "10.0.0.0/8",
-  "172.16.0.0/12",
-  "192.168.0.0/16",
-  "fc00::/7",
-]);
-
 export const httpUrlOf = (host, port) =>
   `http://${isIP(host) === 6 ? `[${host}]` : host}:${port}`;
+
+export function isLoopback(host) {
+  const url = httpUrlOf(host, 80);
+  return URL.canParse(url) && reachOfUrl(new URL(url).origin) === "machine";
+}
 
 function readPort({ PORT }) {
   if (!PORT) return 4000;
@@ -76,7 +61,7 @@ function readPublicUrl(env, host, port) {
   if (url.href !== `${url.origin}/`) {
     throw new Error(`Set PUBLIC_URL to an origin alone, like ${url.origin}.`);
   }
-  if (isLoopback(url.hostname) || isOnLan(url.hostname)) return url.origin;
+  if (reachOfUrl(url.origin) !== "internet") return url.origin;
   const cures = [
     url.protocol !== "https:" && "set PUBLIC_URL to an https:// address",
     !env.SMTP_URL && "set SMTP_URL so that sign-in codes reach riders",
@@ -160,6 +145,7 @@ export function loadConfig(env) {
     publicUrl,
     workDir,
     dataDir: readDataDir(env, workDir),
+    backupDir: env.BACKUP_DIR ? path.resolve(workDir, env.BACKUP_DIR) : null,
     webAppDir: path.resolve(workDir, env.WEB_APP_DIR || DEFAULT_WEB_APP),
     databaseUrl: readUrl(env, "DATABASE_URL", ["postgres", "postgresql"]),
     smtpUrl: readUrl(env, "SMTP_URL", ["smtps", "smtp"]),

@@ -1,6 +1,7 @@
 import { isSamePlace } from "./geo.js";
 import { MINUTE } from "./limits.js";
 import { placesOfRide } from "./ride.js";
+import { RIDE_FIELDS, rideFieldKeys } from "./rideFields.js";
 import { finishTimeOf } from "./timetable.js";
 import { toIso, toMillis } from "./zone.js";
 
@@ -13,7 +14,7 @@ import { toIso, toMillis } from "./zone.js";
  * @property {string} [kickoffWas]
  * @property {string} [startWas] The meeting point's name, before it was moved or renamed.
  * @property {true} [startMoved]
- * @property {number} [meetMinutesWas]
+ * @property {number} [meetMinutesWas] And likewise for each of `RIDE_FIELDS` that is news, but the notes.
  * @property {string} [message] The organizer's words to the riders.
  * @property {true} [route]
  * @property {string} [finishWas]
@@ -21,19 +22,35 @@ import { toIso, toMillis } from "./zone.js";
  * @property {string[]} [newWords] The sentences that the notes gained, and still have.
  */
 
-/** The fields that each hold one kind of news. */
-const NEWS = [
+/** The ride's own fields whose former value a change keeps. Old notes may hold what their writer has taken back. */
+export const COMPARED_FIELDS = rideFieldKeys((field) => field.isNews).filter(
+  (key) => key !== "notes",
+);
+
+/** Where a change keeps the former value of one of those. */
+export const wasKeyOf = (key) => `${key}Was`;
+
+/** The fields of a change that each hold one kind of news. */
+const newsKeysWith = (comparedFields) => [
   "kickoffWas",
   "startWas",
   "startMoved",
-  "meetMinutesWas",
+  ...comparedFields.map(wasKeyOf),
   "message",
   "route",
   "finishWas",
   "notes",
 ];
 
-export const CHANGE_FIELDS = ["at", "kickoffAt", ...NEWS, "newWords"];
+const NEWS = newsKeysWith(COMPARED_FIELDS);
+
+/** The fields of a change that the public link may show. */
+export const CHANGE_FIELDS = [
+  "at",
+  "kickoffAt",
+  ...newsKeysWith(COMPARED_FIELDS.filter((key) => RIDE_FIELDS[key].isPublic)),
+  "newWords",
+];
 
 export const hasNews = (change, key) => change[key] !== undefined;
 
@@ -65,6 +82,13 @@ function startNews({ startPoint: before }, { startPoint: after }) {
   );
 }
 
+const fieldNews = (before, after) =>
+  Object.fromEntries(
+    COMPARED_FIELDS.filter(
+      (key) => JSON.stringify(before[key]) !== JSON.stringify(after[key]),
+    ).map((key) => [wasKeyOf(key), before[key]]),
+  );
+
 function notesNews(before, after) {
   const known = new Set(sentencesOf(before.notes));
   const newWords = sentencesOf(after.notes).filter((each) => !known.has(each));
@@ -84,9 +108,7 @@ export function changeOf(before, after, { at, message, toldMinutes }) {
       kickoffWas: toIso(kickoff),
     }),
     ...startNews(before, after),
-    ...(before.meetMinutes !== after.meetMinutes && {
-      meetMinutesWas: before.meetMinutes,
-    }),
+    ...fieldNews(before, after),
     ...(message && { message }),
     ...((before.routePolyline !== after.routePolyline ||
       positionsOf(before) !== positionsOf(after)) && { route: true }),

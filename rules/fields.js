@@ -19,7 +19,8 @@ export function check(schema, input) {
   return { value, message: error ? error.details[0].message : null };
 }
 
-function text(label, { min, max }, tidy = tidyLine) {
+/** The schema of text that a rider types, which it tidies: by default, onto one line. */
+export function textField(label, { min, max }, tidy = tidyLine) {
   const lengthMessage =
     min > 0
       ? `${label} must be ${min} to ${max} characters`
@@ -68,10 +69,13 @@ const lettersOf = (name) =>
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, "");
 
-const displayName = text("Name", LIMITS.displayName).custom((name, helpers) =>
-  lettersOf(name) === lettersOf(MESSAGES.formerRider)
-    ? helpers.message(`"${MESSAGES.formerRider}" is kept for deleted accounts`)
-    : name,
+const displayName = textField("Name", LIMITS.displayName).custom(
+  (name, helpers) =>
+    lettersOf(name) === lettersOf(MESSAGES.formerRider)
+      ? helpers.message(
+          `"${MESSAGES.formerRider}" is kept for deleted accounts`,
+        )
+      : name,
 );
 
 const HAS_LINK = /https?:\/\/|\w\.[a-z]{2,}\//i;
@@ -99,18 +103,18 @@ export const FIELDS = {
       "string.email": "Enter an e-mail address like name@example.com",
     }),
   displayName,
-  title: text("Title", LIMITS.title),
-  notes: text("Notes", LIMITS.notes, tidyParagraphs),
-  message: text("A message", LIMITS.message),
-  cancelReason: text("The reason", LIMITS.cancelReason),
-  reportReason: text("A report", LIMITS.reportReason),
-  placeName: text("A place name", LIMITS.placeName),
-  placeDetail: text("A place's street and town", LIMITS.placeDetail),
-  routeName: text("A route's name", LIMITS.routeName),
-  requestId: text("requestId", { min: 1, max: 100 }),
+  title: textField("Title", LIMITS.title),
+  notes: textField("Notes", LIMITS.notes, tidyParagraphs),
+  message: textField("A message", LIMITS.message),
+  cancelReason: textField("The reason", LIMITS.cancelReason),
+  reportReason: textField("A report", LIMITS.reportReason),
+  placeName: textField("A place name", LIMITS.placeName),
+  placeDetail: textField("A place's street and town", LIMITS.placeDetail),
+  routeName: textField("A route's name", LIMITS.routeName),
+  requestId: textField("requestId", { min: 1, max: 100 }),
   query: Joi.alternatives().conditional(Joi.string().pattern(HAS_LINK), {
-    then: text("A link", LIMITS.pastedLink),
-    otherwise: text("A search", LIMITS.query),
+    then: textField("A link", LIMITS.pastedLink),
+    otherwise: textField("A search", LIMITS.query),
   }),
   pauseMinutes: wholeUpTo(LIMITS.pauseMinutes),
   meetMinutes: wholeUpTo(LIMITS.meetMinutes),

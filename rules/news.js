@@ -1,5 +1,6 @@
-import { hasNews, sentencesOf } from "./changes.js";
+import { COMPARED_FIELDS, hasNews, sentencesOf, wasKeyOf } from "./changes.js";
 import { formatClock, formatDayClock, isSameDay } from "./format.js";
+import { RIDE_FIELDS } from "./rideFields.js";
 import { clipText, textLength } from "./text.js";
 import {
   finishPartsOf,
@@ -13,7 +14,7 @@ import { toMillis } from "./zone.js";
  * One thing about a ride that has changed and still stands.
  *
  * @typedef {object} News
- * @property {"kickoff" | "start" | "meet" | "message" | "route" | "finish" | "notes"} kind
+ * @property {string} kind "message", "kickoff", "start", "meet", "route", "finish", "notes", or the name of another of `RIDE_FIELDS`.
  * @property {string} at When it last changed.
  * @property {string} text
  * @property {string} [quote] The organizer's own words, which `text` leads into.
@@ -124,6 +125,25 @@ function notesWords({ notes }, changes) {
   };
 }
 
+/** The fields that are news, and have no wording of their own above. */
+const PLAINLY_WORDED = COMPARED_FIELDS.filter((key) => key !== "meetMinutes");
+
+function sayPlainly(value) {
+  if (typeof value === "boolean") return value ? "yes" : "no";
+  return [value].flat().join(", ") || "not given";
+}
+
+const fieldWords = (key) => (ride, changes) => {
+  const { label, say = sayPlainly } = RIDE_FIELDS[key];
+  const now = say(ride[key]);
+  const former = formerOf(changes, wasKeyOf(key), (was) => say(was) === now);
+  return (
+    former.length > 0 && {
+      text: `The ${label} is now ${now}, was ${say(former[0])}`,
+    }
+  );
+};
+
 const routeWords = () => ({
   text: "The route changed: download the GPX again",
 });
@@ -160,6 +180,9 @@ export function newsOf(ride, reader, untoldSince = Infinity) {
     ...messages,
     ...news("route", routeWords, having("route")),
     ...news("finish", finishWords, having("finishWas")),
+    ...PLAINLY_WORDED.flatMap((key) =>
+      news(key, fieldWords(key), having(wasKeyOf(key))),
+    ),
     ...news("notes", notesWords, having("notes")),
   ];
 }

@@ -1,14 +1,15 @@
 import { isSamePlace } from "./geo.js";
 import { optionsOf, placesOfPlan, planOf } from "./plan.js";
 
+export * from "./rideFields.js";
+
 /**
  * A ride as the API gives it, which is what every describing function takes.
- * A card, in a list, lacks the fields in brackets. /api-docs has the rest.
+ * It also has each of `RIDE_FIELDS`. A card, in a list, lacks the fields in
+ * brackets. /api-docs has the rest.
  *
  * @typedef {object} Ride
- * @property {string} title
  * @property {string} kickoffAt
- * @property {number} meetMinutes How long before kickoff the group meets.
  * @property {import("./zone.js").Zone} zone
  * @property {import("./plan.js").PlanPoint} startPoint
  * @property {import("./plan.js").PlanPoint[]} stops
@@ -17,7 +18,6 @@ import { optionsOf, placesOfPlan, planOf } from "./plan.js";
  * @property {number} distanceMeters
  * @property {number} durationSeconds
  * @property {?string} canceledAt
- * @property {string} [notes]
  * @property {string} [routePolyline] Empty once the organizer's account is deleted.
  * @property {{lat: number, lng: number, leg: number}[]} [shapingPoints]
  * @property {import("./route.js").Mark[]} [marks]

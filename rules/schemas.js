@@ -3,6 +3,7 @@ import { FIELDS, POSITION } from "./fields.js";
 import { LIMITS } from "./limits.js";
 import { MESSAGES } from "./messages.js";
 import { PLAN_OPTIONS, POINT_OPTIONS, whyNotPlan } from "./plan.js";
+import { ownFieldSchemas, rideFieldKeys } from "./rideFields.js";
 
 const schemasOf = (options, isWanted = () => true) =>
   Object.fromEntries(
@@ -55,10 +56,7 @@ const placeSchema = (role) =>
 
 const rideSchema = withKickoff(
   Joi.object({
-    title: FIELDS.title,
-    notes: FIELDS.notes,
-    audience: FIELDS.audience,
-    meetMinutes: FIELDS.meetMinutes,
+    ...ownFieldSchemas(),
     startPoint: placeSchema("start"),
     endPoint: placeSchema("finish"),
     stops: Joi.array()
@@ -82,7 +80,13 @@ const rideSchema = withKickoff(
 
 export const rideEditSchema = rideSchema.keys({ message: FIELDS.message });
 
+const REQUIRED = [
+  ...rideFieldKeys(({ fallback }) => fallback === undefined),
+  "startPoint",
+  "endPoint",
+];
+
 export const newRideSchema = rideSchema
-  .fork(["title", "startPoint", "endPoint"], (field) => field.required())
+  .fork(REQUIRED, (field) => field.required())
   .or(...Object.keys(KICKOFF))
   .messages({ "object.missing": MESSAGES.kickoffInvalid });

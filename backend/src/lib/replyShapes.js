@@ -1,12 +1,15 @@
 import Joi from "joi";
 import {
-  AUDIENCES,
+  COMPARED_FIELDS,
   NOTICE_TOGGLES,
   PLAN_OPTION_KEYS,
   TURN_LABELS,
   WARNING_LABELS,
+  isCardField,
+  ownFieldSchemas,
   planSchema,
   pointSchema,
+  wasKeyOf,
 } from "#rules";
 
 // The parts from which each module's apiDocs.js describes its replies.
@@ -94,9 +97,8 @@ export const cues = listOf(
 
 /** What both a card and the public view say of a ride. */
 export const rideSummary = {
-  title: text,
+  ...ownFieldSchemas((field) => field.isPublic && !field.isLong),
   kickoffAt: time,
-  meetMinutes: whole,
   status: oneOf(["scheduled", "canceled", "completed"]),
   startPoint: place,
   endPoint: place,
@@ -117,14 +119,22 @@ export const rideCard = {
   id: text,
   ...rideSummary,
   ...PLAN_OPTION_KEYS,
-  audience: oneOf(AUDIENCES),
+  ...ownFieldSchemas(isCardField),
   organizerId: text,
   organizer: rider,
   startGeo: shape(position),
 };
 
+const formerValues = Object.fromEntries(
+  COMPARED_FIELDS.map((key) => [
+    wasKeyOf(key),
+    ownFieldSchemas()[key].optional(),
+  ]),
+);
+
+/** What a whole ride and the public view add to that. */
 export const rideDetails = {
-  notes: text,
+  ...ownFieldSchemas((field) => field.isPublic && field.isLong),
   routePolyline: text,
   ...routeDetails,
   changes: listOf(
@@ -134,7 +144,7 @@ export const rideDetails = {
       kickoffWas: time.optional(),
       startWas: text.optional().description("The meeting point's former name"),
       startMoved: flag.optional(),
-      meetMinutesWas: whole.optional(),
+      ...formerValues,
       message: text.optional(),
       route: flag.optional(),
       finishWas: time.optional(),

@@ -24,7 +24,8 @@ function valid(schema, input) {
 
 const NOT_ON_A_CARD = [
   ...["routePolyline", "shapingPoints", "marks", "cues", "warnings"],
-  ...["fuelGaps", "notes", "changes", "attendees", "host"],
+  ...["fuelGaps", "changes", "attendees", "host"],
+  ...rules.rideFieldKeys(rules.isLongField),
 ];
 
 const without = (object, keys) =>
@@ -162,8 +163,8 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
     return {
       ...{ id: randomUUID(), organizer, organizerId: organizer.id, shareSlug },
       ...{ shareUrl: `${url}/r/${shareSlug}`, revision: 0, createdAt: iso() },
-      ...{ notes: "", stops: [], audience: "nearby", meetMinutes: 0 },
-      ...{ requestId: null },
+      ...rules.ownFieldsOf({}),
+      ...{ stops: [], requestId: null },
       ...{ changes: [], attendees: new Set(), sample: false },
       ...{ canceledAt: null, cancelReason: null },
     };

@@ -1,3 +1,4 @@
+import { ownFieldSchemas } from "#rules";
 import {
   cues,
   listOf,
@@ -30,6 +31,7 @@ export const REPLIES = {
   Ride: shape({
     ...rideCard,
     ...rideDetails,
+    ...ownFieldSchemas(),
     shapingPoints: listOf(shape({ ...position, leg: whole })),
     marks,
     cues,

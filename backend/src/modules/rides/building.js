@@ -2,6 +2,7 @@ import {
   changeOf,
   lineKeyOf,
   minutesOutOf,
+  ownFieldsOf,
   planOfRide,
   rideFieldsOfPlan,
   toLocalText,
@@ -18,16 +19,11 @@ const NO_SUCH_LEG = {
   message: "A shaping point names a leg that this ride doesn't have",
 };
 
-/** What a request sets directly, and how a new ride has each. */
-const OWN_FIELDS = { title: "", notes: "", audience: "nearby", meetMinutes: 0 };
-
-const ownFieldsOf = (ride, body = {}) =>
-  Object.fromEntries(
-    Object.keys(OWN_FIELDS).map((key) => [key, body[key] ?? ride[key]]),
-  );
-
 const contentOf = (ride) =>
-  JSON.stringify([ownFieldsOf(ride), ride.plan.points, lineKeyOf(ride.plan)]);
+  JSON.stringify([
+    ownFieldsOf(ride),
+    { ...ride.plan, avoid: [...ride.plan.avoid].sort() },
+  ]);
 
 function planAfter(before, body) {
   const was = before.plan
@@ -69,7 +65,7 @@ export default function createBuilding({ routing, clock, viewOf }) {
     }
     return {
       ...before,
-      ...ownFieldsOf(before, body),
+      ...ownFieldsOf({ ...before, ...body }),
       plan,
       route,
       kickoffAt,
@@ -83,7 +79,6 @@ export default function createBuilding({ routing, clock, viewOf }) {
     /** @returns {Promise<import("./store.js").RideRecord>} */
     async newRide(organizerId, body) {
       const blank = {
-        ...OWN_FIELDS,
         id: newId(),
         organizerId,
         requestId: body.requestId ?? null,

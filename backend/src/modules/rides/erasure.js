@@ -1,4 +1,4 @@
-import { LIMITS, clipText, planOf, routeOf } from "#rules";
+import { LIMITS, clipText, ownFieldsOf, planOf, routeOf } from "#rules";
 
 const NOWHERE = "an unnamed place";
 
@@ -21,15 +21,16 @@ export default function erased(record, town, now) {
   const place = { name, lat, lng };
   const { distanceMeters, durationSeconds, bendShare, timezone } = record.route;
   const figures = { distanceMeters, durationSeconds };
+  const kept = ownFieldsOf(record, (field) => field.outlivesAccount);
   return {
     ...record,
+    ...ownFieldsOf(kept),
     revision: record.revision + 1,
     updatedAt: now,
     requestId: null,
     lastEdit: null,
     title: clipText(`Ride from ${name}`, LIMITS.title.max),
     cancelReason: null,
-    notes: "",
     changes: [],
     warnings: [],
     plan: planOf({ points: [place, place], style: record.plan.style }),

@@ -1,4 +1,12 @@
-import { placesOfPlan, planOf, routeOf } from "#rules";
+import {
+  isCardField,
+  isLongField,
+  ownFieldsOf,
+  rideFieldKeys,
+  placesOfPlan,
+  planOf,
+  routeOf,
+} from "#rules";
 import { locking } from "../../lib/database/index.js";
 import { cellOf, vectorOf } from "./grid.js";
 
@@ -6,15 +14,13 @@ import { cellOf, vectorOf } from "./grid.js";
  * A stored ride, with times in epoch milliseconds. What a query filters on has
  * a column. The rest is JSON, split by who reads it, so that a list never loads
  * a line: a card has its plan's places and its route's figures, and none of the
- * fields in brackets.
+ * fields in brackets. It also has each of `RIDE_FIELDS`.
  *
  * @typedef {object} RideRecord
  * @property {string} id
- * @property {string} title
  * @property {number} kickoffAt
  * @property {import("#rules").Plan} plan
  * @property {import("#rules").Route} route
- * @property {string} [notes]
  * @property {import("#rules").Warning[]} [warnings] The route's, and the closures on its date.
  * @property {import("#rules").Change[]} [changes]
  * @property {number} [toldMinutes] The length of the day as riders last heard it.
@@ -34,7 +40,10 @@ const COLUMNS = [
   "createdAt",
   "updatedAt",
 ];
-const CARD = ["title", "meetMinutes", "cancelReason"];
+const CARD = [
+  ...rideFieldKeys(isCardField).filter((key) => !COLUMNS.includes(key)),
+  "cancelReason",
+];
 const ROUTE_FIGURES = [
   "distanceMeters",
   "durationSeconds",
@@ -42,7 +51,13 @@ const ROUTE_FIGURES = [
   "bendShare",
   "timezone",
 ];
-const DETAILS = ["plan", "notes", "warnings", "changes", "toldMinutes"];
+const DETAILS = [
+  ...rideFieldKeys(isLongField),
+  "plan",
+  "warnings",
+  "changes",
+  "toldMinutes",
+];
 
 const pick = (record, keys) =>
   Object.fromEntries(keys.map((key) => [key, record[key]]));
@@ -80,6 +95,7 @@ export function recordOf({ card, details, route, ...columns }) {
     JSON.parse(card),
     details && JSON.parse(details),
   );
+  Object.assign(record, ownFieldsOf(record, details ? undefined : isCardField));
   record.plan = planOf(record.plan);
   record.route = routeOf(route ? JSON.parse(route) : record.route);
   return record;

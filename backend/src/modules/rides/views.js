@@ -1,4 +1,13 @@
-import { DAY, rideFieldsOfPlan, rideStatus, toIso, toMillis } from "#rules";
+import {
+  DAY,
+  isCardField,
+  isLongField,
+  ownFieldsOf,
+  rideFieldsOfPlan,
+  rideStatus,
+  toIso,
+  toMillis,
+} from "#rules";
 import { zoneOf } from "../../lib/timeZones.js";
 
 export const SAMPLE_ORGANIZER_ID = "sample-organizer";
@@ -30,12 +39,10 @@ export function createRideView({ config, clock }) {
     const { lat, lng } = planFields.startPoint;
     const view = {
       id: record.id,
-      title: record.title,
+      ...ownFieldsOf(record, isCardField),
       status: rideStatus(record, clock.now()),
       revision: record.revision,
-      audience: record.audience,
       kickoffAt: toIso(record.kickoffAt),
-      meetMinutes: record.meetMinutes,
       timezone: route.timezone,
       zone: zoneOfRecord(record),
       ...planFields,
@@ -58,8 +65,10 @@ export function createRideView({ config, clock }) {
       canceledAt: canceledAt && toIso(canceledAt),
       cancelReason: record.cancelReason,
     };
-    if (record.notes === undefined) return view;
-    Object.assign(view, { notes: record.notes, changes: record.changes });
+    if (record.changes === undefined) return view;
+    Object.assign(view, ownFieldsOf(record, isLongField), {
+      changes: record.changes,
+    });
     if (route.polyline === undefined) return view;
     return Object.assign(view, {
       host: record.host ?? null,

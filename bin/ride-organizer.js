@@ -3,7 +3,8 @@
 // hold however the server is started. This folder is CommonJS because loading
 // an ES module starts the thread pool, after which its size is fixed.
 
-// Each thread keeps a routing engine for each graph, at 15 MB a thread.
+// Each thread keeps a routing engine for each graph, at 15 MB a thread. The
+// router uses two at a time, so one is always free for files and compression.
 process.env.UV_THREADPOOL_SIZE ??= "3";
 
 // On a machine with much memory, V8 lets its heap grow to four times what is

@@ -156,6 +156,10 @@ export function segmentOptionsOf(source) {
 
 export const hopOptionsOf = segmentOptionsOf;
 
+/** The kinds of road that some options keep off: those asked for, and motorways in any style but fastest. */
+export const kindsAvoidedBy = ({ style, avoid }) =>
+  style === "fastest" ? avoid : [...new Set(["motorways", ...avoid])];
+
 /** The limit that a plan breaks, as a message, or null. Its ends may be missing. */
 export function whyNotPlan({ points, avoidRoads = [] }) {
   const shaping = points.filter((point) => point?.shaping).length;

@@ -62,6 +62,7 @@ export const routeOf = (stored) => ({
   closures: [],
   fuelGaps: [],
   cues: null,
+  character: null,
   ...stored,
   legs: stored.legs.map((leg) => ({ ...leg, roads: leg.roads ?? [] })),
 });

@@ -1,9 +1,9 @@
 import { MESSAGES, segmentOptionsOf, isSamePlace, metersBetween } from "#rules";
+import createFairQueue from "../../lib/fairQueue.js";
 import HttpError from "../../utils/HttpError.js";
 import assemble from "./line/assembly.js";
 import createAvoidedRoads from "./line/avoidedRoads.js";
 import { indexOfSpot } from "./line/dearerLines.js";
-import createEngineQueue from "./engineQueue.js";
 import withoutRetracing from "./line/retracing.js";
 import createSegments from "./line/segments.js";
 import createSnapping, { isNearRegion } from "./line/snapping.js";
@@ -11,6 +11,16 @@ import withoutSpurs from "./line/spurs.js";
 
 const SHORTEST_RIDE_METERS = 50;
 const GAP_METERS = 2;
+
+// Engine calls run on libuv's pool of three threads, and can't be canceled. One
+// thread is left for files and compression.
+const ENGINE_QUEUE = {
+  atOnce: 2,
+  atOnceAlone: 2,
+  mostEach: 24,
+  crowdedAt: 64,
+  busyMessage: "The route planner is busy. Try again in a moment",
+};
 
 const noRoute = (details) =>
   new HttpError({
@@ -75,7 +85,7 @@ function passes({ segment, from, to }, road) {
  * roads, in that caller's share of the engine. It knows nothing of places or dates.
  */
 export function createRouters(region) {
-  const turnsOf = createEngineQueue();
+  const turnsOf = createFairQueue(ENGINE_QUEUE);
   const snapInTurn = createSnapping(region);
   const avoidInTurn = createAvoidedRoads(region);
   const segmentsFor = createSegments(region);

@@ -1,10 +1,16 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import createEngineQueue from "../src/modules/routing/engineQueue.js";
+import createFairQueue, { pauseFor } from "../src/lib/fairQueue.js";
 import createKeptResults from "../src/modules/routing/line/keptResults.js";
 
 /** A queue whose jobs run until the test finishes them. */
-function stagedQueue() {
-  const turnsOf = createEngineQueue();
+function stagedQueue(limits) {
+  const turnsOf = createFairQueue({
+    atOnce: 2,
+    atOnceAlone: 2,
+    mostEach: 24,
+    busyMessage: "Busy",
+    ...limits,
+  });
   const [started, running] = [[], []];
   const work = (name) => () => {
     started.push(name);
@@ -33,18 +39,57 @@ function stagedQueue() {
   };
 }
 
-test("however much one account asks for, another's work starts at once", async () => {
+test("however many requests one account makes, another's work starts at once", async () => {
   const { ask, started, settle } = stagedQueue();
-  for (let request = 0; request < 24; request++) ask("hog", 70);
+  for (let request = 0; request < 24; request++) ask("hog", 1);
   ask("rider", 1);
   await settle();
-  expect(started).toEqual(["hog", "hog", "rider"]);
+  expect(started).toEqual(["hog", "rider"]);
+});
+
+test("a lone request may use every place, and gives up the first that is free", async () => {
+  const { ask, started, finish } = stagedQueue();
+  ask("captain", 70);
+  ask("rider", 1);
+  await finish(1);
+  expect(started).toEqual(["captain", "captain", "rider"]);
+});
+
+test("guests share one turn", async () => {
+  const { ask, started, settle } = stagedQueue();
+  for (let guest = 0; guest < 10; guest++) ask(undefined, 5);
+  ask("rider", 1);
+  await settle();
+  expect(started).toEqual([undefined, "rider"]);
+});
+
+test("a job that waits too long is refused, and one that has started is not", async () => {
+  const { ask, finish, started } = stagedQueue({ atOnce: 1, waitMs: 1 });
+  const [[first], [late]] = [ask("a", 1), ask("b", 1)];
+  expect(await late).toBe(503);
+  await finish(1);
+  expect([await first, started]).toEqual(["a", ["a"]]);
+});
+
+test("a crowded queue takes one request from each account, and a full one none", async () => {
+  const { ask, finish } = stagedQueue({ crowdedAt: 2, most: 3 });
+  const jobs = ["a", "a", "a", "b", "c"].flatMap((account) => ask(account, 1));
+  await finish(3);
+  expect(await Promise.all(jobs)).toEqual(["a", "a", 503, "b", 503]);
+});
+
+test("long work stops at its next pause once the caller has hung up", async () => {
+  const control = new AbortController();
+  const pause = pauseFor(control);
+  await pause();
+  control.abort();
+  await expect(pause()).rejects.toMatchObject({ status: 499 });
 });
 
 test("busy accounts take turns", async () => {
   const { ask, started, finish } = stagedQueue();
   for (const account of ["a", "b", "c"]) ask(account, 20);
-  await finish(15);
+  await finish(16);
   const turns = ["a", "b", "c"].map(
     (account) => started.slice(3).filter((name) => name === account).length,
   );
@@ -73,7 +118,7 @@ test("only the account with too many requests is told that the planner is busy",
 });
 
 test("a failed job frees its place", async () => {
-  const inTurn = createEngineQueue()();
+  const inTurn = stagedQueue().turnsOf();
   const fail = () => {
     throw new Error("No");
   };
@@ -85,7 +130,7 @@ test("a result that another account is still waiting for is not waited for", asy
   const { ask, turnsOf, settle } = stagedQueue();
   const kept = createKeptResults(10);
   const control = new AbortController();
-  ask("hog", 2);
+  ask("hog", 1);
   const hogs = kept(
     "road",
     turnsOf({ accountId: "hog", signal: control.signal }),

@@ -15,9 +15,8 @@ import usePlan from "@/hooks/planner/usePlan";
 import useRideForm from "@/hooks/planner/useRideForm";
 import useIsWide from "@/hooks/useIsWide";
 import useRequireSignIn from "@/hooks/useRequireSignIn";
-import { previewOf, titleOf } from "@/stores/planner/draft";
-import { pauseAt, setFields } from "@/stores/planner/drafts";
-import { avoidRoadAt } from "@/stores/planner/edits";
+import { editDraft, previewOf, titleOf } from "@/stores/planner/drafts";
+import { avoidRoadAt, pauseAt } from "@/stores/planner/edits";
 import { retryRoute } from "@/stores/planner/routing";
 import { useRegionStore } from "@/stores/region";
 
@@ -102,17 +101,17 @@ export default function PlanDetailsScreen({ navigation }) {
           error={errors.title}
           selectTextOnFocus={draft.title === null}
           enterKeyHint="done"
-          onChangeText={(title) => setFields({ title })}
+          onChangeText={(title) => editDraft({ title })}
         />
         <KickoffField
           value={draft.kickoffLocal}
           ride={ride}
           error={errors.kickoff}
-          onChange={(kickoffLocal) => setFields({ kickoffLocal })}
+          onChange={(kickoffLocal) => editDraft({ kickoffLocal })}
         />
         <MeetField
           ride={ride}
-          onChange={(meetMinutes) => setFields({ meetMinutes })}
+          onChange={(meetMinutes) => editDraft({ meetMinutes })}
         />
         <RouteWarnings ride={ride} onAvoid={avoidRoadAt} />
         {error && (
@@ -130,7 +129,7 @@ export default function PlanDetailsScreen({ navigation }) {
           placeholder="Pace, what to bring, where to park"
           hint="Anyone who opens the ride can read them."
           error={errors.notes}
-          onChangeText={(notes) => setFields({ notes })}
+          onChangeText={(notes) => editDraft({ notes })}
         />
       </Card>
       {isEdit && (
@@ -141,13 +140,13 @@ export default function PlanDetailsScreen({ navigation }) {
             placeholder="Frost is forecast, so we leave later"
             hint="Those going are told of a new time, start, route or notes. This goes with it, and shows on the link."
             error={errors.message}
-            onChangeText={(message) => setFields({ message })}
+            onChangeText={(message) => editDraft({ message })}
           />
         </Card>
       )}
       <AudienceField
         value={draft.audience}
-        onChange={(audience) => setFields({ audience })}
+        onChange={(audience) => editDraft({ audience })}
       />
       <DayPlan
         ride={ride}

@@ -2,17 +2,17 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import RouteCanvas from "@/components/map/RouteCanvas";
-import FromToBox from "@/components/planner/FromToBox";
+import FromToBox from "@/components/planner/search/FromToBox";
 import MapButtons, {
   MAP_BUTTONS_HEIGHT,
-} from "@/components/planner/MapButtons";
-import MapOverlay from "@/components/planner/MapOverlay";
-import PlanOutline from "@/components/planner/PlanOutline";
-import PlanSummary from "@/components/planner/PlanSummary";
-import RouteTrouble from "@/components/planner/RouteTrouble";
-import SidePanel from "@/components/planner/SidePanel";
-import SpotPanel from "@/components/planner/SpotPanel";
-import ToolPanel from "@/components/planner/ToolPanel";
+} from "@/components/planner/frame/MapButtons";
+import MapOverlay from "@/components/planner/frame/MapOverlay";
+import PlanOutline from "@/components/planner/frame/PlanOutline";
+import PlanSummary from "@/components/planner/summary/PlanSummary";
+import RouteTrouble from "@/components/planner/summary/RouteTrouble";
+import SidePanel from "@/components/planner/frame/SidePanel";
+import SpotPanel from "@/components/planner/frame/SpotPanel";
+import ToolPanel from "@/components/planner/frame/ToolPanel";
 import Frame from "@/components/shared/Frame";
 import Loading from "@/components/shared/Loading";
 import TapShield from "@/components/shared/TapShield";

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import RouteCanvas from "@/components/map/RouteCanvas";
-import PauseRow from "@/components/planner/PauseRow";
+import PauseRow from "@/components/planner/stops/PauseRow";
 import RouteFigures from "@/components/ride/RouteFigures";
 import Timetable from "@/components/ride/Timetable";
 import Card from "@/components/shared/Card";

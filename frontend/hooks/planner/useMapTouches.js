@@ -1,5 +1,5 @@
 import { PURPOSE_OF_KIND } from "#rules";
-import { editPoints } from "@/stores/planner/drafts";
+import {} from "@/stores/planner/drafts";
 import { changePoints } from "@/stores/planner/edits";
 import { addShapingPoint, movePoint } from "@/stores/planner/points";
 import { HANDLE_INDEX } from "./useMapView";
@@ -20,7 +20,7 @@ export default function useMapTouches(editor, actions) {
   const { points, road } = plan;
   const isChoosing = tool?.name === "loops" || tool?.name === "leg";
 
-  const shape = (from, to) => editPoints(addShapingPoint, from, road, to);
+  const shape = (from, to) => changePoints(addShapingPoint, from, road, to);
 
   // A stray tap must not close a list of choices. Loops that wait for their start take it.
   function handlePress(position, { place, isMouse }) {

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { PALETTE, boundsOf, decodePolyline, formatDuration } from "#rules";
 import { placeIconOf } from "@/components/planner/placeIcons";
 import { cautionsOf } from "@/components/planner/routeWords";
-import { extraTimeText } from "@/components/planner/wayWords";
+import { extraTimeText } from "@/components/planner/roads/wayWords";
 import { drawingOfPlan } from "@/stores/planner/planView";
 
 /** The marker of a tap on the line, which becomes a shaping point once it is dragged. */

@@ -1,8 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import useRequireSignIn from "@/hooks/useRequireSignIn";
-import { openEdit, openFresh, restoreDrafts } from "@/stores/planner/drafts";
+import {
+  noteSitting,
+  openEdit,
+  openFresh,
+  restoreDrafts,
+} from "@/stores/planner/drafts";
 import { openRepeat } from "@/stores/planner/savedRoutes";
-import { noteSitting } from "@/stores/planner/unansweredPost";
 import { showFailure, showToast } from "@/stores/toast";
 
 function resumeEdit(ride) {

@@ -3,21 +3,20 @@ import { LIMITS, MESSAGES, isInBounds } from "#rules";
 import useRequireSignIn from "@/hooks/useRequireSignIn";
 import { confirm } from "@/platform/confirm";
 import { currentPosition } from "@/platform/location";
-import { isBlank, redo, undo } from "@/stores/planner/draft";
 import {
-  editPlan,
-  editPoints,
-  pauseAt,
-  renameAt,
+  editDraft,
+  isBlank,
+  redo,
   startOver,
-  updateDraft,
+  undo,
 } from "@/stores/planner/drafts";
 import {
   avoidRoadAt,
-  changePlan,
   changePoints,
+  pauseAt,
   putPlace,
   removeById,
+  renameAt,
   restoreNameAt,
   takeLoop,
   takeWay,
@@ -50,6 +49,8 @@ const DISCARD = {
   message: "The ride stays as it was posted.",
   confirmLabel: "Discard",
 };
+
+const setPlan = (plan) => editDraft({ plan });
 
 const when = (isPossible, action) => (isPossible ? action : undefined);
 
@@ -113,27 +114,27 @@ export default function usePlanActions(editor) {
 
   return {
     shifts,
-    undo: when(draft.past.length > 0, () => updateDraft(undo)),
-    redo: when(draft.future.length > 0, () => updateDraft(redo)),
-    reverse: when(rows.length > 0, () => editPoints(reverse)),
+    undo: when(draft.past.length > 0, () => editDraft(undo)),
+    redo: when(draft.future.length > 0, () => editDraft(redo)),
+    reverse: when(rows.length > 0, () => changePoints(reverse)),
     backToStart: when(points[0] && !plan.isLoop, editor.makeLoop),
     discard: when(!isBlank(draft), discard),
     remove: guard(removeById),
     removeSelected: when(tool?.marker, () => removeById(tool.id)),
     reorder: guard((from, to) => changePoints(reorderPlaces, from, to)),
-    toggleShaping: guard((index) => editPoints(toggleShaping, index)),
+    toggleShaping: guard((index) => changePoints(toggleShaping, index)),
     addPlace: (place) => putPlace(addStop, place, road),
     fill: guard(editor.fill),
     rename: renameAt,
     restoreName: restoreNameAt,
     setPause: pauseAt,
-    setPurpose: (index, purpose) => editPoints(setPurpose, index, purpose),
-    setOptions: (changes) => editPlan(changes),
-    setStyle: (style) => changePlan(withOneStyle, style),
-    setLegStyle: (leg, style) => changePlan(withLegStyle, leg, style),
-    unshapeLeg: guard((leg) => editPoints(unshapeLeg, leg)),
+    setPurpose: (index, purpose) => changePoints(setPurpose, index, purpose),
+    setOptions: setPlan,
+    setStyle: (style) => setPlan(withOneStyle(draft.plan, style)),
+    setLegStyle: (leg, style) => setPlan(withLegStyle(draft.plan, leg, style)),
+    unshapeLeg: guard((leg) => setPlan({ points: unshapeLeg(points, leg) })),
     avoidRoad: guard(avoidRoad),
-    allowRoad: guard((index) => changePlan(withoutAvoidedRoad, index)),
+    allowRoad: guard((index) => setPlan(withoutAvoidedRoad(draft.plan, index))),
     takeLoop,
     takeWay: (way) => takeWay(way, tool.leg),
     open,

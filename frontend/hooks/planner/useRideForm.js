@@ -2,8 +2,12 @@ import { useEffect, useState } from "react";
 import { MESSAGES } from "#rules";
 import useNow from "@/hooks/useNow";
 import { useNetworkStore } from "@/stores/network";
-import { comingSundayMorning, errorsOf } from "@/stores/planner/draft";
-import { reloadEdit, setFields } from "@/stores/planner/drafts";
+import {
+  comingSundayMorning,
+  editDraft,
+  errorsOf,
+  reloadEdit,
+} from "@/stores/planner/drafts";
 import { saveDraft } from "@/stores/planner/posting";
 
 /**
@@ -19,7 +23,7 @@ export default function useRideForm({ draft, route, isReady }, onSaved) {
   const zone = isReady && draft.kickoffLocal === null ? route.zone : null;
   useEffect(() => {
     if (zone)
-      setFields({ kickoffLocal: comingSundayMorning(zone, Date.now()) });
+      editDraft({ kickoffLocal: comingSundayMorning(zone, Date.now()) });
   }, [zone]);
 
   async function save() {

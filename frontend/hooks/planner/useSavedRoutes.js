@@ -1,7 +1,11 @@
 import { useEffect, useState } from "react";
 import { confirm } from "@/platform/confirm";
-import { editablePlanOf } from "@/stores/planner/draftContent";
-import { editPlan, selectDraft, useDraftStore } from "@/stores/planner/drafts";
+import {
+  editDraft,
+  editablePlanOf,
+  selectDraft,
+  useDraftStore,
+} from "@/stores/planner/drafts";
 import { hasEnds } from "@/stores/planner/points";
 import {
   copyRoute,
@@ -52,7 +56,7 @@ export default function useSavedRoutes({ onOpened }) {
 
   async function open(route) {
     // A posted ride keeps its day and its riders, and takes only the roads.
-    if (draft.original) editPlan(editablePlanOf(route.plan));
+    if (draft.original) editDraft({ plan: editablePlanOf(route.plan) });
     else if (draft.savedRoute?.id !== route.id || !isSaved(draft)) {
       await openSavedRoute(route);
     }

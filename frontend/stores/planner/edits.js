@@ -1,7 +1,7 @@
 import { linePlanOf } from "#rules";
 import { fetchRoute, fetchWaysideStop } from "@/api/routes";
 import { showToast } from "@/stores/toast";
-import { currentDraft, editPlan, editPoints } from "./drafts";
+import { currentDraft, editDraft } from "./drafts";
 import {
   withAvoidedRoad,
   withPoints,
@@ -13,7 +13,9 @@ import {
   backToStart,
   pointsFrom,
   removePoint,
+  renamePoint,
   restoreName,
+  setPause,
   shapingOf,
 } from "./points";
 import { editAndRefine } from "./routing";
@@ -22,17 +24,13 @@ import { editAndRefine } from "./routing";
 
 const currentPlan = () => currentDraft().plan;
 
-/** Applies one of the edits in planChanges.js, with its other arguments. */
-export const changePlan = (change, ...details) =>
-  editPlan(change(currentPlan(), ...details));
-
 /** Applies one of the edits in points/, and says when that costs a leg its shaping. */
 export function changePoints(edit, ...details) {
   const plan = currentPlan();
   const points = edit(plan.points, ...details);
   const ids = new Set(points.map((point) => point?.id));
   const losesShaping = shapingOf(plan.points).some(({ id }) => !ids.has(id));
-  if (editPlan(withPoints(plan, points)) && losesShaping) {
+  if (editDraft({ plan: withPoints(plan, points) }) && losesShaping) {
     showToast({ text: "The legs that changed lost their shaping points" });
   }
 }
@@ -42,15 +40,23 @@ export function removeById(id) {
   const { points } = currentPlan();
   const index = points.findIndex((point) => point?.id === id);
   if (index < 0) return;
-  (points[index].shaping ? editPoints : changePoints)(removePoint, index);
+  if (points[index].shaping) {
+    editDraft({ plan: { points: removePoint(points, index) } });
+  } else changePoints(removePoint, index);
 }
 
-/** Undoes a renaming within its own step of the history. `before` is the point as it was. */
-export const restoreNameAt = (index, before) =>
-  editPlan(
-    { points: restoreName(currentPlan().points, index, before) },
-    `name ${before.id}`,
+const editInRun = (edit, name) => (index, value) => {
+  const { points } = currentPlan();
+  editDraft(
+    { plan: { points: edit(points, index, value) } },
+    { run: `${name} ${points[index].id}` },
   );
+};
+
+/** Each letter typed or step tapped is saved, and one undo takes back them all. */
+export const renameAt = editInRun(renamePoint, "name");
+export const restoreNameAt = editInRun(restoreName, "name");
+export const pauseAt = editInRun(setPause, "pause");
 
 /**
  * Puts a place in the plan by an `edit` such as `addStop`. For a stop beside the
@@ -76,7 +82,7 @@ export function putPlace(edit, place, road) {
 export function avoidRoadAt(spot) {
   const changes = withAvoidedRoad(currentPlan(), spot);
   if (shapingOf(currentPlan().points).length === 0) {
-    editPlan(changes);
+    editDraft({ plan: changes });
     return;
   }
   editAndRefine(changes, async (signal) => {
@@ -87,18 +93,26 @@ export function avoidRoadAt(spot) {
 
 /** Replaces the points with those of a pasted directions link. */
 export const takePoints = (points) =>
-  editPlan({
-    noRetrace: false,
-    ...withPoints({ points: NO_POINTS }, pointsFrom(points)),
-    title: undefined,
+  editDraft({
+    plan: {
+      noRetrace: false,
+      ...withPoints({ points: NO_POINTS }, pointsFrom(points)),
+      title: undefined,
+    },
   });
 
 /** Takes a suggested loop. Trying several in a row undoes as one. */
 export function takeLoop({ plan }) {
   const points = backToStart([currentPlan().points[0], null]);
-  editPlan({ ...withServedPlan({ points }, plan), title: undefined }, "loop");
+  editDraft(
+    { plan: { ...withServedPlan({ points }, plan), title: undefined } },
+    { run: "loop" },
+  );
 }
 
 /** Takes another way for a leg, in the same manner. */
 export const takeWay = ({ plan }, leg) =>
-  editPlan(withServedPlan(currentPlan(), plan), `way ${leg}`);
+  editDraft(
+    { plan: withServedPlan(currentPlan(), plan) },
+    { run: `way ${leg}` },
+  );

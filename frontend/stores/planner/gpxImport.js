@@ -1,7 +1,6 @@
 import { LIMITS, MESSAGES, clipText } from "#rules";
 import { postGpx } from "@/api/routes";
-import { editablePlanOf, withPlan } from "./draft";
-import { currentDraft, updateDraft } from "./drafts";
+import { currentDraft, editDraft, editablePlanOf } from "./drafts";
 
 export const FILE_UNREADABLE = "Couldn't open that file";
 
@@ -12,13 +11,15 @@ export const FILE_UNREADABLE = "Couldn't open that file";
  */
 export async function importGpx(file, signal, day) {
   if (file.size > LIMITS.gpxBytes) throw new Error(MESSAGES.gpxTooLarge);
-  const { requestId } = currentDraft();
+  const { id } = currentDraft();
   const bytes = await file.arrayBuffer().catch(() => {
     throw new Error(FILE_UNREADABLE);
   });
   const { points, style, title, ...report } = await postGpx(bytes, day, signal);
-  const plan = editablePlanOf({ points, style });
-  if (title) plan.title = clipText(title, LIMITS.title.max);
-  updateDraft((draft) => withPlan(draft, plan, "import"), requestId);
+  const plan = {
+    ...editablePlanOf({ points, style }),
+    title: title ? clipText(title, LIMITS.title.max) : undefined,
+  };
+  editDraft({ plan }, { id, run: "import" });
   return report;
 }

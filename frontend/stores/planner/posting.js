@@ -1,16 +1,22 @@
 import { isUpcoming, lineKeyOf, planOfRide } from "#rules";
 import { loadRide, saveRide } from "@/stores/rides";
-import { rideBodyOf, sendableKeysOf } from "./draft";
-import { contentOfRide, isSameContent, keysOf, rebased } from "./draftContent";
-import { closeDraft, currentDraft, updateDraft } from "./draftStore";
-import { currentRouting } from "./routing";
 import {
   asAnotherRide,
+  closeDraft,
+  contentOfRide,
+  currentDraft,
+  editDraft,
   isAsSent,
+  isSameContent,
   isSameSitting,
+  keysOf,
   noteSitting,
+  rebased,
+  rideBodyOf,
   sayPosted,
-} from "./unansweredPost";
+  sendableKeysOf,
+} from "./drafts";
+import { currentRouting } from "./routing";
 
 const UNANSWERED_KEPT = 5;
 
@@ -18,8 +24,7 @@ const wasRefused = ({ status }) => status >= 400 && status < 500;
 
 /** Sends a draft, which remembers what it sent until it knows the outcome. */
 async function send(draft, route, ride = draft.original) {
-  const remember = (unanswered) =>
-    updateDraft((kept) => ({ ...kept, unanswered }), draft.requestId);
+  const remember = (unanswered) => editDraft({ unanswered }, { id: draft.id });
   remember(
     [...draft.unanswered, sendableKeysOf(draft)].slice(-UNANSWERED_KEPT),
   );
@@ -67,7 +72,7 @@ async function saveEdit(draft, route) {
     const carried = rebased(draft, await loadRide({ id: draft.original.id }));
     if (carried.elsewhere.length > 0) throw error;
     const { original, message } = carried.draft;
-    updateDraft((d) => ({ ...d, original, message }), draft.requestId);
+    editDraft({ original, message }, { id: draft.id });
     return { draft, ride: await send(carried.draft, route) };
   }
 }

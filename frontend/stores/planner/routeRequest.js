@@ -1,5 +1,5 @@
 import { linePlanOf, planOf, toIso } from "#rules";
-import { kickoffOf } from "./draft";
+import { kickoffOf } from "./drafts";
 import { hasEnds, lacksLoopStop } from "./points";
 
 /** A plan with all that decides when the group is where. `kickoff` is in epoch milliseconds. */
@@ -22,11 +22,11 @@ export function datedPlanOf(plan, kickoff) {
  * a `zone` is known, so that the warnings include closures on that date.
  */
 export function requestOf(draft, zone) {
-  const { plan, requestId } = draft;
+  const { plan, id } = draft;
   if (!hasEnds(plan.points) || lacksLoopStop(plan.points)) return null;
   const line = linePlanOf(plan);
   const kickoff = zone && kickoffOf(draft, zone);
   const body = kickoff ? datedPlanOf(plan, kickoff) : line;
-  const keyOf = (value) => JSON.stringify([requestId, value]);
+  const keyOf = (value) => JSON.stringify([id, value]);
   return { body, key: keyOf(body), lineKey: keyOf(line) };
 }

@@ -3,14 +3,14 @@ import { lineKeyOf } from "#rules";
 import { randomId } from "@/platform/ids";
 import { useNetworkStore } from "@/stores/network";
 import { currentRider, useSessionStore } from "@/stores/session";
-import { currentDraft, editPlan, useDraftStore } from "./drafts";
+import { currentDraft, editDraft, useDraftStore } from "./drafts";
 import { findRoute } from "./findRoute";
 import { giveName, lookUpNames } from "./pinNames";
 import { lacksLoopStop } from "./points";
 import { requestOf } from "./routeRequest";
 
 /**
- * What came back: the last `answer` (`{requestId, key, lineKey, route}`) and
+ * What came back: the last `answer` (`{draftId, key, lineKey, route}`) and
  * the last `failure` (`{key, error}`), each keyed to the request it is for.
  */
 export const useRouteStore = create(() => ({ answer: null, failure: null }));
@@ -24,7 +24,7 @@ const { getState, setState } = useRouteStore;
  * waiting for its date's closures, or have failed to get them (`error`).
  */
 export function routingOf(draft, { answer, failure }, isSignedIn) {
-  const route = answer?.requestId === draft.requestId ? answer.route : null;
+  const route = answer?.draftId === draft.id ? answer.route : null;
   const request = requestOf(draft, route?.zone);
   if (!request) {
     const status = lacksLoopStop(draft.plan.points)
@@ -55,7 +55,7 @@ export function editAndRefine(changes, refine) {
   const run = randomId();
   const { plan } = currentDraft();
   unrefined = { lineKey: lineKeyOf({ ...plan, ...changes }), run, refine };
-  if (!editPlan(changes, run)) unrefined = null;
+  if (!editDraft({ plan: changes }, { run })) unrefined = null;
 }
 
 async function refineEdit(signal) {
@@ -64,10 +64,11 @@ async function refineEdit(signal) {
     // After a refusal the edit stands as it is, and the route says what is wrong.
     const isRefusal = error.status <= 422;
     if (!isRefusal) throw error;
+    return {};
   });
   if (signal.aborted) return;
   unrefined = null;
-  editPlan(changes, run);
+  editDraft({ plan: changes }, { run });
 }
 
 async function routeFor(draft, body, signal) {
@@ -77,23 +78,23 @@ async function routeFor(draft, body, signal) {
 
 async function ask({ body, key, lineKey }) {
   const draft = currentDraft();
-  const { requestId } = draft;
+  const draftId = draft.id;
   const mine = { key, control: new AbortController() };
   pending = mine;
   const outcome = await routeFor(draft, body, mine.control.signal).then(
-    (route) => ({ answer: { requestId, key, lineKey, route }, failure: null }),
+    (route) => ({ answer: { draftId, key, lineKey, route }, failure: null }),
     (error) => ({ failure: { key, error } }),
   );
   if (pending !== mine) return;
-  if (outcome.answer) nameFrom(outcome.answer.route, requestId);
+  if (outcome.answer) nameFrom(outcome.answer.route, draftId);
   pending = null;
   setState(outcome);
   syncRoute();
 }
 
 /** The server names what has no name, so a ready plan never lacks one. */
-function nameFrom({ points }, requestId) {
-  for (const point of points) if (!point.shaping) giveName(point, requestId);
+function nameFrom({ points }, draftId) {
+  for (const point of points) if (!point.shaping) giveName(point, draftId);
 }
 
 /** Asks for whatever the open draft lacks, and drops a request it has outgrown. */

@@ -5,14 +5,18 @@ import { randomId } from "@/platform/ids";
 import { shareGpx } from "@/platform/share";
 import { useSessionStore } from "@/stores/session";
 import { showToast } from "@/stores/toast";
-import { draftToRepeat, emptyDraft, isUntouched, titleOf } from "./draft";
-import { editablePlanOf, planKeyOf } from "./draftContent";
 import {
   currentDraft,
+  draftToRepeat,
+  editDraft,
+  editablePlanOf,
+  emptyDraft,
+  isUntouched,
   keepDrafts,
-  updateDraft,
+  planKeyOf,
+  titleOf,
   useDraftStore,
-} from "./draftStore";
+} from "./drafts";
 import { hasEnds } from "./points";
 
 /** The rider's saved routes, the latest first, or null until they are loaded. */
@@ -74,8 +78,8 @@ export const suggestedNameOf = (draft) =>
     ? withSuffix(draft.savedRoute.name, " (changed)")
     : clipText(titleOf(draft).trim(), LIMITS.routeName.max) || "Unnamed route";
 
-const link = (route, { requestId }) =>
-  updateDraft((draft) => ({ ...draft, savedRoute: linkTo(route) }), requestId);
+const link = (route, { id }) =>
+  editDraft({ savedRoute: linkTo(route) }, { id });
 
 /** Saves the open draft's plan under a new name. */
 export async function saveAsNew(name) {
@@ -101,9 +105,9 @@ export async function saveChanges() {
 /** Changes what each draft that came from a saved route knows of it. */
 function relink(id, change) {
   const { fresh, edits } = useDraftStore.getState();
-  for (const { savedRoute, requestId } of [fresh, ...Object.values(edits)]) {
-    if (savedRoute?.id !== id) continue;
-    updateDraft((d) => ({ ...d, savedRoute: change(savedRoute) }), requestId);
+  for (const draft of [fresh, ...Object.values(edits)]) {
+    if (draft.savedRoute?.id !== id) continue;
+    editDraft({ savedRoute: change(draft.savedRoute) }, { id: draft.id });
   }
 }
 
@@ -158,12 +162,12 @@ async function replaceFresh(makeNext) {
 }
 
 export const openRepeat = (ride) =>
-  replaceFresh(() => draftToRepeat(ride, randomId(), Date.now()));
+  replaceFresh(() => draftToRepeat(ride, Date.now()));
 
 /** Starts a new ride from a saved route. */
 export const openSavedRoute = (route) =>
   replaceFresh(() => ({
-    ...emptyDraft(randomId()),
+    ...emptyDraft(),
     ...takeSetAside(route.id),
     plan: {
       ...editablePlanOf(route.plan),

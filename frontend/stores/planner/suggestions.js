@@ -1,5 +1,5 @@
 import { FIELDS, check } from "#rules";
-import { comingSundayMorning, kickoffOf } from "./draft";
+import { comingSundayMorning, kickoffOf } from "./drafts";
 import { commonStyleOf } from "./planChanges";
 import { datedPlanOf } from "./routeRequest";
 

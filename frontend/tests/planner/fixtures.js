@@ -36,4 +36,5 @@ export const RIDE = {
   avoid: ["ferries"],
   avoidRoads: [{ lat: 54.2, lng: -4.5 }],
   noRetrace: true,
+  pace: "steady",
 };

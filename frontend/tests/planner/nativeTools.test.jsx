@@ -6,12 +6,7 @@ import PlanRouteScreen from "@/app/PlanRouteScreen";
 import RouteCanvas from "@/components/map/RouteCanvas";
 import useIsWide from "@/hooks/useIsWide";
 import { pickGpxFile } from "@/platform/gpxPicker";
-import {
-  currentDraft,
-  editPlan,
-  forgetDrafts,
-  setFields,
-} from "@/stores/planner/drafts";
+import { currentDraft, editDraft, forgetDrafts } from "@/stores/planner/drafts";
 import { legStylesOf, pointsFrom } from "@/stores/planner/points";
 import { DOUGLAS, LAXEY, PEEL, RAMSEY, SULBY } from "./fixtures";
 import {
@@ -53,7 +48,7 @@ async function showRouted(fields) {
 
 test("a loop is suggested for the draft's date, taken in one tap, and offers its café", async () => {
   forgetDrafts();
-  setFields({ kickoffLocal: "2027-03-28T09:00" });
+  editDraft({ kickoffLocal: "2027-03-28T09:00" });
   show(PlanRouteScreen);
   press("Suggest a loop");
   see("Where does the loop start?");
@@ -217,7 +212,7 @@ test("the legs add up to the figures as shown, and name their roads", async () =
 
 test("places along the way show when the group arrives, and which are shut then", async () => {
   await showRouted();
-  setFields({ kickoffLocal: "2027-03-21T10:00" });
+  editDraft({ kickoffLocal: "2027-03-21T10:00" });
   press("Fuel, café");
   const { body } = await answer("POST /route/places", [
     {
@@ -309,7 +304,7 @@ test("an import says no more than is true of its file", async () => {
 
 test("a tablet has the stops, legs and options in sight, and a callout for a tapped spot", async () => {
   useIsWide.mockReturnValue(true);
-  editPlan({ points: pointsFrom([DOUGLAS, RAMSEY]) });
+  editDraft({ plan: { points: pointsFrom([DOUGLAS, RAMSEY]) } });
   await showRouted();
   expect(screen.getByLabelText("Leg to Ramsey")).toBeTruthy();
   expect(screen.getByRole("radio", { name: "Fastest" })).toBeChecked();

@@ -5,7 +5,7 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { editPlan, forgetDrafts } from "@/stores/planner/drafts";
+import { editDraft, forgetDrafts } from "@/stores/planner/drafts";
 import { pointsFrom } from "@/stores/planner/points";
 import { useSessionStore } from "@/stores/session";
 import { DOUGLAS, PEEL, RAMSEY } from "./fixtures";
@@ -20,7 +20,7 @@ export const setUpScreens = () =>
     answered = new Set();
     forgetDrafts();
     useSessionStore.setState({ token: "t", user: { displayName: "Rider A" } });
-    editPlan({ points: pointsFrom([DOUGLAS, PEEL, RAMSEY]) });
+    editDraft({ plan: { points: pointsFrom([DOUGLAS, PEEL, RAMSEY]) } });
   });
 
 export const show = (Screen) => render(<Screen navigation={{}} />);

@@ -1,22 +1,20 @@
 import { LIMITS, MESSAGES, encodePolyline, pointBetween } from "#rules";
 import { useNetworkStore } from "@/stores/network";
-import { titleOf, undo } from "@/stores/planner/draft";
 import {
   currentDraft,
-  editPlan,
-  editPoints,
+  editDraft,
   forgetDrafts,
   openEdit,
-  pauseAt,
-  renameAt,
-  setFields,
-  updateDraft,
+  titleOf,
+  undo,
 } from "@/stores/planner/drafts";
 import {
   avoidRoadAt,
   changePoints,
+  pauseAt,
   putPlace,
   removeById,
+  renameAt,
   takeLoop,
   takePoints,
 } from "@/stores/planner/edits";
@@ -48,7 +46,7 @@ const signIn = () =>
     token: "token",
     user: { id: "rider-a", displayName: "Rider A" },
   });
-const plan = (...places) => editPlan({ points: pointsFrom(places) });
+const plan = (...places) => editDraft({ plan: { points: pointsFrom(places) } });
 const names = () => currentDraft().plan.points.map((point) => point?.name);
 const lastCall = async (name) => (await callsTo(name)).at(-1);
 const answerRoute = async (fields) =>
@@ -73,7 +71,7 @@ describe("the route", () => {
     const first = currentRouting().route;
     expect(currentRouting().status).toBe("ready");
 
-    editPoints(addStop, PEEL);
+    changePoints(addStop, PEEL);
     expect(currentRouting()).toMatchObject({ status: "loading", route: first });
     await answerRoute();
     expect(currentRouting().route.points).toHaveLength(3);
@@ -115,7 +113,7 @@ describe("the route", () => {
   test("names the point that can't be reached, until it is undone", async () => {
     plan(DOUGLAS, RAMSEY);
     await answerRoute();
-    editPoints(addStop, { name: "Irish Sea", lat: 54.2, lng: -4 });
+    changePoints(addStop, { name: "Irish Sea", lat: 54.2, lng: -4 });
     const call = await lastCall(ROUTE);
     await call.refuse(422, {
       message: MESSAGES.noRoute,
@@ -128,7 +126,7 @@ describe("the route", () => {
       reason: "No road within 1 km",
     });
 
-    updateDraft(undo);
+    editDraft(undo);
     expect(currentRouting().status).toBe("ready");
     expect(await callsTo(ROUTE)).toHaveLength(2);
   });
@@ -136,8 +134,8 @@ describe("the route", () => {
   test("is asked for again when Undo brings back a plan that had failed", async () => {
     plan(DOUGLAS, RAMSEY);
     await (await lastCall(ROUTE)).timeOut();
-    editPoints(addStop, PEEL);
-    updateDraft(undo);
+    changePoints(addStop, PEEL);
+    editDraft(undo);
     expect(currentRouting()).toMatchObject({ status: "loading", error: null });
   });
 
@@ -155,7 +153,7 @@ describe("the route", () => {
   test("is checked for closures whenever the kickoff or a pause moves", async () => {
     plan(DOUGLAS, PEEL, RAMSEY);
     await answerRoute();
-    setFields({ kickoffLocal: "2027-03-28T09:00" });
+    editDraft({ kickoffLocal: "2027-03-28T09:00" });
     expect(currentRouting().status).toBe("ready");
     expect((await lastCall(ROUTE)).body.kickoffAt).toBe(
       "2027-03-28T08:00:00.000Z",
@@ -206,7 +204,7 @@ describe("an edit of step 1", () => {
     plan(DOUGLAS, PEEL);
     changePoints(backToStart);
     expect(currentDraft().plan.noRetrace).toBe(true);
-    editPlan({ noRetrace: false });
+    editDraft({ plan: { noRetrace: false } });
     putPlace(addStop, RAMSEY);
     expect(currentDraft().plan.noRetrace).toBe(false);
     takePoints([PEEL, LAXEY, PEEL]);
@@ -225,7 +223,7 @@ describe("an edit of step 1", () => {
       style: "twisty",
       points: [DOUGLAS, shapingAt(LAXEY), DOUGLAS],
     });
-    updateDraft(undo);
+    editDraft(undo);
     expect(names()).toEqual(["Douglas", "Ramsey"]);
   });
 
@@ -242,7 +240,7 @@ describe("an edit of step 1", () => {
       points: [{}, elsewhere, {}],
       avoidRoads: [{}],
     });
-    updateDraft(undo);
+    editDraft(undo);
     expect(currentDraft().plan).toBe(before);
   });
 
@@ -274,7 +272,7 @@ describe("an edit of step 1", () => {
         ...fuel,
         pauseMinutes: 15,
       });
-      updateDraft(undo);
+      editDraft(undo);
       expect(names()).toEqual(["Douglas", "Ramsey"]);
     });
 
@@ -294,7 +292,7 @@ describe("an edit of step 1", () => {
 
     test("is not brought back by a reply that comes after Undo", async () => {
       const call = await lastCall(STOP);
-      updateDraft(undo);
+      editDraft(undo);
       await holdLine(call);
       expect(names()).toEqual(["Douglas", "Ramsey"]);
     });
@@ -305,8 +303,8 @@ describe("a dropped pin", () => {
   const REVERSE = "GET /geocode/reverse";
 
   test("takes the name of where it is now, not where it was", async () => {
-    editPoints(dropPin, positionOf(PEEL));
-    editPoints(movePoint, 0, LAXEY);
+    changePoints(dropPin, positionOf(PEEL));
+    changePoints(movePoint, 0, LAXEY);
     const [atPeel, atLaxey] = await callsTo(REVERSE);
     await atLaxey.answer(LAXEY);
     await atPeel.answer(PEEL);
@@ -322,7 +320,7 @@ describe("a dropped pin", () => {
 
   test("is refused as a ninth stop, with the reason", () => {
     plan(DOUGLAS, ...Array(LIMITS.stops).fill(PEEL), RAMSEY);
-    editPoints(dropPin, LAXEY);
+    changePoints(dropPin, LAXEY);
     expect(names()).not.toContain("Laxey");
     expect(useToastStore.getState().toasts.at(-1).text).toBe(
       MESSAGES.tooManyStops,
@@ -343,7 +341,7 @@ describe("an edit", () => {
       status: "ready",
       route: { polyline: "saved" },
     });
-    editPoints(addStop, LAXEY);
+    changePoints(addStop, LAXEY);
     await noRoute();
     expect(currentRouting().status).toBe("failed");
   });
@@ -372,7 +370,7 @@ describe("a GPX import", () => {
       plan: { style: "twisty", points: [PEEL, RAMSEY] },
     });
     expect(titleOf(currentDraft())).toBe("Coast road");
-    updateDraft(undo);
+    editDraft(undo);
     expect(titleOf(currentDraft())).toBe("Douglas to Laxey");
   });
 

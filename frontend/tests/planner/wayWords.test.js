@@ -1,4 +1,4 @@
-import { wayText } from "@/components/planner/wayWords";
+import { wayText } from "@/components/planner/roads/wayWords";
 
 const way = (km, minutes, bendShare, by) => ({
   leg: { distanceMeters: km * 1000, durationSeconds: minutes * 60, bendShare },

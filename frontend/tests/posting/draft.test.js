@@ -22,7 +22,7 @@ import {
   undo,
   withPinName,
   withPlan,
-} from "@/stores/planner/draft";
+} from "@/stores/planner/drafts";
 import { drawingOfPlan } from "@/stores/planner/planView";
 import { pointsFrom } from "@/stores/planner/points";
 import { DOUGLAS, PEEL, RAMSEY, RIDE, SEEDED, ZONE } from "../planner/fixtures";
@@ -39,10 +39,7 @@ describe("undo and redo", () => {
   test("walk back and forth through every plan", () => {
     const property = fc.property(fc.nat(20), fc.nat(25), (edits, undos) => {
       const plans = Array.from({ length: edits }, (_, n) => planNumber(n));
-      const last = plans.reduce(
-        (d, plan) => withPlan(d, plan),
-        emptyDraft("r"),
-      );
+      const last = plans.reduce((d, plan) => withPlan(d, plan), emptyDraft());
       const undone = repeat(undos, undo, last);
       expect(undone.plan).toEqual(plans[edits - 1 - undos] ?? EMPTY_PLAN);
       expect(repeat(undos, redo, undone)).toEqual(last);
@@ -51,7 +48,7 @@ describe("undo and redo", () => {
   });
 
   test("skip an edit that changes nothing, and take a run back in one step", () => {
-    const first = withPlan(emptyDraft("r"), planNumber(0));
+    const first = withPlan(emptyDraft(), planNumber(0));
     expect(withPlan(first, planNumber(0))).toBe(first);
     const typed = [1, 2, 3].reduce(
       (draft, n) => withPlan(draft, planNumber(n), "name 2"),
@@ -61,7 +58,7 @@ describe("undo and redo", () => {
   });
 
   test("keep a bounded history, and drop the redo after a new edit", () => {
-    let draft = emptyDraft("r");
+    let draft = emptyDraft();
     for (let n = 0; n < 150; n++) draft = withPlan(draft, planNumber(n));
     expect(draft.past).toHaveLength(100);
     expect(withPlan(undo(draft), planNumber(-1)).future).toEqual([]);
@@ -69,7 +66,7 @@ describe("undo and redo", () => {
 
   test("bring back a pin with the name that arrived later", () => {
     const pinned = planOf(DOUGLAS, { lat: PEEL.lat, lng: PEEL.lng });
-    const movedOn = withPlan(withPlan(emptyDraft("r"), pinned), planNumber(1));
+    const movedOn = withPlan(withPlan(emptyDraft(), pinned), planNumber(1));
     expect(undo(withPinName(movedOn, PEEL)).plan.points[1].name).toBe("Peel");
   });
 });
@@ -96,7 +93,7 @@ test("a destination with no start is still drawn as B", () => {
 
 describe("riding again", () => {
   test("keeps the local time across a clock change", () => {
-    const draft = draftToRepeat(RIDE, "r", Date.parse(RIDE.kickoffAt) + DAY);
+    const draft = draftToRepeat(RIDE, Date.parse(RIDE.kickoffAt) + DAY);
     expect(draft.kickoffLocal).toBe("2027-03-28T09:00");
     expect(kickoffOf(draft, ZONE)).toBe(Date.parse("2027-03-28T08:00:00Z"));
     expect(draft.original).toBeNull();
@@ -105,7 +102,7 @@ describe("riding again", () => {
   test("finds the first such weekday that can be posted", () => {
     const property = fc.property(fc.nat(150 * 24 * 60), (minutes) => {
       const now = Date.parse(RIDE.kickoffAt) + minutes * MINUTE;
-      const draft = draftToRepeat(RIDE, "r", now);
+      const draft = draftToRepeat(RIDE, now);
       expect(draft.kickoffLocal).toMatch(/T09:00$/);
       expect(new Date(`${draft.kickoffLocal}Z`).getUTCDay()).toBe(0);
       expect(errorsOf(draft, ROUTE, now).kickoff).toBeNull();
@@ -115,7 +112,7 @@ describe("riding again", () => {
   });
 
   test("posts the same route, pauses and options as a new ride", () => {
-    const body = rideBodyOf(draftToRepeat(RIDE, "r", NOW), ROUTE);
+    const body = rideBodyOf(draftToRepeat(RIDE, NOW), ROUTE);
     const {
       id: _id,
       revision: _r,
@@ -128,7 +125,7 @@ describe("riding again", () => {
     expect(body).toEqual({
       ...same,
       kickoffLocal: "2027-03-28T09:00",
-      requestId: "r",
+      requestId: expect.any(String),
     });
     expect(check(newRideSchema, body).message).toBeNull();
   });
@@ -136,7 +133,7 @@ describe("riding again", () => {
 
 describe("step 2", () => {
   const draftAt = (kickoffLocal) => ({
-    ...withPlan(emptyDraft("r"), planOf(DOUGLAS, RAMSEY)),
+    ...withPlan(emptyDraft(), planOf(DOUGLAS, RAMSEY)),
     kickoffLocal,
   });
 
@@ -152,7 +149,7 @@ describe("step 2", () => {
   });
 
   test("checks and sends an edit's kickoff only when it moves", () => {
-    const draft = draftToEdit(RIDE, "r");
+    const draft = draftToEdit(RIDE);
     const tenBefore = Date.parse(RIDE.kickoffAt) - 10 * MINUTE;
     expect(errorsOf(draft, ROUTE, tenBefore).kickoff).toBeNull();
     expect(rideBodyOf(draft, ROUTE)).not.toHaveProperty("kickoffLocal");

@@ -1,15 +1,15 @@
 import { MESSAGES, MINUTE, rideFieldsOfPlan, toIso } from "#rules";
 import {
   currentDraft,
+  editDraft,
+  noteSitting,
   openEdit,
   openFresh,
   reloadEdit,
   restoreDrafts,
-  setFields,
 } from "@/stores/planner/drafts";
 import { saveDraft } from "@/stores/planner/posting";
 import { currentRouting } from "@/stores/planner/routing";
-import { noteSitting } from "@/stores/planner/unansweredPost";
 import { DOUGLAS, LAXEY, PEEL, RAMSEY, RIDE } from "../planner/fixtures";
 import {
   answerRoute,
@@ -43,7 +43,7 @@ describe("posting", () => {
   let requestId;
   beforeEach(async () => {
     plan(DOUGLAS, RAMSEY);
-    setFields({ kickoffLocal: "2027-03-21T09:00" });
+    editDraft({ kickoffLocal: "2027-03-21T09:00" });
     await answerRoute();
     ({ requestId } = currentDraft());
   });
@@ -96,7 +96,7 @@ describe("posting", () => {
 
   test("sends second thoughts after an unanswered try as an edit of that ride", async () => {
     await failedTry(POST);
-    setFields({ title: "Second thoughts" });
+    editDraft({ title: "Second thoughts" });
     const saved = saveDraft();
     await (await lastCall(POST)).answer(posted({ goingCount: 2 }));
     const patch = await lastCall(PATCH);
@@ -145,7 +145,7 @@ describe("posting", () => {
 
   test("one that was changed since is kept, as another ride", async () => {
     await failedTry(POST);
-    setFields({ notes: "Typed afterwards" });
+    editDraft({ notes: "Typed afterwards" });
     await reopen(listing(posted()));
     expect(currentDraft()).toMatchObject({
       notes: "Typed afterwards",
@@ -165,7 +165,7 @@ describe("posting", () => {
 
   test("needs no edit after a try that the server refused", async () => {
     await failedTry(POST, (call) => call.refuse(400, { message: "Too soon" }));
-    setFields({ kickoffLocal: "2027-03-28T10:00" });
+    editDraft({ kickoffLocal: "2027-03-28T10:00" });
     const saved = saveDraft();
     await (await lastCall(POST)).answer(RIDE);
     await saved;
@@ -184,7 +184,7 @@ describe("an edit", () => {
   async function edit(fields, ride = RIDE) {
     openEdit(ride);
     await answerRoute();
-    setFields(fields);
+    editDraft(fields);
   }
 
   test("leaves the new ride's draft alone, and never shows its line", async () => {
@@ -214,7 +214,7 @@ describe("an edit", () => {
 
   test("keeps unsaved changes through another ride's edit, and through changes elsewhere", () => {
     expect(openEdit(RIDE)).toBeNull();
-    setFields({ notes: "Bring waterproofs" });
+    editDraft({ notes: "Bring waterproofs" });
     openFresh();
     openEdit({ ...RIDE, id: "ride-2" });
     expect(openEdit(RIDE)).toBe("Your unsaved changes are back");
@@ -261,7 +261,7 @@ describe("an edit", () => {
   test("is not stale through its own unanswered Save, whose message goes once", async () => {
     await edit({ title: " First  ", notes: "First", message: "Ice " });
     await failedTry(PATCH);
-    setFields({ title: RIDE.title, notes: "Second" });
+    editDraft({ title: RIDE.title, notes: "Second" });
     const saved = saveDraft();
     await refuseAsStale(await lastCall(PATCH));
     const landed = {

@@ -1,5 +1,5 @@
 import { planOf } from "#rules";
-import { currentDraft, editPlan, setFields } from "@/stores/planner/drafts";
+import { currentDraft, editDraft } from "@/stores/planner/drafts";
 import {
   isSaved,
   loadSavedRoutes,
@@ -39,7 +39,7 @@ async function answerAdd(id = "new") {
 
 test("starting another ride saves the draft, whose step 2 comes back with it", async () => {
   plan(DOUGLAS, LAXEY);
-  setFields({ notes: "Half typed", audience: "link" });
+  editDraft({ notes: "Half typed", audience: "link" });
   const repeat = openRepeat(RIDE);
   const route = await answerAdd();
   await repeat;
@@ -75,7 +75,7 @@ test("when the draft can't be saved it stays, and a retry is the same request", 
 test("a changed route is set aside beside its original, never over it", async () => {
   await openSavedRoute(COAST);
   expect(isSaved(currentDraft())).toBe(true);
-  editPlan({ style: "fastest" });
+  editDraft({ plan: { style: "fastest" } });
   const repeat = openRepeat(RIDE);
   expect((await answerAdd()).name).toBe("Coast (changed)");
   await repeat;
@@ -83,7 +83,7 @@ test("a changed route is set aside beside its original, never over it", async ()
 
 test("updating a route that was removed elsewhere saves it afresh", async () => {
   await openSavedRoute(COAST);
-  editPlan({ style: "fastest" });
+  editDraft({ plan: { style: "fastest" } });
   const saved = saveChanges();
   await (await lastCall("PUT /me/routes/coast")).refuse(404, {});
   await answerAdd();

@@ -1,13 +1,13 @@
 import { DOUGLAS, LAXEY, PEEL, RAMSEY, RIDE } from "../planner/fixtures";
 import {
   currentDraft,
+  editDraft,
   forgetDrafts,
   openEdit,
   openFresh,
-  setFields,
+  rideBodyOf,
   useDraftStore,
 } from "@/stores/planner/drafts";
-import { rideBodyOf } from "@/stores/planner/draft";
 import RELEASED from "./drafts-0.1.0.json";
 import {
   lastCall,
@@ -23,7 +23,7 @@ setUpDrafts();
 describe("after a restart", () => {
   test("both drafts are back, with the request id and half-typed text", async () => {
     plan(DOUGLAS, PEEL, RAMSEY);
-    setFields({ title: "S", kickoffLocal: "T09:00" });
+    editDraft({ title: "S", kickoffLocal: "T09:00" });
     const fresh = currentDraft();
     openEdit(RIDE);
     await (

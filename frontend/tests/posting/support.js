@@ -2,14 +2,14 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useNetworkStore } from "@/stores/network";
 import {
   currentDraft,
-  editPlan,
+  editDraft,
   forgetDrafts,
+  noteSitting,
   restoreDrafts,
   useDraftStore,
 } from "@/stores/planner/drafts";
 import { pointsFrom } from "@/stores/planner/points";
 import { watchRoute } from "@/stores/planner/routing";
-import { noteSitting } from "@/stores/planner/unansweredPost";
 import { useSessionStore } from "@/stores/session";
 import { useToastStore } from "@/stores/toast";
 import { holdServer, settle } from "../planner/heldServer";
@@ -20,7 +20,8 @@ export const callsTo = (name) => heldCalls(name);
 export const lastCall = async (name) => (await callsTo(name)).at(-1);
 export const answerRoute = async () =>
   (await lastCall("POST /route")).answerRoute();
-export const plan = (...places) => editPlan({ points: pointsFrom(places) });
+export const plan = (...places) =>
+  editDraft({ plan: { points: pointsFrom(places) } });
 export const names = () =>
   currentDraft().plan.points.map((point) => point?.name);
 export const lastToast = () => useToastStore.getState().toasts.at(-1)?.text;

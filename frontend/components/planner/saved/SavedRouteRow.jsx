@@ -4,7 +4,7 @@ import IconButton from "@/components/shared/IconButton";
 import Touchable from "@/components/shared/Touchable";
 import { READER } from "@/config/reader";
 import { space, type } from "@/constants/theme";
-import ActionButtons from "../ActionButtons";
+import ActionButtons from "../parts/ActionButtons";
 import RouteSketch from "./RouteSketch";
 
 const figuresText = ({ sketch, distanceMeters, durationSeconds, bendShare }) =>

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, Text, View } from "react-native";
 import Banner from "@/components/shared/Banner";
 import Loading from "@/components/shared/Loading";
 import { space, type } from "@/constants/theme";
-import Panel from "../Panel";
+import Panel from "../parts/Panel";
 import RouteNameForm from "./RouteNameForm";
 import SaveControls from "./SaveControls";
 import SavedRouteRow from "./SavedRouteRow";

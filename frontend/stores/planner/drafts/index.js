@@ -1,0 +1,7 @@
+export * from "./content";
+export * from "./form";
+export * from "./history";
+export * from "./opening";
+export * from "./shape";
+export * from "./store";
+export * from "./unansweredPost";

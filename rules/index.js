@@ -16,6 +16,7 @@ export * from "./palette.js";
 export * from "./plan.js";
 export * from "./polyline.js";
 export * from "./progress.js";
+export * from "./reach.js";
 export * from "./reader.js";
 export * from "./ride.js";
 export * from "./rideState.js";

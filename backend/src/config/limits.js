@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from "#rules";
 
-export const JSON_BODY_BYTES = 100 * 1024;
+// A plan may carry the line that it was shown with.
+export const JSON_BODY_BYTES = 512 * 1024;
 
 export const NIGHTLY_BACKUPS_KEPT = 14;
 

@@ -1,4 +1,5 @@
 import { writeFile } from "node:fs/promises";
+import { totalmem } from "node:os";
 import path from "node:path";
 import { Worker } from "node:worker_threads";
 import { isInBounds, metersBetween } from "#rules";
@@ -13,6 +14,8 @@ const runWorker = (part, job, progress) =>
     new Worker(new URL("buildWorker.js", import.meta.url), {
       workerData: { part, ...job },
       execArgv: [],
+      // A large region's roads outgrow the heap that Node allows by default.
+      resourceLimits: { maxOldGenerationSizeMb: totalmem() / 2 ** 20 },
     })
       .on("message", ({ share, result }) =>
         result ? resolve(result) : progress(share),
@@ -77,16 +80,11 @@ export default async function buildRegion(dir, identity, progress) {
     progress("Routing graphs", 1);
   }
   const roadsBuilt = build("roads", "Roads");
-  const parts = allOnceSettled([
+  const [roads, places] = await allOnceSettled([
     roadsBuilt,
     build("places", "Places"),
     build("map", "Base map"),
-  ]);
-  const [[roads, places]] = await allOnceSettled([
-    parts,
     roadsBuilt.then(buildGraphs),
-    // It waits for the other workers, so that its memory does not add to theirs.
-    parts.then(() => runWorker("network", job)),
   ]);
 
   const bounds = trimBounds(roads.bounds, found.declaredBounds);

@@ -7,6 +7,8 @@ import { isPlaceOfInterest } from "./places/placeTags.js";
 import roadNodeOf from "./roads/nodeTags.js";
 import { restrictionOf } from "./roads/restrictions.js";
 
+const SIGNS = /^(mini_roundabout|traffic_signals|give_way|stop)$/;
+
 /**
  * The first pass: what the builders need in hand before they read the ways. It
  * decodes everything, so that a damaged file is refused before they start.
@@ -18,6 +20,7 @@ export default async function survey(file, progress) {
     settlements: [],
     roadNodeTags: new Map(),
     roadHazards: new Map(),
+    roadSigns: new Map(),
     restrictions: [],
     states: new Set(),
     areas: [],
@@ -32,6 +35,7 @@ export default async function survey(file, progress) {
         const population = parseInt(tags.population) || 0;
         found.settlements.push({ name, kind, population, lat, lng });
       }
+      if (SIGNS.test(tags.highway)) found.roadSigns.set(id, tags.highway);
       const roadNode = roadNodeOf(tags);
       if (roadNode) found.roadNodeTags.set(id, roadNode.tags);
       if (roadNode?.hazard) found.roadHazards.set(id, roadNode.hazard);

@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 /** Rises when the importer's output changes; an older region is imported again. */
-export const REGION_FORMAT = 2;
+export const REGION_FORMAT = 3;
 
 export const GRAPHS = ["direct", "twisty"];
 

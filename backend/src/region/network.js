@@ -14,32 +14,46 @@ import { boundsAround, decodePolyline } from "#rules";
  * @property {number} aLng
  * @property {number} bLat
  * @property {number} bLng
+ * @property {number} aFlow Going from one link to another is a turn where these differ. A roundabout's is negative.
+ * @property {number} bFlow
+ * @property {?string} bans As JSON, each `[junction, link]` that may not be turned into from this one.
  * @property {number} flags Of `LINK_FLAGS`.
  * @property {string} ways The numbers of its ways in the routing graphs, as JSON.
  * @property {?number} twin The other side of its dual carriageway.
  * @property {number} meters
  * @property {number} seconds
- * @property {number} bendMeters In bends. Those in towns count for less.
- * @property {number} dullMeters In towns, on single track and the like, each at its weight.
- * @property {number} direct What it costs on that routing graph, in metres of town street.
+ * @property {number} bendMeters In open bends.
+ * @property {number} laneMeters On lanes. Single track counts twice.
+ * @property {number} dullMeters In towns, on dual carriageways and the like, each at its weight.
+ * @property {number} turns Those inside it.
+ * @property {number} direct What it costs on that routing graph, in metres of straight main road.
  * @property {number} twisty Likewise.
  */
 
 /** A one-way link runs from `a` to `b`. A dated one is shut at some times. */
-export const LINK_FLAGS = { oneway: 1, motorway: 2, toll: 4, dated: 8 };
+export const LINK_FLAGS = {
+  oneway: 1,
+  motorway: 2,
+  toll: 4,
+  dated: 8,
+  narrow: 16,
+};
 
 /** The figures of a link that add up along it. */
 export const LINK_SUMS = [
   "meters",
   "seconds",
   "bendMeters",
+  "laneMeters",
   "dullMeters",
+  "turns",
   "direct",
   "twisty",
 ];
 
 export const LINK_COLUMNS = [
-  ...["id", "a", "b", "aLat", "aLng", "bLat", "bLng", "flags", "ways", "twin"],
+  ...["id", "a", "b", "aLat", "aLng", "bLat", "bLng", "aFlow", "bFlow"],
+  ...["bans", "flags", "ways", "twin"],
   ...LINK_SUMS,
 ];
 

@@ -1,4 +1,5 @@
 import { decodePolyline, encodePolyline } from "#rules";
+import { keyOfSpot } from "../utils/positions.js";
 
 /**
  * One exception to a road's usual state.
@@ -26,6 +27,7 @@ import { decodePolyline, encodePolyline } from "#rules";
  * @property {number} flags Of `ROAD_FLAGS`.
  * @property {number} rank Its place in `ROAD_RANKS`.
  * @property {string} label Its number, or else its name, or "".
+ * @property {string} name Or "".
  * @property {?object} hazards `closures` as `{direction, closure}`, and the
  *   gates and fords on it as `spots`: `{lat, lng, ford, closures}`.
  * @property {import("#rules").Position[]} [line]
@@ -68,9 +70,15 @@ export const hasFlag = (way, name) => (way.flags & ROAD_FLAGS[name]) !== 0;
 /** A drive, a car park's aisle, a farm track or the like. */
 export const isMinor = (way) => way.rank >= ROAD_RANKS.indexOf("service");
 
+/** An unclassified or lesser road, or a single-track one of any class. */
+export const isLane = (way) =>
+  way.rank >= ROAD_RANKS.indexOf("unclassified") || hasFlag(way, "narrow");
+
 export const ROAD_SCHEMA = `
-  CREATE TABLE ways (id INTEGER PRIMARY KEY, speed, flags, rank, label, hazards);
+  CREATE TABLE ways (id INTEGER PRIMARY KEY, speed, flags, rank, label, name, hazards);
   CREATE VIRTUAL TABLE shapes USING rtree(id, west, east, south, north, +line);
+  CREATE TABLE junctions (spot INTEGER PRIMARY KEY, sign, arms);
+  CREATE VIRTUAL TABLE bars USING rtree(id, west, east, south, north, +lat, +lng);
   CREATE TABLE region (facts)`;
 
 /** A line to six decimals, as the engine keeps its shapes. */
@@ -81,22 +89,23 @@ export const encodeShape = (line) =>
 export const decodeShape = (text) => decodePolyline(text, 6);
 
 // Rows come as lists, which the driver makes much faster than objects.
-const wayOf = ([id, speed, flags, rank, label, hazards, shape]) => ({
+const wayOf = ([id, speed, flags, rank, label, name, hazards, shape]) => ({
   id,
   speed,
   flags,
   rank,
   label,
+  name,
   hazards: hazards && JSON.parse(hazards),
   line: shape && decodeShape(shape),
 });
 
 /**
  * Reads the ways that the importer wrote beside the graphs. With them come the
- * names of the `states` that the region touches, and how `lowland` it is.
+ * names of the `states` that the region touches.
  */
 export function readRoadTable(db) {
-  const byIds = db
+  const ways = db
     .prepare("SELECT * FROM ways WHERE id IN (SELECT value FROM json_each(?))")
     .raw();
   const within = db
@@ -106,15 +115,48 @@ export function readRoadTable(db) {
     )
     .raw();
   const lineOf = db.prepare("SELECT line FROM shapes WHERE id = ?").pluck();
+  const bars = db.prepare(
+    "SELECT lat, lng FROM bars WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?",
+  );
+  const junctions = db
+    .prepare(
+      "SELECT key, sign, arms FROM json_each(?) JOIN junctions ON spot = value",
+    )
+    .raw();
+
+  /** @returns {Map<number, Way>} Without their lines. */
+  const byIds = (ids) =>
+    new Map(
+      ways
+        .all(JSON.stringify([...new Set(ids)]))
+        .map((row) => [row[0], wayOf(row)]),
+    );
+
+  /** @returns {Map<number, import("./turns.js").Junction>} By index, for those of some points at which roads meet. */
+  function junctionsAt(points) {
+    const rows = junctions
+      .all(JSON.stringify(points.map(keyOfSpot)))
+      .map(([index, sign, arms]) => ({ index, sign, arms: JSON.parse(arms) }));
+    const met = byIds(rows.flatMap(({ arms }) => arms.map(([id]) => id)));
+    const armOf = ([id, bearing, isOpen]) => ({
+      way: met.get(id),
+      bearing,
+      isOpen,
+    });
+    return new Map(
+      rows.map(({ index, sign, arms }) => [
+        index,
+        { sign, arms: arms.map(armOf) },
+      ]),
+    );
+  }
+
   return {
     ...JSON.parse(db.prepare("SELECT facts FROM region").pluck().get()),
-    /** @returns {Map<number, Way>} Without their lines. */
-    byIds: (ids) =>
-      new Map(
-        byIds
-          .all(JSON.stringify([...new Set(ids)]))
-          .map((row) => [row[0], wayOf(row)]),
-      ),
+    byIds,
+    junctionsAt,
+    /** The positions of locked barriers and banned turns within some bounds. */
+    barsWithin: (bounds) => bars.all(bounds),
     lineOf: (id) => decodeShape(lineOf.get(id)),
     /** @returns {Way[]} Those whose boxes touch some bounds, with their lines. */
     within: (bounds) => within.all(bounds).map(wayOf),

@@ -12,6 +12,10 @@ export const roundedOf = ({ lat, lng }) => ({
   lng: Math.round(lng * 1e6) / 1e6,
 });
 
+/** One number for each point of the grid that lines are stored on. */
+export const keyOfSpot = ({ lat, lng }) =>
+  Math.round(lat * 1e5) * 2 ** 26 + Math.round(lng * 1e5);
+
 /** The bounds of all that lies within `meters` of some points. */
 export function paddedBoundsOf(points, meters) {
   const [west, south, east, north] = boundsOf(points);

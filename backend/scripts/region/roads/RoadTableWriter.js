@@ -1,52 +1,91 @@
 import { boundsOf } from "#rules";
-import {
-  ROAD_FLAGS,
-  ROAD_RANKS,
-  ROAD_SCHEMA,
-  encodeShape,
-} from "../../../src/region/roadTable.js";
+import { ROAD_SCHEMA, encodeShape } from "../../../src/region/roadTable.js";
+import { keyOfSpot } from "../../../src/utils/positions.js";
 import openScratchDatabase from "../scratchDatabase.js";
-import { labelOf } from "./roadTags.js";
 
-function flagsOf(road) {
-  let flags =
-    (road.oneway !== "-1" && ROAD_FLAGS.forward) |
-    (road.oneway !== "yes" && ROAD_FLAGS.backward);
-  for (const name in ROAD_FLAGS) if (road[name]) flags |= ROAD_FLAGS[name];
-  return flags;
-}
+const ROUNDING_DEGREES = 6e-7;
+
+/** The engine rounds a point before we do, so one near the edge of a grid cell may land on either side. */
+const spotsOf = ({ lat, lng }) =>
+  new Set(
+    [-ROUNDING_DEGREES, ROUNDING_DEGREES].flatMap((north, _, both) =>
+      both.map((east) => keyOfSpot({ lat: lat + north, lng: lng + east })),
+    ),
+  );
 
 /** Writes what `readRoadTable` reads. */
 export default class RoadTableWriter {
   #db;
   #addWay;
   #addShape;
+  #addJunction;
+  #addBar;
 
   constructor(file, facts) {
     this.#db = openScratchDatabase(file, ROAD_SCHEMA);
     const insert = (table, columns) =>
       this.#db.prepare(
-        `INSERT INTO ${table} VALUES (${Array(columns).fill("?")})`,
+        `INSERT OR IGNORE INTO ${table} VALUES (${Array(columns).fill("?")})`,
       );
-    this.#addWay = insert("ways", 6);
+    this.#addWay = insert("ways", 7);
     this.#addShape = insert("shapes", 6);
+    this.#addJunction = insert("junctions", 3);
+    this.#addBar = insert("bars", 7);
     insert("region", 1).run(JSON.stringify(facts));
   }
 
-  add(id, road, tags, { line, speed, spots }) {
-    const { closures } = road;
+  addWay(id, { road, flags, rank, label, name }, { line, spots }) {
+    const { speed, closures } = road;
     this.#addWay.run(
       id,
       Math.max(3, Math.round(speed)),
-      flagsOf(road),
-      ROAD_RANKS.indexOf(road.roadClass),
-      labelOf(tags),
+      flags,
+      rank,
+      label,
+      name,
       closures.length + spots.length > 0
         ? JSON.stringify({ closures, spots })
         : null,
     );
     const [west, south, east, north] = boundsOf(line);
     this.#addShape.run(id, west, east, south, north, encodeShape(line));
+  }
+
+  /** Takes a mesh whose stretches all have their `id`. */
+  addJunctions(mesh) {
+    for (const ends of mesh.joints()) {
+      if (ends.length < 3) continue;
+      const { arms, sign } = mesh.junctionOf(ends);
+      const text = JSON.stringify(
+        arms.map(({ bearing, isOpen }, i) => [
+          mesh.stretchOf(ends[i]).id,
+          bearing,
+          isOpen,
+        ]),
+      );
+      for (const spot of spotsOf(mesh.store.pointAt(mesh.nodeOf(ends[0]))))
+        this.#addJunction.run(spot, sign ?? null, text);
+    }
+  }
+
+  /** Notes each node of a road at which a barrier or a restriction may bar the way. */
+  addBars({ store, uses, stretches }, { roadNodeTags, restrictions }) {
+    const vias = restrictions.flatMap(({ members }) =>
+      members.filter(({ role }) => role === "via"),
+    );
+    const refsOf = (type) =>
+      vias.filter((via) => via.type === type).map(({ ref }) => ref);
+    const locked = [...roadNodeTags.keys()].filter(
+      (id) => roadNodeTags.get(id).access === "no",
+    );
+    const nodes = [...refsOf("node"), ...locked].map((id) => store.indexOf(id));
+    const viaWays = new Set(refsOf("way"));
+    for (const { way } of stretches)
+      if (viaWays.has(way.osmId)) nodes.push(way.nodes[0], way.nodes.at(-1));
+    for (const node of new Set(nodes.filter((each) => uses[each]))) {
+      const { lat, lng } = store.pointAt(node);
+      this.#addBar.run(node, lng, lng, lat, lat, lat, lng);
+    }
   }
 
   close() {

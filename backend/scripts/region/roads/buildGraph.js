@@ -8,7 +8,7 @@ import {
   valhallaConfig,
 } from "../../../src/region/valhallaConfig.js";
 import ImportError from "../ImportError.js";
-import { graphSourceOf } from "./extractRoads.js";
+import { graphSourceOf } from "./writeWays.js";
 import packTiles from "./packTiles.js";
 
 /** Runs Valhalla's own builder. Its npm wrapper exits 0 when the builder aborts. */

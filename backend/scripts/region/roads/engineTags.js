@@ -1,14 +1,10 @@
 // The engine only chooses roads: times come from our own model. So each graph's
 // "speeds" are preferences, and everything else that it reads is normalised.
-import { labelOf } from "./roadTags.js";
+import { TWISTY_GRAPH } from "../../../src/region/prices.js";
 
 const SLOWEST = 10; // Valhalla ignores a tagged speed below this.
 const FASTEST = 140;
-/** How much dearer the engine makes a loose surface. Twisty widens its range of costs with it. */
-const LOOSE_FACTOR = 5.7;
-
-const THROUGH_ROADS =
-  /^(motorway|trunk|primary|secondary|tertiary|unclassified)$/;
+const MAIN_ROAD_SPEED = 80;
 
 /** A group keeps to main roads unless a lesser one saves this share of the time. */
 const SAVING_NEEDED = {
@@ -19,68 +15,100 @@ const SAVING_NEEDED = {
   residential: 0.35,
 };
 
-const directTags = (road, pace) => ({
-  speed: pace * (1 - (SAVING_NEEDED[road.roadClass] ?? 0)),
-});
-
 /** The builder takes 5 km/h off a loose road above 15, and 10 from 50. */
 const looseSpeedFor = (speed) =>
-  speed + (speed >= 44.5 ? 10 : speed >= 15.5 ? 5 : 0);
+  speed + (speed >= 45 ? 10 : speed >= 16 ? 5 : 0);
 
-function twistyTags(road, cost) {
-  if (road.ferry) return { speed: SLOWEST };
-  // The router is told to shun service roads, which no speed could make dear enough.
-  if (road.unpaved || cost > 1 || !THROUGH_ROADS.test(road.roadClass))
-    return { speed: SLOWEST, highway: "service" };
-  if (road.motorway) return { speed: SLOWEST, surface: "sand" };
-  // Far from a route's ends the engine looks only at classified roads. A higher
-  // class would crowd them all into its few largest tiles.
-  const highway = road.link ? "tertiary_link" : "tertiary";
-  return cost > 1 / LOOSE_FACTOR
-    ? { highway, surface: "sand", speed: looseSpeedFor(SLOWEST / cost) }
-    : { highway, speed: SLOWEST / cost / LOOSE_FACTOR };
+const isTooDearForSpeed = (price) => TWISTY_GRAPH.speed / price < SLOWEST;
+
+/** A way's whole km/h on each graph. `pace` is its true one, with its bends allowed for. */
+function speedsOf({ road, pace, price }) {
+  const whole = (speed, most) =>
+    road.unpaved || road.lastResort
+      ? SLOWEST
+      : Math.round(Math.min(most, Math.max(SLOWEST, speed)));
+  const factor = isTooDearForSpeed(price) ? TWISTY_GRAPH.serviceFactor : 1;
+  return {
+    direct: whole(pace * (1 - (SAVING_NEEDED[road.roadClass] ?? 0)), FASTEST),
+    twisty: whole((factor * TWISTY_GRAPH.speed) / price, FASTEST - 10),
+    factor,
+  };
 }
 
-function highwayOf(road, { highway }) {
+/** What the engine will charge for a metre of a way on each graph, in metres of straight main road. */
+export function enginePricesOf(way) {
+  const { direct, twisty, factor } = speedsOf(way);
+  return {
+    direct: MAIN_ROAD_SPEED / direct,
+    twisty: (factor * TWISTY_GRAPH.speed) / twisty,
+  };
+}
+
+function twistyTags({ road, price, flows }, speed) {
+  if (road.ferry) return { speed: SLOWEST };
+  const tags = {
+    // The engine adds a price for dense areas. A dear surface everywhere drowns it out.
+    surface: "grass",
+    speed: looseSpeedFor(speed),
+    // It charges for a turn wherever the name changes.
+    name: flows.map((flow) => `f${flow}`).join(";"),
+  };
+  if (isTooDearForSpeed(price)) return { ...tags, highway: "service" };
+  if (road.motorway) return { ...tags, speed: SLOWEST };
+  // Far from a route's ends it looks only at classified roads, and a higher class
+  // would crowd them all into its few largest tiles. Entering a link is free, so
+  // a roundabout costs one turn.
+  return { ...tags, highway: road.roundabout ? "tertiary_link" : "tertiary" };
+}
+
+function directTags({ road, label }, speed) {
+  const tags = { speed };
+  if (road.ferry) return tags;
+  tags.surface = road.unpaved ? "sand" : "asphalt";
+  if (road.roundabout) tags.junction = "roundabout";
+  if (road.tunnel === "yes") tags.tunnel = "yes";
+  if (road.service && road.service !== "alley") tags.service = road.service;
+  // Keeping to one named road costs less than leaving it.
+  if (label) tags.name = label;
+  return tags;
+}
+
+function highwayOf(road) {
+  const { highway } = road;
   if (road.motorway) return road.link ? "motorway_link" : "motorway";
   const minor = !/^(trunk|primary|secondary|tertiary)/.test(highway);
   return road.unpaved && minor ? "track" : highway;
 }
 
-function sharedTags(road, tags, drivingSide) {
+function sharedTags(road, drivingSide) {
   const engine = { oneway: road.oneway, driving_side: drivingSide };
   engine.motor_vehicle =
     road.localOnly || road.lastResort ? "destination" : "yes";
   if (road.toll) engine.toll = "yes";
   if (road.ferry) return { ...engine, route: "ferry" };
-
-  engine.highway = highwayOf(road, tags);
-  engine.surface = road.unpaved ? "sand" : "asphalt";
-  if (road.roundabout) engine.junction = "roundabout";
-  if (tags.tunnel === "yes") engine.tunnel = "yes";
-  if (tags.service && tags.service !== "alley") engine.service = tags.service;
-  // Keeping to one named road costs less than leaving it.
-  if (labelOf(tags)) engine.name = labelOf(tags);
+  engine.highway = highwayOf(road);
+  // The engine knows no single track, but can be told to keep off bridges.
+  if (road.narrow) engine.bridge = "yes";
   return engine;
 }
 
-/** A way's tags for each graph. `pace` is km/h with its bends allowed for. */
-export function engineTagsOf(road, tags, { pace, twistyCost, drivingSide }) {
-  const shared = sharedTags(road, tags, drivingSide);
-  const isShunned = road.unpaved || road.lastResort;
+/** The tags, for each graph, of a way: `{road, label, flows, pace, price}`. */
+export function engineTagsOf(way, drivingSide) {
+  const shared = sharedTags(way.road, drivingSide);
+  const speeds = speedsOf(way);
   const finish = ({ speed, ...own }) => ({
     ...shared,
     ...own,
     // The engine knows no fords, but takes a price for entering an alley.
-    ...(road.ford && { highway: "service", service: "alley", surface: "sand" }),
-    "maxspeed:practical": String(
-      isShunned
-        ? SLOWEST
-        : Math.round(Math.min(FASTEST, Math.max(SLOWEST, speed))),
-    ),
+    ...(way.road.ford && {
+      highway: "service",
+      service: "alley",
+      surface: "sand",
+    }),
+    "maxspeed:practical": String(speed),
   });
   return {
-    direct: finish(directTags(road, pace)),
-    twisty: finish(twistyTags(road, twistyCost)),
+    direct: finish(directTags(way, speeds.direct)),
+    twisty: finish(twistyTags(way, speeds.twisty)),
   };
 }

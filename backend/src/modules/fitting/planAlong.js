@@ -1,4 +1,4 @@
-import { LIMITS, hopOptionsOf, planOf } from "#rules";
+import { LIMITS, segmentOptionsOf, planOf } from "#rules";
 import { roundedOf } from "../../utils/positions.js";
 import { spurBetween } from "../routing/services.js";
 import { differenceOf, matchedShareOf, samplesOf } from "./likeness.js";
@@ -79,7 +79,7 @@ export default async function planAlong(
   // The router's own refusal says which place is on no road.
   if (anchors.some(({ spot }) => !spot)) await router.trace(first);
 
-  const hops = hopOptionsOf(first);
+  const hops = segmentOptionsOf(first);
   const spans = await fittedSpans(
     picker,
     await picker.spansThrough(anchors, (i) => hops[i]),

@@ -99,7 +99,9 @@ export default async function withoutRetracing(hops, segmentOf, roads) {
   const ridden = new Set();
   for (const hop of hops) {
     const earlier = settled.map(({ segment }) => segment);
-    settled.push(await freshHop(hop, earlier, ridden, segmentOf));
+    settled.push(
+      hop.isHeld ? hop : await freshHop(hop, earlier, ridden, segmentOf),
+    );
     const { segment } = settled.at(-1);
     for (const key of runKeysOf(segment)) ridden.add(key);
     for (const { id } of otherCarriagewaysOf(segment, roads)) ridden.add(id);

@@ -28,7 +28,7 @@ export default function createSegments({ graphs, roads }) {
 
   async function pathBetween(from, to, options, dearer) {
     const ends = [from, to].map(locationOf);
-    for (const costing of costingsOf(options, roads)) {
+    for (const costing of costingsOf(options)) {
       const graph = graphs[graphNameOf(options)];
       const path = await graph.route(...ends, costing, dearer);
       if (path) return path;

@@ -1,4 +1,4 @@
-import { encodePolyline, hopOptionsOf, planOf } from "#rules";
+import { encodePolyline, segmentOptionsOf, planOf } from "#rules";
 import { faultsAmong } from "../faults.js";
 import { bendShareOf, figuresOf, stepsOf, turnsRoundIn } from "../measures.js";
 
@@ -31,7 +31,7 @@ export async function choiceOf(plan, leg, { router, preview, kickoff }) {
     (i) => route.marks[i].lineIndex,
   );
   const line = route.line.slice(fromIndex, toIndex + 1);
-  const options = hopOptionsOf(plan)[first];
+  const options = segmentOptionsOf(plan)[first];
   const faults = faultsAmong(
     (await preview(plan)).warnings,
     options,

@@ -2,6 +2,7 @@ export * from "./changes.js";
 export * from "./fields.js";
 export * from "./format.js";
 export * from "./geo.js";
+export * from "./halts.js";
 export * from "./limits.js";
 export * from "./mapChoices.js";
 export * from "./mapDrawing.js";

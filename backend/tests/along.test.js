@@ -79,6 +79,26 @@ describe("places along a route", () => {
       expect(offer).not.toHaveProperty("shut");
   });
 
+  test("a long ride is offered the halt for its hour, and only the fuel that it lacks", async () => {
+    const { along, routing } = stage.server.services;
+    const towns = [at.Figment, at["Make-Believe"], at.Whimsy];
+    async function purposesFor(clock, first = {}, middle = {}) {
+      const points = [at.Sampleton, ...towns, at.Sampleton].map((point, i) => ({
+        ...point,
+        ...{ 1: first, 2: middle }[i],
+      }));
+      const request = { points, kickoffLocal: `2027-06-06T${clock}` };
+      const traced = await routing.routerFor().trace(request);
+      const offers = await along.offersOn(traced, request);
+      return offers.map(({ purpose }) => purpose).sort();
+    }
+    expect(await purposesFor("07:00")).toEqual(["coffee", "fuel"]);
+    expect(await purposesFor("11:00")).toEqual(["food", "fuel"]);
+    expect(
+      await purposesFor("11:00", { purpose: "food" }, { purpose: "fuel" }),
+    ).toEqual(["coffee"]);
+  });
+
   test("a skipped clock hour is refused", async () => {
     const { body } = await stage.rider.post("/route/places", {
       points: [at.Sampleton, at.Figment],

@@ -25,8 +25,19 @@ const TOWNS = {
     street("Oakby Road", "C1", [7, 0], [7, 1]),
     street("Färberstraße", "C2", [2, 0], [2, 1]),
     street("Bonner Straße", "C3", [2, 0], [2, -1]),
+    street("Black Glen Road", "A9", [7, 1], [7, 4]),
+    street("Black Glen Road", "A9", [7, 4], [7, 6]),
+    street("Black Glen Road", "A9", [7, 6], [7, 7], [7, 8]),
+    street("Black Glen Road", "A9", [7, 8], [7, 10]),
+    street("Fell Lane", "A9", [7, 10], [7, 13]),
+    street("Black Glen Road", "C8", [20, 0], [20, 4]),
+    [{ highway: "path" }, [7, 7], [9, 7]],
   ],
   nodes: [
+    [{ place: "village", name: "Black" }, [7, 12]],
+    [{ place: "locality", name: "Glendale" }, [7.2, 12]],
+    [{ mountain_pass: "yes", name: "Windy Gap" }, [7, 7]],
+    [{ mountain_pass: "yes", name: "Goat Gap" }, [9, 7]],
     [{ place: "town", name: "Oakby" }, [0.5, 0.2]],
     [{ place: "town", name: "Elmham" }, [7, 0.4]],
     [{ place: "village", name: "Pas de Loup" }, [4, 3]],
@@ -49,7 +60,15 @@ const TOWNS = {
     [{ amenity: "fuel", name: "Airport Garage" }, [6, 0.02]],
     [{ aeroway: "aerodrome", iata: "OKB", name: "Shire Airport" }, [5, -2]],
     [{ tourism: "attraction", name: "Grandstand" }, [1.03, -0.6]],
-    [{ amenity: "cafe", name: "Kiln & Birch" }, [0.97, -0.9]],
+    [
+      {
+        amenity: "cafe",
+        name: "Kiln & Birch",
+        "contact:phone": "+1 555 0100",
+        website: "example.com",
+      },
+      [0.97, -0.9],
+    ],
     [{ tourism: "hotel", name: "El Refugi" }, [4, 3.1]],
   ],
 };
@@ -127,6 +146,47 @@ describe("searching as people type and paste", () => {
       address: "Kiln Road, Oakby",
       purpose: "fuel",
     });
+  });
+
+  test.each([
+    ["Black Glen Road", "Black Glen Road", [7, 7]],
+    ["black glen", "Black Glen Road", [7, 7]],
+    ["the A9", "A9", [7, 7]],
+    ["A 9", "A9", [7, 7]],
+  ])("%s is one road, found amid its open country", async (q, name, where) => {
+    const found = await stage.search(q, km(7, 1));
+    expect(found[0]).toMatchObject({ name, kind: "road" });
+    expect(found[0].detail).toMatch(/^Road · .*Black to Elmham$/);
+    expect(metersBetween(found[0], km(...where))).toBeLessThan(15);
+    expect(found.filter(({ kind }) => kind === "street")).toEqual([]);
+  });
+
+  test("a namesake is another road, and a town picks out its own part", async () => {
+    expect(await stage.search("Black Glen Road")).toMatchObject([
+      { kind: "road" },
+      { kind: "road" },
+    ]);
+    expect((await stage.search("Black Glen Road, Elmham"))[0].detail).toMatch(
+      /^Street · .*Elmham$/,
+    );
+  });
+
+  test("only a pass that a road crosses is called one", async () => {
+    expect((await stage.search("Windy Gap"))[0].kind).toBe("pass");
+    expect((await stage.search("Goat Gap"))[0].kind).toBe("sight");
+  });
+
+  test("a café has its phone and website in a search, under a pin and along a route", async () => {
+    const contact = { phone: "+1 555 0100", website: "https://example.com/" };
+    const [{ lat, lng, ...found }] = await stage.search("kiln and birch");
+    const pin = await bodyOf(
+      stage.server.guest.get(`/geocode/reverse?lat=${lat}&lng=${lng}`),
+    );
+    const [passed] = await bodyOf(
+      stage.rider.post("/route/places", { points: [km(1, -1), km(1, 1)] }),
+    );
+    expect([found, pin, passed]).toMatchObject([contact, contact, contact]);
+    expect((await stage.search("glugg"))[0]).not.toHaveProperty("phone");
   });
 
   test("any mix of the map's words and others gives a list", () => {

@@ -47,6 +47,7 @@ export const KINDS = {
   ferry: kind("Ferry terminal", 11, { words: "ferry terminal" }),
   sight: kind("Sight", 10),
   locality: kind("Locality", 9),
+  road: kind("Road", 8),
   street: kind("Street", 8),
   food: kind("Food and drink", 8, {
     words: "food restaurant restaurants",
@@ -87,14 +88,27 @@ export const isSettlement = (name) => Object.hasOwn(SETTLEMENT_REACH, name);
  * @property {string} address Its street and town, as far as they are known.
  * @property {string} detail Its kind and address, for a list.
  * @property {string} [purpose]
+ * @property {string} [phone]
+ * @property {string} [website] Always a whole http or https address.
  */
 
 /** @returns {Place} */
-export function placeOfRow({ name, lat, lng, kind: kindName, address }) {
+export function placeOfRow(row) {
+  const { name, lat, lng, kind: kindName, address, phone, website } = row;
   const { label } = KINDS[kindName];
   const purpose = PURPOSE_OF_KIND[kindName];
   const detail = address ? `${label} · ${address}` : label;
   // A village's neighbour tells it from a namesake in a list, and is no part of its address.
   const own = kindName === "village" ? "" : address;
-  return { name, lat, lng, detail, kind: kindName, address: own, purpose };
+  return {
+    name,
+    lat,
+    lng,
+    detail,
+    kind: kindName,
+    address: own,
+    purpose,
+    ...(phone && { phone }),
+    ...(website && { website }),
+  };
 }

@@ -18,9 +18,9 @@ import { UNNAMED } from "./placeTags.js";
 // where it is: its street, then its town and postal code.
 const SCHEMA = `
   CREATE TEMP TABLE found (same, weight, importance, kind, name, aliases, typeWords,
-    street, town, within, context, hours, lat, lng);
-  CREATE TABLE places (id INTEGER PRIMARY KEY, name, kind, town, address, hours, lat, lng,
-    key, names, typeWords, context);
+    street, town, within, context, hours, phone, website, lat, lng);
+  CREATE TABLE places (id INTEGER PRIMARY KEY, name, kind, town, address, hours, phone, website,
+    lat, lng, key, names, typeWords, context);
   CREATE VIRTUAL TABLE place_words USING fts5(
     own, context, content='', columnsize=0, detail=column, tokenize=ascii, prefix='1 2 3');
   CREATE VIRTUAL TABLE streets USING rtree(id, west, east, south, north, +name, +ref, +line);
@@ -45,7 +45,8 @@ function dropUnnamedTwins(db) {
 // SQLite takes the plain columns from the row that holds max(). A postal code
 // lies amid the places that use it.
 const MERGED = `
-  SELECT kind, name, aliases, typeWords, street, town, within, context, hours, max(weight),
+  SELECT kind, name, aliases, typeWords, street, town, within, context, hours, phone, website,
+    max(weight),
     iif(kind = 'postcode', avg(lat), lat) AS lat,
     iif(kind = 'postcode', avg(lng), lng) AS lng
   FROM found GROUP BY same ORDER BY importance DESC, sum(weight) DESC`;
@@ -85,7 +86,7 @@ export default async function buildPlaces({ file, dir, found, progress }) {
 
   const streetAt = createStreetFinder(db);
   const insertPlace = db.prepare(
-    "INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+    "INSERT INTO places VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
   );
   const insertWords = db.prepare(
     "INSERT INTO place_words (rowid, own, context) VALUES (?, ?, ?)",
@@ -108,6 +109,8 @@ export default async function buildPlaces({ file, dir, found, progress }) {
       town,
       addressText(street, town && { name: town, within }),
       row.hours,
+      row.phone,
+      row.website,
       lat,
       lng,
       names[0].replaceAll(" ", ""),

@@ -16,6 +16,7 @@ import Settlements from "../../../src/region/Settlements.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import readOsm from "../osm/readOsm.js";
 import { roadClassOf } from "../roads/roadTags.js";
+import { contactOf } from "./contactTags.js";
 import {
   addressOf,
   hoursOf,
@@ -25,29 +26,31 @@ import {
   postcodeOf,
   streetOf,
 } from "./placeTags.js";
+import createWholeRoads from "./wholeRoads.js";
 
 // Copies of one name are merged within a cell of this many degrees. A street's
-// pieces are merged throughout its town.
+// ways are merged throughout its town.
 const SAME_PLACE_DEGREES = 0.003;
 const SAME_SETTLEMENT_DEGREES = 0.1;
-const STEPS_PER_PIECE = 24;
+const STEPS_PER_STRETCH = 24;
 
 function middleOf(line) {
   const [west, south, east, north] = boundsOf(line);
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
-/** Fills the `found` and `streets` tables with every place as the extract has it. */
+/** Fills the `found`, `streets` and `roads` tables with every place as the extract has it. */
 export default async function collectPlaces(db, { file, found, progress }) {
   const nodes = new NodeStore(found.nodes);
   const settlements = new Settlements(found.settlements);
   const settlementNames = new Set(found.settlements.map(({ name }) => name));
   const insertPlace = db.prepare(
-    "INSERT INTO found VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
+    "INSERT INTO found VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)",
   );
   const insertStreet = db.prepare(
     "INSERT INTO streets VALUES (NULL, ?, ?, ?, ?, ?, ?, ?)",
   );
+  const wholeRoads = createWholeRoads(db, settlements);
   const areaTags = new Map(
     found.areas.map(({ tags, ways }) => [
       ways.find((way) => way.role !== "inner")?.ref,
@@ -96,6 +99,8 @@ export default async function collectPlaces(db, { file, found, progress }) {
       town.within ? 1 : 0,
       [postcode, town.nearest].join(" "),
       WAYSIDE_KINDS.includes(kind) ? hoursOf(tags) : null,
+      place.phone,
+      place.website,
       point.lat,
       point.lng,
     );
@@ -103,8 +108,12 @@ export default async function collectPlaces(db, { file, found, progress }) {
 
   function addPlaces(tags, point, weight) {
     const named = namedPlaceOf(tags);
-    if (named)
-      add({ ...named, point, tags, aliases: otherNamesOf(tags), weight });
+    if (named) {
+      // A town's phone number is its council's.
+      const contact = isSettlement(named.kind) ? {} : contactOf(tags);
+      const aliases = otherNamesOf(tags);
+      add({ ...named, ...contact, point, tags, aliases, weight });
+    }
     const address = addressOf(tags);
     if (address) add({ kind: "address", name: address, point, tags });
     for (const postcode of postcodeOf(tags)?.split(";") ?? []) {
@@ -119,11 +128,12 @@ export default async function collectPlaces(db, { file, found, progress }) {
     const aliases = [...otherNamesOf(tags), ...(tags.ref?.split(";") ?? [])];
     const point = pointAlong(line, meters / 2, along);
     add({ kind: "street", name, point, tags, aliases, weight: meters });
-    // Short pieces have small boxes, so that naming a pin reads few of them.
+    wholeRoads.add(tags, { line, middle: point, meters });
+    // Short stretches have small boxes, so that naming a pin reads few of them.
     const shape = name ? simplifyLine(line, 8) : [];
-    for (let i = 0; i < shape.length - 1; i += STEPS_PER_PIECE) {
-      const piece = shape.slice(i, i + STEPS_PER_PIECE + 1);
-      const [west, south, east, north] = boundsOf(piece);
+    for (let i = 0; i < shape.length - 1; i += STEPS_PER_STRETCH) {
+      const stretch = shape.slice(i, i + STEPS_PER_STRETCH + 1);
+      const [west, south, east, north] = boundsOf(stretch);
       insertStreet.run(
         west,
         east,
@@ -131,16 +141,31 @@ export default async function collectPlaces(db, { file, found, progress }) {
         north,
         name,
         tags.ref,
-        encodePolyline(piece),
+        encodePolyline(stretch),
       );
     }
   }
 
+  const passes = [];
+  const isOnRoad = new Uint8Array(nodes.ids.length);
+
+  /** A pass is offered as a road to ride, so one that only a path crosses is a sight. */
+  function addPass({ id, tags, ...point }) {
+    const onFoot = { ...tags, mountain_pass: "no", natural: "saddle" };
+    addPlaces(isOnRoad[nodes.indexOf(id)] ? tags : onFoot, point, 1);
+  }
+
   await readOsm(file, {
     progress,
-    taggedNode: (node) => addPlaces(node.tags, node, 1),
+    taggedNode(node) {
+      if (node.tags.mountain_pass === "yes") passes.push(node);
+      else addPlaces(node.tags, node, 1);
+    },
     way({ id, tags, refs }) {
-      const isStreet = (tags.name || tags.ref) && roadClassOf(tags);
+      const roadClass = roadClassOf(tags);
+      if (roadClass && roadClass !== "track")
+        for (const ref of refs) isOnRoad[nodes.indexOf(ref)] = 1;
+      const isStreet = (tags.name || tags.ref) && roadClass;
       const described = [tags, areaTags.get(id)].filter(
         (some) => some && isPlaceOfInterest(some),
       );
@@ -156,4 +181,6 @@ export default async function collectPlaces(db, { file, found, progress }) {
       }
     },
   });
+  passes.forEach(addPass);
+  wholeRoads.finish();
 }

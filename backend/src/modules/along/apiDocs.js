@@ -11,6 +11,7 @@ import {
   whole,
 } from "../../lib/replyShapes.js";
 import { WAYSIDE_KINDS } from "../../region/placeKinds.js";
+import { contact } from "../places/services.js";
 
 export const OPERATIONS = {
   "POST /route/places": ["Fuel, food and views along a route", "PlacesAlong"],
@@ -24,6 +25,7 @@ export const placeAlong = shape({
   kind: oneOf(WAYSIDE_KINDS),
   address: text,
   purpose: oneOf(STOP_PURPOSES),
+  ...contact,
   alongMeters: number,
   offMeters: number,
   insertAt: whole,

@@ -16,6 +16,11 @@ export const OPERATIONS = {
   "GET /geocode/reverse": ["Name a position", "Place"],
 };
 
+export const contact = {
+  phone: text.optional().description("As mapped"),
+  website: text.optional().description("A whole http or https address"),
+};
+
 const place = {
   name: text,
   ...position,
@@ -23,6 +28,7 @@ const place = {
   detail: text.description("A label for a list"),
   address: text.description("Its street and town, to keep as a point's detail"),
   purpose: oneOf(STOP_PURPOSES).optional(),
+  ...contact,
 };
 
 export const REPLIES = {

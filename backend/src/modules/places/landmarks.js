@@ -22,7 +22,7 @@ function visitOf({ row, step }, number, track) {
 /** Finds places of the `LANDMARK_KINDS` by position. They stay on disk, however many. */
 export default function createLandmarks(db) {
   const rowsIn = db.prepare(
-    `SELECT id, name, places.kind, address, hours, lat, lng
+    `SELECT id, name, places.kind, address, hours, phone, website, lat, lng
      FROM landmarks CROSS JOIN places USING (id)
      WHERE east >= ? AND north >= ? AND west <= ? AND south <= ? AND instr(?, landmarks.kind || ' ')`,
   );

@@ -22,6 +22,7 @@ export default function createNaming(db, settlements, landmarks) {
       addressText(landmark?.name ?? street, town).replace(/^near /, "Near ") ||
       coordinatesText(point);
     return placeOfRow({
+      ...landmark,
       ...point,
       kind: landmark?.kind ?? "pin",
       address: landmark?.address ?? addressText(street, town),

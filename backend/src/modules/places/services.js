@@ -6,6 +6,8 @@ import createNaming from "./naming.js";
 import openPlaceIndex from "./search/placeIndex.js";
 import createSearch from "./search/search.js";
 
+export { contact } from "./apiDocs.js";
+
 const MAPPED_METERS = 2000;
 const SETTLEMENT_KINDS = Object.keys(SETTLEMENT_REACH);
 

@@ -11,7 +11,7 @@ const CONNECTOR = /\s*[&@/]\s*|\s+(?:and|at|x|und|ecke|et)\s+/gi;
 const LEAD_IN = /^(the )?(corner|junction|intersection) of /i;
 const MOST_READINGS = 3;
 const MOST_AREAS = 3;
-const MOST_PIECES = 300;
+const MOST_STRETCHES = 300;
 const AREA_METERS = 12_000;
 /** Streets are stored to within 8 m. */
 const MEETS_METERS = 15;
@@ -43,10 +43,10 @@ function areClose(a, b) {
 const sideOf = (a, b, point) =>
   (b.lng - a.lng) * (point.lat - a.lat) - (b.lat - a.lat) * (point.lng - a.lng);
 
-/** Where two pieces of street cross, or one ends on the other. */
+/** Where two stretches of street cross, or one ends on the other. */
 function meetingOf(first, second) {
-  const [line, other] = [first, second].map((piece) =>
-    decodePolyline(piece.line),
+  const [line, other] = [first, second].map((stretch) =>
+    decodePolyline(stretch.line),
   );
   for (let i = 1; i < line.length; i++) {
     for (let j = 1; j < other.length; j++) {
@@ -70,23 +70,23 @@ function meetingOf(first, second) {
  * lng}`. Each is `{text, rows}`: as typed, and the streets that it may be.
  */
 export default function createJunctions(db) {
-  const piecesIn = db.prepare(
+  const stretchesIn = db.prepare(
     `SELECT * FROM streets WHERE east >= ? AND north >= ? AND west <= ? AND south <= ?
      AND (name IN (SELECT value FROM json_each(?))
-       OR instr(';' || lower(replace(ref, ' ', '')) || ';', ?)) LIMIT ${MOST_PIECES}`,
+       OR instr(';' || lower(replace(ref, ' ', '')) || ';', ?)) LIMIT ${MOST_STRETCHES}`,
   );
 
   /** A numbered road goes by many names, and is called by its number if that was typed. */
-  function piecesOf({ text, rows }, bounds) {
+  function stretchesOf({ text, rows }, bounds) {
     const key = keyOf(text);
-    const isNumbered = (piece) =>
-      piece.ref?.split(";").map(keyOf).includes(key);
+    const isNumbered = (stretch) =>
+      stretch.ref?.split(";").map(keyOf).includes(key);
     const names = JSON.stringify(rows.map((row) => row.name));
-    const pieces = piecesIn.all(bounds, names, `;${key};`);
-    const numbered = pieces.filter(isNumbered);
+    const stretches = stretchesIn.all(bounds, names, `;${key};`);
+    const numbered = stretches.filter(isNumbered);
     return numbered.length > 0
-      ? numbered.map((piece) => ({ ...piece, name: piece.ref }))
-      : pieces;
+      ? numbered.map((stretch) => ({ ...stretch, name: stretch.ref }))
+      : stretches;
   }
 
   return function junctionsOf(first, second) {
@@ -98,8 +98,8 @@ export default function createJunctions(db) {
     const found = [];
     for (const centre of centres.slice(0, MOST_AREAS)) {
       const bounds = boundsAround(centre, AREA_METERS);
-      const others = piecesOf(second, bounds);
-      for (const a of others.length > 0 ? piecesOf(first, bounds) : []) {
+      const others = stretchesOf(second, bounds);
+      for (const a of others.length > 0 ? stretchesOf(first, bounds) : []) {
         for (const b of others) {
           const spot = a.name !== b.name && areClose(a, b) && meetingOf(a, b);
           if (spot) found.push({ ...spot, name: `${a.name} & ${b.name}` });

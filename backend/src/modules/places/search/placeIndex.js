@@ -34,8 +34,8 @@ export default function openPlaceIndex(db) {
     )
     .pluck();
   const rows = db.prepare(
-    `SELECT id, name, kind, town, address, lat, lng, names, typeWords, context FROM places
-     WHERE id IN (SELECT value FROM json_each(?))`,
+    `SELECT id, name, kind, town, address, phone, website, lat, lng, names, typeWords, context
+     FROM places WHERE id IN (SELECT value FROM json_each(?))`,
   );
   const houses = db.prepare(
     `SELECT name, town, address, lat, lng FROM place_words CROSS JOIN places ON id = place_words.rowid

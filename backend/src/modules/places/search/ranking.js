@@ -1,6 +1,6 @@
 import { metersBetween } from "#rules";
 import { KINDS, isSettlement } from "../../../region/placeKinds.js";
-import { isLight, isTelling } from "./words.js";
+import { isLight, isStreetWord, isTelling } from "./words.js";
 
 // Points, on the scale of a kind's importance.
 const WHOLE_NAME = 42;
@@ -40,18 +40,21 @@ function nameFit(terms, name, key) {
   const joined = words.join("");
   if (joined === key)
     return { points: WHOLE_NAME + NAME_BEGINS_SO, used: terms, whole: true };
+  const runsTogether = joined.startsWith(key);
+  // Riders say "Sulby Glen" for Sulby Glen Road, but "Peel" is never Peel Road.
+  const canSpare = (word) =>
+    isLight(word) || (runsTogether && terms.length > 1 && isStreetWord(word));
   let [typed, size, typedCount, telling, lacking] = [0, 0, 0, 0, 0];
   for (const word of words) {
     let best = 0;
     for (const term of terms) best = Math.max(best, likeness(term, word));
     typed += best;
-    size += best || !isLight(word) ? 1 : MINOR;
+    size += best || !canSpare(word) ? 1 : MINOR;
     typedCount += best >= CORRECTED;
     telling += best >= CORRECTED && isTelling(word);
-    lacking += !best && !isLight(word);
+    lacking += !best && !canSpare(word);
   }
   const isComplete = lacking === 0 && (telling > 0 || size === words.length);
-  const runsTogether = joined.startsWith(key);
   const begins = runsTogether || terms.some((term) => likeness(term, words[0]));
   // Words that the name leaves unexplained matched only the place's town or kind.
   const used = terms.filter((term) => isAmong(term, words));

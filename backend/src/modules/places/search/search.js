@@ -13,16 +13,20 @@ import {
 } from "./matching.js";
 import { respaced, typedOf } from "./query.js";
 import { ranked } from "./ranking.js";
+import createWholeRoads from "./wholeRoads.js";
 
 /** Returns `search(text, near)`: the places that some words name, the likeliest first. */
 export default function createSearch(db, index, { regionName, settlements }) {
   const regionWords = foldWords(regionName);
   const junctionsOf = createJunctions(db);
+  const withWholeRoads = createWholeRoads(db);
 
   function hitsFor(typed, near) {
-    // A place that has all of an address's words may only share its street.
-    const isSettled = (hits) =>
-      typed.some(({ later }) => later) ? hasWhole(hits) : hits.length > 0;
+    // A place that has all of an address's words may only share its street, and
+    // the lone letter of "A 9" begins some word of almost any place.
+    const needsWhole =
+      typed.some(({ later }) => later) || /^[a-z]$/.test(typed[0].word);
+    const isSettled = (hits) => (needsWhole ? hasWhole(hits) : hits.length > 0);
     const hits = matchEveryWord(index, typed, near);
     if (isSettled(hits)) return hits;
     const other = respaced(typed, index.vocabulary);
@@ -65,7 +69,10 @@ export default function createSearch(db, index, { regionName, settlements }) {
     if (typed.length === 0) return [];
     const hits = hitsFor(typed, near);
     const isFound = hits[0]?.whole && hits[0].missing === 0;
-    const rows = hits.map(({ row }) => row);
+    const rows = withWholeRoads(
+      hits.map(({ row }) => row),
+      typed,
+    );
     const wantsHouse =
       /\d/.test(text) || rows.every((row) => row.kind === "address");
     return [

@@ -1,4 +1,5 @@
 export * from "./changes.js";
+export * from "./character.js";
 export * from "./fields.js";
 export * from "./format.js";
 export * from "./geo.js";

@@ -2,10 +2,18 @@ export const STYLE_LABELS = {
   fastest: "Fastest",
   noMotorways: "No motorways",
   twisty: "Twisty",
+  extraTwisty: "Extra twisty",
+};
+
+export const PACE_LABELS = {
+  relaxed: "Relaxed",
+  steady: "Steady",
+  brisk: "Brisk",
 };
 
 export const PURPOSE_LABELS = {
   fuel: "Fuel",
+  coffee: "Coffee",
   food: "Food",
   view: "View",
   meet: "Meet-up",
@@ -14,7 +22,7 @@ export const PURPOSE_LABELS = {
 /** What a stop at a place of some `kind` is likely to be for. */
 export const PURPOSE_OF_KIND = {
   fuel: "fuel",
-  cafe: "food",
+  cafe: "coffee",
   food: "food",
   pub: "food",
   viewpoint: "view",
@@ -24,7 +32,13 @@ export const PURPOSE_OF_KIND = {
 };
 
 /** The minutes that a group usually stops for. */
-export const PURPOSE_PAUSES = { fuel: 15, food: 60, view: 10, meet: 15 };
+export const PURPOSE_PAUSES = {
+  fuel: 15,
+  coffee: 20,
+  food: 60,
+  view: 10,
+  meet: 15,
+};
 
 /** Every `turn` that a cue can have. */
 export const TURN_LABELS = {

@@ -17,6 +17,8 @@ export function metersBetween(a, b) {
   return 2 * EARTH_RADIUS * Math.asin(Math.min(1, Math.sqrt(h)));
 }
 
+export const isSamePosition = (a, b) => a.lat === b.lat && a.lng === b.lng;
+
 const SAME_PLACE_METERS = 50;
 
 export const isSamePlace = (a, b) => metersBetween(a, b) < SAME_PLACE_METERS;

@@ -4,6 +4,7 @@ export * from "./fields.js";
 export * from "./format.js";
 export * from "./geo.js";
 export * from "./halts.js";
+export * from "./heldLines.js";
 export * from "./limits.js";
 export * from "./mapChoices.js";
 export * from "./mapDrawing.js";

@@ -18,6 +18,7 @@ export const LIMITS = {
   shapingPoints: 60,
   avoidRoads: 20,
   rideRoads: 3,
+  heldLines: { count: 140, characters: 300_000, meters: 10_000_000 },
   pauseMinutes: 720,
   meetMinutes: 120,
   loopMinutes: { min: 30, max: 480 },

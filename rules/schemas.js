@@ -1,5 +1,6 @@
 import Joi from "joi";
 import { FIELDS, POSITION } from "./fields.js";
+import { heldLinesSchema } from "./heldLines.js";
 import { LIMITS } from "./limits.js";
 import { MESSAGES } from "./messages.js";
 import { PLAN_OPTIONS, POINT_OPTIONS, whyNotPlan } from "./plan.js";
@@ -39,6 +40,7 @@ export const planSchema = Joi.object({
     })
     .required(),
   ...PLAN_OPTION_KEYS,
+  heldLines: heldLinesSchema,
 });
 
 /** Adds to a schema the day for which closures are checked. */
@@ -73,6 +75,7 @@ const rideSchema = withKickoff(
       )
       .messages({ "array.max": MESSAGES.tooManyShapingPoints }),
     ...PLAN_OPTION_KEYS,
+    heldLines: heldLinesSchema,
     requestId: FIELDS.requestId,
     revision: FIELDS.revision,
   }),

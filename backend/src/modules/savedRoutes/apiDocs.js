@@ -15,8 +15,12 @@ export const OPERATIONS = {
     "SavedRoute",
     { status: 201 },
   ],
+  "GET /me/routes/{id}": [
+    "A saved route, with its line and a plan that keeps to it",
+    "WholeSavedRoute",
+  ],
   "PUT /me/routes/{id}": [
-    "Replace a saved route's name, plan or both",
+    "Replace a saved route's name, plan or both. A stale `revision` is a 409",
     "SavedRoute",
   ],
   "DELETE /me/routes/{id}": ["Remove a saved route", "Done"],
@@ -38,11 +42,13 @@ const savedRoute = shape({
     .description(
       "A rough polyline. Absent, with the figures, where no road was found",
     ),
+  revision: whole,
   createdAt: time,
   updatedAt: time,
 });
 
 export const REPLIES = {
   SavedRoute: savedRoute,
+  WholeSavedRoute: savedRoute.keys({ polyline: text.allow(null).required() }),
   SavedRoutes: shape({ routes: listOf(savedRoute) }),
 };

@@ -5,6 +5,10 @@ export default ({ savedRoutes }) => ({
     res.json({ routes: await savedRoutes.list(req.user.id) });
   },
 
+  async open({ user, params }, res) {
+    res.json(await savedRoutes.open(user.id, params.id));
+  },
+
   async add({ user, valid }, res) {
     const { route, isNew } = await savedRoutes.add(user.id, valid.body);
     res.status(isNew ? 201 : 200).json(route);

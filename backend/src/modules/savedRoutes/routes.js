@@ -9,6 +9,7 @@ export default ({ services, guards: { signedIn, limit, json } }) => {
   return [
     ["get", "/me/routes", read, routes.list],
     ["post", "/me/routes", write, validate(newRoute), routes.add],
+    ["get", "/me/routes/:id", read, routes.open],
     ["put", "/me/routes/:id", write, validate(routeEdit), routes.update],
     ["delete", "/me/routes/:id", signedIn, limit("write"), routes.remove],
     ["get", "/me/routes/:id/route.gpx", read, routes.download],

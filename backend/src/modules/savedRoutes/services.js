@@ -1,14 +1,11 @@
 import {
   LIMITS,
   MESSAGES,
-  boundsOf,
   decodePolyline,
-  encodePolyline,
-  lineKeyOf,
-  metersBetween,
+  heldPlanOf,
   placesOfPlan,
   planOf,
-  simplifyLine,
+  roadsKeyOf,
   toIso,
 } from "#rules";
 import lockActiveUser from "../../lib/database/activeUser.js";
@@ -17,6 +14,7 @@ import gpxOf from "../../lib/gpx.js";
 import { fileStemOf } from "../../utils/fileName.js";
 import { isId, newId } from "../../utils/ids.js";
 import { refuse } from "../../utils/refusals.js";
+import { figuresIn, heldPlanIn, lineColumnsOf } from "./storedLine.js";
 
 const NOT_FOUND = {
   status: 404,
@@ -28,30 +26,35 @@ const TOO_MANY = {
   code: "tooManySavedRoutes",
   message: MESSAGES.tooManySavedRoutes,
 };
+const STALE = {
+  status: 409,
+  code: "staleRoute",
+  message: "This saved route was changed somewhere else",
+};
 const NO_LINE = { status: 422, code: "noRoute", message: MESSAGES.noRoute };
 
-const LISTED = ["id", "name", "plan", "summary", "createdAt", "updatedAt"];
-const SKETCH_STEPS = 100;
+const LISTED = [
+  "id",
+  "name",
+  "plan",
+  "summary",
+  "revision",
+  "createdAt",
+  "updatedAt",
+];
 
-const viewOf = ({ id, name, plan, summary, createdAt, updatedAt }) => ({
-  id,
-  name,
-  plan: planOf(JSON.parse(plan)),
-  ...JSON.parse(summary),
-  createdAt: toIso(createdAt),
-  updatedAt: toIso(updatedAt),
+const viewOf = (row) => ({
+  id: row.id,
+  name: row.name,
+  plan: planOf(JSON.parse(row.plan)),
+  ...figuresIn(row),
+  revision: row.revision,
+  createdAt: toIso(row.createdAt),
+  updatedAt: toIso(row.updatedAt),
 });
 
-/** The line with as few points as a thumbnail needs. */
-function sketchOf(polyline) {
-  const line = decodePolyline(polyline);
-  const [west, south, east, north] = boundsOf(line);
-  const across = metersBetween(
-    { lat: south, lng: west },
-    { lat: north, lng: east },
-  );
-  return encodePolyline(simplifyLine(line, across / SKETCH_STEPS));
-}
+const contentOf = (row) =>
+  JSON.stringify([row.name, viewOf(row).plan, row.polyline]);
 
 export const USES = ["db", "clock", "routing"];
 
@@ -63,20 +66,26 @@ export default function createSavedRoutesService({ db, clock, routing }) {
     refuse(NOT_FOUND);
 
   /** A plan that has no road yet is still worth keeping, so it is kept with no line. */
-  async function lineColumnsOf(plan, accountId) {
+  async function routed(plan, accountId) {
     const route = await routing.route(plan, { accountId }).catch((error) => {
       if (error.status !== 422) throw error;
     });
-    const summary = route && {
-      distanceMeters: route.distanceMeters,
-      durationSeconds: route.durationSeconds,
-      bendShare: route.bendShare,
-      sketch: sketchOf(route.polyline),
-    };
-    return {
-      summary: JSON.stringify(summary ?? {}),
-      polyline: route?.polyline ?? null,
-    };
+    return lineColumnsOf(route);
+  }
+
+  /** The columns for a new plan, which keeps to the saved roads unless it holds others. */
+  async function planColumnsAfter(before, asked) {
+    const saved = heldPlanIn(before);
+    const plan = heldPlanOf({ heldLines: saved.heldLines, ...asked });
+    const isSameRoute =
+      before.polyline &&
+      plan.pace === saved.pace &&
+      roadsKeyOf(plan) === roadsKeyOf(saved);
+    // The line is written with its plan, so that two saves at once can't mix them.
+    const { summary, polyline } = isSameRoute
+      ? before
+      : await routed(plan, before.userId);
+    return { plan: JSON.stringify(planOf(plan)), summary, polyline };
   }
 
   return {
@@ -88,10 +97,14 @@ export default function createSavedRoutesService({ db, clock, routing }) {
       return rows.map(viewOf);
     },
 
+    async open(userId, id) {
+      const row = await find(db, userId, id);
+      return { ...viewOf(row), plan: heldPlanIn(row), polyline: row.polyline };
+    },
+
     /** `{route, isNew}`: a repeated `requestId` gives the route that it saved before. */
     async add(userId, { name, requestId = null, ...body }) {
-      const plan = planOf(body.plan);
-      const line = await lineColumnsOf(plan, userId);
+      const line = await routed(heldPlanOf(body.plan), userId);
       return transact(db, async (trx) => {
         await lockActiveUser(trx, userId);
         const earlier =
@@ -105,8 +118,9 @@ export default function createSavedRoutesService({ db, clock, routing }) {
           userId,
           requestId,
           name,
-          plan: JSON.stringify(plan),
+          plan: JSON.stringify(planOf(body.plan)),
           ...line,
+          revision: 1,
           createdAt: now,
           updatedAt: now,
         };
@@ -115,30 +129,27 @@ export default function createSavedRoutesService({ db, clock, routing }) {
       });
     },
 
-    async update(userId, id, body) {
-      const before = await find(db, userId, id);
-      const changed = { updatedAt: clock.now() };
-      if (body.name) changed.name = body.name;
-      if (body.plan) {
-        const plan = planOf(body.plan);
-        const isSameLine =
-          before.polyline &&
-          lineKeyOf(plan) === lineKeyOf(JSON.parse(before.plan));
-        // The line is written with its plan, so that two saves at once can't mix them.
-        const { summary, polyline } = isSameLine
-          ? before
-          : await lineColumnsOf(plan, userId);
-        Object.assign(changed, {
-          plan: JSON.stringify(plan),
-          summary,
-          polyline,
-        });
-      }
-      const [row] = await theirs(db, userId)
-        .where({ id })
-        .update(changed)
-        .returning(LISTED);
-      return viewOf(row ?? refuse(NOT_FOUND));
+    /** An update that changes nothing, as the repeat of one whose reply was lost, is never stale. */
+    async update(userId, id, { name, plan, revision }) {
+      const changes = {
+        ...(name && { name }),
+        ...(plan && (await planColumnsAfter(await find(db, userId, id), plan))),
+      };
+      return transact(db, async (trx) => {
+        await lockActiveUser(trx, userId);
+        const present = await find(trx, userId, id);
+        if (contentOf({ ...present, ...changes }) === contentOf(present))
+          return viewOf(present);
+        if ((revision ?? present.revision) !== present.revision) refuse(STALE);
+        const stamp = {
+          revision: present.revision + 1,
+          updatedAt: clock.now(),
+        };
+        await theirs(trx, userId)
+          .where({ id })
+          .update({ ...changes, ...stamp });
+        return viewOf({ ...present, ...changes, ...stamp });
+      });
     },
 
     async remove(userId, id) {

@@ -10,5 +10,9 @@ export const newRoute = {
 };
 
 export const routeEdit = {
-  body: Joi.object({ name: FIELDS.routeName, plan: planSchema }),
+  body: Joi.object({
+    name: FIELDS.routeName,
+    plan: planSchema,
+    revision: FIELDS.revision,
+  }),
 };

@@ -1,33 +1,78 @@
 // Links that open the reader's own maps app. They follow Google's "Maps URLs"
 // and Apple's "Adopting unified Maps URLs".
 
+/**
+ * Which kind of link opens a device's own maps app. "oldApple" is a system from
+ * before Apple's unified links.
+ *
+ * @typedef {"apple" | "oldApple" | "android" | "web"} MapsPlatform
+ */
+
+/**
+ * @typedef {object} DirectionsUrls
+ * @property {string} url For Google Maps.
+ * @property {string} appleUrl
+ */
+
+const GOOGLE = "https://www.google.com/maps";
+const APPLE = "https://maps.apple.com";
+
+/** Each app's word for the kinds of road that it can be told to keep off. */
+const GOOGLE_AVOIDS = {
+  ferries: "ferries",
+  motorways: "highways",
+  tolls: "tolls",
+};
+const APPLE_AVOIDS = { motorways: "highways", tolls: "tolls" };
+
 const position = ({ lat, lng }) => `${lat.toFixed(5)},${lng.toFixed(5)}`;
 
-const GOOGLE_DIRECTIONS = "https://www.google.com/maps/dir/?api=1";
-
 const NAVIGATE = {
-  // The older form, which every version of iOS opens.
-  apple: (to) => `https://maps.apple.com/?daddr=${to}&dirflg=d`,
+  apple: (to) => `${APPLE}/directions?destination=${to}&mode=driving`,
+  oldApple: (to) => `${APPLE}/?daddr=${to}&dirflg=d`,
   android: (to) => `geo:${to}?q=${to}`,
-  web: (to) => `${GOOGLE_DIRECTIONS}&destination=${to}`,
+  web: (to) => `${GOOGLE}/dir/?api=1&destination=${to}`,
 };
 
 const SHOW = {
-  apple: (at, name) =>
-    `https://maps.apple.com/?ll=${at}&q=${encodeURIComponent(name)}`,
+  apple: (at, name) => `${APPLE}/place?coordinate=${at}&name=${name}`,
+  oldApple: (at, name) => `${APPLE}/?ll=${at}&q=${name}`,
   android: NAVIGATE.android,
-  web: (at) => `https://www.google.com/maps/search/?api=1&query=${at}`,
+  web: (at) => `${GOOGLE}/search/?api=1&query=${at}`,
 };
 
 /**
- * Which kind of link opens a browser's own maps app. Android offers a `geo:`
- * link to every installed one, but a web view inside a chat app may refuse it.
+ * For a version of iOS or Safari, such as "17.5". One that can't be read is
+ * taken for a present one.
  *
- * @returns {"apple" | "android" | "web"}
+ * @returns {MapsPlatform}
  */
+export function applePlatformOf(version) {
+  const [major, minor = 0] = String(version).split(/[._]/).map(Number);
+  return major < 18 || (major === 18 && minor < 4) ? "oldApple" : "apple";
+}
+
+export const isApplePlatform = (platform) =>
+  platform === "apple" || platform === "oldApple";
+
+// Android marks a web view with "wv", and on an iPhone one lacks Safari's name.
+// The rest are chat apps that add their own to a full browser's.
+const CHAT_APP =
+  /; wv\)|\b(FBAN|FB_IAB|Instagram|Line|MicroMessenger|Snapchat|Telegram|WA4A|WAiOS)\b/;
+
+/** Whether a page is open inside another app, which may drop downloads and `geo:` links. */
+export const isInAppBrowser = (userAgent = "") =>
+  CHAT_APP.test(userAgent) ||
+  (/iPhone|iPad/.test(userAgent) &&
+    userAgent.includes("AppleWebKit") &&
+    !userAgent.includes("Safari/"));
+
+/** A browser's. Android offers a `geo:` link to every maps app installed. @returns {MapsPlatform} */
 export function platformOf(userAgent = "") {
-  if (/iPhone|iPad|Macintosh/.test(userAgent)) return "apple";
-  return userAgent.includes("Android") && !userAgent.includes("; wv)")
+  if (/iPhone|iPad|Macintosh/.test(userAgent)) {
+    return applePlatformOf(/(?:OS |Version\/)([\d._]+)/.exec(userAgent)?.[1]);
+  }
+  return userAgent.includes("Android") && !isInAppBrowser(userAgent)
     ? "android"
     : "web";
 }
@@ -38,16 +83,51 @@ export const navigateUrlOf = (place, platform = "web") =>
 
 /** A pin on a place. */
 export const placeUrlOf = (place, platform = "web") =>
-  SHOW[platform](position(place), place.name);
+  SHOW[platform](position(place), encodeURIComponent(place.name));
 
-/** Driving directions through some points: `url` for Google Maps, and `appleUrl`. */
-export function directionsUrlsOf(points) {
-  const [from, ...via] = points.map(position).map(encodeURIComponent);
-  const to = via.pop();
-  const forGoogle = via.length > 0 ? `&waypoints=${via.join("%7C")}` : "";
-  const forApple = via.map((point) => `&waypoint=${point}`).join("");
+/** A query of the `[name, value]` pairs that have a value. */
+const queryOf = (pairs) =>
+  pairs
+    .filter(([, value]) => value)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`)
+    .join("&");
+
+/** With no `from`, they start wherever the reader is. @returns {DirectionsUrls} */
+function urlsOf({ from, via, to, avoid }) {
+  const avoidIn = (words) => avoid.flatMap((kind) => words[kind] ?? []).join();
+  const forGoogle = queryOf([
+    ["origin", from],
+    ["destination", to],
+    ["waypoints", via.join("|")],
+    ["travelmode", "driving"],
+    ["avoid", avoidIn(GOOGLE_AVOIDS)],
+    ["dir_action", !from && "navigate"],
+  ]);
+  const forApple = queryOf([
+    ["source", from],
+    ["destination", to],
+    ...via.map((point) => ["waypoint", point]),
+    ["mode", "driving"],
+    ["avoid", avoidIn(APPLE_AVOIDS)],
+  ]);
   return {
-    url: `${GOOGLE_DIRECTIONS}&origin=${from}&destination=${to}${forGoogle}&travelmode=driving`,
-    appleUrl: `https://maps.apple.com/directions?source=${from}&destination=${to}${forApple}&mode=driving`,
+    url: `${GOOGLE}/dir/?api=1&${forGoogle}`,
+    appleUrl: `${APPLE}/directions?${forApple}`,
+  };
+}
+
+/**
+ * Driving directions through some points, off the kinds of road in `avoid`.
+ * `fromHere` leaves out the first point: given an origin that the rider is not
+ * at, Google offers only a preview.
+ *
+ * @returns {DirectionsUrls & {fromHere: DirectionsUrls}}
+ */
+export function directionsUrlsOf(points, avoid = []) {
+  const [from, ...via] = points.map(position);
+  const to = via.pop();
+  return {
+    ...urlsOf({ from, via, to, avoid }),
+    fromHere: urlsOf({ via, to, avoid }),
   };
 }

@@ -1,5 +1,6 @@
-import { formatClockAfter } from "./format.js";
-import { timetableOf } from "./timetable.js";
+import { formatClockAfter, isSameDay } from "./format.js";
+import { HOUR } from "./limits.js";
+import { finishTimeOf, meetTimeOf, timetableOf } from "./timetable.js";
 import { toMillis } from "./zone.js";
 
 /**
@@ -42,3 +43,15 @@ export function progressOf(ride, now, reader) {
 /** Whether the ride is still to come or under way. */
 export const isLive = (ride, now) =>
   ["upcoming", "underWay"].includes(progressOf(ride, now).phase);
+
+/** Riders come early and finish late, which around midnight is on another date. */
+const DAY_MARGIN_MS = 3 * HOUR;
+
+/** Whether it is the day of the ride, in its own zone. */
+export function isOnTheDay(ride, now) {
+  const [meet, finish] = [meetTimeOf(ride), finishTimeOf(ride)];
+  return (
+    (now > meet - DAY_MARGIN_MS && now < finish + DAY_MARGIN_MS) ||
+    isSameDay(now, ride.kickoffAt, ride.zone)
+  );
+}

@@ -1,4 +1,5 @@
-import { formatDistance } from "./format.js";
+import { formatDistance, tripMeterOf } from "./format.js";
+import { ANY_READER } from "./reader.js";
 import { darknessText } from "./timetable.js";
 
 /** Each kind of warning on a road, the gravest first. */
@@ -23,6 +24,7 @@ export const WARNING_LABELS = {
 
 const MOST_LISTED = 2;
 const MOST_PLACES = 3;
+const MOST_DISTANCES = 8;
 
 /** "Unpaved: 2.0 km near Peel" */
 export function warningText({ kind, distanceMeters, place, rule }, reader) {
@@ -100,4 +102,20 @@ export function cautionsOf(ride, reader, mostListed = MOST_LISTED) {
     ...fuelGaps.map((gap) => offRoad("fuel", fuelGapText(gap, reader))),
     ...(darkness ? [offRoad("dark", darkness)] : []),
   ];
+}
+
+/**
+ * "At 3.1 and 12.4 km from the start": where a caution's stretches begin, as the
+ * roadbook counts. Each needs its `atMeters`.
+ *
+ * @param {Caution} caution
+ */
+export function cautionWhereText({ warnings }, reader = ANY_READER) {
+  const all = warnings.map(({ atMeters }) => tripMeterOf(atMeters, reader));
+  const distances = [...new Set(all.sort((a, b) => a - b))];
+  const listed = distances.slice(0, MOST_DISTANCES).map((at) => at.toFixed(1));
+  const last = listed.pop();
+  const list = listed.length > 0 ? `${listed.join(", ")} and ${last}` : last;
+  const more = distances.length > MOST_DISTANCES ? ", and later" : "";
+  return `At ${list} ${reader.units} from the start${more}`;
 }

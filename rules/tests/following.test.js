@@ -1,13 +1,14 @@
 import fc from "fast-check";
 import {
   directionsUrlsOf,
+  isInAppBrowser,
   readerOf,
-  splitWebLinks,
+  splitLinks,
   tidyLinkPath,
   waysToNavigateOf,
 } from "#rules";
 
-describe("web addresses in text", () => {
+describe("links in text", () => {
   it.each([
     ["See https://club.example/a?b=1&c=2.", ["https://club.example/a?b=1&c=2"]],
     ["(http://club.example/ride_(long))", ["http://club.example/ride_(long)"]],
@@ -20,23 +21,50 @@ describe("web addresses in text", () => {
     ["Write to captain@example.com", []],
     ["javascript:alert(1) data:text/html,x ftp://a.example mailto:a@b.org", []],
   ])("in %j are %j", (text, urls) => {
-    expect(splitWebLinks(text).flatMap(({ url }) => url ?? [])).toEqual(urls);
+    expect(splitLinks(text).flatMap(({ url }) => url ?? [])).toEqual(urls);
+  });
+
+  it.each([
+    ["Ring Sam on 07700 900123.", ["07700900123"]],
+    ["+44 (0)1632 960123 or +376 123 456", ["+441632960123", "+376123456"]],
+    ["(717) 555-0123, 717.555.0124", ["7175550123", "7175550124"]],
+    ["Sam (+1 717-555-0123)", ["+17175550123"]],
+    ["06 39 98 12 34 / 06.39.98.12.35", ["0639981234", "0639981235"]],
+    [
+      "07700 900123 9.30am, 07700 900124 10 min before",
+      ["07700900123", "07700900124"],
+    ],
+    ["Lost? Call the cafe on 960123", ["960123"]],
+    ["电话13800138000。", ["13800138000"]],
+    ["Odometer 123456, 30 minutes late", []],
+    ["2027-06-06 09:15, 06.06.2027, 6/6/2027, 06-06-2027", []],
+    ["Open 0900-1730, 09.00-17.30, 09:00-17:30, in 2026-2027", []],
+    ["At 54.22383, -4.42051 or 54.2238312 -4.4205123", []],
+    ["Roads 10 14 22 31 36", []],
+    ["Account no. 12345678, sort code 12-34-56, ref 87654321, AB12345678", []],
+    ["4000 0000 0000 0002, 07700900123@example.com", []],
+  ])("in %j dial %j", (text, numbers) => {
+    expect(splitLinks(text).flatMap(({ url }) => url ?? [])).toEqual(
+      numbers.map((number) => `tel:${number}`),
+    );
   });
 
   it("lose no text, and lead only to what they show", () => {
     const piece = fc.oneof(
       fc.webUrl(),
       fc.domain(),
+      fc.stringMatching(/^[\d +()-]{4,12}$/),
       fc.constantFrom(" ", "\n", ".", "@", "//", "javascript:", "www.", '"'),
       fc.string({ unit: "binary", maxLength: 3 }),
     );
     fc.assert(
       fc.property(fc.array(piece), (parts) => {
-        const pieces = splitWebLinks(parts.join(""));
+        const pieces = splitLinks(parts.join(""));
         expect(pieces.map(({ text }) => text).join("")).toBe(parts.join(""));
         for (const { text, url } of pieces.filter((each) => each.url)) {
-          expect(url).toMatch(/^https?:\/\//i);
-          expect([text, `https://${text}`]).toContain(url);
+          expect(url).toMatch(/^(https?:\/\/|tel:\+?\d+$)/i);
+          const dialed = text.replace(/[^\d+]/g, "");
+          expect([text, `https://${text}`, `tel:${dialed}`]).toContain(url);
         }
       }),
       { seed: 14, numRuns: 300 },
@@ -66,11 +94,42 @@ describe("directions for a maps app", () => {
     ]);
   });
 
+  it("can start from where the rider is, and avoid what each app knows of", () => {
+    const { fromHere } = directionsUrlsOf(points.slice(2), [
+      "ferries",
+      "motorways",
+    ]);
+    expect(fromHere).toEqual({
+      url: "https://www.google.com/maps/dir/?api=1&destination=54.40000%2C-4.00000&travelmode=driving&avoid=ferries%2Chighways&dir_action=navigate",
+      appleUrl:
+        "https://maps.apple.com/directions?destination=54.40000%2C-4.00000&mode=driving&avoid=highways",
+    });
+  });
+
   it("have no waypoint when none is needed", () => {
     expect(JSON.stringify(directionsUrlsOf(points.slice(2)))).not.toContain(
       "waypoint",
     );
   });
+});
+
+it.each([
+  [
+    "(iPhone; CPU iPhone OS 18_6) AppleWebKit/605 Version/26.0 Mobile/15E148 Safari/604.1",
+    false,
+  ],
+  ["(iPhone; CPU iPhone OS 18_6) AppleWebKit/605 Mobile/15E148", true],
+  [
+    "(iPhone; CPU iPhone OS 18_6) AppleWebKit/605 Safari/604.1 [FBAN/FBIOS]",
+    true,
+  ],
+  [
+    "(Linux; Android 14; K) AppleWebKit/537 Chrome/140 Mobile Safari/537",
+    false,
+  ],
+  ["(Linux; Android 14; Pixel 8; wv) AppleWebKit/537 Mobile Safari/537", true],
+])("%s is inside another app: %s", (userAgent, isInApp) => {
+  expect(isInAppBrowser(userAgent)).toBe(isInApp);
 });
 
 describe("the ways to navigate", () => {
@@ -88,6 +147,7 @@ describe("the ways to navigate", () => {
       apple: null,
       garmin: [{ url: "/r/a/garmin.gpx" }],
       tomtom: [{ url: "/r/a/route.gpx" }],
+      calimoto: [{ url: "/r/a/track.gpx" }],
       phoneApp: [{ url: "/r/a/route.gpx" }],
       paper: [{ url: "/r/a/roadbook" }],
     });

@@ -1,11 +1,13 @@
 import { MAP_CREDIT, PRODUCT_NAME, toIso } from "#rules";
-import { markup } from "../utils/markup.js";
+import { markup, trusted } from "../utils/markup.js";
 
 export const GPX_TYPE = "application/gpx+xml; charset=utf-8";
 
 // GPX allows -180 but not 180, and no exponent in a number.
 const position = ({ lat, lng }) =>
-  markup`lat="${lat.toFixed(5)}" lon="${lng.toFixed(5).replace(/^180/, "-180")}"`;
+  trusted(
+    `lat="${lat.toFixed(5)}" lon="${lng.toFixed(5).replace(/^180/, "-180")}"`,
+  );
 
 const element = (tag, text) => text && markup`<${tag}>${text}</${tag}>`;
 
@@ -41,10 +43,13 @@ const route = ({ name, routePoints }) => markup`<rte>
   <extensions><trp:Trip><trp:TransportationMode>Motorcycling</trp:TransportationMode></trp:Trip></extensions>
   ${namedApart(routePoints).map(routePoint)}</rte>\n`;
 
+// Figures need no escaping, and there are thousands.
+const trackPoint = (point) => trusted(`<trkpt ${position(point)}/>\n`);
+
 const track = ({ name, line }) => markup`<trk>
   <name>${name}</name>
   <trkseg>
-  ${line.map((point) => markup`<trkpt ${position(point)}/>\n`)}</trkseg>
+  ${line.map(trackPoint)}</trkseg>
   </trk>\n`;
 
 /**

@@ -1,7 +1,16 @@
 import { jest } from "@jest/globals";
+import { DAY } from "#rules";
 import { pinsByShape } from "../../src/modules/fitting/services.js";
+import HttpError from "../../src/utils/HttpError.js";
 import { waitFor } from "../support/waitFor.js";
-import { PLACES, SLUG, emptyMap, rideOf, shareOf } from "./fixtures.js";
+import {
+  KICKOFF,
+  PLACES,
+  SLUG,
+  emptyMap,
+  rideOf,
+  shareOf,
+} from "./fixtures.js";
 
 const READER = { units: "km", platform: "web" };
 
@@ -10,7 +19,7 @@ let share;
 function start(rides, others) {
   const map = emptyMap();
   jest.spyOn(map, "tile");
-  share = shareOf({ rides, map, ...others });
+  share = shareOf({ rides, map, now: KICKOFF - DAY, ...others });
   return map;
 }
 afterEach(() => share.close());
@@ -46,6 +55,23 @@ it("sheds a flood of pictures, while the page keeps answering", async () => {
   const refused = (await flood).filter(({ reason }) => reason?.status === 503);
   expect([drawn, refused.length]).toEqual([25, 35]);
   await expect(share.ride.picture("Ride 59", "preview")).resolves.toBeDefined();
+});
+
+it("answers a flood of different rides' files in full, and a page among the first of them", async () => {
+  start({
+    findBySlug: async (name) =>
+      rideOf({ places: [{ ...PLACES.peel, name }, PLACES.ramsey] }),
+  });
+  let written = 0;
+  const flood = Promise.all(
+    times(60, (i) =>
+      share.ride.download(`Start ${i}`, "garmin").then(() => written++),
+    ),
+  );
+  await share.ride.page("Calm", READER);
+  expect(written).toBeLessThan(10);
+  await flood;
+  expect(written).toBe(60);
 });
 
 it("draws again after a picture failed", async () => {
@@ -137,14 +163,11 @@ describe("the points for other people's routers", () => {
   });
 
   it("are worked out again after a busy engine's stopgap", async () => {
-    pinsOf.mockImplementationOnce(async (input) => ({
-      ...pinsByShape(input),
-      mapsParts: [],
-      basis: "busy",
-    }));
-    const linksNow = async () =>
-      JSON.parse((await share.ride.publicRide(SLUG)).plain).mapsLinks;
-    expect(await linksNow()).toEqual([]);
-    expect(await linksNow()).not.toEqual([]);
+    pinsOf.mockRejectedValueOnce(new HttpError({ status: 503, code: "busy" }));
+    for (const calls of [1, 2, 2]) {
+      const { plain } = await share.ride.publicRide(SLUG);
+      expect(JSON.parse(plain).mapsLinks.at(-1).endsAt).toBe("Ramsey");
+      expect(pinsOf).toHaveBeenCalledTimes(calls);
+    }
   });
 });

@@ -4,7 +4,10 @@ import ICAL from "ical.js";
 import { MAP_CREDIT, decodePolyline, nearestOnLine } from "#rules";
 import { rideCalendarOf } from "../../src/modules/share/downloads/calendar.js";
 import { fileStemOf } from "../../src/utils/fileName.js";
-import { routeGpxOf } from "../../src/modules/share/downloads/gpx.js";
+import {
+  routeGpxOf,
+  trackGpxOf,
+} from "../../src/modules/share/downloads/gpx.js";
 import publicViewOf from "../../src/modules/share/publicView.js";
 import { needs } from "../support/needs.js";
 import { AWKWARD, PLACES, SLUG, rideOf, shareOf } from "./fixtures.js";
@@ -56,6 +59,15 @@ describe("route.gpx", () => {
       }),
       SEEDED,
     );
+  });
+});
+
+it("track.gpx holds the exact line, and nothing else that Calimoto would plan through", () => {
+  const view = viewOf();
+  expect(readGpx(trackGpxOf(view))).toMatchObject({
+    track: decodePolyline(view.routePolyline),
+    waypoints: [],
+    route: [],
   });
 });
 

@@ -11,7 +11,13 @@ import {
 import { AWKWARD, textOf } from "./fixtures.js";
 
 const UNKNOWN = "AbCdEfGh23";
-const LINE_FILES = ["roadbook", "route.gpx", "garmin.gpx", "drawing.json"];
+const LINE_FILES = [
+  "roadbook",
+  "route.gpx",
+  "track.gpx",
+  "garmin.gpx",
+  "drawing.json",
+];
 const FILES = [...LINE_FILES, "google", "ride.ics"];
 
 let server;
@@ -221,6 +227,20 @@ describe("downloads", () => {
       `attachment; filename="${name}"`,
     );
   });
+});
+
+it.each([
+  ["en-US,en", /Meet 8:45 AM\\, leave 9:15 AM\. \d+ mi\\,/],
+  ["de", /Meet 08:45\\, leave 09:15\. \d+ km\\,/],
+  ["*", /Meet 08:45\\, leave 09:15\. \d+ km \(\d+ mi\)/],
+])("words a calendar file for the language %j", async (language, words) => {
+  const { shareUrl } = await organizer.postRide({ meetMinutes: 30 });
+  await fetch(`${shareUrl}/ride.ics`);
+  const reply = await fetch(`${shareUrl}/ride.ics`, {
+    headers: { "accept-language": language },
+  });
+  expect((await reply.text()).replaceAll("\r\n ", "")).toMatch(words);
+  expect(reply.headers.get("vary")).toContain("Accept-Language");
 });
 
 it("tells iOS to open ride links, but not their files, in the app", async () => {

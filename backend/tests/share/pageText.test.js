@@ -5,17 +5,21 @@ const SATURDAY_EVENING = Date.parse("2027-06-05T17:40:00Z");
 
 async function pageOf(
   fields,
-  { now = SATURDAY_EVENING, kind = "page", ...reader } = {},
+  { now = SATURDAY_EVENING, kind = "page", openWay, ...reader } = {},
 ) {
   const share = shareOf({
     rides: { findBySlug: async () => rideOf(fields) },
     now,
   });
-  const { plain } = await share.ride[kind](SLUG, {
-    units: "km",
-    platform: "web",
-    ...reader,
-  });
+  const { plain } = await share.ride[kind](
+    SLUG,
+    {
+      units: "km",
+      platform: "web",
+      ...reader,
+    },
+    openWay,
+  );
   await share.close();
   const html = plain.toString();
   return {
@@ -109,12 +113,55 @@ describe("an upcoming ride", () => {
       "Mozilla/5.0 (iPhone; CPU iPhone OS 18_0)",
       "https://maps.apple.com/?daddr=54.22210,-4.69120",
     ],
+    [
+      "Mozilla/5.0 (iPhone; CPU iPhone OS 18_4)",
+      "https://maps.apple.com/directions?destination=54.22210,-4.69120",
+    ],
+    [
+      "Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) Version/17.6",
+      "?daddr=54.22210,-4.69120",
+    ],
+    [
+      "Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) Chrome/140",
+      "/place?coordinate=54.15230,-4.48610&amp;name=Douglas",
+    ],
     ["Mozilla/5.0 (Linux; Android 14; K)", "geo:54.22210,-4.69120"],
     ["Mozilla/5.0 (Linux; Android 14; wv)", "destination=54.22210,-4.69120"],
     [undefined, "destination=54.22210,-4.69120"],
   ])("links a stop to the maps app of %s", async (userAgent, link) => {
     const { html } = await pageOf({}, { platform: platformOf(userAgent) });
     expect(html).toContain(link);
+  });
+});
+
+describe("the links to a maps app", () => {
+  async function linksOf(fields, now) {
+    const { html } = await pageOf(fields, { now, openWay: "google" });
+    return html
+      .match(/https:[^"]+travelmode[^"]+/g)
+      .map((url) => new URL(url.replaceAll("&amp;", "&")).searchParams);
+  }
+
+  it.each([
+    ["the evening before", SATURDAY_EVENING, true],
+    ["that morning", KICKOFF - 5 * HOUR, false],
+    ["under way", KICKOFF + HOUR, false],
+    ["running late", KICKOFF + 3 * HOUR, false],
+    ["a day later", KICKOFF + DAY, true],
+  ])("have an origin, except on the day: %s", async (_, now, hasOrigin) => {
+    for (const query of await linksOf({}, now)) {
+      expect(query.has("origin")).toBe(hasOrigin);
+      expect(query.has("dir_action")).toBe(!hasOrigin);
+    }
+  });
+
+  it("avoid what each leg was planned to", async () => {
+    const { douglas, peel, ramsey } = PLACES;
+    const places = [douglas, { ...peel, style: "twisty" }, ramsey];
+    const links = await linksOf({ places, avoid: ["tolls"] });
+    expect([links[0], links.at(-1)].map((query) => query.get("avoid"))).toEqual(
+      ["highways,tolls", "tolls"],
+    );
   });
 });
 

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from "react-native";
-import { NAVIGATION_QUESTION, waysToNavigateOf } from "#rules";
+import { NAVIGATION_QUESTION, isOnTheDay, waysToNavigateOf } from "#rules";
 import Banner from "@/components/shared/Banner";
 import Card from "@/components/shared/Card";
 import Loading from "@/components/shared/Loading";
@@ -8,11 +8,12 @@ import Touchable from "@/components/shared/Touchable";
 import { READER } from "@/config/reader";
 import { colors, radius, size, space, type } from "@/constants/theme";
 import useMapsLinks from "@/hooks/useMapsLinks";
+import useNow from "@/hooks/useNow";
 import { linkTo } from "@/platform/links";
 
 /** A file goes to the share sheet, where the rider's own app can take it. */
-const actionOf = (url, onSendGpx) =>
-  url.endsWith(".gpx")
+const actionOf = ({ url, isFile }, onSendGpx) =>
+  isFile
     ? { icon: "download-outline", onPress: () => onSendGpx(url) }
     : { icon: "open-outline", ...linkTo(url) };
 
@@ -26,7 +27,8 @@ export default function NavigationChooser({
   const chosenOf = (ways) => ways.find(({ id }) => id === chosenId);
   const needsLinks = chosenOf(waysToNavigateOf(ride))?.links === null;
   const { mapsLinks, error, retry } = useMapsLinks(ride, needsLinks);
-  const ways = waysToNavigateOf({ ...ride, mapsLinks }, READER);
+  const isRideDay = isOnTheDay(ride, useNow());
+  const ways = waysToNavigateOf({ ...ride, mapsLinks, isRideDay }, READER);
   const chosen = chosenOf(ways);
   return (
     <Card title={NAVIGATION_QUESTION}>
@@ -52,12 +54,12 @@ export default function NavigationChooser({
       {chosen && <Text style={type.detail}>{chosen.howTo}</Text>}
       {chosen?.links && (
         <View>
-          {chosen.links.map(({ label, detail, url }) => (
+          {chosen.links.map(({ label, detail, ...link }) => (
             <Row
               key={label}
               label={label}
               detail={detail}
-              {...actionOf(url, onSendGpx)}
+              {...actionOf(link, onSendGpx)}
             />
           ))}
         </View>

@@ -1,11 +1,11 @@
 import { StyleSheet, Text } from "react-native";
-import { splitWebLinks } from "#rules";
+import { splitLinks } from "#rules";
 import { colors } from "@/constants/theme";
 import { linkTo } from "@/platform/links";
 
-/** A rider's words, in which web addresses are links. It goes inside a Text. */
+/** A rider's words, in which web addresses and phone numbers are links. It goes inside a Text. */
 export default function LinkedText({ text }) {
-  return splitWebLinks(text).map((piece, index) =>
+  return splitLinks(text).map((piece, index) =>
     piece.url ? (
       <Text key={index} style={styles.link} {...linkTo(piece.url)}>
         {piece.text}

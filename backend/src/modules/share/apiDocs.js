@@ -17,11 +17,17 @@ export const OPERATIONS = {
   "GET /r/{slug}": ["The public page", "text/html"],
   "GET /r/{slug}/roadbook": ["The turns, for a phone or paper", "text/html"],
   "GET /r/{slug}/route.gpx": ["The exact track and the stops", GPX],
+  "GET /r/{slug}/track.gpx": ["The exact track alone, for Calimoto", GPX],
   "GET /r/{slug}/garmin.gpx": ["The track, and a route for Garmin units", GPX],
   "GET /r/{slug}/ride.ics": ["The ride as a calendar event", "text/calendar"],
   "GET /p/{slug}": ["An organizer's coming rides", "text/html"],
   "GET /p/{slug}/rides.ics": ["Those rides as a feed", "text/calendar"],
   "GET /privacy": ["What is kept, and whom to contact", "text/html"],
+};
+
+const directionsUrls = {
+  url: text.description("For Google Maps"),
+  appleUrl: text,
 };
 
 export const REPLIES = {
@@ -32,14 +38,16 @@ export const REPLIES = {
     cues,
     mapsLinks: listOf(
       shape({
-        url: text.description("For Google Maps"),
-        appleUrl: text,
+        ...directionsUrls,
+        fromHere: shape(directionsUrls).description("From where the rider is"),
         fromMeters: number,
         toMeters: number,
         endsAt: text.optional().description("The stop where it ends"),
         endsNear: text.optional().description("Otherwise, the nearest town"),
       }),
-    ).description("The ride in parts, each with at most 3 waypoints"),
+    ).description(
+      "The ride in parts of at most 3 waypoints. Each stop ends one",
+    ),
   }),
   Role: shape({ role: oneOf(["organizer", "going"]).allow(null) }),
 };

@@ -1,4 +1,4 @@
-import { platformOf, readerOf } from "#rules";
+import { isInAppBrowser, platformOf, readerOf } from "#rules";
 import HttpError from "../../utils/HttpError.js";
 import { CALENDAR_TYPE } from "./downloads/calendar.js";
 import { pack, sendPacked } from "./packed.js";
@@ -25,10 +25,24 @@ const pageHeadersOf = (look) => ({
 });
 const PROBLEM_HEADERS = pageHeadersOf("problem");
 
-const readerOfRequest = ({ headers }) => ({
-  ...readerOf(headers["accept-language"]?.split(",", 1)[0]),
-  platform: platformOf(headers["user-agent"]),
+/** The first language that a request asks for, if it names any. */
+const localeOf = ({ headers }) =>
+  /^[a-z][^,]*/i.exec(headers["accept-language"] ?? "")?.[0];
+
+/** @returns {import("./rideLink.js").PageReader} */
+const readerOfRequest = (req) => ({
+  ...readerOf(localeOf(req)),
+  platform: platformOf(req.headers["user-agent"]),
+  isInApp: isInAppBrowser(req.headers["user-agent"]),
 });
+
+const sendFile = (req, res, { packed, type, fileName }, headers) =>
+  sendPacked(req, res, packed, {
+    ...LIVE,
+    "Content-Type": type,
+    "Content-Disposition": `attachment; filename="${fileName}"`,
+    ...headers,
+  });
 
 const sending = (headers, find) => async (req, res) =>
   sendPacked(req, res, await find(req.params.slug), headers);
@@ -65,13 +79,14 @@ export default function createControllers(share) {
     picture: (kind) => sendingPicture(kind, ride.picture),
     notUnderRide: (req) => ride.refuseUnder(req.params.slug),
 
-    download: (kind) => async (req, res) => {
-      const file = await ride.download(req.params.slug, kind);
-      sendPacked(req, res, file.packed, {
-        ...LIVE,
-        "Content-Type": file.type,
-        "Content-Disposition": `attachment; filename="${file.fileName}"`,
-      });
+    download: (kind) => async (req, res) =>
+      sendFile(req, res, await ride.download(req.params.slug, kind)),
+
+    async calendar(req, res) {
+      const locale = localeOf(req);
+      const reader = locale && readerOf(locale);
+      const file = await ride.download(req.params.slug, "calendar", reader);
+      sendFile(req, res, file, { Vary: "Accept-Encoding, Accept-Language" });
     },
 
     organizerPage: sendingPage("organizer", organizer.page),

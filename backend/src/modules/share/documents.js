@@ -4,10 +4,18 @@ import { pack } from "./packed.js";
 const CACHE_BYTES = 4 * 2 ** 20;
 
 /** Pages and files, packed, under keys that name all that they depend on. */
-export default function createDocuments() {
-  return new LRUCache({
+export default function createDocuments(guestWork) {
+  const cache = new LRUCache({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ plain, gzipped }) => plain.length + gzipped.length,
-    memoMethod: (_key, _stale, { context: make }) => pack(make()),
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context: { kind, make } }) =>
+      guestWork(kind, async () => pack(await make())),
   });
+  return {
+    /** The one under `key`, whose text `make` gives if it is not kept. */
+    find: (kind, key, make) =>
+      cache.get(key) ?? cache.fetch(key, { context: { kind, make } }),
+    forget: (key) => cache.delete(key),
+  };
 }

@@ -34,13 +34,16 @@ export default function createOrganizerLink(deps) {
     return async (slug, variant, make) => {
       const { organizerId, title, url, since, stamp } = await stampedPage(slug);
       const key = `p${slug} ${stamp} ${variant}`;
-      if (documents.has(key)) return documents.get(key);
-      const listed = await rides.listOnPage(organizerId, since);
-      const packed = documents.memo(key, {
-        context: () => make({ title, url, rides: listed.map(publicSummaryOf) }),
+      let isNew = false;
+      const packed = await documents.find("organizer", key, async () => {
+        isNew = true;
+        const listed = await rides.listOnPage(organizerId, since);
+        return make({ title, url, rides: listed.map(publicSummaryOf) });
       });
       // A going count that changed during the read can change back.
-      if (stamp !== (await stampedPage(slug)).stamp) documents.delete(key);
+      if (isNew && stamp !== (await stampedPage(slug)).stamp) {
+        documents.forget(key);
+      }
       return packed;
     };
   }

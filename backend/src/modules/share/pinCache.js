@@ -1,5 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { directionsUrlsOf, placesOfRide } from "#rules";
+import createFairQueue from "../../lib/fairQueue.js";
+import { pinsByShape } from "../fitting/services.js";
 import { fingerprintOf } from "./packed.js";
 
 /**
@@ -8,11 +10,18 @@ import { fingerprintOf } from "./packed.js";
  * @typedef {object} RidePins
  * @property {{lat: number, lng: number, name: string, via: boolean}[]} garminPoints
  * @property {import("#rules").MapsLink[]} mapsLinks
- * @property {"roads" | "shape" | "busy"} basis "busy" is a stopgap, and is not kept.
+ * @property {"roads" | "shape" | "busy"} basis "busy" is "shape" only because the engine was busy, and is not kept.
  */
 
 const MOST_LINES = 200;
 const PREPARE_AFTER_MS = 1000;
+// The app gives up after 10 seconds, and the work itself can take a few.
+const QUEUE = {
+  atOnce: 1,
+  mostEach: 10,
+  waitMs: 6000,
+  busyMessage: "Too many rides are being pinned",
+};
 
 const inputOf = (view) => ({
   polyline: view.routePolyline,
@@ -22,16 +31,30 @@ const inputOf = (view) => ({
     lng,
     lineIndex: view.placeMarks[i].lineIndex,
   })),
+  legAvoids: view.legAvoids,
   // A closure belongs to a date, and a new date should cost nothing.
   warnings: view.warnings.filter(({ kind }) => kind !== "closed"),
 });
 
 /** Pins cost the routing engine time, so they are kept by the line, through every other edit. */
-export default function createPinCache({ fitting, places, logger }) {
-  function mapsLinkOf({ fromMeters, toMeters, points }) {
+export default function createPinCache({ fitting, places, logger, guestWork }) {
+  const turnsOf = createFairQueue(QUEUE);
+
+  async function pinsOf(view) {
+    const ride = { ...inputOf(view), settlementAt: places.settlementAt };
+    try {
+      return await turnsOf()(() => fitting.pinsOf(ride));
+    } catch (error) {
+      if (error.code !== "busy") throw error;
+      const pins = await guestWork("pins", () => pinsByShape(inputOf(view)));
+      return { ...pins, basis: "busy" };
+    }
+  }
+
+  function mapsLinkOf({ fromMeters, toMeters, points, avoid }) {
     const end = points.at(-1);
     return {
-      ...directionsUrlsOf(points),
+      ...directionsUrlsOf(points, avoid),
       fromMeters,
       toMeters,
       ...(end.name
@@ -44,7 +67,7 @@ export default function createPinCache({ fitting, places, logger }) {
     max: MOST_LINES,
     ignoreFetchAbort: true,
     async fetchMethod(_key, _stale, { context: view }) {
-      const { mapsParts, ...pins } = await fitting.pinsOf(inputOf(view));
+      const { mapsParts, ...pins } = await pinsOf(view);
       return { ...pins, mapsLinks: mapsParts.map(mapsLinkOf) };
     },
   });

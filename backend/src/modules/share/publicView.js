@@ -1,4 +1,15 @@
-import { CHANGE_FIELDS, planOfRide, tidyLine, tidyParagraphs } from "#rules";
+import {
+  CHANGE_FIELDS,
+  decodePolyline,
+  distancesAlong,
+  isPublicField,
+  kindsAvoidedBy,
+  ownFieldsOf,
+  planOfRide,
+  segmentOptionsOf,
+  tidyLine,
+  tidyParagraphs,
+} from "#rules";
 
 // XML has no way to write a control character or half a surrogate pair, and
 // names from map data have not been through the ride's validator.
@@ -17,6 +28,26 @@ const publicPlace = ({ name, detail, lat, lng }) => ({
   lng,
 });
 
+/** Those of `RIDE_FIELDS` whose row says so. */
+const publicFieldsOf = (ride) =>
+  Object.fromEntries(
+    Object.entries(ownFieldsOf(ride, isPublicField)).map(([key, value]) => [
+      key,
+      typeof value === "string" ? paragraphs(value) : value,
+    ]),
+  );
+
+function publicWarningsOf({ warnings, routePolyline }) {
+  if (warnings.length === 0) return [];
+  const along = distancesAlong(decodePolyline(routePolyline));
+  return warnings.map((warning) => ({
+    ...pick(warning, ["kind", "distanceMeters", "lat", "lng"]),
+    ...pick(warning, ["fromIndex", "toIndex", "rule"]),
+    atMeters: Math.round(along[warning.fromIndex]),
+    place: line(warning.place),
+  }));
+}
+
 // Between them, these two list all that a link may reveal of a ride, and are
 // the only input to the pages, JSON, pictures and files. Nested objects are
 // picked too, so that a field added to a ride stays private until it is listed.
@@ -29,7 +60,7 @@ export const publicSummaryOf = (ride) => ({
     "revision",
     "sample",
     "kickoffAt",
-    "meetMinutes",
+    "pace",
     "timezone",
     "distanceMeters",
     "durationSeconds",
@@ -39,8 +70,8 @@ export const publicSummaryOf = (ride) => ({
     "updatedAt",
     "canceledAt",
   ]),
+  ...publicFieldsOf(ride),
   title: line(ride.title),
-  notes: paragraphs(ride.notes),
   cancelReason: line(ride.cancelReason) || null,
   zone: {
     name: ride.zone.name,
@@ -60,28 +91,26 @@ export const publicSummaryOf = (ride) => ({
   changes: pickEach(ride.changes, CHANGE_FIELDS),
 });
 
-/** For a whole ride. `placeMarks` has a mark for each of `placesOfRide`. */
+/**
+ * For a whole ride. `placeMarks` has a mark for each of `placesOfRide`, and
+ * `legAvoids` the kinds of road that each leg was planned to keep off.
+ */
 export default function publicViewOf(ride) {
-  const { points } = planOfRide(ride);
+  const plan = planOfRide(ride);
+  const isAtPlace = (_, i) => !plan.points[i].shaping;
   return {
     ...publicSummaryOf(ride),
     host: line(ride.host) || null,
     routePolyline: ride.routePolyline,
-    placeMarks: pickEach(
-      ride.marks.filter((_, i) => !points[i].shaping),
-      ["lineIndex", "meters"],
-    ),
+    placeMarks: pickEach(ride.marks.filter(isAtPlace), ["lineIndex", "meters"]),
+    legAvoids: segmentOptionsOf(plan).filter(isAtPlace).map(kindsAvoidedBy),
     cues: ride.cues.map((cue) => ({
       ...pick(cue, ["atMeters", "lat", "lng", "turn", "exit"]),
       road: line(cue.road),
       place: lineIfAny(cue.place),
       toward: lineIfAny(cue.toward),
     })),
-    warnings: ride.warnings.map((warning) => ({
-      ...pick(warning, ["kind", "distanceMeters", "lat", "lng"]),
-      ...pick(warning, ["fromIndex", "toIndex", "rule"]),
-      place: line(warning.place),
-    })),
+    warnings: publicWarningsOf(ride),
     fuelGaps: pickEach(ride.fuelGaps, ["fromMeters", "distanceMeters"]),
   };
 }

@@ -10,12 +10,21 @@ const BYTES_A_CUE = 200;
 const BYTES_BESIDE_LINE = 8000;
 
 /**
- * `(slug) => {edition, view}` for the ride as it is now; `edition` changes with
- * it. The database is asked for the ride's stamp every time, so a change made
- * through any server shows on the very next request.
+ * `(slug, kind) => {edition, view}` for the ride as it is now, where `kind` is
+ * the guests' work that needs it. `edition` changes with the ride. The database
+ * is asked for the ride's stamp every time, so a change made through any server
+ * shows on the very next request.
  */
-export default function createRideCache(rides) {
+export default function createRideCache({ rides, guestWork }) {
+  const stampOf = sharedRead((slug) => rides.stampOf(slug));
   let editions = 0;
+
+  async function read(slug) {
+    const ride = (await rides.findBySlug(slug)) ?? refuse(RIDE_NOT_FOUND);
+    const stamp = await rides.stampOf(slug);
+    return { edition: `r${++editions}`, view: publicViewOf(ride), stamp };
+  }
+
   const cache = new LRUCache({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ view }) =>
@@ -23,22 +32,22 @@ export default function createRideCache(rides) {
       view.cues.length * BYTES_A_CUE +
       BYTES_BESIDE_LINE,
     ignoreFetchAbort: true,
-    async fetchMethod(_key, _stale, { context: slug, options }) {
-      const ride = (await rides.findBySlug(slug)) ?? refuse(RIDE_NOT_FOUND);
-      const stamp = await rides.stampOf(slug);
+    async fetchMethod(_key, _stale, { context: { slug, kind }, options }) {
+      const ride = await guestWork(`ride for ${kind}`, () => read(slug));
       // An old ride's turns may yet be read off its line, which moves no stamp.
-      if (ride.cues.length === 0) options.ttl = MINUTE;
-      return { edition: `r${++editions}`, view: publicViewOf(ride), stamp };
+      if (ride.view.cues.length === 0) options.ttl = MINUTE;
+      return ride;
     },
   });
 
-  return sharedRead(async (slug) => {
-    const stamp = (await rides.stampOf(slug)) ?? refuse(RIDE_NOT_FOUND);
+  return async function currentRide(slug, kind) {
+    const stamp = (await stampOf(slug)) ?? refuse(RIDE_NOT_FOUND);
     const key = `${slug} ${stamp}`;
-    const ride = cache.get(key) ?? (await cache.fetch(key, { context: slug }));
+    const ride =
+      cache.get(key) ?? (await cache.fetch(key, { context: { slug, kind } }));
     // A rider joined during the read. If one leaves, the old stamp comes back,
     // and must not find this copy.
     if (ride.stamp !== stamp) cache.delete(key);
     return ride;
-  });
+  };
 }

@@ -9,7 +9,7 @@ import { GPX_TYPE } from "../../lib/gpx.js";
 import { fileStemOf } from "../../utils/fileName.js";
 import { refuse } from "../../utils/refusals.js";
 import { CALENDAR_TYPE, rideCalendarOf } from "./downloads/calendar.js";
-import { garminGpxOf, routeGpxOf } from "./downloads/gpx.js";
+import { garminGpxOf, routeGpxOf, trackGpxOf } from "./downloads/gpx.js";
 import liveDrawingOf from "./page/liveDrawing.js";
 import ridePage from "./page/ridePage.js";
 import roadbookPage from "./page/roadbookPage.js";
@@ -19,22 +19,29 @@ import createRideCache from "./rideCache.js";
 
 const DOWNLOADS = {
   route: { make: routeGpxOf, type: GPX_TYPE, ending: ".gpx" },
+  track: { make: trackGpxOf, type: GPX_TYPE, ending: "-track.gpx" },
   garmin: { make: garminGpxOf, type: GPX_TYPE, ending: "-garmin.gpx" },
   calendar: { make: rideCalendarOf, type: CALENDAR_TYPE, ending: ".ics" },
 };
 
 const NO_PINS = { basis: "none", mapsLinks: [] };
 
-/** All that is served under a ride's link. A `reader` is a `Reader` with its `platform`. */
-export default function createRideLink(deps) {
-  const { rides, map, clock, documents, pictureRenderer } = deps;
-  const currentRide = createRideCache(rides);
-  const pinCache = createPinCache(deps);
-  const document = (ride, variant, make) =>
-    documents.memo(`${ride.edition} ${variant}`, { context: make });
+/**
+ * A reader, with what their browser says of itself.
+ *
+ * @typedef {import("#rules").Reader & {platform: import("#rules").MapsPlatform, isInApp: boolean}} PageReader
+ */
 
-  async function rideWithLine(slug) {
-    const ride = await currentRide(slug);
+/** All that is served under a ride's link. */
+export default function createRideLink(deps) {
+  const { map, clock, documents, pictureRenderer } = deps;
+  const currentRide = createRideCache(deps);
+  const pinCache = createPinCache(deps);
+  const document = (ride, [kind, ...variant], make) =>
+    documents.find(kind, `${ride.edition} ${kind} ${variant}`, make);
+
+  async function rideWithLine(slug, kind) {
+    const ride = await currentRide(slug, kind);
     return isErasedRide(ride.view) ? refuse(notUnderRide(slug)) : ride;
   }
 
@@ -43,7 +50,7 @@ export default function createRideLink(deps) {
     const now = clock.now();
     // Nothing on a page moves faster than the ride's own minutes.
     const minute = Math.floor((now - toMillis(view.kickoffAt)) / MINUTE);
-    return document(ride, `${variant} ${minute} ${Object.values(reader)}`, () =>
+    return document(ride, [...variant, minute, Object.values(reader)], () =>
       draw({
         view,
         now,
@@ -56,14 +63,14 @@ export default function createRideLink(deps) {
   return {
     /** The page waits for the links to a maps app only when `openWay` names one. */
     async page(slug, reader, openWay) {
-      const ride = await currentRide(slug);
+      const ride = await currentRide(slug, "page");
       let pins = NO_PINS;
       if (!isErasedRide(ride.view)) {
         pins = openWay
           ? await pinCache.find(ride.view)
           : pinCache.peek(ride.view);
       }
-      return pageOf(ride, `page ${openWay} ${pins?.basis}`, reader, (input) =>
+      return pageOf(ride, ["page", openWay, pins?.basis], reader, (input) =>
         ridePage({
           ...input,
           openWay,
@@ -74,36 +81,46 @@ export default function createRideLink(deps) {
     },
 
     roadbook: async (slug, reader) =>
-      pageOf(await rideWithLine(slug), "roadbook", reader, roadbookPage),
+      pageOf(
+        await rideWithLine(slug, "roadbook"),
+        ["roadbook"],
+        reader,
+        roadbookPage,
+      ),
 
     async publicRide(slug) {
-      const ride = await currentRide(slug);
+      const ride = await currentRide(slug, "json");
       const { view } = ride;
       const { basis, mapsLinks } = isErasedRide(view)
         ? NO_PINS
         : await pinCache.find(view);
       const status = rideStatus(view, clock.now());
-      return document(ride, `json ${status} ${basis}`, () => {
-        const { placeMarks, ...fields } = view;
+      return document(ride, ["json", status, basis], () => {
+        const { placeMarks, legAvoids, ...fields } = view;
         return JSON.stringify({ ...fields, status, mapsLinks });
       });
     },
 
     async drawing(slug) {
-      const ride = await rideWithLine(slug);
-      return document(ride, "drawing", () =>
+      const ride = await rideWithLine(slug, "drawing");
+      return document(ride, ["drawing"], () =>
         JSON.stringify(liveDrawingOf(ride.view)),
       );
     },
 
-    async download(slug, kind) {
+    /** Without a `reader`, a file is worded for anyone. */
+    async download(slug, kind, reader) {
       const { make, type, ending } = DOWNLOADS[kind];
-      const ride = await (type === GPX_TYPE ? rideWithLine : currentRide)(slug);
+      const find = type === GPX_TYPE ? rideWithLine : currentRide;
+      const ride = await find(slug, kind);
       const { view } = ride;
       const pins = kind === "garmin" ? await pinCache.find(view) : NO_PINS;
       const day = toLocalText(view.kickoffAt, view.zone).slice(0, 10);
+      const variant = [kind, pins.basis, Object.values(reader ?? {})];
       return {
-        packed: document(ride, `${kind} ${pins.basis}`, () => make(view, pins)),
+        packed: await document(ride, variant, () =>
+          make(view, { ...pins, reader }),
+        ),
         type,
         fileName: `${day}-${fileStemOf(view.title)}${ending}`,
       };
@@ -111,13 +128,13 @@ export default function createRideLink(deps) {
 
     /** The ride's present picture of one kind: `{version, bytes}`. */
     async picture(slug, kind) {
-      const { view } = await currentRide(slug);
+      const { view } = await currentRide(slug, "picture");
       const { version, draw } = pictureRenderer.picturesOf(view)[kind];
       return { version, bytes: await draw() };
     },
 
     async refuseUnder(slug) {
-      await currentRide(slug);
+      await currentRide(slug, "page");
       refuse(notUnderRide(slug));
     },
 

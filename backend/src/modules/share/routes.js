@@ -15,8 +15,9 @@ export default function shareRoutes({ services, guards }) {
     ["get", "/r/:slug/apple", read, answer.page("apple")],
     ["get", "/r/:slug/roadbook", read, answer.roadbook],
     ["get", "/r/:slug/route.gpx", read, answer.download("route")],
+    ["get", "/r/:slug/track.gpx", read, answer.download("track")],
     ["get", "/r/:slug/garmin.gpx", read, answer.download("garmin")],
-    ["get", "/r/:slug/ride.ics", read, answer.download("calendar")],
+    ["get", "/r/:slug/ride.ics", read, answer.calendar],
     ["get", "/r/:slug/drawing.json", read, answer.drawing],
     ["get", "/p/:slug/rides.ics", read, answer.feed],
     [

@@ -1,5 +1,6 @@
 import HttpError from "../../utils/HttpError.js";
 import createDocuments from "./documents.js";
+import createGuestWork from "./guestWork.js";
 import createOrganizerLink from "./organizerLink.js";
 import privacyPage from "./page/privacyPage.js";
 import createPictureRenderer from "./pictures/pictureRenderer.js";
@@ -19,7 +20,9 @@ export const USES = [
 export default function createShareService(deps) {
   const { rides, map, config, logger } = deps;
   const pictureRenderer = createPictureRenderer({ map });
-  const shared = { ...deps, pictureRenderer, documents: createDocuments() };
+  const guestWork = createGuestWork();
+  const documents = createDocuments(guestWork);
+  const shared = { ...deps, pictureRenderer, guestWork, documents };
   const ride = createRideLink(shared);
 
   return {
@@ -27,7 +30,7 @@ export default function createShareService(deps) {
     organizer: createOrganizerLink(shared),
 
     privacyPage: () =>
-      shared.documents.memo("privacy", { context: () => privacyPage(config) }),
+      documents.find("page", "privacy", () => privacyPage(config)),
 
     roleOf: (slug, userId) => rides.roleOf(slug, userId),
 

@@ -29,15 +29,22 @@ const placeLabelsOf = (view) => [
   isLoopRide(view) ? "A" : "B",
 ];
 
-/** For previews and files, whose reader's units are unknown. */
-export function summaryText(view) {
-  const [km, mi] = ["km", "mi"].map((units) =>
-    formatDistance(view.distanceMeters, { units }),
-  );
-  const figures = `${km} (${mi}), ${formatDuration(view.durationSeconds)} riding`;
+function distanceText({ distanceMeters }, reader) {
+  const inUnits = (units) => formatDistance(distanceMeters, { units });
+  return reader ? inUnits(reader.units) : `${inUnits("km")} (${inUnits("mi")})`;
+}
+
+/** For previews and files. Where the reader is unknown, it gives both units. */
+export function summaryText(view, reader) {
+  const figures = `${distanceText(view, reader)}, ${formatDuration(view.durationSeconds)} riding`;
   if (isErasedRide(view)) return figures;
   const places = placesOfRide(view).map(({ name }) => name);
-  return [meetText(view), figures, finishText(view), places.join(" → ")]
+  return [
+    meetText(view, reader),
+    figures,
+    finishText(view, reader),
+    places.join(" → "),
+  ]
     .filter(Boolean)
     .join(". ");
 }

@@ -30,11 +30,11 @@ const FILLER = [
 ];
 
 /** It starts when the group meets, so that a calendar's alarm is for that. */
-function eventOf(view) {
+function eventOf(view, reader) {
   const { startPoint } = view;
   const start = meetTimeOf(view);
   const isOn = !view.canceledAt && !isErasedRide(view);
-  const news = newsOf(view);
+  const news = newsOf(view, reader);
   return {
     id: `${view.shareSlug}@ride-organizer`,
     sequence: view.revision,
@@ -51,7 +51,7 @@ function eventOf(view) {
     url: view.shareUrl,
     description: [
       view.canceledAt ? cancelText(view) : news.map(newsText).join("\n"),
-      summaryText(view),
+      summaryText(view, reader),
       view.notes,
       `Route and latest changes: ${view.shareUrl}`,
       isOn && `The meeting point on a map: ${placeUrlOf(startPoint)}`,
@@ -61,25 +61,29 @@ function eventOf(view) {
   };
 }
 
-function calendarOf(views, about) {
+function calendarOf(events, about) {
   const lines = ical({
     method: "PUBLISH",
     prodId: { company: PRODUCT_NAME, product: "Ride link", language: "EN" },
-    events: views.map(eventOf),
+    events,
     ...about,
   })
     .toString()
     .trimEnd()
     .split("\r\n");
-  if (views.length === 0) lines.splice(-1, 0, ...FILLER);
+  if (events.length === 0) lines.splice(-1, 0, ...FILLER);
   // RFC 5545 ends every line with CRLF, and the library leaves off the last.
   return `${lines.join("\r\n")}\r\n`;
 }
 
-/** The ride as one calendar event, which a later download replaces. */
-export const rideCalendarOf = (view) => calendarOf([view]);
+/** The ride as one calendar event. */
+export const rideCalendarOf = (view, { reader } = {}) =>
+  calendarOf([eventOf(view, reader)]);
 
 /** An organizer's rides. A subscriber's calendar drops any that is no longer among them. */
 export const feedOf = ({ title, rides }) =>
   // The library escapes every text but the name.
-  calendarOf(rides, { name: escape(title), ttl: REFRESH_SECONDS });
+  calendarOf(
+    rides.map((view) => eventOf(view)),
+    { name: escape(title), ttl: REFRESH_SECONDS },
+  );

@@ -46,7 +46,11 @@ function thinned(line, maxPoints) {
 export const routeGpxOf = (view) =>
   fileOf(view, { line: decodePolyline(view.routePolyline) });
 
-/** The same, with a route for a unit that works out the roads itself. */
+/** The track alone: given waypoints or a route, Calimoto plans through those instead. */
+export const trackGpxOf = (view) =>
+  fileOf(view, { waypoints: [], line: decodePolyline(view.routePolyline) });
+
+/** The stops and the track, with a route for a unit that works out the roads itself. */
 export function garminGpxOf(view, { garminPoints }) {
   const [start, finish] = [garminPoints[0], garminPoints.at(-1)];
   const name =

@@ -1,4 +1,4 @@
-import { NAVIGATION_QUESTION, waysToNavigateOf } from "#rules";
+import { NAVIGATION_QUESTION, isOnTheDay, waysToNavigateOf } from "#rules";
 import { markup } from "../../../utils/markup.js";
 import { icon } from "./icons.js";
 
@@ -7,6 +7,7 @@ const ICONS = {
   apple: "map",
   garmin: "satNav",
   tomtom: "satNav",
+  calimoto: "navigate",
   phoneApp: "phone",
   paper: "print",
 };
@@ -16,7 +17,9 @@ const PRINT_PAGE = markup`<button type="button" class="button quiet print">Print
 const linkButton = ({ label, detail, url }) =>
   markup`<a class="button quiet" href="${url}">${label}${detail && markup` <small><bdi>${detail}</bdi></small>`}</a>`;
 
-export default function chooserCard({ path, mapsLinks, openWay, reader }) {
+export default function chooserCard(page) {
+  const { view, now, path, mapsLinks, openWay, reader } = page;
+  const ride = { shareUrl: path, mapsLinks, isRideDay: isOnTheDay(view, now) };
   function choice({ id, label, howTo, links }) {
     // Until a line's parts are worked out, this leads to a page that waits for them.
     const pending = markup`<a class="button quiet pending" href="${path}/${id}#${id}">Get the links</a>`;
@@ -28,6 +31,6 @@ export default function chooserCard({ path, mapsLinks, openWay, reader }) {
   }
   return markup`<section class="card chooser">
     <h2>${NAVIGATION_QUESTION}</h2>
-    ${waysToNavigateOf({ shareUrl: path, mapsLinks }, reader).map(choice)}
+    ${waysToNavigateOf(ride, reader).map(choice)}
     </section>`;
 }

@@ -1,10 +1,9 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { LRUCache } from "lru-cache";
-import pLimit from "p-limit";
 import { MINUTE, decodePolyline } from "#rules";
+import createFairQueue from "../../../lib/fairQueue.js";
 import { createHelper } from "../../../lib/helperProcess.js";
 import { MAX_TILE_ZOOM } from "../../../region/tiles.js";
-import HttpError from "../../../utils/HttpError.js";
 import { BASE_LAYERS, ICONS } from "../../map/services.js";
 import { fingerprintOf } from "../packed.js";
 import { frameAround, tilesOf } from "./frame.js";
@@ -14,12 +13,10 @@ import { subjectOf } from "./subjects.js";
 const CACHE_BYTES = 4 * 2 ** 20;
 /** A new ride asks for its pictures within moments, and then the memory can go. */
 const HELPER = { idleMs: MINUTE / 2, timeLimitMs: MINUTE };
-const MAX_WAITING = 24;
-
-const BUSY = {
-  status: 503,
-  code: "busy",
-  message: "The server is busy drawing maps. Try again in a moment",
+const QUEUE = {
+  atOnce: 1,
+  mostEach: 25,
+  busyMessage: "The server is busy drawing maps. Try again in a moment",
 };
 
 function positionsOf({ points, polyline, around }) {
@@ -39,7 +36,7 @@ export default function createPictureRenderer({ map }) {
   });
   const underWay = new Map();
   const known = new WeakMap();
-  const inTurn = pLimit(1);
+  const turnsOf = createFairQueue(QUEUE);
   const look = fingerprintOf(JSON.stringify([BASE_LAYERS, ICONS, PICTURES]));
   const helper = createHelper(
     new URL("pictureProcess.js", import.meta.url),
@@ -68,7 +65,7 @@ export default function createPictureRenderer({ map }) {
 
   async function drawAndKeep(version, subject) {
     try {
-      const bytes = await inTurn(() => drawInHelper(subject));
+      const bytes = await turnsOf()(() => drawInHelper(subject));
       finished.set(version, bytes);
       return bytes;
     } finally {
@@ -85,7 +82,6 @@ export default function createPictureRenderer({ map }) {
       async draw() {
         if (finished.has(version)) return finished.get(version);
         if (!underWay.has(version)) {
-          if (underWay.size > MAX_WAITING) throw new HttpError(BUSY);
           underWay.set(version, drawAndKeep(version, subject));
         }
         return underWay.get(version);

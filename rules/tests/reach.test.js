@@ -1,4 +1,4 @@
-import { privateLinkWarning, reachOfUrl } from "../reach.js";
+import { privateLinkWarning, reachOfUrl } from "#rules";
 
 const HOSTS = {
   machine: "localhost rides.localhost 127.0.0.1 127.9.8.7 [::1]",

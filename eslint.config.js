@@ -109,6 +109,8 @@ export default defineConfig([
   {
     ignores: ["frontend/**", "rules/**"],
     languageOptions: { globals: globals.node },
+    // It is about what Metro can inline, and Metro bundles none of this.
+    rules: { "expo/no-env-var-destructuring": "off" },
   },
   {
     ignores: TESTS,

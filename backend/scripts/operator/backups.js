@@ -15,9 +15,11 @@ import { isDiskFull } from "../../src/utils/diskFull.js";
 import { copyData, hasAccounts, summaryOf } from "./copyData.js";
 import { requireInstallation, withDatabase } from "./opening.js";
 
+export const SCRATCH_PREFIX = ".partial-";
+
 async function withScratchDir(parent, work) {
   await mkdir(parent, { recursive: true });
-  const dataDir = await mkdtemp(path.join(parent, ".partial-"));
+  const dataDir = await mkdtemp(path.join(parent, SCRATCH_PREFIX));
   try {
     return await work(dataDir);
   } finally {
@@ -79,7 +81,7 @@ export async function backUp(file, config) {
   });
 }
 
-function isSoundBackup(file) {
+export function isSoundBackup(file) {
   const db = new Database(file);
   try {
     db.prepare("select count(*) from knex_migrations, rides where false").get();

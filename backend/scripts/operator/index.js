@@ -1,5 +1,7 @@
 import path from "node:path";
+import { NIGHTLY_BACKUPS_KEPT } from "../../src/config/limits.js";
 import prepareRegion from "../prepareRegion.js";
+import keepingOwner from "./keepingOwner.js";
 
 // Loaded when used, since the server and an import have no need of them.
 const lazily =
@@ -7,6 +9,7 @@ const lazily =
   async (...args) =>
     (await import(file))[name](...args);
 const backUp = lazily("./backups.js", "backUp");
+const backUpNightly = lazily("./nightlyBackups.js", "backUpNightly");
 const restore = lazily("./backups.js", "restore");
 const block = lazily("./moderation.js", "block");
 const unblock = lazily("./moderation.js", "unblock");
@@ -27,7 +30,9 @@ function command(usage, summary, act) {
     if (words.length !== wanted.length || !flagsKnown) {
       throw new Error(`Usage: ${usage}`);
     }
-    console.log(await act({ word: words[0], flags, config }));
+    console.log(
+      await keepingOwner(config, () => act({ word: words[0], flags, config })),
+    );
   }
   return { usage, summary, run };
 }
@@ -43,6 +48,11 @@ export const COMMANDS = {
     "backup FILE",
     "Copy all ride data into one file, while serving",
     ({ word, config }) => backUp(path.resolve(config.workDir, word), config),
+  ),
+  "nightly-backup": command(
+    "nightly-backup",
+    `Back up into BACKUP_DIR, and keep the last ${NIGHTLY_BACKUPS_KEPT} there`,
+    ({ config }) => backUpNightly(config),
   ),
   restore: command(
     "restore FILE [--replace]",

@@ -14,9 +14,12 @@ export async function withDatabase(where, work) {
   }
 }
 
+export const hasInstallation = ({ databaseUrl, dataDir }) =>
+  Boolean(databaseUrl) || existsSync(sqliteFileIn(dataDir));
+
 /** Opening would make an empty database, and hide that DATA_DIR is wrong. */
 export function requireInstallation({ databaseUrl, dataDir }) {
-  if (databaseUrl || existsSync(sqliteFileIn(dataDir))) return;
+  if (hasInstallation({ databaseUrl, dataDir })) return;
   throw new Error(
     `There is no ride data in ${dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`,
   );

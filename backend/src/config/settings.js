@@ -3,8 +3,7 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 import Joi from "joi";
 import parseAddresses from "nodemailer/lib/addressparser";
-import { FIELDS, PRODUCT_NAME, check } from "#rules";
-import { reachOfUrl } from "../../../rules/reach.js";
+import { FIELDS, PRODUCT_NAME, check, reachOfUrl } from "#rules";
 import { APPLE_ISSUER, readAppleKey } from "./apple.js";
 
 const DEFAULT_WEB_APP = fileURLToPath(
@@ -18,6 +17,10 @@ const SENDER = Joi.string()
 
 export const httpUrlOf = (host, port) =>
   `http://${isIP(host) === 6 ? `[${host}]` : host}:${port}`;
+
+/** Where a program on the same machine finds the server. */
+export const localUrlOf = ({ host, port }) =>
+  httpUrlOf(["0.0.0.0", "::"].includes(host) ? "127.0.0.1" : host, port);
 
 export function isLoopback(host) {
   const url = httpUrlOf(host, 80);

@@ -20,7 +20,7 @@ const SMTP_TIMEOUTS = {
 };
 
 // A mail sent twice, after a crash, has one Message-ID, so mailboxes keep one.
-const envelopeOf = ({ id, to, subject, text }, config) => ({
+export const envelopeOf = ({ id, to, subject, text }, config) => ({
   from: config.mailFrom,
   to: { name: "", address: to },
   subject,

@@ -30,11 +30,22 @@ export const findBrowser = () =>
     .map(findProgram)
     .find(Boolean);
 
+const PROGRAMS = [
+  "caddy",
+  "gpsbabel",
+  "nginx",
+  "openssl",
+  "osmium",
+  "script",
+  "ss",
+  "systemd-analyze",
+];
+
 const NEEDS = {
   browser: [findBrowser, "Chromium on the PATH or in CHROMIUM"],
   postgres: [() => findProgram("initdb"), "PostgreSQL's server programs"],
   ...Object.fromEntries(
-    ["gpsbabel", "nginx", "openssl", "osmium"].map((name) => [
+    PROGRAMS.map((name) => [
       name,
       [() => findProgram(name), `${name} on the PATH`],
     ]),

@@ -24,6 +24,7 @@ export const LIMITS = {
   loopMinutes: { min: 30, max: 480 },
   loopMeters: { min: 10_000, max: 600_000 },
   savedRoutes: 200,
+  hiddenOrganizers: 100,
   kickoffMinMinutes: 30,
   kickoffMaxDays: 180,
   routeTimeoutMs: 10_000,
@@ -41,5 +42,7 @@ export const PACES = ["relaxed", "steady", "brisk"];
 export const AUDIENCES = ["nearby", "page", "link"];
 /** A long sign-in code starts so, and no short one is this, so a form can tell them apart. */
 export const LONG_CODE_START = "242424";
+/** While a browser has this cookie, the web app may recover its session. */
+export const SIGNED_IN_COOKIE = "signedIn";
 export const MAP_CREDIT = "© OpenStreetMap contributors";
 export const PRODUCT_NAME = "Ride Organizer";

@@ -3,12 +3,14 @@ import HttpError from "../utils/HttpError.js";
 import jsonBody from "./jsonBody.js";
 import createRateLimiter from "./rateLimiter.js";
 
+export const tokenOf = (req) =>
+  /^Bearer (\S+)$/i.exec(req.headers.authorization)?.[1];
+
 /** What a route line puts before its validator: `signedIn`, `limit(kind)` and `json`. */
 export default function createGuards({ auth, config }) {
   async function identify(req) {
     if (req.user === undefined) {
-      const bearer = /^Bearer (\S+)$/i.exec(req.headers.authorization);
-      req.user = await auth.userOfToken(bearer?.[1]);
+      req.user = await auth.userOfToken(tokenOf(req));
     }
     return req.user;
   }

@@ -35,7 +35,7 @@ export default function headers({ publicUrl }) {
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
-  // Tokens are never cookies, so another origin can do only what it could by itself.
+  // Another origin is allowed no cookies, so it can do only what it could by itself.
   const allowOrigins = cors({ maxAge: 7200 });
   return (req, res, next) =>
     lockDown(req, res, () =>

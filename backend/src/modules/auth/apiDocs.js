@@ -9,6 +9,14 @@ export const OPERATIONS = {
   ],
   "POST /auth/verify": ["Trade a code for a session", "Session"],
   "POST /auth/apple": ["Trade Apple's identity token for a session", "Session"],
+  "POST /auth/remember": [
+    "For the web app: set the cookies from which it can recover this session",
+    "Done",
+  ],
+  "POST /auth/recover": [
+    "For the web app: trade those cookies for their session",
+    "Session",
+  ],
   "POST /auth/sign-out": ["Revoke this token", "Done"],
 };
 

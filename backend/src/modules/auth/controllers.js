@@ -1,4 +1,6 @@
-export default ({ auth }) => ({
+import { tokenOf } from "../../middleware/guards.js";
+
+export default ({ auth }, cookies) => ({
   methods: (_req, res) => res.json(auth.methods()),
 
   async requestCode(req, res) {
@@ -14,8 +16,18 @@ export default ({ auth }) => ({
     res.json(await auth.signInWithApple(req.valid.body));
   },
 
+  async remember(req, res) {
+    cookies.give(res, await auth.sealToken(tokenOf(req)));
+    res.json({ success: true });
+  },
+
+  async recover(req, res) {
+    res.json(await auth.recover(cookies.sealedOf(req)));
+  },
+
   async signOut(req, res) {
     await auth.signOut(req.user);
+    cookies.clearIfSignedOut(req, res);
     res.json({ success: true });
   },
 });

@@ -1,9 +1,11 @@
 import validate from "../../middleware/validate.js";
 import createControllers from "./controllers.js";
+import createCookies, { RECOVERY_PATH } from "./cookies.js";
 import { appleToken, codeAnswer, codeRequest } from "./validators.js";
 
-export default ({ services, guards: { signedIn, limit, json } }) => {
-  const auth = createControllers(services);
+export default ({ services, config, guards: { signedIn, limit, json } }) => {
+  const cookies = createCookies(config);
+  const auth = createControllers(services, cookies);
   return [
     ["get", "/auth/methods", limit("read"), auth.methods],
     [
@@ -30,6 +32,15 @@ export default ({ services, guards: { signedIn, limit, json } }) => {
       validate(appleToken),
       auth.verifyApple,
     ],
+    [
+      "post",
+      "/auth/remember",
+      signedIn,
+      limit("write"),
+      cookies.sameOrigin,
+      auth.remember,
+    ],
+    ["post", RECOVERY_PATH, limit("signIn"), cookies.sameOrigin, auth.recover],
     ["post", "/auth/sign-out", signedIn, auth.signOut],
   ];
 };

@@ -1,8 +1,9 @@
 import { transact } from "../../lib/database/index.js";
-import { refuse } from "../../utils/refusals.js";
+import { SIGN_IN_NEEDED, refuse } from "../../utils/refusals.js";
 import createAppleCheck from "./apple.js";
 import createAppleGrants from "./appleGrants.js";
 import createCodes from "./codes.js";
+import createSealing from "./sealing.js";
 import createSessions from "./sessions.js";
 
 const WRONG_CODE = {
@@ -23,6 +24,7 @@ export default function createAuthService(deps) {
   const { db, users, config, mailer } = deps;
   const codes = createCodes(deps);
   const sessions = createSessions(deps);
+  const { seal, unseal } = createSealing(deps);
   const checkAppleToken = createAppleCheck(deps);
   const appleGrants = createAppleGrants(deps);
 
@@ -64,6 +66,16 @@ export default function createAuthService(deps) {
     settleWithApple: appleGrants.settleDue,
 
     userOfToken: sessions.userOfToken,
+    sealToken: seal,
+
+    /** The session of a sealed token, unless it has ended. */
+    async recover(sealed) {
+      const token = sealed && (await unseal(sealed));
+      const { id } =
+        (await sessions.userOfToken(token)) ?? refuse(SIGN_IN_NEEDED);
+      return { token, user: await users.find(id) };
+    },
+
     signOut: (user) => sessions.revoke(user.sessionId),
 
     deliverDue: codes.deliverDue,

@@ -3,7 +3,7 @@ import { DAY } from "#rules";
 import { prepareRead } from "../../lib/database/index.js";
 import { digestOf } from "../../utils/ids.js";
 
-const LIFE_MS = 180 * DAY;
+export const SESSION_LIFE_MS = 180 * DAY;
 
 /** Sessions are stored under the hash of their token. */
 export default function createSessions({ db, clock }) {
@@ -17,7 +17,7 @@ export default function createSessions({ db, clock }) {
   return {
     async open(trx, userId) {
       const token = randomBytes(32).toString("base64url");
-      const expiresAt = clock.now() + LIFE_MS;
+      const expiresAt = clock.now() + SESSION_LIFE_MS;
       await trx("sessions").insert({ id: digestOf(token), userId, expiresAt });
       return token;
     },

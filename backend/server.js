@@ -14,7 +14,7 @@ import { openCurrentRegion } from "./src/region/open.js";
 import { closeServices, createServices } from "./src/services.js";
 
 const jobsOf = (
-  { auth, notices, reports, rides, users },
+  { auth, notices, pages, reports, rides, users },
   { mailer, config },
 ) => [
   {
@@ -28,6 +28,7 @@ const jobsOf = (
   { name: "Settling with Apple", everyMs: 5000, run: auth.settleWithApple },
   { name: "Pruning notices", everyMs: HOUR, run: notices.prune },
   { name: "Pruning sessions", everyMs: HOUR, run: auth.prune },
+  { name: "Pruning pages", everyMs: HOUR, run: pages.prune },
   { name: "Finishing deletions", everyMs: 10_000, run: users.finishDeletions },
   { name: "Adding directions", everyMs: HOUR, run: rides.addDirections },
   {

@@ -19,6 +19,7 @@ import { toIso, toMillis } from "./zone.js";
  * @property {true} [route]
  * @property {string} [finishWas]
  * @property {true} [notes]
+ * @property {true} [notesCut] The notes lost a sentence. Which one is not kept.
  * @property {string[]} [newWords] The sentences that the notes gained, and still have.
  */
 
@@ -40,6 +41,7 @@ const newsKeysWith = (comparedFields) => [
   "route",
   "finishWas",
   "notes",
+  "notesCut",
 ];
 
 const NEWS = newsKeysWith(COMPARED_FIELDS);
@@ -56,6 +58,8 @@ export const hasNews = (change, key) => change[key] !== undefined;
 
 const FINISH_NEWS_MINUTES = 15;
 const LATEST_KEPT = 10;
+const MESSAGES_KEPT = 20;
+const TYPO_LETTERS = 2;
 
 /** From kickoff to the finish, pauses included. */
 export const minutesOutOf = (ride) =>
@@ -89,10 +93,29 @@ const fieldNews = (before, after) =>
     ).map((key) => [wasKeyOf(key), before[key]]),
   );
 
+function sharedStartOf(a, b) {
+  const differs = a.findIndex((letter, i) => letter !== b[i]);
+  return differs < 0 ? a.length : differs;
+}
+
+/** Whether a sentence lives on in another, added to or with a typo mended. */
+function livesOnIn(sentence, next) {
+  const [a, b] = [[...sentence], [...next]];
+  const start = sharedStartOf(a, b);
+  const end = sharedStartOf(a.slice(start).reverse(), b.slice(start).reverse());
+  return a.length - start - end <= TYPO_LETTERS;
+}
+
 function notesNews(before, after) {
-  const known = new Set(sentencesOf(before.notes));
-  const newWords = sentencesOf(after.notes).filter((each) => !known.has(each));
-  return before.notes !== after.notes && { notes: true, newWords };
+  if (before.notes === after.notes) return null;
+  const [was, is] = [before.notes, after.notes].map(sentencesOf);
+  const newWords = is.filter((sentence) => !was.includes(sentence));
+  const notesCut = was.some(
+    (sentence) =>
+      !is.includes(sentence) &&
+      !newWords.some((next) => livesOnIn(sentence, next)),
+  );
+  return { notes: true, newWords, ...(notesCut && { notesCut }) };
 }
 
 /**
@@ -142,7 +165,9 @@ export function withChange(changes, change, notes) {
   );
   const needed = NEWS.flatMap((key) => {
     const having = all.filter((each) => hasNews(each, key));
-    return [...having.slice(0, 3), having[having.length - 1]];
+    return key === "message"
+      ? having.slice(0, MESSAGES_KEPT)
+      : [...having.slice(0, 3), having[having.length - 1]];
   });
   return all.filter(
     (each, i) =>

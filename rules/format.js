@@ -28,6 +28,10 @@ export function formatDistance(meters, reader = ANY_READER) {
   return say(Math.round(meters / stepMeters));
 }
 
+/** One of Discover's radii, to the nearest five of the reader's units: "50 km", or "30 mi". */
+export const formatRadius = (km, { units } = ANY_READER) =>
+  `${5 * Math.round((km * 1000) / METERS_IN[units] / 5)} ${units}`;
+
 /** A road's number or name. A bare number would read as one more figure, so it is "road 10". */
 export const formatRoad = (road) =>
   /^\d+$/.test(road) ? `road ${road}` : road;
@@ -101,3 +105,9 @@ export const formatRecent = (time, now, zone, reader) =>
 /** "Sun 28 Mar, 09:15 BST" */
 export const formatKickoff = (time, zone, reader) =>
   `${formatDayClock(time, zone, reader)} ${spanAt(zone, time).label}`;
+
+/** "Peel", "Peel and Ramsey", "Peel, Sulby and Ramsey". Hermes has no `Intl.ListFormat`. */
+export const formatList = (words) =>
+  [words.slice(0, -1).join(", "), words[words.length - 1]]
+    .filter(Boolean)
+    .join(" and ");

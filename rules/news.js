@@ -1,6 +1,9 @@
 import { COMPARED_FIELDS, hasNews, sentencesOf, wasKeyOf } from "./changes.js";
 import { formatClock, formatDayClock, isSameDay } from "./format.js";
+import { HOUR } from "./limits.js";
+import { isLive } from "./progress.js";
 import { RIDE_FIELDS } from "./rideFields.js";
+import { closingTimeOf } from "./rideState.js";
 import { clipText, textLength } from "./text.js";
 import {
   finishPartsOf,
@@ -14,7 +17,7 @@ import { toMillis } from "./zone.js";
  * One thing about a ride that has changed and still stands.
  *
  * @typedef {object} News
- * @property {string} kind "message", "kickoff", "start", "meet", "route", "finish", "notes", or the name of another of `RIDE_FIELDS`.
+ * @property {string} kind "message", "kickoff", "start", "meet", "route", "finish", "notes", "notesCut", or the name of another of `RIDE_FIELDS`.
  * @property {string} at When it last changed.
  * @property {string} text
  * @property {string} [quote] The organizer's own words, which `text` leads into.
@@ -106,8 +109,13 @@ function finishWords(ride, changes, reader) {
   return { text: `Now ${label.toLowerCase()} ${time}${before}` };
 }
 
+/** The organizer's words, cut short where they would crowd out other news. */
+export const quoteOf = (words) =>
+  textLength(words) > LONGEST_QUOTE
+    ? `${clipText(words, LONGEST_QUOTE).trim()}…`
+    : words;
+
 function notesWords({ notes }, changes) {
-  if (!notes) return { text: "The notes were removed" };
   const present = new Set(sentencesOf(notes));
   const words = [...new Set(changes.flatMap((each) => each.newWords ?? []))]
     .filter((sentence) => present.has(sentence))
@@ -117,13 +125,19 @@ function notesWords({ notes }, changes) {
       "",
     )
     .trim();
-  if (!words) return { text: "The notes changed" };
-  const isLong = textLength(words) > LONGEST_QUOTE;
-  return {
-    text: "New in the notes",
-    quote: isLong ? `${clipText(words, LONGEST_QUOTE).trim()}…` : words,
-  };
+  if (!words) {
+    return (
+      !changes.some((each) => each.notesCut) && { text: "The notes changed" }
+    );
+  }
+  return { text: "New in the notes", quote: quoteOf(words) };
 }
+
+const notesCutWords = ({ notes }) => ({
+  text: notes
+    ? "Something was removed from the notes"
+    : "The notes were removed",
+});
 
 /** The fields that are news, and have no wording of their own above. */
 const PLAINLY_WORDED = COMPARED_FIELDS.filter((key) => key !== "meetMinutes");
@@ -145,18 +159,32 @@ const fieldWords = (key) => (ride, changes) => {
 };
 
 const routeWords = () => ({
-  text: "The route changed: download the GPX again",
+  text: "The route changed. If you have its GPX, download it again",
 });
 
+/** `[latest, earlier]`. A message that came with a new kickoff is an earlier one once the kickoff moves again. */
+function messagesOf(changes, lastMove) {
+  const [first] = changes;
+  const isCurrent = !first?.kickoffWas || first === lastMove;
+  const worded =
+    (text) =>
+    ({ at, message }) => ({ kind: "message", at, text, quote: message });
+  const latest = isCurrent ? 1 : 0;
+  return [
+    changes.slice(0, latest).map(worded("From the organizer")),
+    changes.slice(latest).map(worded("Earlier from the organizer")),
+  ];
+}
+
 /**
- * Every change of a ride that still stands, the gravest first. The app, the
- * page, notices and shared text all say this and nothing else. The latest few
- * messages stand, and any from `untoldSince` on.
+ * Every change of a ride that still stands: the organizer's latest message,
+ * the rest from the gravest down, and then earlier messages. The app, the page,
+ * notices and shared text all say this and nothing else.
  *
  * @param {import("./ride.js").Ride} ride
  * @returns {News[]}
  */
-export function newsOf(ride, reader, untoldSince = Infinity) {
+export function newsOf(ride, reader, mostMessages = MESSAGES_SHOWN) {
   const having = (...keys) =>
     (ride.changes ?? []).filter((change) =>
       keys.some((key) => hasNews(change, key)),
@@ -165,26 +193,35 @@ export function newsOf(ride, reader, untoldSince = Infinity) {
     const words = changes.length > 0 && wordsOf(ride, changes, reader);
     return words ? [{ kind, at: changes[0].at, ...words }] : [];
   }
-  const messages = having("message")
-    .filter(({ at }, i) => i < MESSAGES_SHOWN || toMillis(at) >= untoldSince)
-    .map(({ at, message }, i) => ({
-      kind: "message",
-      at,
-      text: i === 0 ? "From the organizer" : "Earlier from the organizer",
-      quote: message,
-    }));
+  const [latest, earlier] = messagesOf(
+    having("message").slice(0, mostMessages),
+    having("kickoffWas")[0],
+  );
   return [
+    ...latest,
     ...news("kickoff", kickoffWords, having("kickoffWas")),
     ...news("start", startWords, having("startWas")),
     ...news("meet", meetWords, having("meetMinutesWas", "kickoffWas")),
-    ...messages,
     ...news("route", routeWords, having("route")),
     ...news("finish", finishWords, having("finishWas")),
     ...PLAINLY_WORDED.flatMap((key) =>
       news(key, fieldWords(key), having(wasKeyOf(key))),
     ),
     ...news("notes", notesWords, having("notes")),
+    ...news("notesCut", notesCutWords, having("notesCut")),
+    ...earlier,
   ];
+}
+
+/** As much of that as is of use at `now`. Past the finish it is only the day's messages, and not for long. */
+export function currentNewsOf(ride, now, reader, mostMessages) {
+  if (ride.canceledAt || now >= closingTimeOf(ride) + HOUR) return [];
+  const news = newsOf(ride, reader, mostMessages);
+  if (isLive(ride, now)) return news;
+  return news.filter(
+    ({ kind, at }) =>
+      kind === "message" && toMillis(at) >= toMillis(ride.kickoffAt),
+  );
 }
 
 /** A piece of news on one line. */

@@ -1,12 +1,20 @@
-import { formatKickoff } from "./format.js";
+import { formatKickoff, formatList } from "./format.js";
 import { HOUR, MINUTE } from "./limits.js";
-import { newsOf, newsText } from "./news.js";
+import { MESSAGES } from "./messages.js";
+import { currentNewsOf, newsText, quoteOf } from "./news.js";
+import { isUpcoming } from "./rideState.js";
 import { departureText } from "./rideText.js";
+import { tidyLine } from "./text.js";
 import { meetText } from "./timetable.js";
 import { toMillis } from "./zone.js";
 
 const REMINDER_LEADS = { remind24h: 24 * HOUR, remind1h: HOUR };
 const REJOIN_QUIET_MS = 10 * MINUTE;
+const NAMES_TOLD = 3;
+const MESSAGES_TOLD = 10;
+
+/** How long after a join's banner the app gathers further joins into the next. */
+export const JOIN_GATHERING_MS = 25_000;
 
 export const REMINDER_KINDS = Object.keys(REMINDER_LEADS);
 export const NOTICE_TOGGLES = ["joins", "changes", "cancels", "reminders"];
@@ -45,24 +53,71 @@ const when = (ride) => formatKickoff(ride.kickoffAt, ride.zone);
 
 // Each notice is worded as `{title, body}`, for a notification and a mail alike.
 
-export const joinNotice = (ride, riderName) => ({
-  title: `${riderName} joined ${ride.title}`,
-  body: `${ride.goingCount} going on ${when(ride)}.`,
-});
-
-/** Null when nothing that changed still stands. */
-export function changeNotice(ride, untoldSince) {
-  const news = newsOf(ride, undefined, untoldSince).map(newsText);
-  const body = [...news, departureText(ride), meetText(ride)]
-    .filter(Boolean)
-    .join("\n");
-  return news.length > 0 ? { title: `Updated: ${ride.title}`, body } : null;
+/** `names` are those of the riders who joined since the organizer was last told. */
+export function joinNotice(ride, names) {
+  const told =
+    names.length > NAMES_TOLD
+      ? [
+          ...names.slice(0, NAMES_TOLD - 1),
+          `${names.length - NAMES_TOLD + 1} others`,
+        ]
+      : names;
+  return {
+    title: `${formatList(told)} joined ${ride.title}`,
+    body: `${ride.goingCount} going on ${when(ride)}.`,
+  };
 }
 
-export const cancelNotice = (ride) => ({
-  title: `Canceled: ${ride.title}`,
-  body: `The ride on ${when(ride)} is off. ${ride.cancelReason ?? ""}`.trim(),
-});
+/**
+ * What has changed since one rider was last told.
+ *
+ * @typedef {object} UntoldChanges
+ * @property {import("./changes.js").Change[]} changes Newest first.
+ * @property {number} messageCount How many messages there were, which may be more than `changes` kept.
+ */
+
+/**
+ * Null when none of it still stands.
+ *
+ * @param {UntoldChanges} untold
+ */
+export function changeNotice(ride, { changes, messageCount }, now) {
+  const news = currentNewsOf(
+    { ...ride, changes },
+    now,
+    undefined,
+    MESSAGES_TOLD,
+  );
+  if (news.length === 0) return null;
+  const more = messageCount - MESSAGES_TOLD;
+  // What was taken out is never repeated, so the rider is given what is left.
+  const isCut = ride.notes && news.some(({ kind }) => kind === "notesCut");
+  const lines = [
+    ...news.map(newsText),
+    more > 0 && `And ${more} earlier ${more === 1 ? "message" : "messages"}`,
+    isCut &&
+      newsText({
+        text: "The notes now say",
+        quote: quoteOf(tidyLine(ride.notes)),
+      }),
+    ...(isUpcoming(ride, now) ? [departureText(ride), meetText(ride)] : []),
+  ];
+  return {
+    title: `Updated: ${ride.title}`,
+    body: lines.filter(Boolean).join("\n"),
+  };
+}
+
+export function cancelNotice(ride) {
+  const reason =
+    ride.organizer.displayName === MESSAGES.formerRider
+      ? "The organizer deleted their account."
+      : (ride.cancelReason ?? "");
+  return {
+    title: `Canceled: ${ride.title}`,
+    body: `The ride on ${when(ride)} is off. ${reason}`.trim(),
+  };
+}
 
 /** It leaves out the ride's own words, which may be why it was taken down. */
 export const takeDownNotice = (ride) => ({

@@ -1,5 +1,6 @@
 import { DAY, HOUR, LIMITS, MINUTE } from "./limits.js";
 import { MESSAGES } from "./messages.js";
+import { finishTimeOf, meetTimeOf } from "./timetable.js";
 import { toMillis } from "./zone.js";
 
 // Each `whyNot…` returns null when the action is allowed, and otherwise the
@@ -9,6 +10,10 @@ const refusal = (status, code) => ({ status, code, message: MESSAGES[code] });
 
 export const completionTimeOf = (ride) =>
   toMillis(ride.kickoffAt) + ride.durationSeconds * 1000 + 2 * HOUR;
+
+/** The later of its completion and its timetable's end, since long pauses outlast the first. */
+export const closingTimeOf = (ride) =>
+  Math.max(completionTimeOf(ride), finishTimeOf(ride));
 
 /** The API's `status`. Words for riders follow `progressOf`, which counts pauses. */
 export function rideStatus(ride, now) {
@@ -40,6 +45,19 @@ export const whyNotCancel = (ride, userId, now) =>
     ? null
     : whyNotEdit(ride, userId, now);
 
+/** A message changes nothing of the ride, so it can be sent all through the day. */
+export function whyNotMessage(ride, userId, now) {
+  const refused = whyNotEdit(ride, userId, now);
+  if (refused?.code !== "rideStarted") return refused;
+  return now < closingTimeOf(ride) ? null : refusal(409, "rideOver");
+}
+
+/** The `whyNot…` that a `PATCH` with this body must pass. */
+export const ruleForEdit = ({ message, requestId, revision, ...fields }) =>
+  message !== undefined && Object.keys(fields).length === 0
+    ? whyNotMessage
+    : whyNotEdit;
+
 /** `kickoff` is null in a skipped clock hour. */
 export const whyNotOnTheClock = (kickoff) =>
   kickoff === null ? refusal(400, "kickoffSkipped") : null;
@@ -55,3 +73,7 @@ export function whyNotKickoff(kickoff, now) {
     ? refusal(400, "kickoffTooFar")
     : null;
 }
+
+/** For a kickoff or a meeting time being set or changed. */
+export const whyNotMeeting = (ride, now) =>
+  meetTimeOf(ride) < now ? refusal(400, "meetingPassed") : null;

@@ -1,5 +1,12 @@
-import { MINUTE, newsOf, newsText, shareText } from "#rules";
-import { bodyOf } from "./support/client.js";
+import {
+  MINUTE,
+  completionTimeOf,
+  finishTimeOf,
+  newsOf,
+  newsText,
+  shareText,
+} from "#rules";
+import { PLACES, bodyOf } from "./support/client.js";
 import { createTestClock } from "./support/clock.js";
 import {
   EDITED_AT,
@@ -8,9 +15,18 @@ import {
 } from "./support/editSequences.js";
 import { startTestServer } from "./support/testServer.js";
 
-let server, organizer;
+let server, organizer, isMailHeld;
 beforeAll(async () => {
-  server = await startTestServer({ clock: createTestClock(EDITED_AT) });
+  const mails = [];
+  async function send(mail) {
+    if (isMailHeld) throw new Error("The relay is down");
+    mails.push(mail);
+  }
+  server = await startTestServer({
+    clock: createTestClock(EDITED_AT),
+    mails,
+    mailer: { isLocal: true, send },
+  });
   organizer = await server.signIn();
 });
 afterAll(() => server.close());
@@ -30,12 +46,14 @@ test.each(EDIT_SEQUENCES)("when the organizer %s", async (_, edits, lines) => {
   let ride = await organizer.postRide(EDITED_RIDE);
   const rider = await server.signIn();
   await rider.join(ride);
+  isMailHeld = true;
   for (const edit of edits) {
     server.clock.advance(12_000);
     ride = await bodyOf(organizer.patch(`/rides/${ride.id}`, edit));
-    await server.services.notices.deliverDue();
   }
-  server.clock.advance(MINUTE);
+  await server.services.notices.deliverDue();
+  isMailHeld = false;
+  server.clock.advance(5 * MINUTE);
   await server.services.notices.deliverDue();
 
   const link = (path) => bodyOf(server.guest.get(`${path}/${ride.shareSlug}`));
@@ -66,7 +84,7 @@ test.each(EDIT_SEQUENCES)("when the organizer %s", async (_, edits, lines) => {
   });
 });
 
-test("a message is refused after kickoff, past 200 characters, and on a new ride", async () => {
+test("a message is refused past 200 characters, and on a new ride", async () => {
   const ride = await organizer.postRide();
   const send = (message) => organizer.patch(`/rides/${ride.id}`, { message });
   expect((await send("x".repeat(201))).status).toBe(400);
@@ -74,6 +92,38 @@ test("a message is refused after kickoff, past 200 characters, and on a new ride
   expect(
     (await organizer.post("/rides", { ...EDITED_RIDE, message: "Hi" })).status,
   ).toBe(400);
-  server.clock.set(ride.kickoffAt);
-  expect((await send("Too late")).body.code).toBe("rideStarted");
 });
+
+test.each([
+  ["its completion", 0, completionTimeOf],
+  ["the end of a timetable with long pauses", 300, finishTimeOf],
+])(
+  "after kickoff a message, and nothing else, can be sent until %s",
+  async (_, pauseMinutes, endOf) => {
+    const ride = await organizer.postRide({
+      stops: [{ ...PLACES.peel, pauseMinutes }],
+    });
+    const rider = await server.signIn();
+    await rider.join(ride);
+    const edit = (body, as = organizer) => as.patch(`/rides/${ride.id}`, body);
+    const message = "Puncture, 30 minutes late";
+    server.clock.set(endOf(ride) - 1);
+    expect((await edit({ message, notes: "" })).body.code).toBe("rideStarted");
+    expect((await edit({ message }, rider)).status).toBe(403);
+    const sent = await bodyOf(edit({ message, requestId: "once" }));
+    expect(sent.changes).toMatchObject([{ message }]);
+
+    server.clock.advance(MINUTE);
+    expect((await edit({ message, requestId: "once" })).body.changes).toEqual(
+      sent.changes,
+    );
+    expect((await edit({ message })).status).toBe(409);
+    await server.services.notices.deliverDue();
+    expect(
+      server.mails.findLast(({ to }) => to === rider.email).text,
+    ).toContain(message);
+    expect((await bodyOf(rider.get("/me/notices"))).notices).toMatchObject([
+      { body: `From the organizer: “${message}”` },
+    ]);
+  },
+);

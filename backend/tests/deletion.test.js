@@ -89,10 +89,11 @@ describe("a deleted account's rides", () => {
     }
     expect((await bodyOf(rider.get("/me/notices"))).notices).toMatchObject([
       {
-        title: "Canceled: From My house",
+        title: "Canceled: Ride from Sampleton",
         body: expect.stringContaining("deleted their account"),
       },
     ]);
+    expect(JSON.stringify(await server.db("notices"))).not.toMatch(PRIVATE);
     expect(await server.db("savedRoutes")).toEqual([]);
   });
 });

@@ -100,12 +100,13 @@ describeOnBoth("Notices", (database) => {
 
   test("a notice is worded from the ride as it is when sent", async () => {
     await b.join(ride);
-    await (await server.signIn()).join(ride);
+    clock.advance(1);
+    await (await server.signIn("Rider C")).join(ride);
     await b.patch("/me", { displayName: "Renamed rider" });
     await edit({ title: "Monday loop", kickoffAt: toIso(KICKOFF + DAY) });
     expect((await sync(a)).notices).toContainEqual(
       expect.objectContaining({
-        title: "Renamed rider joined Monday loop",
+        title: "Renamed rider and Rider C joined Monday loop",
         body: "2 going on Mon 8 Mar, 09:00 GMT.",
       }),
     );
@@ -152,6 +153,67 @@ describeOnBoth("Notices", (database) => {
     expect(server.mails.at(-1).text).toMatch(
       /Five[^]*Four[^]*Three[^]*Two[^]*One/,
     );
+  });
+
+  const lastMailTo = (rider) =>
+    server.mails.findLast(({ to }) => to === rider.email).text;
+
+  test.each([
+    ["mailed", () => mailedAfter(MINUTE, b)],
+    ["shown", () => takeAll(b)],
+  ])(
+    "a notice says only what changed since the last was %s",
+    async (_, tell) => {
+      await b.join(ride);
+      await edit({
+        kickoffLocal: "2027-03-07T10:30",
+        message: "Frost, so later",
+      });
+      await tell();
+      await edit({ kickoffLocal: "2027-03-07T08:00" });
+      const body =
+        "Now leaves 08:00, was 10:30\nSun 7 Mar, 08:00 GMT from Douglas";
+      expect((await sync(b)).notices).toMatchObject([{ body }]);
+      await mailedAfter(0, b);
+      expect(lastMailTo(b)).toContain(`\n\n${body}\n\n`);
+    },
+  );
+
+  test("a rider with no address is told of every message, or of how many more there were", async () => {
+    await b.join(ride);
+    await server.db("users").where({ id: b.id }).update({ email: null });
+    for (let count = 1; count <= 23; count++) {
+      await edit({ message: `Word ${count}` });
+      await edit({ notes: `Try ${count}` });
+      await mailedAfter(MINUTE, b);
+    }
+    const [{ body }] = (await sync(b)).notices;
+    expect(body.match(/(?<=Word )\d+/g).join()).toBe(
+      "23,22,21,20,19,18,17,16,15,14",
+    );
+    expect(body).toContain("And 13 earlier messages");
+  });
+
+  test("a sentence taken out of the notes is announced, with what is left", async () => {
+    await b.join(ride);
+    await edit({ notes: "Lunch is booked. Bring cash." });
+    await takeAll(b);
+    await edit({ notes: "Bring cash." });
+    expect((await sync(b)).notices[0].body).toMatch(
+      /^Something was removed from the notes\nThe notes now say: “Bring cash.”/,
+    );
+  });
+
+  test("twelve joins in a minute are two mails, and none waits a minute", async () => {
+    for (let count = 1; count <= 12; count++) {
+      await (await server.signIn(`No. ${count}`)).join(ride);
+      await mailedAfter(5000, a);
+    }
+    expect(await mailedAfter(0, a)).toEqual([
+      "No. 1, No. 2 and 4 others joined Sunday loop",
+      "No. 7, No. 8 and 4 others joined Sunday loop",
+    ]);
+    expect(await kindsFor(a)).toEqual(["join"]);
   });
 
   test("a rider is not told what changed before they joined, or after they left", async () => {
@@ -206,7 +268,7 @@ describeOnBoth("Notices", (database) => {
     expect(notices.map((notice) => notice.body)).toEqual([
       [
         "Now leaves 10:15, was 09:00",
-        "The route changed: download the GPX again",
+        "The route changed. If you have its GPX, download it again",
         "Now arrives about 10:58, was 10:37",
         "New in the notes: “Full tanks”",
         "Sun 7 Mar, 10:15 GMT from Douglas",

@@ -44,7 +44,7 @@ describeOnBoth("Racing writes", (database) => {
     return riders.filter((_, i) => replies[i].status === 200);
   }
 
-  test("200 RSVPs give an exact count and one notice each", async () => {
+  test("200 RSVPs give an exact count and one notice of them all", async () => {
     const riders = await signUp(200);
     const replies = await Promise.all(riders.map((rider) => rsvp(rider)));
     const counts = replies
@@ -52,7 +52,10 @@ describeOnBoth("Racing writes", (database) => {
       .sort((x, y) => x - y);
     expect(counts).toEqual(riders.map((_, i) => i + 1));
     expect(await storedCount()).toBe(200);
-    expect(await told("join", "aboutUserId")).toEqual(idsOf(riders));
+    const joins = (await told("join", "news")).map((news) =>
+      JSON.parse(news).riderIds.sort(),
+    );
+    expect(joins).toEqual([idsOf(riders)]);
     expect(await told("remind1h")).toEqual(idsOf(riders));
   }, 180_000);
 

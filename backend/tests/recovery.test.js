@@ -15,7 +15,7 @@ describe("The web app's recovery cookie", () => {
     post("/auth/recover", { cookie: `${sealed}; ${marker}`, ...headers });
 
   beforeEach(async () => {
-    server = await keep(startTestServer({ env: { PUBLIC_URL } }));
+    server = await keep(startTestServer({ config: { publicUrl: PUBLIC_URL } }));
     rider = await server.signIn();
     const reply = await post("/auth/remember", {
       authorization: `Bearer ${rider.token}`,

@@ -4,7 +4,7 @@ import { fileURLToPath } from "node:url";
 import Database from "better-sqlite3";
 import knex from "knex";
 import { HOUR, MINUTE } from "#rules";
-import { restore } from "../scripts/operator/backups.js";
+import { backUp, restore } from "../scripts/operator/backups.js";
 import { loadConfig } from "../src/config/settings.js";
 import { postgresSettings } from "../src/lib/database/postgres.js";
 import migrationSource, { TABLES } from "../src/migrations/index.js";
@@ -15,25 +15,42 @@ import { describeOnBoth } from "./support/postgres.js";
 import { createStraightLineRouting } from "./support/straightLineRouting.js";
 import { startTestServer } from "./support/testServer.js";
 
-// Release 0.1.0 wrote this data in the sample region, and gave these replies for it.
-const released = (name) =>
-  fileURLToPath(new URL(`released/0.1.0/${name}`, import.meta.url));
-const DATA = released("rides.sqlite");
-const before = JSON.parse(await readFile(released("replies.json"), "utf8"));
-const [loop, closed] = Object.values(before.replies).filter(
-  (reply) => reply.attendees,
-);
+/** What a release wrote in the sample region, and the replies that it gave for it. */
+async function releaseOf(version, { migrations, backup }) {
+  const file = (name) =>
+    fileURLToPath(new URL(`released/${version}/${name}`, import.meta.url));
+  const before = JSON.parse(await readFile(file("replies.json"), "utf8"));
+  return {
+    data: file("rides.sqlite"),
+    backup: file(backup),
+    migrations,
+    before,
+  };
+}
+
+const FIRST = await releaseOf("0.1.0", {
+  migrations: 1,
+  backup: "rides.sqlite",
+});
+const SECOND = await releaseOf("0.2.0", {
+  migrations: 3,
+  backup: "backup.sqlite",
+});
+
+const wholeRidesOf = ({ before }) =>
+  Object.values(before.replies).filter((reply) => reply.attendees);
 
 /** Lays the data out as that release had it: its SQLite file, or the same rows in PostgreSQL. */
-async function layOut({ DATA_DIR, DATABASE_URL }) {
+async function layOut({ DATA_DIR, DATABASE_URL }, { data, migrations }) {
   const file = path.join(
     DATA_DIR,
     DATABASE_URL ? "source.sqlite" : "rides.sqlite",
   );
-  await copyFile(DATA, file);
+  await copyFile(data, file);
   if (!DATABASE_URL) return;
   const [from, to] = [new Database(file), knex(postgresSettings(DATABASE_URL))];
-  await to.migrate.up({ migrationSource });
+  for (let done = 0; done < migrations; done++)
+    await to.migrate.up({ migrationSource });
   for (const table of TABLES) {
     if (!(await to.schema.hasTable(table))) continue;
     for (const row of from.prepare(`select * from "${table}"`).all()) {
@@ -46,26 +63,33 @@ async function layOut({ DATA_DIR, DATABASE_URL }) {
 
 const WAYS_IN = [
   ["its data folder", layOut],
-  ["its backup", (env) => restore(DATA, loadConfig(env), {})],
+  ["its backup", (env, { backup }) => restore(backup, loadConfig(env), {})],
 ];
 
-describeOnBoth("Data of release 0.1.0", (database) => {
+/** Gives the function that starts a server on a release's data, with clients for its two riders. */
+function opener(release, database) {
   const keep = closeAfterEach();
-
-  async function open(load, overrides) {
+  const { before } = release;
+  return async (load, overrides) => {
     const env = {
       ...(await database()),
       DATA_DIR: await tempDirFor(keep),
       PUBLIC_URL: "http://127.0.0.1:4000",
     };
-    await load(env);
+    await load(env, release);
     const clock = createTestClock(before.now);
     const server = await keep(startTestServer({ env, clock, overrides }));
     const [a, b] = Object.values(before.tokens).map((token) =>
       clientOf(server.url, token),
     );
     return { server, a, b };
-  }
+  };
+}
+
+describeOnBoth("Data of release 0.1.0", (database) => {
+  const open = opener(FIRST, database);
+  const { before } = FIRST;
+  const [loop, closed] = wholeRidesOf(FIRST);
 
   test.each(WAYS_IN)("%s gives every field that it gave", async (_, load) => {
     const { b } = await open(load);
@@ -81,9 +105,12 @@ describeOnBoth("Data of release 0.1.0", (database) => {
     const { notices, reminders } = await bodyOf(b.get("/me/notices"));
     const idsOf = (list) => list.map(({ id }) => id);
     expect(idsOf(reminders)).toEqual(idsOf(before.notices.reminders));
-    expect(notices.filter(({ kind }) => kind === "cancel")).toEqual(
-      before.notices.notices.filter(({ kind }) => kind === "cancel"),
-    );
+    const isCancel = ({ kind }) => kind === "cancel";
+    const [ofDeletedAccount, other] = before.notices.notices.filter(isCancel);
+    expect(notices.filter(isCancel)).toEqual([
+      { ...ofDeletedAccount, title: "Canceled: Ride from an unnamed place" },
+      other,
+    ]);
     expect(notices.filter(({ kind }) => kind === "change")).toMatchObject([
       {
         body: expect.stringMatching(
@@ -149,6 +176,59 @@ describeOnBoth("Data of release 0.1.0", (database) => {
         routePolyline: "",
       });
       expect(JSON.stringify(ride)).not.toMatch(/house|555|Aunt/);
+    },
+  );
+});
+
+describeOnBoth("Data of release 0.2.0", (database) => {
+  const open = opener(SECOND, database);
+  const { before } = SECOND;
+
+  test.each(WAYS_IN)("%s gives every field that it gave", async (_, load) => {
+    const { a, b } = await open(load);
+    for (const [address, reply] of Object.entries(before.replies)) {
+      expect(await bodyOf(b.get(address))).toMatchObject(reply);
+    }
+    expect(await bodyOf(a.get("/me/page"))).toEqual(before.page);
+    const saved = before.savedRoutes.map(({ polyline, ...listed }) => listed);
+    expect((await bodyOf(a.get("/me/routes"))).routes).toMatchObject(
+      saved.reverse(),
+    );
+  });
+
+  test("riders still get what they were owed", async () => {
+    const { a, b } = await open(layOut);
+    const { notices, reminders } = await bodyOf(b.get("/me/notices"));
+    const [change, cancel] = before.notices.notices;
+    expect(reminders).toEqual(before.notices.reminders);
+    expect(notices[0].body.split("\n").sort()).toEqual(
+      change.body.split("\n").sort(),
+    );
+    expect(notices[1]).toEqual(cancel);
+    expect((await bodyOf(a.get("/me/notices"))).notices).toMatchObject([
+      { title: "Rider B and Rider C joined Twisty run" },
+      { title: "Rider B joined Suggested loop" },
+    ]);
+  });
+
+  test.each(WAYS_IN)(
+    "in %s, a deleted account's words leave its notices, and the next backup",
+    async (_, load) => {
+      const { server, b } = await open(load);
+      await server.services.notices.deliverDue();
+      const { notices } = await bodyOf(b.get("/me/notices"));
+      expect(notices).toContainEqual(
+        expect.objectContaining({
+          kind: "cancel",
+          rideId: before.deletedAccountsRide.id,
+        }),
+      );
+      const file = path.join(server.config.dataDir, "next.sqlite");
+      await backUp(file, server.config);
+      const all =
+        JSON.stringify([notices, server.mails]) +
+        (await readFile(file, "latin1"));
+      expect(all.match(/My house|555 0100|Aunt/g)).toBeNull();
     },
   );
 });

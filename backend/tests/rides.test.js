@@ -2,6 +2,7 @@ import fc from "fast-check";
 import {
   DAY,
   HOUR,
+  finishTimeOf,
   formatKickoff,
   metersBetween,
   toIso,
@@ -322,5 +323,38 @@ describeOnBoth("Rides", (database) => {
       notices: [],
       reminders: [],
     });
+  });
+
+  test("a joined ride is listed as under way from its kickoff to its timetable's end", async () => {
+    const ride = await a.postRide({
+      stops: [{ ...PLACES.peel, pauseMinutes: 300 }],
+    });
+    const b = await server.signIn();
+    await b.join(ride);
+    const countsAt = async (time) => {
+      clock.set(time);
+      const { going, underWay } = await bodyOf(b.get("/me/rides"));
+      return [
+        going.length,
+        underWay.length,
+        (await bodyOf(b.get("/me/stats"))).upcoming,
+      ];
+    };
+    expect(await countsAt(Date.parse(ride.kickoffAt) - 1)).toEqual([1, 0, 1]);
+    expect(await countsAt(ride.kickoffAt)).toEqual([0, 1, 0]);
+    expect(await countsAt(finishTimeOf(ride) - 1)).toEqual([0, 1, 0]);
+    expect(await countsAt(finishTimeOf(ride))).toEqual([0, 0, 0]);
+  });
+
+  test("Discover can leave organizers out", async () => {
+    await a.postRide();
+    const { id } = await (await server.signIn()).postRide();
+    const { lat, lng } = PLACES.douglas;
+    const without = (ids) =>
+      server.guest.get(`/rides?lat=${lat}&lng=${lng}&except=${ids}`);
+    expect(
+      (await bodyOf(without([a.id, "sample-organizer"]))).rides,
+    ).toMatchObject([{ id }]);
+    expect((await without(Array(101).fill(a.id))).status).toBe(400);
   });
 });

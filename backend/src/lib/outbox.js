@@ -18,11 +18,13 @@ export const retryWaitOf = (tries, longestMs) =>
  * Mails the rows of a table with `id`, `mailAt` and `mailTries` columns, each at
  * least once, whichever server gets there first. `compose(row)` gives the mail,
  * or null when none is wanted any more. Only that, or an address that will never
- * take mail, ends the retries.
+ * take mail, ends the retries. A row whose mail was taken is given the columns
+ * in `whenSent`.
  */
 export default function createOutbox({
   table,
   compose,
+  whenSent = {},
   longestRetryMs = 15 * MINUTE,
   db,
   mailer,
@@ -37,10 +39,10 @@ export default function createOutbox({
   async function trySending(mail) {
     try {
       await mailer.send(mail);
-      return true;
+      return "sent";
     } catch (error) {
       logger.warn("A mail was not sent", logFieldsOf(error));
-      return faultOf(error) === "noMailbox";
+      return faultOf(error) === "noMailbox" ? "dropped" : "failed";
     }
   }
 
@@ -53,11 +55,14 @@ export default function createOutbox({
       .returning("*");
     if (!row) return true;
     const mail = await compose(row);
-    const done =
-      !mail || (await trySending({ ...mail, isRetry: mailTries > 0 }));
+    const outcome = mail
+      ? await trySending({ ...mail, isRetry: mailTries > 0 })
+      : "dropped";
+    const done = outcome !== "failed";
     await db(table)
       .where(claim)
       .update({
+        ...(outcome === "sent" && whenSent),
         mailAt: done
           ? null
           : clock.now() + retryWaitOf(mailTries, longestRetryMs),

@@ -55,11 +55,25 @@ export const user = shape({
   createdAt: time,
 });
 
+export const character = shape({
+  turns: whole,
+  openBendShare: number,
+  laneShare: number,
+  townShare: number,
+  ferryShare: number.optional(),
+  via: listOf(text).description("A few places passed, in order"),
+})
+  .allow(null)
+  .description(
+    "What kind of ride it is. Null where the region lacks its roads",
+  );
+
 /** What a list shows of a route. */
 export const routeSummary = {
   ...figures,
   legs: listOf(shape({ ...figures, roads: listOf(text) })),
   bendShare: number,
+  character: character.optional(),
   timezone: text,
   zone,
 };
@@ -83,6 +97,16 @@ export const marks = listOf(
   shape({ lineIndex: whole, meters: number }),
 ).description("Where each point, shaping points included, falls on the line");
 
+const arm = shape({
+  angle: number,
+  kind: oneOf(["major", "road", "minor", "barred"]),
+});
+
+const sketch = shape({
+  nodes: listOf(shape({ angle: number, arms: listOf(arm) })),
+  circle: oneOf(["clockwise", "anticlockwise"]).optional(),
+}).description("The junction's shape, for drawing it");
+
 export const cues = listOf(
   shape({
     atMeters: number,
@@ -92,8 +116,21 @@ export const cues = listOf(
     exit: whole.optional(),
     place: text.optional(),
     toward: text.optional(),
+    roadName: text.optional(),
+    junction: oneOf(["tee", "crossroads", "fork", "miniRoundabout"]).optional(),
+    crosses: text.optional().description("The bigger road that it crosses"),
+    sketch: sketch.optional(),
   }),
 );
+
+export const departures = listOf(
+  shape({
+    bearing: number,
+    road: text,
+    roadName: text.optional(),
+    toward: text.optional(),
+  }),
+).description("Which way each leg sets off");
 
 /** What both a card and the public view say of a ride. */
 export const rideSummary = {

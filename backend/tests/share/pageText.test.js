@@ -218,7 +218,7 @@ describe("changes", () => {
     const { text } = await pageOf({ changes: [moved, rerouted] });
     expect(text).toContain("Now leaves 09:15, was 08:15 Updated Sat 18:40");
     expect(text).toContain(
-      "The route changed: download the GPX again Updated Fri 28 May, 18:40",
+      "The route changed. If you have its GPX, download it again Updated Fri 28 May, 18:40",
     );
   });
 

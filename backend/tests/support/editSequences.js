@@ -5,7 +5,8 @@ const start = { ...douglas, name: "Grandstand" };
 const lunch = (pauseMinutes) => ({ stops: [{ ...peel, pauseMinutes }] });
 const leaves = (time) => ({ kickoffLocal: `2027-01-${time}` });
 const NOTES = "Full tanks. Bring waterprofs.";
-const GPX = "The route changed: download the GPX again";
+const CUT = "Something was removed from the notes";
+const GPX = "The route changed. If you have its GPX, download it again";
 
 /** Before the ride that the edits are made to, which is back at 09:58. */
 export const EDITED_AT = "2027-01-10T12:00:00Z";
@@ -19,7 +20,7 @@ export const EDITED_RIDE = {
   endPoint: ramsey,
 };
 
-/** What the organizer does, the edits, and every line that riders are then told, in order. */
+/** What the organizer does, the edits, and every line that a rider who heard of none of them is then told, in order. */
 export const EDIT_SEQUENCES = [
   [
     "moves the start",
@@ -72,7 +73,7 @@ export const EDIT_SEQUENCES = [
       leaves("17T09:00"),
       ...Array.from({ length: 12 }, (_, i) => ({ notes: `Try ${i}` })),
     ],
-    ["Now leaves 09:00, was 08:15", "New in the notes: “Try 11”"],
+    ["Now leaves 09:00, was 08:15", "New in the notes: “Try 11”", CUT],
   ],
   [
     "adds to the notes",
@@ -82,7 +83,28 @@ export const EDIT_SEQUENCES = [
   [
     "adds to the notes, then takes it out",
     [{ notes: `${NOTES}\nRing 555 0100` }, { notes: NOTES }],
-    ["The notes changed"],
+    [CUT],
+  ],
+  [
+    "adds two sentences to the notes, then takes one out",
+    [
+      { notes: `${NOTES} Lunch is booked. Bring cash.` },
+      { notes: `${NOTES} Bring cash.` },
+    ],
+    ["New in the notes: “Bring cash.”", CUT],
+  ],
+  [
+    "puts one sentence of the notes in place of another",
+    [{ notes: "Full tanks. Lunch is booked." }],
+    ["New in the notes: “Lunch is booked.”", CUT],
+  ],
+  [
+    "gives a reason for a later time, then makes it earlier",
+    [{ message: "Frost, so later", ...leaves("17T10:00") }, leaves("17T08:00")],
+    [
+      "Now leaves 08:00, was 08:15",
+      "Earlier from the organizer: “Frost, so later”",
+    ],
   ],
   ["empties the notes", [{ notes: "" }], ["The notes were removed"]],
   ["lengthens a pause", [lunch(160)], ["Now arrives about 11:38, was 09:58"]],
@@ -118,8 +140,8 @@ export const EDIT_SEQUENCES = [
       { message: "Frost & fog", ...leaves("17T10:00") },
     ],
     [
-      "Now leaves 10:00, was 08:15",
       "From the organizer: “Frost & fog”",
+      "Now leaves 10:00, was 08:15",
       "Earlier from the organizer: “Café is <cash> only”",
     ],
   ],

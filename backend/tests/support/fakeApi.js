@@ -23,7 +23,14 @@ function valid(schema, input) {
 }
 
 const NOT_ON_A_CARD = [
-  ...["routePolyline", "shapingPoints", "marks", "cues", "warnings"],
+  ...[
+    "routePolyline",
+    "shapingPoints",
+    "marks",
+    "cues",
+    "departures",
+    "warnings",
+  ],
   ...["fuelGaps", "changes", "attendees", "host"],
   ...rules.rideFieldKeys(rules.isLongField),
 ];
@@ -120,6 +127,8 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
     }
     return Object.assign(ride, next, route, {
       routePolyline: polyline,
+      character: route.character ?? null,
+      departures: route.departures ?? [],
       startGeo: { lat: points[0].lat, lng: points[0].lng },
       zone: zoneOf(route.timezone, ride.createdAt, next.kickoffAt),
       revision: ride.revision + 1,
@@ -174,10 +183,11 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
     "post /route": ({ me, body }) =>
       me() && routing.preview(valid(rules.routeSchema, body)),
     "get /rides": ({
-      query: { lat, lng, radiusKm = rules.DEFAULT_RADIUS_KM },
+      query: { lat, lng, radiusKm = rules.DEFAULT_RADIUS_KM, except = "" },
     }) => ({
       rides: upcoming(rides)
         .filter((ride) => ride.audience === "nearby")
+        .filter((ride) => !except.includes(ride.organizerId))
         .map((ride) => ({
           ...cardOf(ride),
           distanceFromMeters: Math.round(
@@ -201,7 +211,7 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
     "get /rides/by-slug/:slug": ({ params }) =>
       viewOf(find("shareSlug", params.slug)),
     "patch /rides/:id": async (req) => {
-      const ride = allowed(req, rules.whyNotEdit);
+      const ride = allowed(req, rules.ruleForEdit(req.body ?? {}));
       return viewOf(await edit(ride, valid(rules.rideEditSchema, req.body)));
     },
     "post /rides/:id/cancel": (req) =>
@@ -210,7 +220,7 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
       valid(newReport.body, body);
       find("id", params.id);
       res.status(202);
-      return { success: true };
+      return { success: true, isMailed: false };
     },
     "put /rides/:id/rsvp": (req) => {
       const ride = allowed(req, rules.whyNotRsvp);
@@ -240,6 +250,11 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
           requestId: ride.requestId,
         })),
         going: upcoming(joinedBy(me())).map(cardOf),
+        underWay: joinedBy(me())
+          .filter(
+            (ride) => rules.progressOf(ride, clock.now()).phase === "underWay",
+          )
+          .map(cardOf),
       };
     },
     "get /me/stats": ({ me }) => {

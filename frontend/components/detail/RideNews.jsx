@@ -25,7 +25,7 @@ export default function RideNews({ ride, news, now }) {
       </Text>
       <View role="list" aria-label="What changed" style={styles.list}>
         {news.map((item, index) => {
-          const [icon, isGrave] = LOOKS[item.kind];
+          const [icon, isGrave] = LOOKS[item.kind] ?? LOOKS.notes;
           return (
             <View key={index} role="listitem" style={styles.item}>
               <Icon name={icon} color={colors.cautionText} />

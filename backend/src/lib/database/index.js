@@ -44,7 +44,10 @@ export async function openDatabase({ databaseUrl, dataDir }) {
     log: { warn() {}, error() {} },
   });
   try {
-    if (!(await isMigrated(db))) await migrate(db);
+    if (await isMigrated(db)) return db;
+    await migrate(db);
+    // A migration may have erased what a deleted account wrote.
+    await emptyLog(db);
     return db;
   } catch (cause) {
     await db.destroy();
@@ -90,6 +93,14 @@ export async function insertAll(trx, table, rows) {
     await trx(table).insert(rows.slice(from, from + 400));
   }
 }
+
+/** For `whereIn`: the texts in a JSON array, so that one statement serves a list of any length. */
+export const itemsOf = (db, json) =>
+  db
+    .select("value")
+    .fromRaw(isPostgres(db) ? "json_array_elements_text(?)" : "json_each(?)", [
+      json,
+    ]);
 
 /**
  * For reads that run often: compiles a query once,

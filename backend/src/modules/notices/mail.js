@@ -40,5 +40,10 @@ export default function createNoticeMail(deps) {
     };
   }
 
-  return createOutbox({ ...deps, table: "notices", compose });
+  return createOutbox({
+    ...deps,
+    table: "notices",
+    compose,
+    whenSent: { mailed: true },
+  });
 }

@@ -2,15 +2,13 @@ import {
   DAY,
   REMINDER_KINDS,
   TOGGLE_OF_KIND,
-  cancelNotice,
-  completionTimeOf,
-  finishTimeOf,
+  closingTimeOf,
   movesMeeting,
   remindersOf,
   takeDownNotice,
-  toMillis,
+  withChange,
 } from "#rules";
-import { afterCommit, insertAll } from "../../lib/database/index.js";
+import { afterCommit, insertAll, itemsOf } from "../../lib/database/index.js";
 import { newId } from "../../utils/ids.js";
 
 const MAIL_AFTER_MS = 30_000;
@@ -25,7 +23,10 @@ const rowOf = (ride, userId, fields) => ({
 });
 
 const isUnsent = (row) => row.mailAt !== null;
-const isUntold = (row) => !row.acknowledged && isUnsent(row);
+const isUntold = (row) => !row.acknowledged && !row.mailed;
+
+/** What a join's or a change's row has to tell: `{riderIds}`, or rules' `UntoldChanges`. */
+export const newsIn = (row) => JSON.parse(row.news);
 
 const ridersOf = (trx, ride) =>
   trx("users")
@@ -33,23 +34,22 @@ const ridersOf = (trx, ride) =>
     .where({ rideId: ride.id, state: "going" })
     .select("users.*");
 
-/** Later news takes on whatever the notice that it replaces still owed the rider. */
-function absorbing(row, earlier) {
-  if (!earlier || !isUnsent(earlier)) return row;
-  return {
-    ...row,
-    mailAlways: row.mailAlways || Boolean(earlier.mailAlways),
-    ...((isUntold(earlier) || earlier.mailAlways) && {
-      mailAt: Math.min(row.mailAt, earlier.mailAt),
-      untoldSince: earlier.untoldSince ?? earlier.sendAt,
-    }),
-  };
-}
+/** A notice that takes in an untold one is mailed as soon, and as surely, as that would have been. */
+const mailedLike = (row, untold) =>
+  untold && isUnsent(untold)
+    ? {
+        ...row,
+        mailAlways: row.mailAlways || Boolean(untold.mailAlways),
+        mailAt: Math.min(row.mailAt, untold.mailAt),
+      }
+    : row;
 
 export const USES = ["sockets", "clock"];
 
 /**
  * Records who is owed news of each event, inside the event's own transaction.
+ * Of each ride a rider has one notice of joins and one of changes, which gather
+ * until a device shows them or a mail is sent.
  * A row is worded when it is sent, unless its ride may be gone by then. Each
  * `ride` is the API's, as it stands after the event.
  */
@@ -62,7 +62,6 @@ export default function createNoticeQueue({ sockets, clock }) {
     const fields = {
       sendAt,
       expiresAt: sendAt + NOTICE_LIFE_MS,
-      untoldSince: sendAt,
       mailAlways,
       mailAt: mailAlways ? sendAt : sendAt + MAIL_AFTER_MS,
       ...notice,
@@ -81,35 +80,63 @@ export default function createNoticeQueue({ sockets, clock }) {
     return insertAll(trx, "notices", rows);
   }
 
-  async function tellChange(trx, riders, ride, change) {
-    const pending = () =>
-      trx("notices").where({ rideId: ride.id, kind: "change" });
-    const replaced = await pending();
-    await pending().delete();
-    const earlier = new Map(replaced.map((row) => [row.userId, row]));
-    const rows = newsRows(riders, ride, {
-      kind: "change",
-      mailAlways: movesMeeting(change),
-      untoldSince: toMillis(change.at),
+  /** Puts `rows` in place of `earlier` ones. `gather` adds the event to what a user is yet to be told. */
+  async function replace(trx, earlier, rows, gather) {
+    const untoldOf = new Map(
+      earlier.filter(isUntold).map((row) => [row.userId, row]),
+    );
+    if (earlier.length > 0) {
+      const ids = JSON.stringify(earlier.map(({ id }) => id));
+      await trx("notices").whereIn("id", itemsOf(trx, ids)).delete();
+    }
+    const gathered = rows.map((row) => {
+      const untold = untoldOf.get(row.userId);
+      const news = JSON.stringify(gather(untold && newsIn(untold)));
+      return { ...mailedLike(row, untold), news };
     });
-    await insertAll(
+    await insertAll(trx, "notices", gathered);
+  }
+
+  async function tellChange(trx, riders, ride, change) {
+    const mailAlways = movesMeeting(change);
+    // A moved meeting is mailed even once shown, unless this mail is about one too.
+    const keepsItsMail = (row) =>
+      row.acknowledged && row.mailAlways && isUnsent(row) && !mailAlways;
+    const earlier = await trx("notices").where({
+      rideId: ride.id,
+      kind: "change",
+    });
+    await replace(
       trx,
-      "notices",
-      rows.map((row) => absorbing(row, earlier.get(row.userId))),
+      earlier.filter((row) => !keepsItsMail(row)),
+      newsRows(riders, ride, { kind: "change", mailAlways }),
+      ({ changes = [], messageCount = 0 } = {}) => ({
+        changes: withChange(changes, change, ride.notes),
+        messageCount: messageCount + (change.message ? 1 : 0),
+      }),
     );
   }
 
-  /** The end of a ride absorbs all other news of it. With no `wording`, nobody is told. */
+  const joinsOf = (trx, ride) =>
+    trx("notices").where({
+      rideId: ride.id,
+      userId: ride.organizerId,
+      kind: "join",
+    });
+
+  const dropAll = (trx, ride) =>
+    trx("notices").where({ rideId: ride.id }).delete();
+
+  /** The end of a ride takes the place of all other news of it. */
   async function callOff(trx, ride, wording) {
-    await trx("notices").where({ rideId: ride.id }).delete();
-    if (!wording) return;
+    await dropAll(trx, ride);
+    if (ride.goingCount === 0) return;
     const riders = await ridersOf(trx, ride);
-    const wouldHaveEnded = Math.max(finishTimeOf(ride), completionTimeOf(ride));
     const rows = newsRows(riders, ride, {
       kind: "cancel",
       mailAlways: true,
-      wording: JSON.stringify(wording),
-      expiresAt: Math.min(clock.now() + NOTICE_LIFE_MS, wouldHaveEnded),
+      wording: wording ? JSON.stringify(wording) : null,
+      expiresAt: Math.min(clock.now() + NOTICE_LIFE_MS, closingTimeOf(ride)),
     });
     await insertAll(trx, "notices", rows);
     emitSync(trx, riders);
@@ -123,24 +150,28 @@ export default function createNoticeQueue({ sockets, clock }) {
       await remind(trx, [rider], ride);
       emitSync(trx, [rider]);
       if (!isNews) return;
-      const join = { kind: "join", aboutUserId: rider.id };
       const organizer = await trx("users").where({ id: ride.organizerId });
-      await trx("notices")
-        .where({ rideId: ride.id, ...join })
-        .delete();
-      await insertAll(trx, "notices", newsRows(organizer, ride, join));
+      await replace(
+        trx,
+        await joinsOf(trx, ride),
+        newsRows(organizer, ride, { kind: "join" }),
+        ({ riderIds = [] } = {}) => ({ riderIds: [...riderIds, rider.id] }),
+      );
       emitSync(trx, organizer);
     },
 
     /** Resolves to whether their join was dropped before the organizer heard of it. */
-    async riderLeft(trx, rideId, userId) {
-      await trx("notices").where({ rideId, userId }).delete();
+    async riderLeft(trx, ride, userId) {
+      await trx("notices").where({ rideId: ride.id, userId }).delete();
       emitSync(trx, [{ id: userId }]);
-      const dropped = await trx("notices")
-        .where({ rideId, aboutUserId: userId, acknowledged: false })
-        .whereNotNull("mailAt")
-        .delete();
-      return dropped > 0;
+      const joins = (await joinsOf(trx, ride)).find(isUntold);
+      const joined = joins ? newsIn(joins).riderIds : [];
+      if (!joined.includes(userId)) return false;
+      const riderIds = joined.filter((id) => id !== userId);
+      await trx("notices")
+        .where({ id: joins.id })
+        .update({ news: JSON.stringify({ riderIds }) });
+      return true;
     },
 
     /** `change` is null for an edit that riders need not be told of. */
@@ -157,19 +188,22 @@ export default function createNoticeQueue({ sockets, clock }) {
       emitSync(trx, riders);
     },
 
-    rideCanceled: (trx, ride) => callOff(trx, ride, cancelNotice(ride)),
+    rideCanceled: (trx, ride) => callOff(trx, ride),
 
     /** Called just before a ride is removed. `announce` tells its riders so. */
     rideRemoved: (trx, ride, { announce }) =>
-      callOff(
-        trx,
-        { ...ride, shareSlug: null },
-        announce && takeDownNotice(ride),
-      ),
+      announce
+        ? callOff(trx, { ...ride, shareSlug: null }, takeDownNotice(ride))
+        : dropAll(trx, ride),
 
+    /** Drops a user's notices, and others' that may quote them. A cancel's holds no words. */
     async forgetUser(trx, userId) {
+      const posted = trx("rides").select("id").where({ organizerId: userId });
       await trx("notices").where({ userId }).delete();
-      await trx("notices").where({ aboutUserId: userId }).delete();
+      await trx("notices")
+        .whereIn("rideId", posted)
+        .whereNot({ kind: "cancel" })
+        .delete();
     },
   };
 }

@@ -1,5 +1,11 @@
-import { REMINDER_KINDS, TOGGLE_OF_KIND, reminderIdOf, toIso } from "#rules";
-import { locking, transact } from "../../lib/database/index.js";
+import {
+  NOTICE_TOGGLES,
+  REMINDER_KINDS,
+  TOGGLE_OF_KIND,
+  reminderIdOf,
+  toIso,
+} from "#rules";
+import { locking, prepareRead, transact } from "../../lib/database/index.js";
 import { SIGN_IN_NEEDED, refuse } from "../../utils/refusals.js";
 import { saveDevice } from "./devices.js";
 import createNoticeMail from "./mail.js";
@@ -27,6 +33,17 @@ export default function createNoticesService(deps) {
   const worded = createWording(deps);
   const mail = createNoticeMail({ ...deps, worded });
 
+  const readWaiting = prepareRead(db, (arg) =>
+    db("notices")
+      .join("users", "users.id", "userId")
+      .select("notices.id", "rideId", "kind", "sendAt", "news", "wording")
+      .select(NOTICE_TOGGLES)
+      .where({ userId: arg("userId") })
+      .whereRaw("not acknowledged")
+      .where("expiresAt", ">", arg("now"))
+      .orderBy(["sendAt", "notices.id"]),
+  );
+
   const updateDevice = (user, token, fields) =>
     transact(db, async (trx) => {
       const session = trx("sessions").where({ id: user.sessionId });
@@ -38,12 +55,8 @@ export default function createNoticesService(deps) {
     /** What no device has acknowledged and what is still to come, oldest first. */
     async listFor(userId) {
       const now = clock.now();
-      const user = await db("users").where({ id: userId }).first();
-      const rows = await db("notices")
-        .where({ userId, acknowledged: false })
-        .where("expiresAt", ">", now)
-        .orderBy(["sendAt", "id"]);
-      const wanted = rows.filter((row) => user[TOGGLE_OF_KIND[row.kind]]);
+      const rows = await readWaiting({ userId, now });
+      const wanted = rows.filter((row) => row[TOGGLE_OF_KIND[row.kind]]);
       // News that is no longer true must not crowd out what is.
       const news = wanted
         .filter((row) => !isReminder(row))

@@ -1,3 +1,4 @@
+import { DAY, MESSAGES } from "#rules";
 import lockActiveUser from "../../lib/database/activeUser.js";
 import { prepareRead, transact } from "../../lib/database/index.js";
 import { isSlug, newSlug } from "../../utils/ids.js";
@@ -27,13 +28,20 @@ export default function createPagesService({ db, clock, config }) {
   });
   const theirs = (from, id) => from("pages").where({ id });
   const readBySlug = prepareRead(db, (arg) =>
-    db("pages").select("id", "title").where("slug", arg("slug")),
+    db("pages").select("id", "title", "feedUntil").where("slug", arg("slug")),
   );
 
   /** `from` is the database, or a transaction that is open. */
   async function pageOf(from, userId) {
     const row = await theirs(from, userId).first();
     return row ? viewOf(row) : null;
+  }
+
+  async function findIf(slug, isServed) {
+    const row = isSlug(slug) && (await readBySlug({ slug }))[0];
+    if (!row || !isServed(row)) return null;
+    const title = row.title || MESSAGES.formerRider;
+    return { organizerId: row.id, ...viewOf({ title, slug }) };
   }
 
   return {
@@ -65,12 +73,25 @@ export default function createPagesService({ db, clock, config }) {
     },
 
     /** @returns {Promise<?OrganizerPage>} */
-    async findBySlug(slug) {
-      const row = isSlug(slug) && (await readBySlug({ slug }))[0];
-      if (!row) return null;
-      return { organizerId: row.id, ...viewOf({ title: row.title, slug }) };
+    findBySlug: (slug) => findIf(slug, ({ feedUntil }) => feedUntil === null),
+
+    /** The same, but for the calendar feed, which outlasts a deleted account's page. */
+    findFeedBySlug: (slug) =>
+      findIf(slug, ({ feedUntil }) => (feedUntil ?? Infinity) > clock.now()),
+
+    /**
+     * A calendar whose feed stops answering keeps its rides as if they were on.
+     * So the address stays, with no title, until the day after the last of them.
+     */
+    forgetUser(trx, userId, listedUntil) {
+      const feedUntil = listedUntil + DAY;
+      return feedUntil > clock.now()
+        ? theirs(trx, userId).update({ title: "", feedUntil })
+        : theirs(trx, userId).delete();
     },
 
-    forgetUser: (trx, userId) => theirs(trx, userId).delete(),
+    async prune() {
+      await db("pages").where("feedUntil", "<", clock.now()).delete();
+    },
   };
 }

@@ -41,6 +41,7 @@ export default function createReportsService(deps) {
         { takeDown: takeDownCommandOf(ride) },
       );
     },
+    areMailed: Boolean(config.contactEmail),
     deliverDue: mail.deliverDue,
     close: mail.close,
   };

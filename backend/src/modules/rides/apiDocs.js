@@ -1,6 +1,7 @@
 import { ownFieldSchemas } from "#rules";
 import {
   cues,
+  departures,
   listOf,
   marks,
   position,
@@ -18,7 +19,7 @@ export const OPERATIONS = {
   "GET /rides/{id}": ["One ride", "Ride"],
   "GET /rides/by-slug/{slug}": ["The ride behind a link", "Ride"],
   "PATCH /rides/{id}": [
-    "Edit a ride, or message its riders, before its kickoff",
+    "Edit a ride before its kickoff. A message alone can be sent until the ride is over",
     "Ride",
   ],
   "POST /rides/{id}/cancel": ["Cancel a ride", "Ride"],
@@ -35,6 +36,7 @@ export const REPLIES = {
     shapingPoints: listOf(shape({ ...position, leg: whole })),
     marks,
     cues,
+    departures,
     host: text.allow(null).description("The title of the organizer's page"),
     attendees: listOf(rider),
   }),
@@ -46,6 +48,9 @@ export const REPLIES = {
   MyRides: shape({
     posted: listOf(shape({ ...rideCard, requestId: text.allow(null) })),
     going: listOf(shape(rideCard)),
+    underWay: listOf(shape(rideCard)).description(
+      "Rides you joined, from their kickoff until their timetable ends",
+    ),
   }),
   Stats: shape({ joined: whole, upcoming: whole, posted: whole }),
 };

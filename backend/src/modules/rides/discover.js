@@ -1,5 +1,5 @@
 import { metersBetween } from "#rules";
-import { prepareRead } from "../../lib/database/index.js";
+import { itemsOf, prepareRead } from "../../lib/database/index.js";
 import { cellsAround, dotWithin, vectorOf } from "./grid.js";
 import { recordOf, selectCards } from "./store.js";
 
@@ -27,6 +27,7 @@ export default function createDiscover({ db, clock, viewOf }) {
       .whereRaw("(??, id) > (?, ?)", ["kickoffAt", arg("from"), arg("afterId")])
       .where("kickoffAt", "<=", arg("until"))
       .whereRaw("x * ? + y * ? + z * ? >= ?", ["x", "y", "z", "dot"].map(arg))
+      .whereNotIn("organizerId", itemsOf(db, arg("except")))
       .orderBy(["kickoffAt", "id"])
       .limit(PAGE_SIZE + 1),
   );
@@ -38,8 +39,8 @@ export default function createDiscover({ db, clock, viewOf }) {
 
   // Each cell is read in kickoff order, and only up to the latest kickoff that
   // could still make the page. So the work follows the page, not the table.
-  async function findSoonest(center, meters, start) {
-    const circle = { ...vectorOf(center), dot: dotWithin(meters), ...start };
+  async function findSoonest(center, meters, wanted) {
+    const circle = { ...vectorOf(center), dot: dotWithin(meters), ...wanted };
     let soonest = [];
     for (const cell of cellsAround(center, meters)) {
       const until = soonest[PAGE_SIZE]?.kickoffAt ?? Number.MAX_SAFE_INTEGER;
@@ -49,10 +50,13 @@ export default function createDiscover({ db, clock, viewOf }) {
     return soonest;
   }
 
-  return async ({ lat, lng, radiusKm, cursor }) => {
+  return async ({ lat, lng, radiusKm, cursor, except }) => {
     const center = { lat, lng };
-    const start = startOfPage(cursor, clock.now());
-    const soonest = await findSoonest(center, radiusKm * 1000, start);
+    const wanted = {
+      ...startOfPage(cursor, clock.now()),
+      except: JSON.stringify(except?.split(",") ?? []),
+    };
+    const soonest = await findSoonest(center, radiusKm * 1000, wanted);
     const ids = slots.map((i) => soonest[i]?.id ?? null);
     const rows = await readCards(ids);
     const rides = rows.sort(byKickoff).map((row) => {

@@ -1,4 +1,4 @@
-import { rideStatus, whyNotCancel } from "#rules";
+import { closingTimeOf, rideStatus, whyNotCancel } from "#rules";
 import { transact } from "../../lib/database/index.js";
 import erased from "./erasure.js";
 import withLockedRide from "./locked.js";
@@ -9,6 +9,7 @@ export default function createEnding(deps) {
   const { db, clock, places, noticeQueue, viewOf, emitRideChanged } = deps;
   const isScheduled = (ride) => rideStatus(ride, clock.now()) === "scheduled";
 
+  /** Tells the riders, and gives the canceled record for the caller to store. */
   async function callOff(trx, before, reason) {
     const now = clock.now();
     const ride = {
@@ -18,9 +19,8 @@ export default function createEnding(deps) {
       canceledAt: now,
       cancelReason: reason || null,
     };
-    await updateCard(trx, ride);
     await noticeQueue.rideCanceled(trx, viewOf(ride));
-    emitRideChanged(trx, ride.id);
+    return ride;
   }
 
   async function remove(trx, ride, { announce }) {
@@ -29,12 +29,25 @@ export default function createEnding(deps) {
     emitRideChanged(trx, ride.id);
   }
 
+  async function erase(trx, before) {
+    const town = places.settlementAt(before.plan.points[0]);
+    const ride = erased(before, town, clock.now());
+    await updateCard(trx, ride);
+    await updateDetails(trx, ride);
+    emitRideChanged(trx, ride.id);
+  }
+
   return {
     remove,
 
     cancel: (id, userId, reason) =>
-      withLockedRide(deps, { id, userId, whyNot: whyNotCancel }, (trx, ride) =>
-        callOff(trx, ride, reason),
+      withLockedRide(
+        deps,
+        { id, userId, whyNot: whyNotCancel },
+        async (trx, ride) => {
+          await updateCard(trx, await callOff(trx, ride, reason));
+          emitRideChanged(trx, id);
+        },
       ),
 
     /** Removes a ride, and tells its riders if it was still on. */
@@ -45,7 +58,11 @@ export default function createEnding(deps) {
         }
       }),
 
-    /** Cancels a user's scheduled rides and removes their RSVPs. */
+    /**
+     * Removes a user's RSVPs, cancels their scheduled rides, and leaves of all
+     * their rides only the dates, states and figures. Resolves to when the last
+     * ride on their page would have been over, or 0.
+     */
     async withdrawUser(trx, userId) {
       const theirs = trx("rides")
         .select("id")
@@ -53,25 +70,19 @@ export default function createEnding(deps) {
         .unionAll(trx("rsvps").select("rideId").where({ userId }));
       const rides = await lockRides(trx, (all) => all.whereIn("id", theirs));
       await trx("rsvps").where({ userId }).delete();
+      let listedUntil = 0;
       for (const ride of rides) {
         if (ride.organizerId !== userId) {
           await recount(trx, ride.id);
           emitRideChanged(trx, ride.id);
-        } else if (isScheduled(ride)) {
-          await callOff(trx, ride, "The organizer deleted their account.");
+          continue;
         }
+        if (ride.audience !== "link") {
+          listedUntil = Math.max(listedUntil, closingTimeOf(viewOf(ride)));
+        }
+        await erase(trx, isScheduled(ride) ? await callOff(trx, ride) : ride);
       }
-    },
-
-    /** Leaves of a deleted account's rides only their dates, states and figures. */
-    async eraseRidesOf(trx, organizerId) {
-      for (const before of await lockRides(trx, { organizerId })) {
-        const town = places.settlementAt(before.plan.points[0]);
-        const ride = erased(before, town, clock.now());
-        await updateCard(trx, ride);
-        await updateDetails(trx, ride);
-        emitRideChanged(trx, ride.id);
-      }
+      return listedUntil;
     },
   };
 }

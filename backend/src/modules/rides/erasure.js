@@ -42,6 +42,7 @@ export default function erased(record, town, now) {
       legs: [figures],
       marks: [],
       cues: [],
+      departures: [],
     }),
   };
 }

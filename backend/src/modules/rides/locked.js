@@ -10,14 +10,14 @@ import { lockRides } from "./store.js";
  * the ride, provided that `whyNot`, one of the rules, then allows it.
  */
 export default function withLockedRide(
-  { db, clock },
+  { db, clock, viewOf },
   { id, userId, whyNot },
   work,
 ) {
   return transact(db, async (trx) => {
     const user = await lockActiveUser(trx, userId);
     const [ride] = isId(id) ? await lockRides(trx, { id }) : [];
-    refuse(ride ? whyNot(ride, userId, clock.now()) : RIDE_NOT_FOUND);
+    refuse(ride ? whyNot(viewOf(ride), userId, clock.now()) : RIDE_NOT_FOUND);
     return work(trx, ride, user);
   });
 }

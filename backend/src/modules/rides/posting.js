@@ -1,4 +1,4 @@
-import { whyNotEdit } from "#rules";
+import { ruleForEdit } from "#rules";
 import lockActiveUser from "../../lib/database/activeUser.js";
 import { transact } from "../../lib/database/index.js";
 import { digestOf, isId } from "../../utils/ids.js";
@@ -36,13 +36,14 @@ export default function createPosting(deps) {
     const lastEdit = body.requestId && digestOf(JSON.stringify(body));
     const isRepeat = lastEdit && lastEdit === before.lastEdit;
     if (isRepeat && before.organizerId === userId) return true;
-    refuse(whyNotEdit(before, userId, clock.now()));
+    const whyNot = ruleForEdit(body);
+    refuse(whyNot(deps.viewOf(before), userId, clock.now()));
     if ((body.revision ?? before.revision) !== before.revision)
       refuse(STALE_EDIT);
 
     const edited = await building.editedRide(before, body);
     if (!edited) return true;
-    const action = { id, userId, whyNot: whyNotEdit };
+    const action = { id, userId, whyNot };
     return withLockedRide(
       deps,
       action,

@@ -1,5 +1,5 @@
-import { isUpcoming } from "#rules";
-import { prepareRead } from "../../lib/database/index.js";
+import { DAY, isLive, isUpcoming } from "#rules";
+import { itemsOf, prepareRead } from "../../lib/database/index.js";
 import { isId, isSlug } from "../../utils/ids.js";
 import {
   recordOf,
@@ -9,6 +9,9 @@ import {
   selectWithDetails,
 } from "./store.js";
 import { riderOf } from "./views.js";
+
+// The longest ride, with every pause at its longest, is over within this.
+const LONGEST_RIDE_MS = 7 * DAY;
 
 const postedBy = (query, organizerId) => query.where({ organizerId });
 
@@ -68,7 +71,10 @@ function prepareReads(db) {
     ),
     posted: cards((query, arg) => postedBy(query, arg("userId"))),
     going: cards((query, arg) =>
-      joinedBy(query, arg("userId")).where("kickoffAt", ">", arg("now")),
+      joinedBy(query, arg("userId")).where("kickoffAt", ">", arg("since")),
+    ),
+    many: prepareRead(db, (arg) =>
+      selectWithDetails(db).whereIn("rides.id", itemsOf(db, arg("ids"))),
     ),
     postedCounts: counts(postedBy),
     joinedCounts: counts(joinedBy),
@@ -110,7 +116,7 @@ export default function createReading({ db, clock, viewOf, withDirections }) {
 
     /** Rides with their notes and changes, but no line. */
     findMany: async (ids) =>
-      (await selectWithDetails(db).whereIn("rides.id", ids)).map(viewOfRow),
+      (await read.many({ ids: JSON.stringify(ids) })).map(viewOfRow),
 
     /** The same, for what an organizer's page may list from `since` on, canceled rides too. */
     listOnPage: async (organizerId, since) =>
@@ -125,10 +131,17 @@ export default function createReading({ db, clock, viewOf, withDirections }) {
       const posted = (await read.posted({ userId })).map((row) =>
         Object.assign(viewOfRow(row), { requestId: row.requestId }),
       );
-      const going = (await read.going({ userId, now })).map(viewOfRow);
+      const since = now - LONGEST_RIDE_MS;
+      const joined = (await read.going({ userId, since })).map(viewOfRow);
       const upcoming = posted.filter((ride) => isUpcoming(ride, now));
       const past = posted.filter((ride) => !isUpcoming(ride, now)).reverse();
-      return { posted: [...upcoming, ...past], going };
+      return {
+        posted: [...upcoming, ...past],
+        going: joined.filter((ride) => isUpcoming(ride, now)),
+        underWay: joined.filter(
+          (ride) => !isUpcoming(ride, now) && isLive(ride, now),
+        ),
+      };
     },
 
     async statsFor(userId) {

@@ -32,7 +32,7 @@ export default function createRsvps(deps) {
     await recount(trx, ride.id);
     if (state === "going") {
       await noticeQueue.riderJoined(trx, viewOf(ride), user, { isNews });
-    } else if (await noticeQueue.riderLeft(trx, ride.id, user.id)) {
+    } else if (await noticeQueue.riderLeft(trx, ride, user.id)) {
       // A join that nobody heard of starts no quiet minutes.
       await trx("rsvps").where(key).update({ notifiedAt: null });
     }

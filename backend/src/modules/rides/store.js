@@ -49,6 +49,7 @@ const ROUTE_FIGURES = [
   "durationSeconds",
   "legs",
   "bendShare",
+  "character",
   "timezone",
 ];
 const DETAILS = [

@@ -2,11 +2,16 @@ import Joi from "joi";
 import {
   DEFAULT_RADIUS_KM,
   FIELDS,
+  LIMITS,
   RADII_KM,
   newRideSchema,
   rideEditSchema,
 } from "#rules";
 import { CURSOR } from "./discover.js";
+
+const ID_LIST = new RegExp(
+  `^[\\w-]{1,36}(,[\\w-]{1,36}){0,${LIMITS.hiddenOrganizers - 1}}$`,
+);
 
 export const nearby = {
   query: Joi.object({
@@ -20,6 +25,12 @@ export const nearby = {
       .pattern(CURSOR)
       .description("The `next` of the page before")
       .messages({ "string.pattern.base": "cursor must be a page's next" }),
+    except: Joi.string()
+      .pattern(ID_LIST)
+      .description("The ids of organizers to leave out, with commas between")
+      .messages({
+        "string.pattern.base": `except must be up to ${LIMITS.hiddenOrganizers} ids, with commas between`,
+      }),
   }).unknown(),
 };
 

@@ -51,6 +51,7 @@ export function createRideView({ config, clock }) {
       durationSeconds: route.durationSeconds,
       legs: route.legs,
       bendShare: route.bendShare,
+      character: route.character ?? null,
       organizerId,
       organizer: riderOf({
         id: organizerId,
@@ -71,11 +72,12 @@ export function createRideView({ config, clock }) {
     });
     if (route.polyline === undefined) return view;
     return Object.assign(view, {
-      host: record.host ?? null,
+      host: record.host || null,
       shapingPoints,
       routePolyline: route.polyline,
       marks: route.marks,
       cues: route.cues ?? [],
+      departures: route.departures ?? [],
       warnings: record.warnings,
       fuelGaps: route.fuelGaps,
     });

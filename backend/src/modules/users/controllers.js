@@ -7,6 +7,10 @@ export default ({ users }) => ({
     res.json(await users.update(req.user.id, req.valid.body));
   },
 
+  async showState(req, res) {
+    res.json({ deleted: await users.isDeleted(req.params.id) });
+  },
+
   async remove(req, res) {
     await users.remove(req.user.id);
     res.json({ success: true });

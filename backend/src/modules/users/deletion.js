@@ -2,16 +2,21 @@ import pLimit from "p-limit";
 import { MESSAGES } from "#rules";
 import lockActiveUser from "../../lib/database/activeUser.js";
 import { emptyLog, prepareRead, transact } from "../../lib/database/index.js";
+import { isId } from "../../utils/ids.js";
 
 /** Deletes accounts, and everything that would tell of them afterwards. */
 export default function createDeletion(deps) {
   const { db, clock, config, mailer, logger, rides } = deps;
-  const keepers = [deps.noticeQueue, deps.pages, deps.savedRoutes];
+  const { noticeQueue, pages, savedRoutes } = deps;
   const inTurn = pLimit(1);
   let hasTraces = false;
 
-  async function eraseRides(trx, id) {
-    await rides.eraseRidesOf(trx, id);
+  /** Erases all that an account wrote. */
+  async function erase(trx, id) {
+    const listedUntil = await rides.withdrawUser(trx, id);
+    await pages.forgetUser(trx, id, listedUntil);
+    await noticeQueue.forgetUser(trx, id);
+    await savedRoutes.forgetUser(trx, id);
     const posted = trx("rides").select("id").where({ organizerId: id });
     await trx("reports").whereIn("rideId", posted).delete();
     await trx("users").where({ id }).update({ erasedAt: clock.now() });
@@ -39,9 +44,9 @@ export default function createDeletion(deps) {
     async remove(id) {
       await transact(db, async (trx) => {
         const { email } = await lockActiveUser(trx, id);
-        await rides.withdrawUser(trx, id);
-        await eraseRides(trx, id);
-        for (const keeper of keepers) await keeper.forgetUser(trx, id);
+        await erase(trx, id);
+        // Its other open apps then meet a 401, and ask why.
+        noticeQueue.emitSync(trx, [{ id }]);
         await trx("sessions").where({ userId: id }).delete();
         // Apple is told later, by tokens that no longer say whose they were.
         const since = clock.now();
@@ -62,13 +67,17 @@ export default function createDeletion(deps) {
       );
     },
 
+    /** Lets a device that holds an account's drafts learn that they should go. */
+    isDeleted: async (id) =>
+      isId(id) && Boolean((await db("users").where({ id }).first())?.deletedAt),
+
     /** Finishes deletions: those in data from an earlier release, and any that a fault cut short. */
     async finishDeletions() {
       const ids = await db("users")
         .whereNotNull("deletedAt")
         .whereNull("erasedAt")
         .pluck("id");
-      for (const id of ids) await transact(db, (trx) => eraseRides(trx, id));
+      for (const id of ids) await transact(db, (trx) => erase(trx, id));
       if (ids.length > 0 || hasTraces) await wipeTraces();
     },
   };

@@ -16,5 +16,6 @@ export default ({ services, guards: { signedIn, limit, json } }) => {
       me.update,
     ],
     ["delete", "/me", signedIn, me.remove],
+    ["get", "/accounts/:id", limit("read"), me.showState],
   ];
 };

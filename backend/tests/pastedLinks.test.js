@@ -28,9 +28,9 @@ const googleData = (...stops) =>
 
 describe("pasting into the search", () => {
   const stage = serveRegion("sample");
-  const refusalOf = async (q) => {
+  const refusalOf = async (q, more) => {
     const { status, body } = await stage.server.guest.get(
-      `/geocode?q=${encodeURIComponent(q)}`,
+      `/geocode?${new URLSearchParams({ q, ...more })}`,
     );
     return { status, ...body };
   };
@@ -43,6 +43,11 @@ describe("pasting into the search", () => {
     "46°30'00.0\"N 2°15'00.0\"E",
     "N 46° 30.0' E 2° 15.0'",
     "46.5° N, 2.25° E",
+    "N46 30.000 E2 15.000",
+    "N46° 30,000 E002° 15,000",
+    "46 30 00.0 N, 2 15 00.0 E",
+    "https://waze.com/ul?ll=46.5%2C2.25&z=10",
+    "kurviger.com/en/plan?point=46.5%2C2.25",
     "geo:46.5,2.25",
     "geo:46.5,2.25,300;u=10",
     "geo:0,0?q=46.5,2.25(Home)",
@@ -75,6 +80,21 @@ describe("pasting into the search", () => {
     expect(metersBetween(found, { lat: 51.511, lng: 0.055 })).toBeLessThan(200);
   });
 
+  test("so does Waze's", async () => {
+    const [found] = await stage.search("https://waze.com/ul/hu4pruydqqvj");
+    expect(metersBetween(found, { lat: 57.64911, lng: 10.40744 })).toBeLessThan(
+      1,
+    );
+  });
+
+  test("south and west are negative, and what is no angle is no position", async () => {
+    expect(await stage.search("S54 13.374 W4 41.742")).toMatchObject([
+      { lat: -54.2229, lng: -4.6957 },
+    ]);
+    for (const q of ["N54 73.374 W4 41.742", "N54.2 13 W4 41"])
+      expect(await stage.search(q)).toEqual([]);
+  });
+
   test("a pin keeps the link's name, and a link with only a name is searched", async () => {
     const nameOf = async (q) => (await stage.search(q))[0].name;
     expect(
@@ -99,6 +119,9 @@ describe("pasting into the search", () => {
     `https://maps.google.com/maps?saddr=${pair(A)}&daddr=${pair(B)}+to:${pair(C)}`,
     `https://maps.apple.com/directions?source=${pair(A)}&destination=${pair(C)}&waypoint=Figment`,
     `https://www.openstreetmap.org/directions?route=${[A, B, C].map(pair).join("%3B")}`,
+    `https://consent.google.com/ml?continue=${encodeURIComponent(`${GOOGLE}/dir/Sampleton,+Frankreich/Figment/Mockford/${VIEW}`)}&gl=DE`,
+    `https://kurviger.de/?${[A, B, C].map((each) => `point=${pair(each)}`).join("&")}&vehicle=motorcycle`,
+    `https://brouter.de/brouter-web/#map=9/46.1/2.1/standard&lonlats=${[A, B, C].map(({ lat, lng }) => `${lng},${lat}`).join(";")}&profile=car-eco`,
   ])("%s is a plan with its stop", async (q) => {
     const found = await stage.search(q);
     expect(found).toMatchObject([{ kind: "route", detail: "Route · 1 stop" }]);
@@ -108,6 +131,69 @@ describe("pasting into the search", () => {
       expect(points[i].name).toEqual(expect.any(String));
     });
     expect((await stage.route(points)).legs).toHaveLength(2);
+  });
+
+  test("Waze's directions run from `from`, and a planner's many taps shape the line", async () => {
+    const [waze] = await stage.search(
+      `https://www.waze.com/live-map/directions?to=ll.${pair(C)}&from=ll.${pair(A)}`,
+    );
+    expect(waze.name).toMatch(/Sampleton to .*Mockford$/);
+    const [tapped] = await stage.search(
+      `https://kurviger.de/?pname.3=Lunch${`&point=${pair(B)}`.repeat(30)}`,
+    );
+    expect(tapped.detail).toBe("Route · 1 stop");
+    expect([tapped.points.length, tapped.points[3].name]).toEqual([
+      30,
+      "Lunch",
+    ]);
+  });
+
+  test.each([
+    [`${GOOGLE}/dir//Figment/${VIEW}`, "finish"],
+    [`${GOOGLE}/dir/My+Location/Figment`, "finish"],
+    [`${GOOGLE}/dir/?api=1&destination=Figment`, "finish"],
+    [`https://maps.apple.com/?daddr=${pair(B)}`, "finish"],
+    [`https://www.openstreetmap.org/directions?route=%3B${pair(B)}`, "finish"],
+    [`https://waze.com/ul?ll=${pair(B)}&navigate=yes`, "finish"],
+    [`${GOOGLE}/dir/Figment//${VIEW}`, undefined],
+    [`${GOOGLE}/place/Figment`, undefined],
+  ])("%s has the role %s", async (q, role) => {
+    const [found] = await stage.search(q);
+    expect(found.role).toBe(role);
+    expect(metersBetween(found, B)).toBeLessThan(1);
+  });
+
+  test.each([
+    "Yarn",
+    "Mock",
+    "Figmint",
+    "High Street",
+    "Figment, Ohio",
+    "High Street, Paris",
+    "fuel",
+  ])("directions to %s are asked about", async (name) => {
+    const { status, message, choices } = await refusalOf(
+      `${GOOGLE}/dir/Whimsy/${encodeURIComponent(name)}`,
+    );
+    expect([status, choices.length > 0]).toEqual([400, true]);
+    expect(message).toContain(`“${name}”`);
+  });
+
+  test("each name in doubt is asked about once, and may be chosen or left out", async () => {
+    const q = `${GOOGLE}/dir/Home/High+St,+Mockford/Yarn/Home`;
+    expect(await refusalOf(q)).toMatchObject({
+      message: expect.stringContaining("“Home”"),
+      canLeaveOut: true,
+    });
+    expect((await refusalOf(q, { answers: "skip" })).choices[0].name).toBe(
+      "High Yarn",
+    );
+    expect(await stage.search(q, { answers: "skip,0" })).toMatchObject([
+      { name: "High Street to High Yarn" },
+    ]);
+    expect(
+      await refusalOf(`${GOOGLE}/dir/Home/Yarn`, { answers: "skip,skip" }),
+    ).toMatchObject({ canLeaveOut: false });
   });
 
   test("a dragged line becomes shaping points, and so do stops beyond the limit", async () => {
@@ -134,6 +220,12 @@ describe("pasting into the search", () => {
     ["https://maps.app.goo.gl/AbC123", "shortLink", /paste the long address/],
     ["Ada's Café goo.gl/maps/AbC123", "shortLink", /paste the long address/],
     ["https://maps.apple/p/AbC123", "shortLink", /paste the long address/],
+    ["https://kurv.gr/AbC12", "shortLink", /paste the long address/],
+    [
+      "https://www.waze.com/live-map/directions?to=place.w.28841.28644",
+      "unreadableLink",
+      /Paste its name/,
+    ],
     ["https://maps.google.com/?cid=123", "unreadableLink", /Paste its name/],
     [
       "https://www.openstreetmap.org/node/1",

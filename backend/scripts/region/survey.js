@@ -23,6 +23,7 @@ export default async function survey(file, progress) {
     roadSigns: new Map(),
     restrictions: [],
     states: new Set(),
+    areaNames: new Set(),
     areas: [],
   };
   await readOsm(file, {
@@ -43,6 +44,8 @@ export default async function survey(file, progress) {
     way() {},
     relation({ tags, members }) {
       if (tags.admin_level === "4" && tags.name) found.states.add(tags.name);
+      if (/^[2-6]$/.test(tags.admin_level))
+        found.areaNames.add(tags.name ?? "").add(tags["name:en"] ?? "");
       const restriction = restrictionOf(tags);
       if (restriction) found.restrictions.push({ restriction, members });
       else if (

@@ -9,6 +9,8 @@ export const SETTLEMENT_REACH = {
   suburb: 0,
 };
 
+export const SETTLEMENT_KINDS = Object.keys(SETTLEMENT_REACH);
+
 const kind = (label, importance, rest) => ({
   label,
   importance,
@@ -71,7 +73,7 @@ export const WAYSIDE_KINDS = ["fuel", "cafe", "food", "pub", "viewpoint"];
 
 /** The kinds that can be looked up by position. */
 export const LANDMARK_KINDS = [
-  ...Object.keys(SETTLEMENT_REACH),
+  ...SETTLEMENT_KINDS,
   ...WAYSIDE_KINDS,
   "pass",
   "ferry",

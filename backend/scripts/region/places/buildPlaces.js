@@ -11,6 +11,7 @@ import { addressText } from "../../../src/region/placeNames.js";
 import createStreetFinder from "../../../src/region/placeStreets.js";
 import { roundedOf } from "../../../src/utils/positions.js";
 import openScratchDatabase from "../scratchDatabase.js";
+import areaWordsOf from "./areaWords.js";
 import collectPlaces from "./collectPlaces.js";
 import { UNNAMED } from "./placeTags.js";
 
@@ -23,6 +24,7 @@ const SCHEMA = `
     lat, lng, key, names, typeWords, context);
   CREATE VIRTUAL TABLE place_words USING fts5(
     own, context, content='', columnsize=0, detail=column, tokenize=ascii, prefix='1 2 3');
+  CREATE TABLE area_words (word);
   CREATE VIRTUAL TABLE streets USING rtree(id, west, east, south, north, +name, +ref, +line);
   CREATE VIRTUAL TABLE landmarks USING rtree(id, west, east, south, north, +kind)`;
 
@@ -83,6 +85,9 @@ export default async function buildPlaces({ file, dir, found, progress }) {
     progress: (share) => progress(share / 2),
   });
   dropUnnamedTwins(db);
+  db.prepare("INSERT INTO area_words SELECT value FROM json_each(?)").run(
+    JSON.stringify([...areaWordsOf(found)]),
+  );
 
   const streetAt = createStreetFinder(db);
   const insertPlace = db.prepare(

@@ -36,6 +36,9 @@ export const REPLIES = {
   Places: listOf(
     shape({
       ...place,
+      role: oneOf(["finish"])
+        .optional()
+        .description("For a directions link that gives only its destination"),
       points: listOf(point)
         .optional()
         .description('The plan of a directions link, whose kind is "route"'),

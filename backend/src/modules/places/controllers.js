@@ -1,8 +1,9 @@
 export default function createPlacesControllers({ places }) {
   return {
     search(req, res) {
-      const { q, lat, lng } = req.valid.query;
-      res.json(places.search(q, lat === undefined ? null : { lat, lng }));
+      const { q, lat, lng, answers } = req.valid.query;
+      const near = lat === undefined ? null : { lat, lng };
+      res.json(places.search(q, near, answers?.split(",")));
     },
 
     reverse(req, res) {

@@ -1,4 +1,4 @@
-import { SETTLEMENT_REACH } from "../../region/placeKinds.js";
+import { SETTLEMENT_KINDS } from "../../region/placeKinds.js";
 import Settlements from "../../region/Settlements.js";
 import createLandmarks from "./landmarks.js";
 import createPasted from "./links/pasted.js";
@@ -9,7 +9,6 @@ import createSearch from "./search/search.js";
 export { contact } from "./apiDocs.js";
 
 const MAPPED_METERS = 2000;
-const SETTLEMENT_KINDS = Object.keys(SETTLEMENT_REACH);
 
 export const USES = ["region"];
 
@@ -25,11 +24,17 @@ export default function createPlacesService({ region }) {
   const landmarks = createLandmarks(db);
   const placeAt = createNaming(db, settlements, landmarks);
   const index = openPlaceIndex(db);
-  const search = createSearch(db, index, {
+  const { search, matchName } = createSearch(db, index, {
     regionName: region.info.name,
     settlements,
+    landmarks,
   });
-  const readPasted = createPasted({ search, placeAt, region: region.info });
+  const { readPasted, surePlaceOf } = createPasted({
+    search,
+    matchName,
+    placeAt,
+    region: region.info,
+  });
 
   return {
     placeAt,
@@ -43,6 +48,8 @@ export default function createPlacesService({ region }) {
     along: landmarks.along,
     /** Whether the map names anything near a point, which it does not beyond its edge. */
     isMapped: (point) => index.hasAnyIn(point, MAPPED_METERS),
-    search: (text, near) => readPasted(text, near) ?? search(text, near),
+    surePlaceOf,
+    search: (text, near, answers) =>
+      readPasted(text, near, answers) ?? search(text, near),
   };
 }

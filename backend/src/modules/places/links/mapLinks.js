@@ -1,58 +1,30 @@
 import { unescape } from "node:querystring";
-import { parseCoordinates } from "./coordinates.js";
 import { pinInData, stopsInData } from "./googleData.js";
-
-/**
- * What a link says of one place: where it is, or what to search for, or both.
- *
- * @typedef {object} Mention
- * @property {?import("#rules").Position} [point]
- * @property {string} [text]
- * @property {true} [shaping]
- */
+import { pointOfOsmCode } from "./gridCodes.js";
+import { isGiven, mentionOf, pointIn } from "./mentions.js";
+import { readPlannerLink } from "./plannerLinks.js";
 
 const LINK =
-  /^(https?:\/\/|geo:|(www|maps)\.\S+\/|(google\.[a-z.]+|goo\.gl|g\.co|g\.page|share\.google|osm\.org|openstreetmap\.org)\/)/i;
+  /^(https?:\/\/|geo:|(www|maps|consent|ul)\.\S+\/|((google|kurviger|brouter|bikerouter)\.[a-z\d.]+|goo\.gl|g\.co|g\.page|share\.google|osm\.org|openstreetmap\.org|waze\.com|kurv\.gr)\/)/i;
 const SHORT_LINK =
-  /^(maps\.app\.goo\.gl|goo\.gl|g\.co|g\.page|share\.google|maps\.apple(\.com)?\/p|bit\.ly|tinyurl\.com)\//;
-const OSM_DIGITS =
-  "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789_~";
+  /^(maps\.app\.goo\.gl|goo\.gl|g\.co|g\.page|share\.google|maps\.apple(\.com)?\/p|kurv\.gr|bit\.ly|tinyurl\.com)\//;
 
-const pointIn = (text) => (text ? parseCoordinates(text) : null);
+/** In Europe, Google first shows a page about cookies, whose address holds the one meant. */
+function unwrapped(url) {
+  const meant =
+    url.host.startsWith("consent.google.") && url.searchParams.get("continue");
+  return meant && URL.canParse(meant) ? unwrapped(new URL(meant)) : url;
+}
 
 /** The first link in some text, as a URL, or null. */
 export function linkIn(text) {
   const word = text.split(/[\s<>"]+/).find((each) => LINK.test(each));
   const address = /^(https?|geo):/i.test(word) ? word : `https://${word}`;
-  return word && URL.canParse(address) ? new URL(address) : null;
+  return word && URL.canParse(address) ? unwrapped(new URL(address)) : null;
 }
 
 /** Only the site that made a short link knows where it leads. */
 export const isShortLink = (url) => SHORT_LINK.test(url.host + url.pathname);
-
-/** OpenStreetMap's short links hold their position: the bits of east and north, turn about. */
-function pointOfOsmCode(code) {
-  let [east, north, size] = [0, 0, 1];
-  for (const letter of code) {
-    const digit = OSM_DIGITS.indexOf(letter.replace("@", "~"));
-    for (let shift = 4; shift >= 0; shift -= 2) {
-      size /= 2;
-      east += size * ((digit >> (shift + 1)) & 1);
-      north += size * ((digit >> shift) & 1);
-    }
-  }
-  return { lat: north * 180 - 90, lng: east * 360 - 180 };
-}
-
-/** "54.1,-4.4", "loc:54.1,-4.4", "54.1,-4.4 (Name)", "Name@54.1,-4.4" or a name alone. */
-function mentionOf(given) {
-  const text = given.trim().replace(/^loc:|^'(.*)'$/, "$1");
-  const [, before, label] = /^([-\d., ]+)\((.*)\)$/.exec(text) ?? [];
-  if (pointIn(before)) return { point: pointIn(before), text: label };
-  const at = text.lastIndexOf("@");
-  const point = pointIn(text.slice(at + 1));
-  return point ? { point, text: text.slice(0, Math.max(0, at)) } : { text };
-}
 
 /** Google's `/maps/dir/A/B/@view/data=…`, `/maps/place/NAME/…` and `/maps/search/WORDS/…`. */
 function readPath({ pathname }) {
@@ -69,38 +41,37 @@ function readPath({ pathname }) {
   };
 }
 
-function directionsIn({ searchParams }, path) {
-  const values = (...names) =>
-    names.flatMap((name) => searchParams.getAll(name));
-  const stops = stopsInData(path.data);
-  const inPath = path.mentions.flatMap((mention, i) => [
+function directionsInPath({ mentions, data }) {
+  const stops = stopsInData(data);
+  return mentions.flatMap((mention, i) => [
     { ...mention, point: stops[i]?.point ?? mention.point },
     ...(stops[i]?.dragged ?? []).map((point) => ({ point, shaping: true })),
   ]);
-  const inQuery = [
-    ...values("route").flatMap((both) => both.split(";").filter(pointIn)),
-    ...values("origin", "source", "saddr", "from"),
+}
+
+function directionsInQuery({ searchParams }) {
+  const values = (...names) =>
+    names.flatMap((name) => searchParams.getAll(name));
+  const route = values("route").flatMap((all) => all.split(";"));
+  if (route.some(pointIn)) return route.map(mentionOf);
+  return [
+    values("origin", "source", "saddr", "from")[0] ?? "",
     ...values("waypoints", "waypoint").flatMap((some) => some.split("|")),
     ...values("destination", "daddr", "to").flatMap((some) =>
       some.split(" to:"),
     ),
   ].map(mentionOf);
-  // A start left empty means wherever the sender was.
-  const isGiven = ({ point, text }) =>
-    point || (text && !/^(my|current|your) location$/i.test(text));
-  const given = [...(path.isDirections ? inPath : []), ...inQuery].filter(
-    isGiven,
-  );
-  return given.slice(given.findIndex(({ shaping }) => !shaping));
 }
 
 /**
- * Reads a link from Google Maps, Apple Maps or OpenStreetMap, or a `geo:` one.
- * `view` is the middle of the map that it shows, which is seldom the place meant.
+ * Reads a link from a maps app or a route planner, or a `geo:` one. `view` is the
+ * middle of the map that it shows, which is seldom the place meant.
  *
- * @returns {{mentions: Mention[], view: ?import("#rules").Position}}
+ * @returns {import("./mentions.js").LinkContent & {view: ?import("#rules").Position}}
  */
 export function readLink(url) {
+  const planned = readPlannerLink(url);
+  if (planned) return planned;
   const param = (...names) =>
     names.map((name) => url.searchParams.get(name)).find(Boolean);
   const path = readPath(url);
@@ -108,8 +79,11 @@ export function readLink(url) {
     pointIn(param("ll", "sll", "center", "near")) ??
     pointIn(`${param("lat")},${param("lon", "lng")}`) ??
     pointIn(unescape(url.pathname + url.search + url.hash));
-  const directions = directionsIn(url, path);
-  if (directions.length > 0) return { mentions: directions, view };
+  const directions = [
+    path.isDirections ? directionsInPath(path) : [],
+    directionsInQuery(url),
+  ].find((some) => some.some((each) => isGiven(each) && !each.shaping));
+  if (directions) return { directions, view };
 
   const asked = param("name", "q", "query", "address");
   const mention = asked ? mentionOf(asked) : (path.mentions[0] ?? {});
@@ -127,5 +101,5 @@ export function readLink(url) {
     (isOsm && osmCode ? pointOfOsmCode(osmCode) : null) ??
     (geo?.lat || geo?.lng ? geo : null);
   const text = point ? mention.text : (param("address") ?? mention.text);
-  return { mentions: point || text ? [{ point, text }] : [], view };
+  return { ...((point || text) && { place: { point, text } }), view };
 }

@@ -1,26 +1,24 @@
-import { LIMITS, clipText, whyNotPlan } from "#rules";
+import { LIMITS, clipText } from "#rules";
 import { KINDS } from "../../../region/placeKinds.js";
 import { tidyName } from "../../../region/placeNames.js";
 import { roundedOf } from "../../../utils/positions.js";
 import { refuse } from "../../../utils/refusals.js";
 import { coordinatesText, parseCoordinates } from "./coordinates.js";
+import createDirections, { unreadableLink } from "./directions.js";
 import { isShortLink, linkIn, readLink } from "./mapLinks.js";
 import readPlusCode from "./plusCodes.js";
 
-const badLink = (code, message) => refuse({ status: 400, code, message });
-
-/** Each may cost a search. */
-const MOST_PLACES = 25;
 const SHORT_LINK =
   "A short link doesn't say where it leads. Open it in a browser and paste the long address from there, or paste the place's coordinates or Plus Code";
 const NO_PLACE =
   "This link doesn't say where the place is. Paste its name, coordinates or Plus Code instead";
 
 /**
- * Returns `readPasted(text, near)`: the places that coordinates, a Plus Code or
- * a map's link stand for, or null for any other text. No link is ever opened.
+ * `readPasted(text, near, answers)` gives the places that coordinates, a Plus
+ * Code or a map's link stand for, or null for any other text. No link is ever
+ * opened. `surePlaceOf(text)` gives the one place that an address must mean.
  */
-export default function createPasted({ search, placeAt, region }) {
+export default function createPasted({ search, matchName, placeAt, region }) {
   const [west, south, east, north] = region.bounds;
   const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
 
@@ -48,63 +46,33 @@ export default function createPasted({ search, placeAt, region }) {
     return point === undefined ? null : point ? [pinAt(point)] : [];
   }
 
-  function placesOf({ point, text }, near) {
-    if (point) return [pinAt(point, { text })];
+  /** The places that some words may mean, as `found`, and the one that they must, as `sure`. */
+  function match(text, near) {
     const words = clipText(text, LIMITS.query.max);
-    return pinsOfText(words, near) ?? search(words, near);
+    const pins = pinsOfText(words, near);
+    return pins ? { found: pins, sure: pins[0] } : matchName(words, near);
   }
+  const directionsResultOf = createDirections({
+    pinAt,
+    match,
+    regionName: region.name,
+  });
 
-  function routeOf(mentions, near) {
-    if (mentions.filter(({ shaping }) => !shaping).length > MOST_PLACES)
-      badLink(
-        "unreadableLink",
-        `Directions can have up to ${MOST_PLACES} places`,
-      );
-    let room = LIMITS.stops;
-    const points = mentions.map((mention, i) => {
-      if (mention.shaping && i < mentions.length - 1)
-        return { ...roundedOf(mention.point), shaping: true };
-      const [place] = placesOf(mention, near);
-      if (!place) {
-        const name = clipText(tidyName(mention.text), LIMITS.title.max);
-        badLink(
-          "unreadableLink",
-          `Couldn't find “${name}”, which these directions name, in ${region.name}`,
-        );
-      }
-      const { lat, lng, name, address: detail, purpose } = place;
-      if (i === 0 || i === mentions.length - 1)
-        return { lat, lng, name, detail };
-      return room-- > 0
-        ? { lat, lng, name, detail, purpose }
-        : { lat, lng, shaping: true };
-    });
-    const tooMany = whyNotPlan({ points });
-    if (tooMany) badLink("unreadableLink", tooMany);
-    const stops = LIMITS.stops - room;
-    const detail =
-      room < 0
-        ? `${LIMITS.stops} of its ${stops} stops, and by way of the rest`
-        : `${stops || "no"} ${stops === 1 ? "stop" : "stops"}`;
-    return {
-      ...roundedOf(points[0]),
-      name: tidyName(`${points[0].name} to ${points.at(-1).name}`),
-      kind: "route",
-      detail: `Route · ${detail}`,
-      address: "",
-      points,
-    };
-  }
-
-  return function readPasted(text, bias) {
+  function readPasted(text, bias, answers = []) {
     const url = linkIn(text);
     if (!url) return pinsOfText(text, bias);
-    if (isShortLink(url)) badLink("shortLink", SHORT_LINK);
-    const { mentions, view } = readLink(url);
-    if (mentions.length > 1) return [routeOf(mentions, view ?? bias)];
-    const found = mentions.flatMap((each) => placesOf(each, view ?? bias));
+    if (isShortLink(url))
+      refuse({ status: 400, code: "shortLink", message: SHORT_LINK });
+    const { place, directions, view } = readLink(url);
+    // Not by `bias`: an answer must mean the same choice after the rider's map has moved.
+    if (directions)
+      return [directionsResultOf(directions, { near: view, answers })];
+    if (place?.point) return [pinAt(place.point, place)];
+    const found = place ? match(place.text, view ?? bias).found : [];
     if (found.length > 0) return found;
     if (view) return [pinAt(view, { label: "Middle of the link's map" })];
-    return mentions.length > 0 ? [] : badLink("unreadableLink", NO_PLACE);
-  };
+    return place ? [] : unreadableLink(NO_PLACE);
+  }
+
+  return { readPasted, surePlaceOf: (text) => match(text).sure };
 }

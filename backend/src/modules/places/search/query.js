@@ -19,6 +19,7 @@ const CENTRES = ["town", "city", "village"].flatMap((size) => [
  * @property {string} word
  * @property {boolean} light It may be missing from the place that is meant.
  * @property {boolean} later It says where the place is, rather than which.
+ * @property {number} part How many commas come before it.
  */
 
 const isNumber = (words) => words?.length === 1 && HOUSE_NUMBER.test(words[0]);
@@ -46,6 +47,7 @@ export function typedOf(text, regionWords) {
     .filter((words) => words.length > 0);
   if (parts.length === 0) return [];
   const words = parts.flat().slice(0, MOST_WORDS);
+  const partOfWord = parts.flatMap((some, part) => some.map(() => part));
   const naming = namingCountOf(parts, words);
   // "Douglas, Isle of Man" and "Ramsey town centre" mean the town.
   const ending = [regionWords, ...CENTRES].find(
@@ -62,6 +64,7 @@ export function typedOf(text, regionWords) {
       /^[a-z]{1,2}$/.test(word) && /^\d{3,5}$/.test(words[i + 1]);
     return {
       word,
+      part: partOfWord[i],
       light:
         isEnding ||
         isCountry ||

@@ -13,13 +13,22 @@ import {
 } from "./matching.js";
 import { respaced, typedOf } from "./query.js";
 import { ranked } from "./ranking.js";
+import createSureMatch from "./sureMatch.js";
 import createWholeRoads from "./wholeRoads.js";
 
-/** Returns `search(text, near)`: the places that some words name, the likeliest first. */
-export default function createSearch(db, index, { regionName, settlements }) {
+/**
+ * `search(text, near)` gives the places that some words name, the likeliest
+ * first. `matchName` gives those as `found`, and any that leaves no doubt as `sure`.
+ */
+export default function createSearch(
+  db,
+  index,
+  { regionName, settlements, landmarks },
+) {
   const regionWords = foldWords(regionName);
   const junctionsOf = createJunctions(db);
   const withWholeRoads = createWholeRoads(db);
+  const sureAmong = createSureMatch(db, { landmarks, regionWords });
 
   function hitsFor(typed, near) {
     // A place that has all of an address's words may only share its street, and
@@ -81,6 +90,19 @@ export default function createSearch(db, index, { regionName, settlements }) {
     ];
   }
 
-  return (text, near) =>
-    placesNamed(text, near, true).slice(0, RESULTS).map(placeOfRow);
+  const rowsFor = (text, near) =>
+    placesNamed(text, near, true).slice(0, RESULTS);
+
+  return {
+    search: (text, near) => rowsFor(text, near).map(placeOfRow),
+    matchName(text, near) {
+      const rows = rowsFor(text, near);
+      const junctions = rows.filter(({ kind }) => kind === "junction");
+      const sure =
+        junctions.length === 1
+          ? junctions[0]
+          : sureAmong(rows.slice(junctions.length), typedOf(text, regionWords));
+      return { found: rows.map(placeOfRow), sure: sure && placeOfRow(sure) };
+    },
+  };
 }

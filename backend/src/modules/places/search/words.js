@@ -79,7 +79,10 @@ const LIGHT = new Set([
   ...listOf("der die das am im und"),
   ...COMPASS_WORDS.flat(),
 ]);
+const COMPASS = new Set(COMPASS_WORDS.flat());
 const STREETS = new Set(STREET_WORDS.flat());
+
+export const isCompassWord = (word) => COMPASS.has(word);
 
 export const isStreetWord = (word) => STREETS.has(word);
 

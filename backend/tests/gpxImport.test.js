@@ -13,7 +13,7 @@ import serveRegion from "./support/regionServer.js";
 const gpxFile = (name) => readFileSync(sharedFile(`data/gpx/${name}.gpx`));
 const element = (tag, { lat, lng, name }, inner = "") =>
   `<${tag} lat="${lat}" lon="${lng}">${name ? `<name>${name}</name>` : ""}${inner}</${tag}>`;
-const courseIn = async (bytes) => coursesOf(await readFile(bytes))[0];
+const courseIn = async (bytes) => coursesOf(readFile(bytes))[0];
 const stopsOf = (plan) =>
   plan.points.filter((point) => !point.shaping).map((point) => point.name);
 
@@ -212,7 +212,7 @@ describe("importing GPX files", () => {
     ]);
   });
 
-  test("entities read no file and do not multiply", async () => {
+  test("entities read no file and do not multiply", () => {
     const withName = (entities) =>
       readFile(
         Buffer.from(`<!DOCTYPE gpx [${entities}]><gpx><name>&e9;</name></gpx>`),
@@ -221,12 +221,10 @@ describe("importing GPX files", () => {
       { length: 9 },
       (_, i) => `<!ENTITY e${i + 1} "${`&e${i};`.repeat(10)}">`,
     );
-    expect(
-      (await withName(`<!ENTITY e9 SYSTEM "${import.meta.url}">`)).name,
-    ).toBe("");
-    await expect(
-      withName(`<!ENTITY e0 "ha">${nested.join("")}`),
-    ).rejects.toThrow(/damaged/);
+    expect(withName(`<!ENTITY e9 SYSTEM "${import.meta.url}">`).name).toBe("");
+    expect(() => withName(`<!ENTITY e0 "ha">${nested.join("")}`)).toThrow(
+      /damaged/,
+    );
   });
 
   test("a mangled file is read or refused, and never breaks the reader", async () => {
@@ -283,7 +281,10 @@ describe("files as programs really write them", () => {
 
   test.each([
     ["blanks before the declaration", (file) => ` \r\n${file}`],
-    ["a bare ampersand", (file) => file.replace("and back", "and & back")],
+    [
+      "a bare ampersand",
+      (file) => file.replace("<trk>", "<trk><desc>B&B</desc>"),
+    ],
     [
       "an undeclared prefix",
       (file) =>

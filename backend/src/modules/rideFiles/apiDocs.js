@@ -13,7 +13,7 @@ import {
 
 export const OPERATIONS = {
   "POST /route/gpx": [
-    "Turn a GPX, KML or KMZ file into points",
+    "Turn a GPX, KML, KMZ, TCX or ITN file into points",
     "ImportedPlan",
     { takes: "application/gpx+xml" },
   ],

@@ -72,7 +72,8 @@ const dayNameOf = ({ name, partCount }, number) =>
  * A file's ride as a plan for `POST /route`. Where it holds several, `day` is an
  * index of the reply's `days`, and by default the first that is in the region.
  */
-export default async function planOfFile({ courses, total }, day, context) {
+export default async function planOfFile(file, day, context) {
+  const { courses, total } = file;
   const { info, router } = context;
   if (day >= courses.length)
     throw badFile(
@@ -93,6 +94,7 @@ export default async function planOfFile({ courses, total }, day, context) {
   }
 
   const losses = new Losses();
+  for (const { count, note } of file.losses) losses.add(count, note);
   const plan = await (course.line ? planOfLine : planOfPoints)(course, {
     router,
     bounds: info.bounds,

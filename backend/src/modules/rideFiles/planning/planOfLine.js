@@ -15,6 +15,8 @@ import {
 import anchorsOf from "./anchors.js";
 
 const FITTING_MS = 6000;
+/** Each style tried costs routes, and twisty with a few more points follows whatever extraTwisty would. */
+const STYLES = ROUTE_STYLES.filter((style) => style !== "extraTwisty");
 const PROBES = 12;
 const DEPARTURE_METERS = 60;
 const MOST_DEPARTURES = 20;
@@ -26,7 +28,7 @@ async function spansInBestStyle(track, picker, fixed) {
   );
   const probes = (await Promise.all(evenly)).filter(Boolean);
   let best;
-  for (const style of ROUTE_STYLES) {
+  for (const style of STYLES) {
     const through = (anchors) =>
       picker.spansThrough(anchors, () => optionsOf({ style }));
     const spans = await through(fixed);

@@ -6,4 +6,11 @@ const badFile = (code, message, status = 400) =>
 export default badFile;
 
 export const notARideFile = () =>
-  badFile("notGpx", "This is not a GPX file, nor a KML or KMZ one");
+  badFile("notGpx", "This is not a GPX file, nor a KML, KMZ, TCX or ITN one");
+
+export const overLimit = (most, things) =>
+  badFile(
+    "gpxTooLong",
+    `This file has over ${most} ${things}, the limit for an import`,
+    422,
+  );

@@ -1,5 +1,6 @@
-import { distancesAlong, metersBetween } from "#rules";
-import badFile from "./badFile.js";
+import { distancesAlong, metersBetween, nearestOnLine } from "#rules";
+import badFile, { overLimit } from "./badFile.js";
+import { isSketch, pointsOfSketch } from "./sketches.js";
 import withoutStrays from "./strays.js";
 
 /**
@@ -16,6 +17,8 @@ import withoutStrays from "./strays.js";
  */
 
 const MOST_PARTS = 1000;
+const PINS_TRIED = 20;
+const ON_OUTLINE_METERS = 300;
 const CONTINUES_METERS = 1000;
 /** Points this many, and this close together, are a track in all but name. */
 const DENSE = { points: 40, stepMeters: 250 };
@@ -42,13 +45,8 @@ const repeats = (a, b) =>
 
 /** The tracks or routes that have a line, each once and without its stray fixes. */
 function partsOf(given) {
-  if (given.length > MOST_PARTS) {
-    throw badFile(
-      "gpxTooLong",
-      `This file has over ${MOST_PARTS} tracks or routes, the limit for an import`,
-      422,
-    );
-  }
+  if (given.length > MOST_PARTS)
+    throw overLimit(MOST_PARTS, "tracks or routes");
   return given
     .map((part) => {
       const line = withoutStrays(part.line);
@@ -59,19 +57,19 @@ function partsOf(given) {
     .filter((part, i, all) => i === 0 || !repeats(all[i - 1], part));
 }
 
-/** Each run of parts that carry on from one another, and then each of its parts alone. */
+/** Each chain of parts that carry on from one another, and then each of its parts alone. */
 function choicesAmong(parts) {
-  const runs = [];
+  const chains = [];
   for (const part of parts) {
-    const run = runs.findLast(
+    const chain = chains.findLast(
       (each) =>
         metersBetween(each.at(-1).line.at(-1), part.line[0]) < CONTINUES_METERS,
     );
-    if (run) run.push(part);
-    else runs.push([part]);
+    if (chain) chain.push(part);
+    else chains.push([part]);
   }
-  return runs.flatMap((run) =>
-    run.length > 1 ? [run, ...run.map((part) => [part])] : [run],
+  return chains.flatMap((chain) =>
+    chain.length > 1 ? [chain, ...chain.map((part) => [part])] : [chain],
   );
 }
 
@@ -87,17 +85,34 @@ function courseOf(parts, { name, routePoints, waypoints, hasLine }) {
     return { ...course, strays: 0, line: null, points: asPoints(routePoints) };
   const vias = stopsAmong(routePoints);
   const unordered = vias.length === 0;
-  return {
-    ...course,
-    line: joined,
-    points: unordered ? waypoints : vias,
-    unordered,
-  };
+  const points = unordered ? waypoints : vias;
+  return parts[0].mayBeDrawn && isSketch(joined)
+    ? { ...course, line: null, points: pointsOfSketch(joined, points) }
+    : { ...course, line: joined, points, unordered };
 }
 
-/** The rides that a file offers: its tracks, or else its routes, or else its waypoints. @returns {Course[]} */
+/** A polygon is a loop to ride, unless it only marks an area among pins that lie off its edge. */
+function loopsAmong({ outlines, waypoints }) {
+  const tried = waypoints.slice(0, PINS_TRIED);
+  const isPassed = (pin, line) =>
+    nearestOnLine(pin, line).offMeters < ON_OUTLINE_METERS;
+  return partsOf(outlines).filter(
+    ({ line }) =>
+      tried.length < 2 ||
+      tried.filter((pin) => isPassed(pin, line)).length >= tried.length / 2,
+  );
+}
+
+/**
+ * The rides that a file offers: its tracks, or else its polygons, or else its
+ * routes, or else its waypoints.
+ *
+ * @returns {Course[]}
+ */
 export default function coursesOf(file) {
-  const [tracks, routes] = [file.tracks, file.routes].map(partsOf);
+  const tracks =
+    file.tracks.length > 0 ? partsOf(file.tracks) : loopsAmong(file);
+  const routes = partsOf(file.routes);
   const pins = partsOf([
     { name: "", line: file.waypoints, points: file.waypoints },
   ]);
@@ -123,10 +138,15 @@ export default function coursesOf(file) {
     return tracks.length === 1 ? routes : [];
   }
   const waypoints = stopsAmong(file.waypoints);
-  return choicesAmong(parts).map((run) => {
-    const routePoints = run.flatMap(routesOf).flatMap(({ points }) => points);
+  return choicesAmong(parts).map((chain) => {
+    const routePoints = chain.flatMap(routesOf).flatMap(({ points }) => points);
     const hasLine = (line) =>
       parts === tracks || line.length > routePoints.length || isDense(line);
-    return courseOf(run, { name: file.name, routePoints, waypoints, hasLine });
+    return courseOf(chain, {
+      name: file.name,
+      routePoints,
+      waypoints,
+      hasLine,
+    });
   });
 }

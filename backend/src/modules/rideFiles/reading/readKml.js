@@ -1,53 +1,81 @@
-import { kml } from "@tmcw/togeojson";
-import { DOMParser } from "@xmldom/xmldom";
-import badFile from "./badFile.js";
-import { childOf, nameIn, nameOf } from "./xml.js";
+import { isSamePlace } from "#rules";
+import positionOf from "./positionOf.js";
+import { childOf, childrenOf, localNameOf, nameOf, textOf } from "./xml.js";
 
-function positionOf([lng, lat], name) {
-  if (Math.abs(lat) <= 90 && Math.abs(lng) <= 180) return { lat, lng };
-  throw badFile(
-    "gpxDamaged",
-    `A point of “${name || "a place with no name"}” has no valid longitude and latitude`,
+const FOLDERS = /^(Document|Folder)$/;
+const SHAPE_GROUPS =
+  /^(MultiGeometry|GeometryCollection|MultiTrack|Polygon|outerBoundaryIs)$/;
+
+/** An element's children, with those of any that only group others in their place. */
+const membersOf = (element, groups) =>
+  childrenOf(element).flatMap((child) =>
+    groups.test(localNameOf(child)) ? membersOf(child, groups) : [child],
   );
+
+/** A shape's positions, each as `[longitude, latitude, height]` in text. */
+function tuplesOf(shape) {
+  if (localNameOf(shape) === "Track") {
+    return childrenOf(shape, "coord")
+      .map(({ content }) => content.trim())
+      .filter(Boolean)
+      .map((tuple) => tuple.split(/\s+/));
+  }
+  // Blanks part the tuples, unless they stand beside a comma.
+  const text = textOf(shape, "coordinates").replace(/ ?, ?/g, ",");
+  return text ? text.split(" ").map((tuple) => tuple.split(",")) : [];
 }
 
-/** A KML file's lines as tracks, and its pins as waypoints. @returns {import("./readFile.js").RideFile} */
+function readPlacemark(placemark) {
+  const name = nameOf(placemark);
+  const shapes = membersOf(placemark, SHAPE_GROUPS);
+  const describe = () => `A point of “${name || "a place with no name"}”`;
+  // A fourth number means decimal commas, or tuples run together.
+  const positionsIn = (...kinds) =>
+    shapes
+      .filter((shape) => kinds.includes(localNameOf(shape)))
+      .flatMap(tuplesOf)
+      .map(([lng, lat, , extra]) =>
+        positionOf(extra ? [] : [lat, lng], describe),
+      );
+  return {
+    name,
+    line: positionsIn("LineString", "Track"),
+    outline: positionsIn("LinearRing"),
+    pins: positionsIn("Point"),
+    address: textOf(placemark, "address"),
+  };
+}
+
+const closed = (ring) =>
+  isSamePlace(ring[0], ring.at(-1)) ? ring : [...ring, ring[0]];
+
+function waypointsOf({ name, line, outline, pins, address }) {
+  const isPlaced = line.length + outline.length + pins.length > 0;
+  return address && !isPlaced
+    ? [{ name, address }]
+    : pins.map((pin) => ({ ...pin, name }));
+}
+
+/** A KML file's lines as tracks, and its pins as waypoints. @returns {Partial<import("./readFile.js").RideFile>} */
 export default function readKml(root) {
-  // The converter needs a DOM. What it is made from has been checked already.
-  const { features } = kml(
-    new DOMParser({ onError() {} }).parseFromString(
-      root.toString({ format: false }),
-      "text/xml",
-    ),
-  );
-  const [tracks, waypoints] = [[], []];
-  for (const { geometry, properties } of features) {
-    const name = nameIn(String(properties.name ?? ""));
-    const shapes = geometry?.geometries ?? [geometry];
-    const positionsIn = (type) =>
-      shapes
-        .filter((shape) => shape?.type === type)
-        .flatMap(({ coordinates }) =>
-          type === "Point" ? [coordinates] : coordinates,
-        )
-        .map((each) => positionOf(each, name));
-    const line = positionsIn("LineString");
-    if (line.length > 0) tracks.push({ name, line });
-    for (const point of positionsIn("Point"))
-      waypoints.push({ ...point, name });
-  }
-  const isLink = ({ properties }) =>
-    properties["@geometry-type"] === "networklink";
-  if (features.length > 0 && features.every(isLink)) {
-    throw badFile(
-      "gpxEmpty",
-      "This file only links to a map online. Export it again without the network link",
-    );
-  }
+  const features = membersOf(root, FOLDERS);
+  const all = (kind) => features.filter((each) => localNameOf(each) === kind);
+  const placemarks = all("Placemark").map(readPlacemark);
   return {
     name: nameOf(childOf(root, "Document")),
-    tracks,
-    routes: [],
-    waypoints,
+    tracks: placemarks
+      .filter(({ line }) => line.length > 0)
+      .map(({ name, line }) => ({ name, line, mayBeDrawn: true })),
+    outlines: placemarks
+      .filter(({ outline }) => outline.length > 0)
+      .map(({ name, outline }) => ({
+        name,
+        line: closed(outline),
+        mayBeDrawn: true,
+      })),
+    waypoints: placemarks.flatMap(waypointsOf),
+    links: all("NetworkLink")
+      .map((link) => childOf(link, "Link") ?? childOf(link, "Url"))
+      .map((link) => textOf(link, "href")),
   };
 }

@@ -60,7 +60,10 @@ export const LINK_COLUMNS = [
 /** Unclassified lanes are kept apart, so that a wide search can leave them out. */
 export const NETWORK_SCHEMA = `
   CREATE TABLE links (isLane, cell, ${LINK_COLUMNS}, PRIMARY KEY (isLane, cell, id)) WITHOUT ROWID;
-  CREATE TABLE lines (id INTEGER PRIMARY KEY, polyline)`;
+  CREATE TABLE lines (id INTEGER PRIMARY KEY, polyline);
+  CREATE TABLE carriageways (way, other, PRIMARY KEY (way, other)) WITHOUT ROWID`;
+
+export const waysOf = (link) => JSON.parse(link.ways);
 
 export const networkFileOf = (dir) => path.join(dir, "network.sqlite");
 
@@ -90,18 +93,38 @@ export function* cellRunsAround(center, meters) {
   }
 }
 
+// Rows come as lists, which the driver makes much faster than objects.
+const BLANK_LINK = Object.fromEntries(
+  [...LINK_COLUMNS, "line"].map((name) => [name, null]),
+);
+function linkOf(row) {
+  const link = { ...BLANK_LINK };
+  for (let i = 0; i < row.length; i++) link[LINK_COLUMNS[i]] = row[i];
+  return link;
+}
+
 /** Opens a region's network, read-only. */
 export function openNetwork(dir) {
   const db = new Database(networkFileOf(dir), { readonly: true });
   db.pragma(`cache_size = -${CACHE_KB}`);
-  const links = db.prepare(
-    `SELECT ${LINK_COLUMNS} FROM links WHERE isLane = ? AND cell BETWEEN ? AND ?`,
-  );
+  const links = db
+    .prepare(
+      `SELECT ${LINK_COLUMNS} FROM links WHERE isLane = ? AND cell BETWEEN ? AND ?`,
+    )
+    .raw();
   const line = db.prepare("SELECT polyline FROM lines WHERE id = ?").pluck();
+  const others = db
+    .prepare(
+      "SELECT DISTINCT other FROM carriageways WHERE way IN (SELECT value FROM json_each(?))",
+    )
+    .pluck();
   return {
     /** @returns {Link[]} */
-    linksIn: (cells, { lanes }) => links.all(Number(lanes), ...cells),
+    linksIn: (cells, { lanes }) =>
+      links.all(Number(lanes), ...cells).map(linkOf),
     lineOf: (id) => decodePolyline(line.get(id)),
+    /** The ways across a dual carriageway from some ways, which a rider counts as the same road. */
+    otherSidesOf: (ways) => others.all(JSON.stringify(ways)),
     close: () => db.close(),
   };
 }

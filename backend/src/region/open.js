@@ -6,6 +6,7 @@ import {
   currentRegionDir,
   readRegionJson,
 } from "./files.js";
+import { openNetwork } from "./network.js";
 import { readRoadTable } from "./roadTable.js";
 import { openGraph } from "./valhalla.js";
 
@@ -17,19 +18,22 @@ export async function openRegion(dir) {
   );
   for (const db of [placesDb, roadsDb]) db.pragma(`mmap_size = ${2 ** 30}`);
   mapDb.pragma("cache_size = -2000");
+  const network = openNetwork(dir);
   return {
     dir,
     info: readRegionJson(dir, "info"),
     graphs: Object.fromEntries(
       GRAPHS.map((name) => [name, openGraph(path.join(dir, name))]),
     ),
-    roads: readRoadTable(roadsDb),
+    roads: { ...readRoadTable(roadsDb), otherSidesOf: network.otherSidesOf },
+    network,
     placesDb,
     mapDb,
     close() {
       placesDb.close();
       mapDb.close();
       roadsDb.close();
+      network.close();
     },
   };
 }

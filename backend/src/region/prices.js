@@ -5,13 +5,13 @@
 export const STYLE_PRICES = {
   fastest: { graph: "direct", turnMeters: 250 },
   noMotorways: { graph: "direct", turnMeters: 250 },
-  twisty: { graph: "twisty", turnMeters: 700 },
-  extraTwisty: { graph: "twisty", turnMeters: 30 },
+  twisty: { graph: "twisty", turnMeters: 950 },
+  extraTwisty: { graph: "twisty", turnMeters: 100 },
 };
 
 const SPEED = 19.5;
-/** How much dearer the engine makes the surface that all of the twisty graph has. */
-const SURFACE_FACTOR = 8.85;
+/** How much dearer the engine makes each of the two surfaces that the twisty graph has. */
+const SURFACES = { grass: 8.85, sand: 4.85 };
 
 /**
  * On the twisty graph a way's "speed" stands for its price, and a straight main
@@ -19,6 +19,7 @@ const SURFACE_FACTOR = 8.85;
  */
 export const TWISTY_GRAPH = {
   speed: SPEED,
+  surfaces: SURFACES,
   serviceFactor: 9,
-  secondsAMeter: (SURFACE_FACTOR * 3.6) / SPEED,
+  secondsAMeter: (SURFACES.grass * 3.6) / SPEED,
 };

@@ -1,6 +1,7 @@
 import { createRequire } from "node:module";
 import path from "node:path";
 import { Actor, GraphId } from "@valhallajs/valhallajs";
+import { keyOfSpot } from "../utils/positions.js";
 import { decodeShape, encodeShape } from "./roadTable.js";
 import { MOST_REACH, valhallaConfig } from "./valhallaConfig.js";
 
@@ -41,13 +42,25 @@ const lostLinesOf = (reply) =>
     .filter(({ text }) => text.startsWith("Failed to edge walk"))
     .flatMap(({ text }) => text.match(/\d+/g).map(Number));
 
+function pathOf(reply) {
+  const shape = reply?.trip.legs[0].shape;
+  return shape === undefined ? null : { shape, line: decodeShape(shape) };
+}
+
+function runsAlong(line, other) {
+  const spots = new Set(other.map(keyOfSpot));
+  const isOn = (point) => point && spots.has(keyOfSpot(point));
+  return line.some((point, i) => isOn(point) && isOn(line[i + 1]));
+}
+
 /** A line cut up, so that only the piece with the fault is lost. */
-function piecesOf({ line, factor }) {
+function cutUp({ shape, factor }) {
+  const line = decodeShape(shape);
   const steps = Math.ceil((line.length - 1) / PIECES);
   return Array.from(
     { length: Math.ceil((line.length - 1) / steps) },
     (_, i) => ({
-      line: line.slice(i * steps, (i + 1) * steps + 1),
+      shape: encodeShape(line.slice(i * steps, (i + 1) * steps + 1)),
       factor,
     }),
   );
@@ -98,7 +111,7 @@ export function openGraph(tileDir) {
 
   /**
    * The best path, as `{shape, line}`, or null when no road joins the two.
-   * `dearer` lists `{line, factor}`: roads that cost more in that direction.
+   * `dearer` lists `{shape, factor}`: roads that cost more in that direction.
    */
   async function route(from, to, costing, dearer = []) {
     const askWith = (lines) =>
@@ -106,23 +119,21 @@ export function openGraph(tileDir) {
         costing_options: { motorcycle: costing },
         locations: [from, to].map(locationOf),
         directions_type: "none",
-        linear_cost_factors: lines.map(({ line, factor }) => ({
-          shape: encodeShape(line),
-          factor,
-        })),
+        linear_cost_factors: lines,
       }).catch((error) => {
         if (!NO_PATH_CODES.has(error.code)) throw error;
       });
-    let reply = await askWith(dearer);
-    const lost = lostLinesOf(reply);
-    if (lost.length > 0) {
-      reply = await askWith(
-        dearer.flatMap((each, i) => (lost.includes(i) ? piecesOf(each) : each)),
-      );
-    }
-    if (!reply) return null;
-    const { shape } = reply.trip.legs[0];
-    return { shape, line: decodeShape(shape) };
+    const reply = await askWith(dearer);
+    const path = pathOf(reply);
+    const lost = lostLinesOf(reply).filter(
+      (i) => dearer[i] && runsAlong(path.line, decodeShape(dearer[i].shape)),
+    );
+    if (lost.length === 0) return path;
+    return pathOf(
+      await askWith(
+        dearer.flatMap((each, i) => (lost.includes(i) ? cutUp(each) : each)),
+      ),
+    );
   }
 
   /**

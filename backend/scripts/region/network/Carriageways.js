@@ -31,7 +31,7 @@ export default class Carriageways {
     this.#links.push(middle);
   }
 
-  /** Each link whose middle another passes the other way, with that one's id as `twin`. */
+  /** Each link whose middle another passes the other way, with that one as `twin`. */
   twinned() {
     for (const { link } of this.#links) {
       const steps = resample(decodePolyline(link.polyline), STEP_METERS);
@@ -41,7 +41,7 @@ export default class Carriageways {
           if (apart >= middle.apart || middle.link === link) return;
           const turn = bearingBetween(steps[i], step) - middle.bearing;
           if (Math.cos(turn * RADIANS) < OPPOSITE)
-            Object.assign(middle, { apart, twin: link.id });
+            Object.assign(middle, { apart, twin: link });
         }),
       );
     }

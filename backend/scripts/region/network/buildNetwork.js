@@ -6,6 +6,7 @@ import {
   NETWORK_SCHEMA,
   cellOf,
   networkFileOf,
+  waysOf,
 } from "../../../src/region/network.js";
 import { kindsOf } from "../roads/twistiness.js";
 import openScratchDatabase from "../scratchDatabase.js";
@@ -117,12 +118,22 @@ export default function buildNetwork(mesh, { dir, found, prices }) {
     addLink.run(isLane, cell, link);
     addLine.run(id, polyline);
     if (link.flags & LINK_FLAGS.oneway)
-      carriageways.add({ isLane, cell, id, polyline }, line);
+      carriageways.add(
+        { isLane, cell, id, polyline, ways: waysOf(link) },
+        line,
+      );
   });
   const setTwin = db.prepare(
     "UPDATE links SET twin = @twin WHERE isLane = @isLane AND cell = @cell AND id = @id",
   );
-  for (const link of carriageways.twinned()) setTwin.run(link);
+  const addSides = db.prepare(
+    "INSERT OR IGNORE INTO carriageways VALUES (@way, @other), (@other, @way)",
+  );
+  for (const { twin, ...link } of carriageways.twinned()) {
+    setTwin.run({ ...link, twin: twin.id });
+    for (const way of link.ways)
+      for (const other of twin.ways) addSides.run({ way, other });
+  }
   db.exec("COMMIT");
   db.close();
 }

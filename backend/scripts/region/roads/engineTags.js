@@ -5,6 +5,7 @@ import { TWISTY_GRAPH } from "../../../src/region/prices.js";
 const SLOWEST = 10; // Valhalla ignores a tagged speed below this.
 const FASTEST = 140;
 const MAIN_ROAD_SPEED = 80;
+const CHEAP_PRICE = 0.2;
 
 /** A group keeps to main roads unless a lesser one saves this share of the time. */
 const SAVING_NEEDED = {
@@ -19,50 +20,63 @@ const SAVING_NEEDED = {
 const looseSpeedFor = (speed) =>
   speed + (speed >= 45 ? 10 : speed >= 16 ? 5 : 0);
 
-const isTooDearForSpeed = (price) => TWISTY_GRAPH.speed / price < SLOWEST;
+const isShunned = (road) => road.unpaved || road.lastResort;
 
-/** A way's whole km/h on each graph. `pace` is its true one, with its bends allowed for. */
-function speedsOf({ road, pace, price }) {
-  const whole = (speed, most) =>
-    road.unpaved || road.lastResort
-      ? SLOWEST
-      : Math.round(Math.min(most, Math.max(SLOWEST, speed)));
-  const factor = isTooDearForSpeed(price) ? TWISTY_GRAPH.serviceFactor : 1;
-  return {
-    direct: whole(pace * (1 - (SAVING_NEEDED[road.roadClass] ?? 0)), FASTEST),
-    twisty: whole((factor * TWISTY_GRAPH.speed) / price, FASTEST - 10),
-    factor,
-  };
+const wholeSpeed = (road, speed) =>
+  isShunned(road)
+    ? SLOWEST
+    : Math.round(Math.min(FASTEST, Math.max(SLOWEST, speed)));
+
+/** `pace` is a way's true km/h, with its bends allowed for. */
+const directSpeedOf = ({ road, pace }) =>
+  wholeSpeed(road, pace * (1 - (SAVING_NEEDED[road.roadClass] ?? 0)));
+
+/**
+ * How the twisty graph says a price. Speeds alone have too narrow a range, so the
+ * surface and the class help. Both surfaces are dear ones, which drowns out what
+ * the engine adds by itself in dense areas.
+ */
+function disguiseOf({ road, price }) {
+  const { surfaces, serviceFactor } = TWISTY_GRAPH;
+  const surface = price < CHEAP_PRICE ? "sand" : "grass";
+  const isService = TWISTY_GRAPH.speed / price < SLOWEST;
+  const unit =
+    (TWISTY_GRAPH.speed * (isService ? serviceFactor : 1) * surfaces[surface]) /
+    surfaces.grass;
+  const speed = wholeSpeed(
+    road,
+    road.motorway || road.ferry ? 0 : unit / price,
+  );
+  return { surface, isService, speed, price: unit / speed };
 }
 
 /** What the engine will charge for a metre of a way on each graph, in metres of straight main road. */
-export function enginePricesOf(way) {
-  const { direct, twisty, factor } = speedsOf(way);
-  return {
-    direct: MAIN_ROAD_SPEED / direct,
-    twisty: (factor * TWISTY_GRAPH.speed) / twisty,
-  };
-}
+export const enginePricesOf = (way) => ({
+  direct: MAIN_ROAD_SPEED / directSpeedOf(way),
+  twisty: disguiseOf(way).price,
+});
 
-function twistyTags({ road, price, flows }, speed) {
-  if (road.ferry) return { speed: SLOWEST };
+function twistyTags(way) {
+  const { road, flows } = way;
+  const { surface, isService, speed } = disguiseOf(way);
+  if (road.ferry) return { speed };
   const tags = {
-    // The engine adds a price for dense areas. A dear surface everywhere drowns it out.
-    surface: "grass",
+    surface,
     speed: looseSpeedFor(speed),
-    // It charges for a turn wherever the name changes.
+    // The engine charges for a turn wherever the name changes.
     name: flows.map((flow) => `f${flow}`).join(";"),
   };
-  if (isTooDearForSpeed(price)) return { ...tags, highway: "service" };
-  if (road.motorway) return { ...tags, speed: SLOWEST };
+  if (isService) return { ...tags, highway: "service" };
+  if (road.motorway) return tags;
   // Far from a route's ends it looks only at classified roads, and a higher class
   // would crowd them all into its few largest tiles. Entering a link is free, so
   // a roundabout costs one turn.
   return { ...tags, highway: road.roundabout ? "tertiary_link" : "tertiary" };
 }
 
-function directTags({ road, label }, speed) {
-  const tags = { speed };
+function directTags(way) {
+  const { road, label } = way;
+  const tags = { speed: directSpeedOf(way) };
   if (road.ferry) return tags;
   tags.surface = road.unpaved ? "sand" : "asphalt";
   if (road.roundabout) tags.junction = "roundabout";
@@ -95,7 +109,6 @@ function sharedTags(road, drivingSide) {
 /** The tags, for each graph, of a way: `{road, label, flows, pace, price}`. */
 export function engineTagsOf(way, drivingSide) {
   const shared = sharedTags(way.road, drivingSide);
-  const speeds = speedsOf(way);
   const finish = ({ speed, ...own }) => ({
     ...shared,
     ...own,
@@ -108,7 +121,7 @@ export function engineTagsOf(way, drivingSide) {
     "maxspeed:practical": String(speed),
   });
   return {
-    direct: finish(directTags(way, speeds.direct)),
-    twisty: finish(twistyTags(way, speeds.twisty)),
+    direct: finish(directTags(way)),
+    twisty: finish(twistyTags(way)),
   };
 }

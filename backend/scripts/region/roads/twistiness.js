@@ -5,10 +5,12 @@ const BEST_BEND_SHARE = 0.23;
 /** Blind bends with no room to pass are half the fun. */
 const SINGLE_TRACK_WORTH = 0.5;
 
-/** A road that bends for this share of its length is as cheap as any. */
-const CHEAPEST = { bendShare: 0.15, price: 0.15 };
-/** What each kind of road adds to a metre's price. */
-const SURCHARGES = { lane: 0.2, narrow: 0.2, town: 0.3, street: 3 };
+/** A road that bends for this share of its length has lost about two thirds of its price. */
+const GOOD_BEND_SHARE = 0.06;
+const LEAST_PRICE = 0.1;
+/** What multiplies a metre's price on each kind of road, and what is then added. */
+const FACTORS = { lane: 1.2, trunk: 1.3 };
+const SURCHARGES = { lane: 0.1, narrow: 0.1, town: 0.2, street: 3 };
 
 export const isThroughRoad = (road) =>
   /^(motorway|trunk|primary|secondary|tertiary|unclassified)$/.test(
@@ -27,6 +29,7 @@ export function kindsOf({ way, isBuiltUp }) {
   return {
     open: isGoodToRide(road) && !isBuiltUp,
     lane: isLane(way),
+    trunk: road.roadClass === "trunk",
     narrow: road.narrow,
     town: road.inTown || isBuiltUp,
     street:
@@ -38,7 +41,9 @@ export function kindsOf({ way, isBuiltUp }) {
 export function twistyPriceOf(stretch) {
   const kinds = kindsOf(stretch);
   const bendShare = kinds.open ? stretch.bendShare : 0;
-  let price = Math.max(CHEAPEST.price, 1 - bendShare / CHEAPEST.bendShare);
+  let price =
+    LEAST_PRICE + (1 - LEAST_PRICE) * Math.exp(-bendShare / GOOD_BEND_SHARE);
+  for (const kind in FACTORS) if (kinds[kind]) price *= FACTORS[kind];
   for (const kind in SURCHARGES) if (kinds[kind]) price += SURCHARGES[kind];
   return price;
 }

@@ -8,6 +8,7 @@ export function faultsAmong(warnings, { style, avoid }, kickoff) {
     (kickoff.kickoffAt ?? kickoff.kickoffLocal) && "closed",
     style !== "fastest" && "motorway",
     avoid.includes("tolls") && "toll",
+    avoid.includes("singleTrack") && "narrow",
     "ferry",
   ];
   return warnings.filter(({ kind }) => kinds.includes(kind));

@@ -1,12 +1,8 @@
 import { distancesAlong, metersBetween } from "#rules";
 import { paceOf } from "../../region/ridingTime.js";
+import { keyOfSpot } from "../../utils/positions.js";
 
 // Lines from our router have the same points wherever they have the same road.
-
-const gridOf = (degrees) => Math.round(degrees * 1e5);
-
-/** One number for each point of the grid that lines are stored on. */
-export const keyOfSpot = ({ lat, lng }) => gridOf(lat) * 2 ** 26 + gridOf(lng);
 
 /** A line's length, the metres of it that repeat a road, and those of each step, whichever way it is ridden. */
 export function stepsOf(line) {

@@ -1,14 +1,12 @@
-import { optionsOf, whyNotOnTheClock } from "#rules";
+import { LIMITS, optionsOf, whyNotOnTheClock } from "#rules";
+import createFairQueue, { pauseFor } from "../../lib/fairQueue.js";
 import { kickoffOf, timezoneAt } from "../../lib/timeZones.js";
-import { openNetwork } from "../../region/network.js";
 import { refuse } from "../../utils/refusals.js";
 import choicesOf from "./choices/choicesOf.js";
 import findLoops from "./loops/findLoops.js";
 import noteOn from "./loops/notes.js";
-import { offersOn, placesPassed } from "./loops/wayside.js";
 import wishOf from "./loops/wish.js";
 import { figuresOf } from "./measures.js";
-import createSearchQueue from "./searchQueue.js";
 
 /**
  * What one request works with.
@@ -17,16 +15,27 @@ import createSearchQueue from "./searchQueue.js";
  * @property {object} router The caller's share of the router.
  * @property {{kickoffAt?: string, kickoffLocal?: string}} kickoff
  * @property {(way: number, seconds: number) => Promise<boolean>} isShut At any time within so long of the kickoff.
- * @property {(course: object) => Promise<object>} planAlong
- * @property {(plan: import("#rules").Plan) => Promise<object>} preview What `POST /route` says of a plan, on that day.
+ * @property {(traced: object, plan: import("#rules").Plan) => Promise<object>} previewOf What `POST /route` says of a traced plan, on that day.
+ * @property {(point: object) => object} named The point with a name.
+ * @property {object} network
+ * @property {(link: object) => import("#rules").Position[]} lineOf
+ * @property {() => Promise<void>} pause Lets other work run, and throws once the caller has hung up.
  */
 
-export const USES = ["region", "places", "routing", "along", "fitting"];
+// A search holds its roads in memory, so few run at once. One that has waited
+// this long would not be done before the app gave up.
+const SEARCH_QUEUE = {
+  atOnce: 2,
+  mostEach: 9,
+  crowdedAt: 16,
+  waitMs: LIMITS.routeTimeoutMs / 2,
+  busyMessage: "Too many rides are being looked for. Try again in a moment",
+};
 
-export default function createSuggestionsService(used) {
-  const { region, places, routing, along, fitting } = used;
-  const queued = createSearchQueue();
-  let network;
+export const USES = ["region", "routing", "along"];
+
+export default function createSuggestionsService({ region, routing, along }) {
+  const turnsOf = createFairQueue(SEARCH_QUEUE);
 
   /** @returns {Tools} */
   function toolsFor({ kickoffAt, kickoffLocal }, start, caller) {
@@ -45,41 +54,37 @@ export default function createSuggestionsService(used) {
           to: from + 1000 * seconds,
           timezone,
         }),
-      planAlong: (course) => fitting.planAlong(course, router),
-      preview: (plan) => routing.preview({ ...plan, ...kickoff }, caller),
+      previewOf: (traced, plan) =>
+        routing.preview({ ...plan, ...kickoff }, caller),
+      named: routing.named,
+      network: region.network,
+      lineOf: (link) => (link.line ??= region.network.lineOf(link.id)),
+      pause: pauseFor(caller),
     };
   }
-
-  const search = (wish, tools, caller) =>
-    queued(caller?.accountId, tools.router, (pause) => {
-      network ??= openNetwork(region.dir);
-      return findLoops(wish, { ...tools, network, pause });
-    });
 
   async function loops(request, caller) {
     const tools = toolsFor(request, request.start, caller);
     const options = optionsOf({ style: "twisty", noRetrace: true, ...request });
     const wish = wishOf({ ...request, options });
-    const found = await search(wish, tools, caller);
-    const described = found.map(async ({ plan, route, retraced }) => ({
-      plan,
-      ...figuresOf(route),
-      retracedShare: Math.round(1000 * retraced) / 1000,
-      via: placesPassed(route, places),
-      offers: await offersOn(route, wish, (kinds) =>
-        along.placesOnRoute(route, { ...plan, ...tools.kickoff }, kinds),
-      ),
-    }));
-    return { loops: await Promise.all(described), note: noteOn(found) };
+    const found = await findLoops(wish, tools);
+    const described = found.rides.map(
+      async ({ plan, route, preview, retraced }) => ({
+        plan,
+        ...figuresOf(route),
+        character: preview.character,
+        retracedShare: Math.round(1000 * retraced) / 1000,
+        via: preview.character?.via ?? [],
+        offers: await along.offersOn(route, { ...plan, ...tools.kickoff }),
+      }),
+    );
+    return { loops: await Promise.all(described), note: noteOn(found, wish) };
   }
 
-  async function choices(request, caller) {
-    const tools = toolsFor(request, request.points[0], caller);
-    return choicesOf(request, {
-      ...tools,
-      loopsFrom: (asked) => search(wishOf(asked), tools, caller),
-    });
-  }
+  const choices = (request, caller) =>
+    choicesOf(request, toolsFor(request, request.points[0], caller));
 
-  return { loops, choices, close: () => network?.close() };
+  const inTurn = (search) => (request, caller) =>
+    turnsOf(caller)(() => search(request, caller));
+  return { loops: inTurn(loops), choices: inTurn(choices) };
 }

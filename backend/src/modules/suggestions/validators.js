@@ -1,7 +1,9 @@
 import Joi from "joi";
 import {
   LIMITS,
+  MESSAGES,
   PLAN_OPTION_KEYS,
+  POSITION,
   placesOfPlan,
   pointSchema,
   routeSchema,
@@ -10,10 +12,25 @@ import {
 
 const within = ({ min, max }) => Joi.number().min(min).max(max);
 
+const place = pointSchema.keys({ shaping: Joi.valid(false) });
+
 export const loops = {
   body: withKickoff(
     Joi.object({
       start: pointSchema.required(),
+      stops: Joi.array()
+        .max(LIMITS.stops)
+        .items(place)
+        .description("Places to keep, in order")
+        .messages({ "array.max": MESSAGES.tooManyStops }),
+      end: place.description("Where to finish. Otherwise the start"),
+      rideRoads: Joi.array()
+        .max(LIMITS.rideRoads)
+        .items(Joi.object(POSITION))
+        .description("A spot on each road to ride along")
+        .messages({
+          "array.max": `A ride can be asked to take up to ${LIMITS.rideRoads} roads`,
+        }),
       minutes: within(LIMITS.loopMinutes).description("The riding time"),
       distanceMeters: within(LIMITS.loopMeters),
       heading: within({ min: 0, max: 360 }).description(

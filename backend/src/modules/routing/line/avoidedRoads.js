@@ -8,6 +8,7 @@ import {
 } from "#rules";
 import { hasFlag } from "../../../region/roadTable.js";
 import { armsAt, turnBetween } from "../turns/junctions.js";
+import { dearerLinesOf, wholeOf } from "./dearerLines.js";
 import createKeptResults from "./keptResults.js";
 
 /**
@@ -18,7 +19,8 @@ import createKeptResults from "./keptResults.js";
  * @property {string} label
  * @property {boolean} isDated It is shut at some times.
  * @property {Set<number>} wayIds
- * @property {{polyline: string, factor: number}[]} parts And how much dearer each is.
+ * @property {{polyline: string}[]} parts
+ * @property {import("./dearerLines.js").DearerLine[]} dearer
  */
 
 const REACH_METERS = 250;
@@ -117,8 +119,10 @@ function avoidedRoadAt(point, roads) {
     wayIds: new Set(dear.map(({ way }) => way.id)),
     parts: dear.map((part) => ({
       polyline: encodePolyline(part.way.line),
-      factor: factorOf(part),
     })),
+    dearer: dearerLinesOf(
+      dear.map((part) => wholeOf(part.way, factorOf(part))),
+    ),
   };
 }
 

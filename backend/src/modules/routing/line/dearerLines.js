@@ -1,9 +1,13 @@
-// What the engine is told costs more, as `{line, factor}`. A line counts only in
-// its own direction.
-import { decodePolyline, indexAtMost, nearestOnLine } from "#rules";
-import { hasFlag } from "../../../region/roadTable.js";
-import otherCarriagewaysOf from "./carriageways.js";
+import { indexAtMost, nearestOnLine } from "#rules";
+import { encodeShape, hasFlag } from "../../../region/roadTable.js";
+import { keyOfSpot } from "../../../utils/positions.js";
 import { factorFor } from "./costing.js";
+
+/**
+ * A road that the engine is told costs more, in the direction of its shape alone.
+ *
+ * @typedef {{shape: string, factor: number}} DearerLine
+ */
 
 /** Dearer still, and a route would dodge a high street through the estates beside it. */
 const MOST_TOWN_FACTOR = 3;
@@ -11,35 +15,94 @@ const MOST_TOWN_FACTOR = 3;
 const AROUND_SPOT = { meters: 8000, share: 0.33, factor: 2.5 };
 const AT_SPOT_METERS = 2;
 
-const bothWays = (line, factor) =>
-  [line, line.toReversed()].map((each) => ({ line: each, factor }));
+const SINGLE_TRACK_FACTOR = 10;
 
 const factorOn = (way, factor) =>
   hasFlag(way, "inTown") ? Math.min(factor, MOST_TOWN_FACTOR) : factor;
 
-/** The roads of a segment, or of the part between two of its indexes. */
-function linesOfSegment({ line, ways }, factor, first = 0, last = Infinity) {
-  const runs = [];
-  for (const { way, from, to } of ways) {
-    if (to <= first || from >= last || from === to) continue;
-    const own = factorOn(way, factor);
-    if (runs.at(-1)?.factor === own) runs.at(-1).to = to;
-    else runs.push({ from, to, factor: own });
+export const wholeOf = (way, factor, line = way.line) => ({
+  way,
+  forward: true,
+  line,
+  factor,
+});
+
+/**
+ * Takes stretches as `{way, forward, line, factor}`. The engine's time goes by the
+ * number of lines, so they are joined wherever they meet.
+ *
+ * @returns {DearerLine[]} For each direction that can be ridden.
+ */
+export function dearerLinesOf(stretches) {
+  const [byStart, seen] = [new Map(), new Set()];
+  function add(line, factor) {
+    const [start, next, end] = [0, 1, -1].map((i) => keyOfSpot(line.at(i)));
+    if (seen.has(`${start} ${next} ${end}`)) return;
+    seen.add(`${start} ${next} ${end}`);
+    if (!byStart.has(start)) byStart.set(start, new Set());
+    byStart.get(start).add({ line: [...line], factor });
   }
-  return runs.flatMap((run) =>
-    bothWays(line.slice(run.from, run.to + 1), run.factor),
+  for (const { way, forward, line, factor } of stretches) {
+    if (line.length < 2) continue;
+    if (hasFlag(way, forward ? "forward" : "backward")) add(line, factor);
+    if (hasFlag(way, forward ? "backward" : "forward"))
+      add(line.toReversed(), factor);
+  }
+  function lengthen(one) {
+    const { line, factor } = one;
+    const onward = byStart.get(keyOfSpot(line.at(-1))) ?? [];
+    for (const other of onward) {
+      const turnsBack = keyOfSpot(other.line[1]) === keyOfSpot(line.at(-2));
+      if (other === one || other.factor !== factor || turnsBack) continue;
+      one.line = line.concat(other.line.slice(1));
+      return onward.delete(other);
+    }
+    return false;
+  }
+  for (const starting of byStart.values())
+    for (const one of starting) while (lengthen(one));
+  return [...byStart.values()]
+    .flatMap((starting) => [...starting])
+    .map(({ line, factor }) => ({ shape: encodeShape(line), factor }));
+}
+
+/** Those of a segment's stretches, from junction to junction, that `isWanted`. */
+const stretchesOf = ({ line, ways }, factor, isWanted = () => true) =>
+  ways.filter(isWanted).map(({ way, forward, from, to }) => ({
+    way,
+    forward,
+    line: line.slice(from, to + 1),
+    factor: factorOn(way, factor),
+  }));
+
+/** The ways across a dual carriageway from those of some segments. */
+export function otherSidesOf(segments, roads) {
+  const own = new Set(
+    segments.flatMap(({ ways }) => ways.map(({ way }) => way.id)),
   );
+  return roads.otherSidesOf([...own]).filter((id) => !own.has(id));
 }
 
 /** For keeping off the roads of other segments. */
-export const linesKeepingOff = ({ segments, factor }, roads) =>
-  segments.flatMap((segment) => [
-    ...linesOfSegment(segment, factor),
-    ...otherCarriagewaysOf(segment, roads).map((way) => ({
-      line: hasFlag(way, "forward") ? way.line : way.line.toReversed(),
-      factor: factorOn(way, factor),
-    })),
+export function linesKeepingOff({ segments, factor }, roads) {
+  if (segments.length === 0) return [];
+  return dearerLinesOf([
+    ...segments.flatMap((segment) => stretchesOf(segment, factor)),
+    ...Array.from(roads.byIds(otherSidesOf(segments, roads)).values(), (way) =>
+      wholeOf(way, factorOn(way, factor), roads.lineOf(way.id)),
+    ),
   ]);
+}
+
+/** For keeping off the single track of some segments. */
+export const linesOfSingleTrack = (segments, options) =>
+  dearerLinesOf(
+    segments.flatMap((segment) =>
+      stretchesOf(segment, factorFor(options, SINGLE_TRACK_FACTOR), ({ way }) =>
+        hasFlag(way, "narrow"),
+      ),
+    ),
+  );
 
 export const usesRoad = ({ ways }, { wayIds }) =>
   ways.some(({ way }) => wayIds.has(way.id));
@@ -51,7 +114,7 @@ export function indexOfSpot(segment, road) {
   return offMeters < AT_SPOT_METERS ? index : -1;
 }
 
-function linesAroundSpot(usual, road, factor) {
+function stretchesAroundSpot(usual, road, factor) {
   const index = indexOfSpot(usual, road);
   // Round a closure, the nearest way will do.
   if (index < 0 || road.isDated) return [];
@@ -60,14 +123,24 @@ function linesAroundSpot(usual, road, factor) {
   const [first, last] = [-reach, reach].map((meters) =>
     indexAtMost(along, along[index] + meters),
   );
-  return linesOfSegment(usual, factor, first, last);
+  return stretchesOf(
+    usual,
+    factor,
+    ({ from, to }) => to > first && from < last,
+  );
 }
 
 /** For a segment whose `usual` line runs on some of a plan's `avoided` roads. */
-export const linesAvoiding = (avoided, usual, options) =>
-  avoided.flatMap((road) => [
-    ...road.parts.flatMap(({ polyline, factor }) =>
-      bothWays(decodePolyline(polyline), factorFor(options, factor)),
+export const linesAvoiding = (avoided, usual, options) => [
+  ...avoided
+    .flatMap((road) => road.dearer)
+    .map(({ shape, factor }) => ({
+      shape,
+      factor: factorFor(options, factor),
+    })),
+  ...dearerLinesOf(
+    avoided.flatMap((road) =>
+      stretchesAroundSpot(usual, road, factorFor(options, AROUND_SPOT.factor)),
     ),
-    ...linesAroundSpot(usual, road, factorFor(options, AROUND_SPOT.factor)),
-  ]);
+  ),
+];

@@ -1,7 +1,7 @@
 import { boundsAround, isInBounds, pointAlong } from "#rules";
 import { totalAt } from "../../../region/ridingTime.js";
-import otherCarriagewaysOf from "./carriageways.js";
 import { factorFor } from "./costing.js";
+import { otherSidesOf } from "./dearerLines.js";
 
 /** The way into a café and out again is no reason to look for another. */
 const SLIGHT_METERS = 500;
@@ -104,7 +104,7 @@ export default async function withoutRetracing(hops, segmentOf, roads) {
     );
     const { segment } = settled.at(-1);
     for (const key of runKeysOf(segment)) ridden.add(key);
-    for (const { id } of otherCarriagewaysOf(segment, roads)) ridden.add(id);
+    for (const id of otherSidesOf([segment], roads)) ridden.add(id);
   }
   return settled;
 }

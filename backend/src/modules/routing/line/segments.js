@@ -1,15 +1,26 @@
 import { distancesAlong } from "#rules";
 import { digestOf } from "../../../utils/ids.js";
 import { costingsOf, graphNameOf } from "./costing.js";
-import { linesAvoiding, linesKeepingOff, usesRoad } from "./dearerLines.js";
+import {
+  linesAvoiding,
+  linesKeepingOff,
+  linesOfSingleTrack,
+  usesRoad,
+} from "./dearerLines.js";
 import describe, { onGrid } from "./describe.js";
 import createKeptResults from "./keptResults.js";
 import { edgesUnder } from "./matching.js";
 
 /** About 70 bytes each. */
 const KEPT_POINTS = 120_000;
+const SINGLE_TRACK_TRIES = 4;
 
 const locationOf = ({ lat, lng, heading }) => ({ lat, lng, heading });
+
+const narrowMetersOf = ({ stretches, along }) =>
+  stretches
+    .filter(({ kind }) => kind === "narrow")
+    .reduce((sum, { from, to }) => sum + along[to] - along[from], 0);
 
 const sizeOf = (segment) =>
   segment
@@ -36,13 +47,31 @@ export default function createSegments({ graphs, roads }) {
     return null;
   }
 
-  async function find(from, to, options, dearer) {
+  async function findOnce(from, to, options, dearer) {
     const path = await pathBetween(from, to, options, dearer);
     if (!path) return null;
     const edges =
       (await graphs[graphNameOf(options)].edgesOf(path)) ??
       edgesUnder(path.line, roads);
     return describe(path.line, edges, roads);
+  }
+
+  /**
+   * Where some single track can't be helped, the engine lets all of it back in.
+   * So what it takes is made dearer, until it takes no other.
+   */
+  async function find(from, to, options, dearer) {
+    const found = [await findOnce(from, to, options, dearer)];
+    if (!found[0] || !options.avoid.includes("singleTrack")) return found[0];
+    while (found.length < SINGLE_TRACK_TRIES && narrowMetersOf(found[0]) > 0) {
+      const lines = [...dearer, ...linesOfSingleTrack(found, options)];
+      const next = await findOnce(from, to, options, lines);
+      if (!next || next.encodedTail === found[0].encodedTail) break;
+      found.unshift(next);
+    }
+    return found.reduce((a, b) =>
+      narrowMetersOf(a) < narrowMetersOf(b) ? a : b,
+    );
   }
 
   return function segmentsFor(inTurn, avoidedRoadsOf) {
@@ -60,9 +89,10 @@ export default function createSegments({ graphs, roads }) {
       keepOff = { segments: [] },
     ) {
       const { segments, factor } = keepOff;
+      const { avoidRoads, ...others } = options;
       const key = JSON.stringify([
         [from, to].map(locationOf),
-        [options.style, options.avoid, factor],
+        [Object.entries(others).sort(), factor],
         segments.map(({ line, encodedTail }) => [line[0], encodedTail]),
       ]);
       const keptAs = (fullKey, linesOf) =>
@@ -74,12 +104,19 @@ export default function createSegments({ graphs, roads }) {
         );
       // An avoided road changes nothing for a segment that would not have used it.
       const usual = await keptAs(key, () => []);
-      const avoided = await avoidedRoadsOf(options.avoidRoads);
-      if (!usual || !avoided.some((road) => usesRoad(usual, road)))
-        return usual;
-      return keptAs(key + JSON.stringify(avoided.map(({ spot }) => spot)), () =>
-        linesAvoiding(avoided, usual, options),
+      const avoided = await avoidedRoadsOf(avoidRoads);
+      const met = usual ? avoided.filter((road) => usesRoad(usual, road)) : [];
+      if (met.length === 0) return usual;
+      const avoiding = (some) =>
+        keptAs(key + JSON.stringify(some.map(({ spot }) => spot)), () =>
+          linesAvoiding(some, usual, options),
+        );
+      // Each road slows the engine, so it hears of the others only if it strays onto one.
+      const other = await avoiding(met);
+      const strays = avoided.some(
+        (road) => other && !met.includes(road) && usesRoad(other, road),
       );
+      return strays ? avoiding(avoided) : other;
     }
 
     /** Only the `{line, along}` of that segment, which is quicker, and is not kept. */

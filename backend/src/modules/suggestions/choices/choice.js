@@ -23,8 +23,8 @@ export function withLeg(plan, leg, shaping, style) {
   return planOf({ ...plan, points });
 }
 
-/** A whole plan as the router rides it, with the line, figures and faults of one leg. */
-export async function choiceOf(plan, leg, { router, preview, kickoff }) {
+/** A whole plan as the router rides it, with the line, figures and warnings of one leg. */
+export async function choiceOf(plan, leg, { router, previewOf }) {
   const route = await router.trace(plan);
   const [first, last] = endsOf(plan, leg);
   const [fromIndex, toIndex] = [first, last].map(
@@ -32,13 +32,12 @@ export async function choiceOf(plan, leg, { router, preview, kickoff }) {
   );
   const line = route.line.slice(fromIndex, toIndex + 1);
   const options = segmentOptionsOf(plan)[first];
-  const faults = faultsAmong(
-    (await preview(plan)).warnings,
-    options,
-    kickoff,
-  ).filter((fault) => fault.toIndex > fromIndex && fault.fromIndex < toIndex);
+  const preview = await previewOf(route, plan);
+  const warnings = preview.warnings.filter(
+    (each) => each.toIndex > fromIndex && each.fromIndex < toIndex,
+  );
   return {
-    ...{ plan, route, options, faults, line, fromIndex, toIndex },
+    ...{ plan, route, preview, options, warnings, line, fromIndex, toIndex },
     ...route.legs[leg],
     steps: stepsOf(line),
     segments: route.segments.slice(first, last),
@@ -46,9 +45,11 @@ export async function choiceOf(plan, leg, { router, preview, kickoff }) {
 }
 
 /** Whether a choice has more of any kind of fault than the present one, or a spur. */
-export function isWorseThan(choice, present) {
-  const metersOf = ({ faults }, kind) =>
-    faults
+export function isWorseThan(choice, present, kickoff) {
+  const faultsOf = ({ warnings }) =>
+    faultsAmong(warnings, present.options, kickoff);
+  const metersOf = (one, kind) =>
+    faultsOf(one)
       .filter((fault) => fault.kind === kind)
       .reduce(
         (sum, fault) => sum + SAME_FAULT_METERS + fault.distanceMeters,
@@ -56,7 +57,7 @@ export function isWorseThan(choice, present) {
       );
   return (
     turnsRoundIn(choice.line).length > 0 ||
-    choice.faults.some(
+    faultsOf(choice).some(
       ({ kind }) =>
         metersOf(choice, kind) >= metersOf(present, kind) + SAME_FAULT_METERS,
     )
@@ -93,6 +94,7 @@ export function replyOf(choice, choices) {
   return {
     plan,
     ...figuresOf(route),
+    character: choice.preview.character,
     roads,
     leg: {
       ...figuresOf({ ...choice, polyline, bendShare }),

@@ -1,5 +1,8 @@
-import { LIMITS, isSamePlace, planOf, whyNotPlan } from "#rules";
+import { LIMITS, heldLinesOf, isSamePlace, planOf, whyNotPlan } from "#rules";
+import { STYLE_PRICES } from "../../../region/prices.js";
 import { nullWhereNoRoute } from "../faults.js";
+import findLoops from "../loops/findLoops.js";
+import wishOf from "../loops/wish.js";
 import { MARKS, WANTED } from "../marks.js";
 import { sharedShareOf } from "../measures.js";
 import { choiceOf, endsOf, isWorseThan, replyOf, withLeg } from "./choice.js";
@@ -8,23 +11,32 @@ import createWayFinder from "./ways.js";
 /** Another way may take this many times as long as the present one, and this much more. */
 const LONGEST = { times: 2, seconds: 600 };
 const MOST_TRIED = 4;
-/** Keeping off a road also dodges about near its ends, which is not worth a shaping point. */
-const TOLERANCE = { meters: 6000, share: 0.15 };
 
 const NOTES = [
   "The map has no other reasonable way for this leg.",
   "The map has only one other reasonable way for this leg.",
 ];
 
+/** The other of quick and twisty, in the order to try them. A leg that keeps off motorways still does. */
+function otherStylesOf(style, planStyle) {
+  if (STYLE_PRICES[style].graph === "direct") return ["twisty"];
+  return planStyle === "noMotorways" ? [planStyle] : ["fastest", "noMotorways"];
+}
+
 /** The reply to `POST /route/choices`. */
 export default async function choicesOf(request, tools) {
-  const { router, planAlong, loopsFrom } = tools;
   const { leg } = request;
   const plan = planOf(request);
-  const present = await choiceOf(plan, leg, tools);
-  const { options } = present;
+  const present = await choiceOf(
+    { ...plan, heldLines: request.heldLines },
+    leg,
+    tools,
+  );
+  const heldLines = heldLinesOf(plan, present.route);
+  const options = { ...present.options, pace: plan.pace };
   const [first, last] = endsOf(plan, leg);
   const ends = [first, last].map((i) => plan.points[i]);
+  const longest = LONGEST.times * present.durationSeconds + LONGEST.seconds;
   const chosen = [present];
   const sharedOf = ({ steps }) =>
     Math.max(...chosen.map((choice) => sharedShareOf(choice.steps, steps)));
@@ -32,13 +44,16 @@ export default async function choicesOf(request, tools) {
   /** Adds a choice if, as the router rides it, it is clearly another and no worse a road. */
   async function offer(shaping, style) {
     const other = withLeg(plan, leg, shaping, style);
-    if (!shaping.every((point) => point.shaping) || whyNotPlan(other))
-      return false;
+    // The other legs stay where they are, though with `noRetrace` they depend on this one.
+    if (heldLines.length > last - first)
+      other.heldLines = heldLines.toSpliced(first, last - first);
+    if (whyNotPlan(other)) return false;
     const choice = await choiceOf(other, leg, tools).catch(nullWhereNoRoute);
     const isOffered =
       choice &&
+      choice.durationSeconds <= longest &&
       sharedOf(choice) <= MARKS.shared &&
-      !isWorseThan(choice, present);
+      !isWorseThan(choice, present, tools.kickoff);
     if (isOffered) chosen.push(choice);
     return isOffered;
   }
@@ -46,56 +61,28 @@ export default async function choicesOf(request, tools) {
   async function offerLoops() {
     const { min, max } = LIMITS.loopMinutes;
     const minutes = Math.min(max, Math.max(min, present.durationSeconds / 60));
-    for (const found of await loopsFrom({ start: ends[0], options, minutes }))
+    const wish = wishOf({ start: ends[0], options, minutes });
+    for (const found of (await findLoops(wish, tools)).rides)
       if (chosen.length < WANTED) await offer(found.plan.points.slice(1, -1));
   }
 
-  async function offerWay({ segment: { line, along }, style }) {
-    if (style) return offer([], style === options.style ? undefined : style);
-    const fitted = await planAlong({
-      line,
-      places: ends.map((end, i) => ({
-        ...end,
-        lineIndex: i * (line.length - 1),
-      })),
-      options: { ...options, noRetrace: false },
-      toleranceMeters: Math.min(
-        TOLERANCE.meters,
-        TOLERANCE.share * along.at(-1),
-      ),
-    }).catch(nullWhereNoRoute);
-    return fitted && offer(fitted.plan.points.slice(1, -1));
-  }
-
   async function offerWays() {
-    const spots = await Promise.all(ends.map(router.snap));
-    const finder = createWayFinder(...spots, options, router);
+    if (last > first + 1 || request.heldLines) await offer([]);
+    for (const style of otherStylesOf(options.style, plan.style))
+      if (await offer([], style)) break;
+    if (chosen.length === WANTED) return;
+    const seconds = Math.min(...chosen.map((choice) => choice.durationSeconds));
+    const nextWay = await createWayFinder(
+      { ends, options, seconds, longest },
+      tools,
+    );
     const otherLegs = options.noRetrace
-      ? present.route.segments.toSpliced(first, last - first)
+      ? [present.route.segments.toSpliced(first, last - first)]
       : [];
-    const longest = LONGEST.times * present.durationSeconds + LONGEST.seconds;
-    const lossOf = (way) =>
-      way.seconds / present.durationSeconds +
-      1.5 * sharedOf(way) ** 2 -
-      2 * way.bendShare -
-      (way.style ? 0.2 : 0);
-    let ways = await finder.plain(plan.style);
-    while (chosen.length < WANTED) {
-      const known = [
-        ...chosen.flatMap((choice) => choice.segments),
-        ...otherLegs,
-      ];
-      ways = [...ways, ...(await finder.keepingOff(known))]
-        .filter(
-          (way) => way.seconds <= longest && sharedOf(way) <= MARKS.shared,
-        )
-        .sort((a, b) => lossOf(a) - lossOf(b));
-      const count = chosen.length;
-      for (const way of ways.slice(0, MOST_TRIED)) {
-        ways.shift();
-        if (await offerWay(way)) break;
-      }
-      if (chosen.length === count) return;
+    for (let tries = 0; tries < MOST_TRIED && chosen.length < WANTED; tries++) {
+      const known = [...chosen.map(({ segments }) => segments), ...otherLegs];
+      const shaping = await nextWay(known).catch(nullWhereNoRoute);
+      if (shaping) await offer(shaping);
     }
   }
 

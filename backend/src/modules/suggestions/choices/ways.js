@@ -1,63 +1,69 @@
-import { totalAt } from "../../../region/ridingTime.js";
-import { factorFor } from "../../routing/services.js";
-import { stepsOf } from "../measures.js";
+import { waysOf } from "../../../region/network.js";
+import seededRandom from "../../../utils/seededRandom.js";
+import groundOf from "../loops/ground.js";
+import { planOfTour } from "../loops/riding.js";
+import Judge, { sumOf } from "../loops/scoring.js";
+import wishOf from "../loops/wish.js";
 
-/**
- * One way between a leg's two ends.
- *
- * @typedef {object} Way
- * @property {import("../../routing/line/describe.js").Segment} segment
- * @property {object} steps Its `stepsOf`.
- * @property {number} seconds
- * @property {number} bendShare
- * @property {string} [style] The style that gives it with no shaping point, if one does.
- */
+/** Unlike a loop, another way is worth having mostly for how much it differs. */
+const SHARED_LOSS = 0.4;
+/** A second shaping point must make a way this much better. */
+const SECOND_POINT_LOSS = 0.01;
 
-/** How much dearer the roads already on offer are made. A little finds a near way, and a lot a wholly other one. */
-const factorsFor = (options) => [
-  ...new Set([1.5, 3, factorFor(options, 2), factorFor(options, 8)]),
-];
-
-/** @returns {?Way} */
-function wayOf(segment, style) {
-  if (!segment || segment.line.length < 2) return null;
-  const meters = segment.along.at(-1);
-  return {
-    segment,
-    style,
-    steps: stepsOf(segment.line),
-    seconds: totalAt(segment.seconds, meters),
-    bendShare: totalAt(segment.bendMeters, meters) / meters,
-  };
+/** The indexes of the links that some segments ride. */
+function linksUnder(segments, { links }) {
+  const ridden = new Set(
+    segments.flatMap(({ ways }) => ways.map(({ way }) => way.id)),
+  );
+  return [...links.keys()].filter((i) =>
+    waysOf(links[i]).every((way) => ridden.has(way)),
+  );
 }
 
-/** Returns what finds ways between two snapped points, for a leg with these options. */
-export default function createWayFinder(from, to, options, router) {
-  const find = async (style, keepOff) =>
-    wayOf(
-      await router.segmentBetween(from, to, { ...options, style }, keepOff),
-      keepOff ? undefined : style,
-    );
-  const all = async (finding) => (await Promise.all(finding)).filter(Boolean);
-
-  /** The other of quick and twisty. A leg that keeps off motorways still does. */
-  async function inOtherStyle(planStyle) {
-    if (options.style !== "twisty") return find("twisty");
-    const fastest = planStyle !== "noMotorways" && (await find("fastest"));
-    const hasMotorway = ({ stretches }) =>
-      stretches.some(({ kind }) => kind === "motorway");
-    return fastest && !hasMotorway(fastest.segment)
-      ? fastest
-      : find("noMotorways");
+/**
+ * Searches the network between a leg's two `ends`, for ways that take from
+ * `seconds` to `longest`. Returns `nextWay(known)`, which gives the shaping points
+ * of the best one not yet given, or null. `known` lists the ways to differ from, each as segments.
+ */
+export default async function createWayFinder(
+  { ends: [start, end], options, seconds, longest },
+  tools,
+) {
+  const wish = wishOf({
+    start,
+    end,
+    options: { ...options, noRetrace: false },
+    minutes: longest / 60,
+  });
+  const { graph, places, free } = await groundOf(
+    wish,
+    { random: seededRandom(0) },
+    tools,
+  );
+  const judge = new Judge(graph, { size: seconds });
+  const tours = new Set();
+  for (const one of free) {
+    await tools.pause();
+    for (const other of free) {
+      const tour = [places[0], ...new Set([one, other]), places[1]];
+      if (sumOf(tour, "size") <= longest && judge.isUntangled(tour))
+        tours.add(tour);
+    }
   }
 
-  return {
-    plain: (planStyle) => all([find(options.style), inOtherStyle(planStyle)]),
-    keepingOff: (segments) =>
-      all(
-        factorsFor(options).map((factor) =>
-          find(options.style, { segments, factor }),
-        ),
-      ),
+  return async function nextWay(known) {
+    judge.setRivals(
+      known.map((segments) => linksUnder(segments, graph)),
+      SHARED_LOSS,
+    );
+    let [best, least] = [null, -Infinity];
+    for (const tour of tours) {
+      const loss = tour.length > 3 ? SECOND_POINT_LOSS : 0;
+      const score = judge.scoreOf(tour, { least }) - loss;
+      if (score > least) [best, least] = [tour, score];
+    }
+    if (!tours.delete(best)) return null;
+    const { plan } = await planOfTour(best, graph, wish, tools);
+    return plan.points.slice(1, -1);
   };
 }

@@ -1,126 +1,145 @@
 import FlatQueue from "flatqueue";
-import { LRUCache } from "lru-cache";
 import { METERS_PER_DEGREE, RADIANS, wrapLng } from "#rules";
 import { LINK_FLAGS } from "../../../region/network.js";
 
-const CACHED_TREE_NODES = 300_000;
-/** The router dislikes turns, so of two like ways it takes the one with fewer junctions. */
-const JUNCTION_COST = 20;
-
-/**
- * The router's own ways between one junction and all that are near enough.
- *
- * @typedef {object} Tree
- * @property {Int32Array} order The junctions, the cheapest first.
- * @property {Int32Array} arcTo For each junction, the arc that leads to it from the root's side, or -1.
- * @property {Float32Array} costTo
- */
-
 /**
  * Some links as a graph. Link `i` is two arcs: `2i` from its `a` to its `b`, and
- * `2i + 1` back. Junctions are numbered afresh, and placed in metres from `origin`.
+ * `2i + 1` back. Junctions are numbered afresh as nodes, and placed in metres
+ * `east` and `north` of `origin`.
  */
 export default class RoadGraph {
-  #queue = new FlatQueue();
-  #trees;
+  #nodes = new Map();
+  #leaving = [];
 
-  /** `costKey` names the link's figure that the router minimises. No way is followed past `reach` metres. */
-  constructor(links, { costKey, origin, reach }) {
+  constructor(links, origin) {
     const scale = Math.cos(origin.lat * RADIANS);
-    const numbers = new Map();
     const [east, north] = [[], []];
-    function numberOf(id, lat, lng) {
-      if (!numbers.has(id)) {
-        numbers.set(id, numbers.size);
+    const numberOf = (id, lat, lng) => {
+      if (!this.#nodes.has(id)) {
+        this.#nodes.set(id, east.length);
+        this.#leaving.push([]);
         east.push(wrapLng(lng - origin.lng) * scale * METERS_PER_DEGREE);
         north.push((lat - origin.lat) * METERS_PER_DEGREE);
       }
-      return numbers.get(id);
-    }
+      return this.#nodes.get(id);
+    };
+    /** The node that each arc leads to. */
     const head = new Int32Array(2 * links.length);
-    const isOpen = new Uint8Array(2 * links.length).fill(1);
-    const costs = new Float32Array(links.length);
-    const meters = new Float32Array(links.length);
+    /** The flow that each arc starts on. */
+    const flows = new Int32Array(head.length);
     links.forEach((link, i) => {
+      flows[2 * i] = link.aFlow;
+      flows[2 * i + 1] = link.bFlow;
       head[2 * i + 1] = numberOf(link.a, link.aLat, link.aLng);
       head[2 * i] = numberOf(link.b, link.bLat, link.bLng);
-      if (link.flags & LINK_FLAGS.oneway) isOpen[2 * i + 1] = 0;
-      costs[i] = link[costKey] + JUNCTION_COST;
-      meters[i] = link.meters;
     });
-    Object.assign(this, { links, head, isOpen, costs, meters, east, north });
-    const indexes = new Map(links.map(({ id }, i) => [id, i]));
-    /** For each link, the other side of its dual carriageway, or else a number past the last link. */
-    this.twins = Int32Array.from(
-      links,
-      ({ twin }) => indexes.get(twin) ?? links.length,
-    );
-    this.size = numbers.size;
-    this.reach = reach;
-
-    // The arcs that leave a junction are a list: `firstArc`, then each one's `nextArc`.
-    this.firstArc = new Int32Array(this.size).fill(-1);
-    this.nextArc = new Int32Array(head.length);
-    for (let arc = 0; arc < head.length; arc++) {
-      this.nextArc[arc] = this.firstArc[head[arc ^ 1]];
-      this.firstArc[head[arc ^ 1]] = arc;
-    }
-    /** How many junctions have been looked at: a clock that is the same in every run. */
-    this.work = 0;
-    this.#trees = new LRUCache({
-      max: Math.max(8, Math.min(500, (CACHED_TREE_NODES / this.size) | 0)),
-      memoMethod: (_key, _stale, { context }) => this.#grow(...context),
-    });
+    head.forEach((node, arc) => this.#leaving[node].push(arc ^ 1));
+    Object.assign(this, { links, head, flows, east, north });
   }
 
-  isDeadEnd(node) {
-    return this.nextArc[this.firstArc[node]] < 0;
+  nodeOf(junction) {
+    return this.#nodes.get(junction);
+  }
+
+  /** The arcs that start at a node, open or not. */
+  arcsFrom(node) {
+    return this.#leaving[node] ?? [];
+  }
+
+  isOpen(arc) {
+    return !(arc & 1 && this.links[arc >> 1].flags & LINK_FLAGS.oneway);
+  }
+
+  leadsNowhere(arc) {
+    return this.arcsFrom(this.head[arc]).length === 1;
+  }
+
+  /** As the engine counts them: a roundabout is one, on the way out. */
+  isTurn(arc, next) {
+    return this.flows[next] > 0 && this.flows[next] !== this.flows[arc ^ 1];
+  }
+
+  /** The arcs that may be ridden after one. */
+  arcsAfter(arc) {
+    const { a, b, bans } = this.links[arc >> 1];
+    const isBanned = (next) =>
+      JSON.parse(bans).some(
+        ([junction, id]) =>
+          junction === (arc & 1 ? a : b) && id === this.links[next >> 1].id,
+      );
+    return this.arcsFrom(this.head[arc]).filter(
+      (next) =>
+        next !== (arc ^ 1) && this.isOpen(next) && !(bans && isBanned(next)),
+    );
+  }
+
+  /** The links that can be ridden to from one, and back. */
+  linksJoinedTo(link) {
+    const [out, back] = [0, 1].map((inward) => {
+      const reached = new Set([this.nodeOf(link.b)]);
+      for (const node of reached)
+        for (const arc of this.arcsFrom(node))
+          if (this.isOpen(arc ^ inward)) reached.add(this.head[arc]);
+      return reached;
+    });
+    return this.links.filter(
+      (_, i) => out.has(this.head[2 * i + 1]) && back.has(this.head[2 * i]),
+    );
   }
 
   /**
-   * The ways from `root`, or to it when `inward` is 1.
-   *
-   * @returns {Tree}
+   * Returns `waysFrom(node, reach)`, which finds the cheapest ways of up to `reach`
+   * metres. That returns `arcsTo(node)`, good until the next search: a way's arcs, or null.
    */
-  treeOf(root, inward, reach = this.reach) {
-    return this.#trees.memo(`${root} ${inward} ${reach}`, {
-      context: [root, inward, reach],
-    });
-  }
-
-  #grow(root, inward, reach) {
-    const { head, isOpen, costs, meters, firstArc, nextArc, size } = this;
-    const order = new Int32Array(size);
-    const arcTo = new Int32Array(size).fill(-1);
-    const costTo = new Float32Array(size).fill(Infinity);
-    const metersTo = new Float32Array(size);
-    const queue = this.#queue;
-    let count = 0;
-    queue.push(root, (costTo[root] = 0));
-    while (queue.length > 0) {
-      const cost = queue.peekValue();
-      const node = queue.pop();
-      if (cost > costTo[node]) continue;
-      order[count++] = node;
-      if (metersTo[node] > reach) continue;
-      for (let arc = firstArc[node]; arc >= 0; arc = nextArc[arc]) {
-        const next = head[arc];
-        const further = Math.fround(cost + costs[arc >> 1]);
-        if (further >= costTo[next] || !isOpen[arc ^ inward]) continue;
-        arcTo[next] = arc;
-        metersTo[next] = metersTo[node] + meters[arc >> 1];
-        queue.push(next, (costTo[next] = further));
+  createSearch(costOf, turnCost) {
+    const { head, links } = this;
+    const costs = Float64Array.from(links, costOf);
+    const lengths = Float64Array.from(links, ({ meters }) => meters);
+    // The moves from arc `i` are those from `firsts[i]` to `firsts[i + 1]`.
+    const [firsts, nexts, prices] = [[0], [], []];
+    for (let arc = 0; arc < head.length; arc++) {
+      for (const next of this.arcsAfter(arc)) {
+        nexts.push(next);
+        prices.push(costs[next >> 1] + (this.isTurn(arc, next) ? turnCost : 0));
       }
+      firsts.push(nexts.length);
     }
-    this.work += 3 * count;
-    return { order: order.subarray(0, count), arcTo, costTo };
-  }
+    const costTo = new Float64Array(head.length);
+    const metersTo = new Float64Array(head.length);
+    const before = new Int32Array(head.length);
+    const queue = new FlatQueue();
 
-  /** The arcs ridden between a tree's root and a junction, in riding order. */
-  pathOf({ arcTo }, node, inward) {
-    const arcs = [];
-    for (let arc = arcTo[node]; arc >= 0; arc = arcTo[this.head[arc ^ 1]])
-      arcs.push(arc ^ inward);
-    return inward ? arcs : arcs.reverse();
+    const arcsTo = (node) => {
+      let [last, least] = [-1, Infinity];
+      for (const arc of this.arcsFrom(node))
+        if (costTo[arc ^ 1] < least) least = costTo[(last = arc ^ 1)];
+      if (last < 0) return null;
+      const arcs = [];
+      for (let arc = last; arc >= 0; arc = before[arc]) arcs.push(arc);
+      return arcs.reverse();
+    };
+
+    return (root, reach) => {
+      costTo.fill(Infinity);
+      for (const arc of this.arcsFrom(root)) {
+        if (!this.isOpen(arc)) continue;
+        before[arc] = -1;
+        metersTo[arc] = lengths[arc >> 1];
+        queue.push(arc, (costTo[arc] = costs[arc >> 1]));
+      }
+      while (queue.length > 0) {
+        const cost = queue.peekValue();
+        const arc = queue.pop();
+        if (cost > costTo[arc] || metersTo[arc] > reach) continue;
+        for (let move = firsts[arc]; move < firsts[arc + 1]; move++) {
+          const next = nexts[move];
+          if (cost + prices[move] >= costTo[next]) continue;
+          before[next] = arc;
+          metersTo[next] = metersTo[arc] + lengths[next >> 1];
+          queue.push(next, (costTo[next] = cost + prices[move]));
+        }
+      }
+      return arcsTo;
+    };
   }
 }

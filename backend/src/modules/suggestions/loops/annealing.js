@@ -1,116 +1,124 @@
-import reroute, { arcsOf, loopOf } from "./reroute.js";
-import { METERS, SIZE, scoreOf } from "./scoring.js";
-import Tally from "./Tally.js";
+import { sumOf } from "./scoring.js";
 
-// Simulated annealing, from many random beginnings. Effort is counted in
-// junctions looked at and not in time, so the same request gives the same loops.
+// Simulated annealing over tours. Effort is counted in moves and not in time, so
+// the same request always gives the same rides.
 
-const BEGINNINGS = { fewest: 2, most: 12 };
-/** A run makes so many moves for each waypoint, and fewer on a large graph, where each costs more. */
-const MOVES = { each: 2.5, fewest: 6, timesJunctions: 40_000 };
-/** How many waypoints a move replaces, drawn at random. */
-const DROPS = [0, 0, 1, 1, 2, 2, 3];
-/** At a run's start: how little the marks count, its luck, and the loss that it will take. */
-const HOT = { strictness: 0.25, luck: 0.03, loss: 0.02 };
-const COOLING_SHARE = 0.8;
+const MOVES = 3000;
+const MOVES_A_PAUSE = 500;
+/** The loss that a move may take, and how much the size counts, at a run's start and at its end. */
+const HOT = { loss: 0.03, strictness: 0.4 };
+const COLD = { loss: 0.001 };
+const MOST_FREE = 14;
+/** How many waypoints a move drops and adds, drawn at random. */
+const CHANGES = [
+  [0, 1],
+  [0, 1],
+  [1, 1],
+  [1, 1],
+  [1, 1],
+  [1, 0],
+  [2, 1],
+  [2, 1],
+  [0, 2],
+  [1, 2],
+  [2, 2],
+  [3, 1],
+];
+const ORDERS_TRIED = 4;
+const DRAWS = 6;
 
-const NO_LOOP = { waypoints: [], hops: [[]] };
+const isFree = ({ place, road }) => !place && road < 0;
 
-/** Searches some ground by its links' `figures`. `pause()` is awaited before each move. */
+/** Returns what makes and improves tours of some ground. `pause()` is awaited often. */
 export default function createAnnealer(
-  ground,
-  wish,
-  { figures, random, pause },
+  { places, roads, free },
+  judge,
+  { random, pause },
 ) {
-  const { graph, home } = ground;
-  const tally = new Tally(ground, figures, wish);
-  const space = { graph, home, tally };
-  const mostWaypoints = Math.round(6 + wish.aboutMeters / 30_000);
-  const moves = Math.min(
-    MOVES.each * mostWaypoints,
-    Math.max(MOVES.fewest, MOVES.timesJunctions / graph.size),
-  );
   const below = (count) => Math.floor(random() * count);
+  const isInRoad = (tour, gap) =>
+    tour[gap].road >= 0 && tour[gap].road === tour[gap - 1].road;
 
-  const judge = ({ sums, price }, size, strictness = 1) =>
-    scoreOf(sums, Math.abs(sums[SIZE] / size - 1), price, strictness);
-
-  /** Those that differ, the best first. */
-  function ranked(loops, size) {
-    const byLength = new Map();
-    for (const loop of loops.toSorted(
-      (a, b) => judge(b, size) - judge(a, size),
-    )) {
-      const meters = Math.round(loop.sums[METERS]);
-      if (!byLength.has(meters)) byLength.set(meters, loop);
+  function withRoadsAnywhere() {
+    let tour = places;
+    for (const road of roads) {
+      const gaps = [...tour.keys()].filter(
+        (gap) => gap > 0 && !isInRoad(tour, gap),
+      );
+      tour = tour.toSpliced(
+        gaps[below(gaps.length)],
+        0,
+        ...(below(2) ? road : road.toReversed()),
+      );
     }
-    return [...byLength.values()];
+    return tour;
   }
 
-  function anyGapIn({ waypoints: { length } }) {
-    const fewest = length < mostWaypoints ? 0 : 1;
-    const dropped = Math.min(
-      length,
-      Math.max(fewest, DROPS[below(DROPS.length)]),
+  /** Only what is fixed, in the shortest of a few random orders. */
+  const bareTour = (
+    tries = ORDERS_TRIED ** (roads.length - 1) * (places.length - 1),
+  ) =>
+    Array.from({ length: Math.ceil(tries) }, withRoadsAnywhere).reduce(
+      (a, b) => (sumOf(b, "size") < sumOf(a, "size") ? b : a),
     );
-    return { index: below(length - dropped + 1), dropped };
+
+  /** A free waypoint, and if one is soon drawn, one that carries on from the two before it. */
+  function anyAfter(before, last) {
+    const back = before?.paths[last.index]?.arcs.at(-1) ^ 1;
+    for (let draws = 1; ; draws++) {
+      const next = free[below(free.length)];
+      const first = last.paths[next.index]?.arcs[0];
+      if (draws === DRAWS || (first !== undefined && first !== back))
+        return next;
+    }
   }
 
-  /** Every loop met in one run, the best first. */
-  async function run(first, size, count) {
-    const met = [first];
-    for (let move = 0, loop = first; move < count; move++) {
+  function changed(tour) {
+    const gap = 1 + below(tour.length - 1);
+    if (isInRoad(tour, gap)) return null;
+    const [drops, adds] = CHANGES[below(CHANGES.length)];
+    let end = gap;
+    while (end < gap + drops && isFree(tour[end])) end++;
+    const next = tour.slice(0, gap);
+    for (let i = 0; i < adds; i++)
+      next.push(anyAfter(next.at(-2), next.at(-1)));
+    for (let i = end; i < tour.length; i++) next.push(tour[i]);
+    return next.length > places.length + 3 * roads.length + MOST_FREE
+      ? null
+      : next;
+  }
+
+  /** The best tour met on a run from `first`. A `heat` below 1 keeps nearer to it. */
+  async function improved(first, { heat = 1, size } = {}) {
+    let [tour, best, bestScore] = [
+      first,
+      first,
+      judge.scoreOf(first, { size }),
+    ];
+    for (let done = 0; done < MOVES && free.length > 0; done += MOVES_A_PAUSE) {
       await pause();
-      const heat = Math.max(0, 1 - move / (COOLING_SHARE * count));
-      const strictness = HOT.strictness ** heat;
-      const aim = { size, strictness, luck: HOT.luck * heat, random };
-      let least =
-        judge(loop, size, strictness) + HOT.loss * heat * Math.log(random());
-      for (const other of reroute(loop, anyGapIn(loop), aim, space)) {
-        met.push(other);
-        const score = judge(other, size, strictness);
-        if (score > least) [loop, least] = [other, score];
+      const warmth = heat * (1 - done / (MOVES - MOVES_A_PAUSE));
+      const loss = COLD.loss * (HOT.loss / COLD.loss) ** warmth;
+      const aim = {
+        least: -Infinity,
+        strictness: HOT.strictness ** warmth,
+        size,
+      };
+      let score = judge.scoreOf(tour, aim);
+      for (let move = 0; move < MOVES_A_PAUSE; move++) {
+        const next = changed(tour);
+        if (!next) continue;
+        aim.least = score + loss * Math.log(random());
+        const nextScore = judge.scoreOf(next, aim);
+        if (!(nextScore > aim.least)) continue;
+        [tour, score] = [next, nextScore];
+        const strict =
+          score > bestScore ? judge.scoreOf(tour, { size }) : score;
+        if (strict > bestScore) [best, bestScore] = [tour, strict];
       }
     }
-    return ranked(met, size);
+    return best;
   }
 
-  /** A loop, perhaps from another search, with its sums as they are here and now. */
-  const adopted = (loop) => loopOf(loop, space);
-
-  return {
-    judge,
-    adopted,
-    shun: (links) => tally.shun(links),
-    setRivals: (rivals) => tally.setRivals(rivals.map(arcsOf)),
-
-    /** The best loop of each of as many runs as `effort` allows. None where no road leads anywhere. */
-    async fresh(size, effort) {
-      const until = graph.work + effort;
-      const bests = [];
-      while (
-        bests.length < BEGINNINGS[graph.work < until ? "most" : "fewest"]
-      ) {
-        await pause();
-        const aim = {
-          size: size * (0.4 + 0.6 * random()),
-          strictness: 0.5,
-          luck: 1,
-          random,
-        };
-        const [first] = reroute(NO_LOOP, anyGapIn(NO_LOOP), aim, space);
-        if (!first) break;
-        bests.push((await run(first, size, moves))[0]);
-      }
-      return bests;
-    },
-
-    /** Some loops, and all that longer runs make of the best `count` of them, the best first. */
-    async polished(loops, size, count) {
-      const met = ranked(loops.map(adopted), size);
-      for (const loop of met.slice(0, count))
-        met.push(...(await run(loop, size, 2 * moves)));
-      return ranked(met, size);
-    },
-  };
+  return { bareTour, improved };
 }

@@ -1,93 +1,105 @@
+import seededRandom from "../../../utils/seededRandom.js";
+import { nullWhereNoRoute } from "../faults.js";
 import { MARKS, WANTED, isGood } from "../marks.js";
 import { sharedShareOf } from "../measures.js";
-import { allowedLinks, linksAround } from "./area.js";
-import groundOf from "./home.js";
-import ridesOf, { isMisjudged, troublesOf } from "./riding.js";
-import createSearch from "./search.js";
+import createAnnealer from "./annealing.js";
+import groundOf from "./ground.js";
+import rideOf from "./riding.js";
+import Judge, { linksOf, sumOf } from "./scoring.js";
 
-/** Beside a good loop, one this far from what was asked is not worth a look. */
-const FAR_OFF = 0.3;
-const SPUR_LOSS = 0.1;
-const COURSE_MERIT = 0.15;
-/** A ride may be slower than was guessed. */
-const SLOW_RIDE = 1.25;
+/** How many fresh runs each ride gets. Later ones also choose among those of the earlier. */
+const RUNS = [12, 6, 6];
+/** The best few tours are run again, from this heat. */
+const POLISHED = { count: 2, heat: 0.6 };
+/** A ride that misses its size by this share, and was not meant to, is looked for again. */
+const MISJUDGED = 0.04;
+/** Beside the best ride, one whose score is this much lower is not worth a look. */
+const FAR_WORSE = 0.14;
+const SAME_UNWANTED_METERS = 200;
 
-/** Good loops come first, the one with most bends at their head. The rest go by how little they miss. */
-function meritOf(found) {
-  const misses = Math.abs(found.off) + found.retraced;
-  return (
-    (isGood(found) ? 1 - misses / 20 : -misses) +
-    found.route.bendShare +
-    COURSE_MERIT * found.onCourse -
-    SPUR_LOSS * found.spurs.length
-  );
-}
-
-function bestOf(candidates) {
+function bestOf(rides) {
+  const unavoidable = Math.min(...rides.map((ride) => ride.unwantedMeters));
   const best = [];
-  for (const found of candidates.toSorted((a, b) => meritOf(b) - meritOf(a))) {
+  for (const ride of rides.toSorted((a, b) => b.score - a.score)) {
     const isLike = ({ steps }) =>
-      sharedShareOf(steps, found.steps) > MARKS.shared;
-    const isFarOff = best.some(isGood) && Math.abs(found.off) > FAR_OFF;
-    if (!isFarOff && !best.some(isLike)) best.push(found);
+      sharedShareOf(steps, ride.steps) > MARKS.shared;
+    const isPoor =
+      ride.unwantedMeters > unavoidable + SAME_UNWANTED_METERS ||
+      (best.some(isGood) && ride.score < best[0].score - FAR_WORSE);
+    if (!isPoor && !best.some(isLike)) best.push(ride);
   }
   return best.slice(0, WANTED);
 }
 
-async function groundFor(wish, tools) {
-  const { network, router, isShut, pause } = tools;
-  const { start, options, aboutMeters, aboutSeconds } = wish;
-  const spot = await router.snap(start);
-  // The router's own refusal says why the start is on no road.
-  if (!spot) await router.trace({ ...options, points: [start, start] });
-  const links = await allowedLinks(
-    await linksAround(network, spot, aboutMeters, pause),
-    options,
-    await router.waysAvoided(options.avoidRoads),
-    (way) => isShut(way, SLOW_RIDE * aboutSeconds),
+/** The legs through a wish's places alone. The router's own refusal says which of them it can't reach. */
+const legsOf = ({ places, options }, router) =>
+  router.trace({ ...options, noRetrace: false, points: places }).then(
+    ({ legs }) => legs,
+    (error) => {
+      if (error.code !== "loopNeedsStop") throw error;
+    },
   );
-  const lineOf = (link) => (link.line ??= network.lineOf(link.id));
-  return groundOf(spot, links, wish, { router, lineOf, pause });
-}
 
 /**
- * Searches the network for loops, then has the router ride them.
+ * Searches the network for tours, then has the router ride them. Returns up to
+ * three `rides` that differ, the best first, and `isTooMuch` where what the wish
+ * fixes is already more than its size.
  *
  * @param {import("./wish.js").Wish} wish
- * @returns {Promise<import("./riding.js").RiddenLoop[]>} Up to three that differ, the best first.
+ * @returns {Promise<{rides: import("./riding.js").RiddenTour[], isTooMuch: boolean}>}
  */
 export default async function findLoops(wish, tools) {
-  const ground = await groundFor(wish, tools);
-  if (!ground) return [];
-  const search = createSearch(ground, wish, tools.pause);
-  const ride = (loop) => ridesOf(loop, ground, wish, tools);
+  const random = seededRandom(wish.seed);
+  const legs = await legsOf(wish, tools.router);
+  const ground = await groundOf(wish, { legs, random }, tools);
+  const judge = new Judge(ground.graph, wish);
+  const { bareTour, improved } = createAnnealer(ground, judge, {
+    random,
+    pause: tools.pause,
+  });
+  const ride = (tour) =>
+    rideOf(tour, { ground, judge, wish }, tools).catch(nullWhereNoRoute);
 
-  // The router rides each loop while the next is looked for.
-  const loops = [];
-  const riding = [];
-  while (loops.length < WANTED) {
-    const loop = await search.find(loops);
-    if (!loop) break;
-    loops.push(loop);
-    riding.push(ride(loop));
+  const met = [];
+  const ranked = () =>
+    met
+      .map((tour) => ({ tour, score: judge.scoreOf(tour) }))
+      .filter(({ score }) => score > -Infinity)
+      .sort((a, b) => b.score - a.score)
+      .map(({ tour }) => tour);
+
+  // The router rides each tour while the next is looked for.
+  const [tours, riding] = [[], []];
+  for (const runs of RUNS) {
+    judge.setRivals(tours.map(linksOf));
+    for (let run = 0; run < runs; run++) met.push(await improved(bareTour()));
+    for (const tour of ranked().slice(0, POLISHED.count))
+      met.push(await improved(tour, POLISHED));
+    const [best] = ranked();
+    if (!best) break;
+    tours.push(best);
+    riding.push(ride(best));
     riding.at(-1).catch(() => {}); // Its failure is met below.
   }
   const rides = await Promise.all(riding);
 
-  // Where the router did not do as foreseen, the search keeps clear of the spot, or aims off by as much.
-  for (const [i, loop] of loops.entries()) {
-    const last = rides[i].at(-1);
-    if (!last) continue;
-    const troubles = troublesOf(last);
-    const isOff =
-      isMisjudged(last, MARKS.off / 2) && Math.abs(last.off) < FAR_OFF;
-    if (!isOff && troubles.length === 0) continue;
-    loops[i] = await search.mended(loop, {
-      size: wish.size / (troubles.length > 0 ? 1 : last.ofForeseen),
-      troubles,
-      rivals: loops.toSpliced(i, 1),
+  for (const [i, tour] of tours.entries()) {
+    const { off, unforeseen } = rides[i] ?? {};
+    if (
+      !(Math.min(Math.abs(off), Math.abs(unforeseen) / wish.size) > MISJUDGED)
+    )
+      continue;
+    judge.setRivals(tours.toSpliced(i, 1).map(linksOf));
+    tours[i] = await improved(tour, {
+      ...POLISHED,
+      size: wish.size - unforeseen,
     });
-    if (loops[i].hops !== loop.hops) rides.push(await ride(loops[i]));
+    if (tours[i] !== tour) rides.push(await ride(tours[i]));
   }
-  return bestOf(rides.flat().filter(({ faults }) => faults.length === 0));
+  const best = bestOf(rides.filter(Boolean));
+  const least = Math.min(...met.map(() => sumOf(bareTour(), "size")));
+  return {
+    rides: best,
+    isTooMuch: least > wish.size && best.every(({ off }) => off > 0),
+  };
 }

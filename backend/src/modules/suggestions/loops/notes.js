@@ -1,3 +1,4 @@
+import { formatDuration } from "#rules";
 import { MARKS, WANTED } from "../marks.js";
 
 const ORDINALS = ["first", "second", "third"];
@@ -5,20 +6,21 @@ const ORDINALS = ["first", "second", "third"];
 const NO_ROADS =
   "The map has too few open, paved roads here to make a loop. Try another start.";
 
-/** What the way from the start to the through roads may have. */
-const LEAD_FAULTS = {
+const FAULTS = {
   closed: "uses a road that may be shut at that time",
+  ferry: "takes a ferry",
   unpaved: "is partly unpaved",
   ford: "crosses a ford",
   motorway: "uses a motorway",
   toll: "has a toll",
+  narrow: "has some single track",
 };
 
-function leadNote([{ leadFaults }]) {
-  const has = Object.keys(LEAD_FAULTS).find((kind) =>
-    leadFaults.some((fault) => fault.kind === kind),
+function faultNote([{ faults }]) {
+  const has = Object.keys(FAULTS).find((kind) =>
+    faults.some((fault) => fault.kind === kind),
   );
-  return has && `The way out from this start ${LEAD_FAULTS[has]}.`;
+  return has && `Every way that was found ${FAULTS[has]}.`;
 }
 
 /** `[subject, isOne]` for the loops that pass a test, as in "the second and third", or null for none. */
@@ -53,16 +55,28 @@ function lengthNote(loops) {
     );
   if (misses.length === 0) return null;
   const why = loops.every(({ off }) => off < -MARKS.off)
-    ? "There are too few roads here for so long a ride"
+    ? "There are too few roads here for so long a ride without laps"
     : "The roads from here leave little choice of length";
   return `${why}, so ${misses.join(" and ")} than you asked.`;
+}
+
+/** For a wish whose fixed parts are more than its size. */
+function neededNote(loops, { places, rideRoads }) {
+  const seconds = Math.min(...loops.map(({ route }) => route.durationSeconds));
+  const parts = [
+    places.length > 2 && (places.length > 3 ? "stops" : "stop"),
+    rideRoads.length > 0 && (rideRoads.length > 1 ? "roads" : "road"),
+  ].filter(Boolean);
+  const what =
+    parts.length > 0 ? `by your ${parts.join(" and ")}` : "to your finish";
+  return `The way ${what} needs ${formatDuration(seconds)} of riding, which is longer than you asked.`;
 }
 
 function countNote({ length }) {
   if (length >= WANTED) return null;
   return length === 1
-    ? "Any other loop would use much the same roads."
-    : "A third loop would use much the same roads.";
+    ? "Any other ride would use much the same roads."
+    : "A third ride would use much the same roads.";
 }
 
 const headingNote = (loops) =>
@@ -70,14 +84,12 @@ const headingNote = (loops) =>
   "Too few roads lead in that direction from here.";
 
 /** Says how and why some loops, best first, are less than was asked. Undefined when they are not. */
-export default function noteOn(loops) {
+export default function noteOn({ rides: loops, isTooMuch }, wish) {
   if (loops.length === 0) return NO_ROADS;
   const notes = [
-    retracingNote,
-    lengthNote,
-    countNote,
+    ...(isTooMuch ? [neededNote] : [retracingNote, lengthNote, countNote]),
     headingNote,
-    leadNote,
-  ].map((note) => note(loops));
+    faultNote,
+  ].map((note) => note(loops, wish));
   return notes.filter(Boolean).join(" ") || undefined;
 }

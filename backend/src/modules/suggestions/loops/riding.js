@@ -1,124 +1,140 @@
-import { RADIANS, bearingBetween, boundsOf } from "#rules";
-import { faultsAmong, nullWhereNoRoute } from "../faults.js";
-import { MARKS, isGood } from "../marks.js";
-import { bendShareOf, stepsOf, turnsRoundIn } from "../measures.js";
-import courseOf from "./course.js";
-import { arcsOf } from "./reroute.js";
-import { METERS, SIZE, TWICE, retracedShareOf } from "./scoring.js";
+import { RADIANS, bearingBetween, boundsOf, planOf, whyNotPlan } from "#rules";
+import { waysOf } from "../../../region/network.js";
+import { faultsAmong } from "../faults.js";
+import { stepsOf, turnsRoundIn } from "../measures.js";
+import { lossOfShape, lossOfSize, pathsOf, sumOf } from "./scoring.js";
+import { positionOf } from "./spots.js";
 
 /**
- * A loop as the router rides it.
+ * A tour as the router rides it.
  *
- * @typedef {object} RiddenLoop
+ * @typedef {object} RiddenTour
  * @property {import("#rules").Plan} plan
  * @property {object} route What the router traced.
+ * @property {object} preview What `POST /route` says of it.
  * @property {object} steps Its `stepsOf`.
- * @property {number} matchedShare How much of it keeps to the loop that was found.
- * @property {import("#rules").Position[]} spurs Where it turns round and the loop that was found does not, as after a banned turn.
+ * @property {number} score
  * @property {number} onCourse From 1 where it lies in the direction asked for, or none was, to -1.
  * @property {number} off The share by which it is longer than was asked.
- * @property {number} ofForeseen Its size, over the one that the search foresaw.
+ * @property {number} unforeseen How much greater its size is than the search foresaw.
  * @property {number} retraced The share of its length that is on roads ridden twice, both times counted.
- * @property {import("#rules").Warning[]} leadFaults Those between the start and the through roads, which can't be helped.
- * @property {import("#rules").Warning[]} faults The rest.
+ * @property {number} unwantedMeters On roads that are avoided, shut, unpaved or the like.
+ * @property {import("#rules").Warning[]} faults
  */
 
-/** A miss of this share is not worth more work. */
-const NEAR_ENOUGH = 0.03;
+/** The router may take another street through a village, but no more. */
+const STRAY_METERS = 300;
+/** From a place off the network, it may know a better way to the through roads. */
+const NEAR_PLACE_METERS = 800;
+const SHORTEST_PINNED_METERS = 60;
+const MOST_TRACES = 3;
+/** A ford has no length to speak of. */
+const FAULT_METERS = 500;
 
-/**
- * How far the router may stray between two shaping points, as a share of the
- * loop and in metres. It is first left free to take another street through a village.
- */
-const LOOSELY = { share: 0.025, meters: 2000 };
-const CLOSELY = { share: 0.002, meters: 300 };
-/** A second try would change little for a loop followed this well, and take too long for one this long. */
-const SETTLED = { matchedShare: 0.99, meters: 200_000 };
-const BESIDE_LEAD_METERS = 300;
+const metersOf = (links) => links.reduce((sum, link) => sum + link.meters, 0);
 
-/** The spots worth another try. A long loop that misses the marks anyway keeps its spurs. */
-export function troublesOf(ridden) {
-  const isLost = ridden.steps.meters > SETTLED.meters && !isGood(ridden);
-  return [...ridden.faults, ...(isLost ? [] : ridden.spurs)];
-}
-
-function onCourseOf(line, { start, heading }) {
+function onCourseOf(line, { places: [start], heading }) {
   if (heading === undefined) return 1;
   const [west, south, east, north] = boundsOf(line);
   const middle = { lat: (south + north) / 2, lng: (west + east) / 2 };
   return Math.cos((bearingBetween(start, middle) - heading) * RADIANS);
 }
 
-export const isMisjudged = ({ off, ofForeseen }, share) =>
-  Math.min(Math.abs(off), Math.abs(ofForeseen - 1)) > share;
+/** The links that the router must ride from each waypoint of a tour to the next. */
+function linksToRide(tour, { links }) {
+  const leewayOf = ({ lead }) =>
+    lead.meters && NEAR_PLACE_METERS + 2 * lead.meters;
+  return pathsOf(tour).map(({ arcs, meters }, i) => {
+    let ridden = 0;
+    return arcs
+      .map((arc) => links[arc >> 1])
+      .filter((link) => {
+        const middle = (ridden += link.meters) - link.meters / 2;
+        return (
+          middle > leewayOf(tour[i]) && meters - middle > leewayOf(tour[i + 1])
+        );
+      });
+  });
+}
 
 /**
- * Makes a loop into a plan with few points, and then, if the router made it
- * worse, into one with more.
- *
- * @returns {Promise<RiddenLoop[]>}
+ * A tour's plan, and what the router makes of it. The search has the router's
+ * prices, so its waypoints are mostly enough. Where two ways cost much the same
+ * and the router takes the other, a point is added on the longest link that it missed.
  */
-export default async function ridesOf(loop, ground, wish, tools) {
-  const { planAlong, preview, kickoff } = tools;
-  const { start, options, measure, size } = wish;
-  const { sums } = loop;
-  const { line, hints } = courseOf(loop, ground);
-  const places = [0, line.length - 1].map((lineIndex) => ({
-    ...start,
-    lineIndex,
-  }));
-  const leadMeters = ground.lead.meters + BESIDE_LEAD_METERS;
-  const turnsRound = arcsOf(loop).filter(
-    (arc, i, arcs) => (arc ^ 1) === arcs[i + 1],
-  ).length;
-  /** Ridden back along the other side of a dual carriageway. */
-  const acrossMeters = Math.max(0, sums[TWICE] - stepsOf(line).repeated);
-
-  async function ride({ share, meters }) {
-    const toleranceMeters = Math.min(meters, share * sums[METERS]);
-    const { plan, route, matchedShare } = await planAlong({
-      line,
-      places,
-      options,
-      hints,
-      toleranceMeters,
+export async function planOfTour(
+  tour,
+  graph,
+  { options },
+  { router, lineOf, named },
+) {
+  const shapingAt = (spot) => ({ ...positionOf(spot, lineOf), shaping: true });
+  const wanted = linksToRide(tour, graph);
+  const pinned = wanted.map(() => new Set());
+  let found;
+  for (let traces = 0; traces < MOST_TRACES; traces++) {
+    const points = tour.flatMap(({ place, spot }, i) => [
+      place ? named(place) : shapingAt(spot),
+      ...(wanted[i] ?? [])
+        .filter((link) => pinned[i].has(link))
+        .map((link) => shapingAt({ link, share: 0.5 })),
+    ]);
+    const plan = planOf({ ...options, points });
+    if (whyNotPlan(plan) || points.length === found?.plan.points.length) break;
+    found = { plan, route: await router.trace(plan) };
+    const ridden = new Set(
+      found.route.segments.flatMap(({ ways }) => ways.map(({ way }) => way.id)),
+    );
+    wanted.forEach((links, i) => {
+      const missed = links.filter(
+        (link) =>
+          link.meters > SHORTEST_PINNED_METERS &&
+          !link.isPart &&
+          !waysOf(link).every((way) => ridden.has(way)),
+      );
+      if (metersOf(missed) > STRAY_METERS)
+        pinned[i].add(missed.reduce((a, b) => (b.meters > a.meters ? b : a)));
     });
-    const { along, distanceMeters, durationSeconds } = route;
-    const all = faultsAmong((await preview(plan)).warnings, options, kickoff);
-    const isOnLead = ({ kind, fromIndex, toIndex }) =>
-      kind !== "ferry" &&
-      (along[fromIndex] < leadMeters ||
-        along[toIndex] > distanceMeters - leadMeters);
-    const turns = turnsRoundIn(route.line);
-    const steps = stepsOf(route.line);
-    const got = measure === "seconds" ? durationSeconds : distanceMeters;
-    return {
-      ...{ plan, route, steps, matchedShare },
-      leadFaults: all.filter(isOnLead),
-      faults: all.filter((fault) => !isOnLead(fault)),
-      spurs: turns.length > turnsRound ? turns : [],
-      onCourse: onCourseOf(route.line, wish),
-      off: got / size - 1,
-      ofForeseen: got / sums[SIZE],
-      retraced: Math.min(
-        1,
-        (2 * (steps.repeated + acrossMeters)) / steps.meters,
-      ),
-    };
   }
+  return found;
+}
 
-  const isWorse = (ridden) =>
-    isMisjudged(ridden, NEAR_ENOUGH) ||
-    ridden.retraced > retracedShareOf(sums) + NEAR_ENOUGH ||
-    (ridden.route.bendShare < MARKS.surelyBends &&
-      bendShareOf(line) >
-        Math.max(MARKS.bends, ridden.route.bendShare + 0.003));
+/** @returns {Promise<RiddenTour>} */
+export default async function rideOf(tour, { ground, judge, wish }, tools) {
+  const { graph, isUnwanted } = ground;
+  const { plan, route } = await planOfTour(tour, graph, wish, tools);
+  const preview = await tools.previewOf(route, plan);
+  const faults = faultsAmong(preview.warnings, wish.options, tools.kickoff);
+  const arcs = pathsOf(tour).flatMap((path) => path.arcs);
+  const links = arcs.map((arc) => graph.links[arc >> 1]);
+  const steps = stepsOf(route.line);
+  const size =
+    wish.measure === "seconds" ? route.durationSeconds : route.distanceMeters;
+  const off = size / wish.size - 1;
 
-  const loose = await ride(LOOSELY).catch(nullWhereNoRoute);
-  const willDo = (ridden) =>
-    ridden.matchedShare > SETTLED.matchedShare ||
-    sums[METERS] > SETTLED.meters ||
-    !isWorse(ridden);
-  if (loose && troublesOf(loose).length === 0 && willDo(loose)) return [loose];
-  return [loose, await ride(CLOSELY).catch(nullWhereNoRoute)].filter(Boolean);
+  const ids = new Set(links.map(({ id }) => id));
+  const bothCarriageways = metersOf(links.filter(({ twin }) => ids.has(twin)));
+  const retraced = Math.min(
+    1,
+    (2 * steps.repeated + bothCarriageways) / steps.meters,
+  );
+  const turnsRound = arcs.filter((arc, i) => (arc ^ 1) === arcs[i + 1]).length;
+  const spurs = Math.max(
+    0,
+    turnsRoundIn(route.line).length - turnsRound - (wish.places.length - 2),
+  );
+  const knots = judge.shapeOf(tour).knots + spurs;
+  return {
+    ...{ plan, route, preview, steps, faults, off, retraced },
+    score:
+      sumOf(tour, "worth") / steps.meters -
+      lossOfSize(off) -
+      lossOfShape({ retraced, knots }),
+    onCourse: onCourseOf(route.line, wish),
+    unforeseen: size - sumOf(tour, "size"),
+    unwantedMeters: faults.reduce(
+      (sum, fault) => sum + FAULT_METERS + fault.distanceMeters,
+      metersOf(links.filter(isUnwanted)),
+    ),
+  };
 }

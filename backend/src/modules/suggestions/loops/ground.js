@@ -1,0 +1,185 @@
+import { STYLE_PRICES } from "../../../region/prices.js";
+import { linksAround, unwantedAmong } from "./area.js";
+import gateOf from "./gates.js";
+import roadsToRide from "./rideRoads.js";
+import RoadGraph from "./RoadGraph.js";
+import { cutAt } from "./spots.js";
+import waypointsOn from "./waypoints.js";
+import { sizeOf } from "./wish.js";
+import worthsOf, { TASTES } from "./worth.js";
+
+/**
+ * Something that a ride is sent through. A **tour** is a list of them.
+ *
+ * @typedef {object} Waypoint
+ * @property {number} index
+ * @property {import("./spots.js").Spot} [spot] A place that is far from any through road has none.
+ * @property {import("#rules").PlanPoint} [place]
+ * @property {{meters: number, seconds: number}} lead From its place to its spot.
+ * @property {number} road Which of the roads to ride it is on, or -1.
+ * @property {(?Path)[]} paths To each waypoint, by its index.
+ */
+
+/**
+ * The way that the router will take from one waypoint to another.
+ *
+ * @typedef {object} Path
+ * @property {number[]} arcs
+ * @property {number} size In the wish's measure.
+ * @property {number} meters
+ * @property {number} worth
+ * @property {number} sweep The area between it and the start, to the left less to the right.
+ */
+
+/**
+ * @typedef {object} Ground What a search runs on.
+ * @property {RoadGraph} graph
+ * @property {Waypoint[]} places
+ * @property {Waypoint[][]} roads Three for each road to ride.
+ * @property {Waypoint[]} free The rest.
+ * @property {(link: object) => boolean} isUnwanted
+ */
+
+/** As in the router, a shunned road is used only to save a very long way round. */
+const SHUNNED = { factor: 20, meters: 20_000 };
+/** Of a ride's length, from one free waypoint to the next. */
+const LONGEST_PATH_SHARE = 0.45;
+/** Links are timed alone, and a rider slows for a turn. */
+const TURN_SECONDS = 7;
+
+/** Returns `pathOf(arcs, lead)`. `lead` has the metres and seconds ridden off the network. */
+function createPaths(graph, wish, worths) {
+  const { links, head, east, north } = graph;
+  const turn = {
+    size: sizeOf({ meters: 0, seconds: TURN_SECONDS }, wish),
+    worth: TASTES[wish.options.style].turns,
+  };
+  const sizes = Float64Array.from(
+    links,
+    (link) => sizeOf(link, wish) + link.turns * turn.size,
+  );
+  const lengths = Float64Array.from(links, ({ meters }) => meters);
+  return (arcs, lead) => {
+    let [size, meters, worth, sweep, turns] = [
+      sizeOf(lead, wish),
+      lead.meters,
+      0,
+      0,
+      0,
+    ];
+    for (let i = 0; i < arcs.length; i++) {
+      const arc = arcs[i];
+      const from = head[arc ^ 1];
+      if (i > 0 && graph.isTurn(arcs[i - 1], arc)) turns++;
+      size += sizes[arc >> 1];
+      meters += lengths[arc >> 1];
+      worth += worths[arc >> 1];
+      sweep += east[from] * north[head[arc]] - east[head[arc]] * north[from];
+    }
+    return {
+      arcs,
+      size: size + turns * turn.size,
+      meters,
+      worth: worth + turns * turn.worth,
+      sweep: sweep / 2,
+    };
+  };
+}
+
+/**
+ * Chooses waypoints, and finds the way between each two at the router's own
+ * prices. `legs` are the router's between the wish's places, where it has any.
+ *
+ * @returns {Promise<Ground>}
+ */
+export default async function groundOf(wish, { legs, random }, tools) {
+  const { network, router, lineOf, pause } = tools;
+  const { aboutMeters, options } = wish;
+  const whole = new RoadGraph(
+    await linksAround(network, wish, pause),
+    wish.places[0],
+  );
+  const unwanted = await unwantedAmong(whole.links, wish, tools);
+  const roads = roadsToRide(whole, wish, lineOf);
+  const gatesByPoint = new Map();
+  const gates = [];
+  for (const place of wish.places) {
+    const point = await router.snap(place);
+    if (!gatesByPoint.has(point))
+      gatesByPoint.set(point, await gateOf(point, whole, wish, tools));
+    gates.push(gatesByPoint.get(point));
+  }
+  const free = waypointsOn(whole, {
+    worths: worthsOf(whole, wish, unwanted),
+    gates: gates.filter(Boolean),
+    aboutMeters,
+    random,
+  });
+  const all = [
+    ...wish.places.map((place, i) => ({ place, ...gates[i] })),
+    ...roads.flatMap((spots, road) => spots.map((spot) => ({ spot, road }))),
+    ...free.map((spot) => ({ spot })),
+  ].map(
+    ({ spot, place, lead = { meters: 0, seconds: 0 }, road = -1 }, index) => ({
+      index,
+      spot,
+      place,
+      lead,
+      road,
+      paths: [],
+    }),
+  );
+  await pause();
+
+  const { links, junctions } = cutAt(
+    whole.links,
+    all.map(({ spot }) => spot),
+  );
+  const graph = new RoadGraph(links, wish.places[0]);
+  const nodes = junctions.map((junction) => graph.nodeOf(junction));
+  await pause();
+  const { graph: priceKey, turnMeters } = STYLE_PRICES[options.style];
+  const waysFrom = graph.createSearch((link) => {
+    const cost = link[priceKey] + link.turns * turnMeters;
+    return unwanted.shunned.has(link.id)
+      ? SHUNNED.factor * cost + SHUNNED.meters
+      : cost;
+  }, turnMeters);
+  const pathOf = createPaths(graph, wish, worthsOf(graph, wish, unwanted));
+  for (const from of all) {
+    await pause();
+    const isFixed = from.place || from.road >= 0;
+    const arcsTo = waysFrom(
+      nodes[from.index],
+      isFixed ? Infinity : LONGEST_PATH_SHARE * aboutMeters,
+    );
+    from.paths = all.map(({ index, lead }) => {
+      const arcs =
+        from.spot && nodes[index] === nodes[from.index]
+          ? []
+          : arcsTo(nodes[index]);
+      return (
+        arcs &&
+        pathOf(arcs, {
+          meters: from.lead.meters + lead.meters,
+          seconds: from.lead.seconds + lead.seconds,
+        })
+      );
+    });
+  }
+  // Places that only a ferry or a back road joins keep the router's own way.
+  legs?.forEach(({ distanceMeters, durationSeconds }, i) => {
+    all[i].paths[i + 1] ??= pathOf([], {
+      meters: distanceMeters,
+      seconds: durationSeconds / wish.timeShare,
+    });
+  });
+
+  return {
+    graph,
+    places: all.filter(({ place }) => place),
+    roads: roads.map((_, i) => all.filter(({ road }) => road === i)),
+    free: all.slice(all.length - free.length),
+    isUnwanted: ({ id }) => unwanted.shunned.has(id) || unwanted.shut.has(id),
+  };
+}

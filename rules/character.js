@@ -1,4 +1,4 @@
-import { formatDistance } from "./format.js";
+import { formatDistance, formatList } from "./format.js";
 
 /**
  * What kind of ride a route is. Each share is of its whole distance, from 0 to 1.
@@ -60,11 +60,7 @@ function lanesText({ character, distanceMeters }, reader) {
   return `${formatDistance(meters, reader)} of ${lanes}`;
 }
 
-function viaText(names) {
-  if (names.length === 0) return "";
-  const others = names.slice(0, -1).join(", ");
-  return `By ${others && `${others} and `}${names.at(-1)}`;
-}
+const viaText = (names) => (names.length > 0 ? `By ${formatList(names)}` : "");
 
 /**
  * Words the `character` of a route, a suggestion, a ride or a card. Null for

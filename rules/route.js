@@ -30,9 +30,31 @@
  * @property {number} lng
  * @property {string} turn A key of `TURN_LABELS`.
  * @property {string} road The road turned onto, or "" when it has no name.
+ * @property {string} [roadName] The name of a small road that has a number too.
+ * @property {string} [junction] A key of `JUNCTION_LABELS`.
+ * @property {string} [crosses] The bigger road that is crossed.
+ * @property {Sketch} [sketch]
  * @property {number} [exit] Which exit of a roundabout.
  * @property {string} [place] Where the turn is.
  * @property {string} [toward] The town that the road leads to.
+ */
+
+/**
+ * A junction's shape. Angles are degrees from the way that the rider arrives, and right is positive.
+ *
+ * @typedef {object} Sketch
+ * @property {{angle: number, arms: {angle: number, kind: string}[]}[]} nodes Where roads
+ *   meet, in riding order: the `angle` ridden on at, and the other `arms`, each
+ *   "major", "road", "minor" or "barred".
+ * @property {string} [circle] For a roundabout, "clockwise" or "anticlockwise".
+ */
+
+/**
+ * @typedef {object} Departure Which way a leg sets off.
+ * @property {number} bearing Degrees clockwise from north.
+ * @property {string} road
+ * @property {string} [roadName]
+ * @property {string} [toward]
  */
 
 /**
@@ -49,7 +71,9 @@
  * @property {Warning[]} warnings Those that hold on any day.
  * @property {object[]} closures Stretches that are shut at some times, which only routing reads.
  * @property {{fromMeters: number, distanceMeters: number}[]} fuelGaps
+ * @property {?import("./character.js").Character} character
  * @property {?Cue[]} cues Null until they have been read off the line.
+ * @property {?Departure[]} departures One for each leg, read with the cues.
  */
 
 /**
@@ -62,6 +86,7 @@ export const routeOf = (stored) => ({
   closures: [],
   fuelGaps: [],
   cues: null,
+  departures: null,
   character: null,
   ...stored,
   legs: stored.legs.map((leg) => ({ ...leg, roads: leg.roads ?? [] })),

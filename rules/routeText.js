@@ -54,6 +54,14 @@ export const TURN_LABELS = {
   ferry: "Ferry",
 };
 
+/** Every `junction` that a cue can be at. */
+export const JUNCTION_LABELS = {
+  tee: "T",
+  crossroads: "crossroads",
+  fork: "fork",
+  miniRoundabout: "mini-roundabout",
+};
+
 const CURVINESS = [
   [0.05, "Mostly straight"],
   [0.13, "Some bends"],

@@ -58,7 +58,7 @@ describe("roads and turns, read off a stored line", () => {
   test.each([
     ["straight over a crossroads", [], [0, 0], [2, 0]],
     ["turning at it", ["right A2"], [0, 0], [1, -1]],
-    ["a main road's bend", [], [0, 5], [1, 6]],
+    ["a main road's corner", ["left A3"], [0, 5], [1, 6]],
     ["leaving it straight on", ["straight Mill Lane"], [0, 5], [2, 5]],
     ["a fork's left", ["slightLeft A5"], [0, 10], [2, 10.2]],
     ["its right", ["slightRight A6"], [0, 10], [2, 9.8]],
@@ -97,6 +97,15 @@ describe("roads and turns, read off a stored line", () => {
         atMeters: expect.closeTo(1000, -1),
         ...decodePolyline(route.polyline)[1],
         turn: "left",
+        junction: "crossroads",
+        sketch: {
+          nodes: [
+            {
+              angle: -90,
+              arms: [0, 90].map((angle) => ({ angle, kind: "major" })),
+            },
+          ],
+        },
         road: "A2",
         place: "Four Ways",
         toward: "Northby",
@@ -104,12 +113,18 @@ describe("roads and turns, read off a stored line", () => {
     ]);
   });
 
-  test("a route stored with no roads gets those of a new one, and nothing else changes", async () => {
+  test("a route stored with no roads or character gets those of a new one, and nothing else changes", async () => {
     const route = await routeBy([0, 0], [1, 1], [2, 0]);
     const legs = route.legs.map((leg) => ({ ...leg, roads: [] }));
-    expect(await routing().withDirections({ ...route, legs })).toEqual({
+    expect(
+      await routing().withDirections({ ...route, legs, character: null }),
+    ).toEqual({
       ...route,
       cues: expect.any(Array),
+      departures: [
+        { bearing: 90, road: "A1" },
+        { bearing: 180, road: "A2", toward: "Four Ways" },
+      ],
     });
     expect(route.legs.map(({ roads }) => roads)).toEqual([
       ["A1", "A2"],

@@ -74,10 +74,15 @@ export const isMinor = (way) => way.rank >= ROAD_RANKS.indexOf("service");
 export const isLane = (way) =>
   way.rank >= ROAD_RANKS.indexOf("unclassified") || hasFlag(way, "narrow");
 
+/** Slow or lit, or a street of houses. */
+export const isInTown = (way) =>
+  hasFlag(way, "inTown") ||
+  ["residential", "living_street"].includes(ROAD_RANKS[way.rank]);
+
 export const ROAD_SCHEMA = `
   CREATE TABLE ways (id INTEGER PRIMARY KEY, speed, flags, rank, label, name, hazards);
   CREATE VIRTUAL TABLE shapes USING rtree(id, west, east, south, north, +line);
-  CREATE TABLE junctions (spot INTEGER PRIMARY KEY, sign, arms);
+  CREATE TABLE junctions (spot INTEGER PRIMARY KEY, junction);
   CREATE VIRTUAL TABLE bars USING rtree(id, west, east, south, north, +lat, +lng);
   CREATE TABLE region (facts)`;
 
@@ -87,6 +92,43 @@ export const encodeShape = (line) =>
     line.map(({ lat, lng }) => ({ lat: 10 * lat, lng: 10 * lng })),
   );
 export const decodeShape = (text) => decodePolyline(text, 6);
+
+const packArm = ({ way, bearing, stepBearing, isOpen, givesWay }) => [
+  way.rank,
+  way.flags,
+  way.label,
+  bearing,
+  stepBearing,
+  Number(isOpen),
+  Number(givesWay),
+];
+
+const armOf = ([rank, flags, label, bearing, stepBearing, open, yields]) => ({
+  way: { rank, flags, label },
+  bearing,
+  stepBearing,
+  isOpen: open === 1,
+  givesWay: yields === 1,
+});
+
+/** A junction is stored with all that judges it, since every new route reads hundreds. */
+export const encodeJunction = ({ arms, barred, sign, keepsLeft }) =>
+  JSON.stringify([
+    arms.map(packArm),
+    barred.map(packArm),
+    sign,
+    Number(keepsLeft),
+  ]);
+
+function decodeJunction(text) {
+  const [arms, barred, sign, left] = JSON.parse(text);
+  return {
+    arms: arms.map(armOf),
+    barred: barred.map(armOf),
+    sign,
+    keepsLeft: left === 1,
+  };
+}
 
 // Rows come as lists, which the driver makes much faster than objects.
 const wayOf = ([id, speed, flags, rank, label, name, hazards, shape]) => ({
@@ -120,7 +162,7 @@ export function readRoadTable(db) {
   );
   const junctions = db
     .prepare(
-      "SELECT key, sign, arms FROM json_each(?) JOIN junctions ON spot = value",
+      "SELECT key, junction FROM json_each(?) JOIN junctions ON spot = value",
     )
     .raw();
 
@@ -133,23 +175,12 @@ export function readRoadTable(db) {
     );
 
   /** @returns {Map<number, import("./turns.js").Junction>} By index, for those of some points at which roads meet. */
-  function junctionsAt(points) {
-    const rows = junctions
-      .all(JSON.stringify(points.map(keyOfSpot)))
-      .map(([index, sign, arms]) => ({ index, sign, arms: JSON.parse(arms) }));
-    const met = byIds(rows.flatMap(({ arms }) => arms.map(([id]) => id)));
-    const armOf = ([id, bearing, isOpen]) => ({
-      way: met.get(id),
-      bearing,
-      isOpen,
-    });
-    return new Map(
-      rows.map(({ index, sign, arms }) => [
-        index,
-        { sign, arms: arms.map(armOf) },
-      ]),
+  const junctionsAt = (points) =>
+    new Map(
+      junctions
+        .all(JSON.stringify(points.map(keyOfSpot)))
+        .map(([index, text]) => [index, decodeJunction(text)]),
     );
-  }
 
   return {
     ...JSON.parse(db.prepare("SELECT facts FROM region").pluck().get()),

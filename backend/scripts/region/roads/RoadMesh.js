@@ -1,6 +1,6 @@
 import { distancesAlong } from "#rules";
 import { hasFlag } from "../../../src/region/roadTable.js";
-import { bearingFrom } from "../../../src/region/turns.js";
+import { junctionOf } from "./junctions.js";
 
 /**
  * Part of a mapped way with no junction inside it.
@@ -32,8 +32,8 @@ export default class RoadMesh {
   #firstEnd;
   #nextEnd;
 
-  constructor(ways, store, signs) {
-    Object.assign(this, { store, signs });
+  constructor(ways, store, signs, barredArms) {
+    Object.assign(this, { store, signs, barredArms });
     /** How many times ways pass each node. */
     this.uses = new Uint8Array(store.ids.length);
     for (const { nodes } of ways) for (const node of nodes) this.uses[node]++;
@@ -56,7 +56,9 @@ export default class RoadMesh {
         meters > STRETCH_METERS &&
         along.at(-1) - along[last] > STRETCH_METERS / 2;
       const isJoint =
-        this.uses[way.nodes[last]] > 1 || last === along.length - 1;
+        this.uses[way.nodes[last]] > 1 ||
+        this.barredArms.has(way.nodes[last]) ||
+        last === along.length - 1;
       if (!isLong && !isJoint) continue;
       this.stretches.push({
         way,
@@ -105,14 +107,7 @@ export default class RoadMesh {
 
   /** @returns {import("../../../src/region/turns.js").Junction} With an arm for each of a joint's ends. */
   junctionOf(ends) {
-    const arms = ends.map((end) => {
-      const { way, first, last } = this.stretchOf(end);
-      const line = this.store.lineOf(way.nodes);
-      const bearing =
-        end & 1 ? bearingFrom(line, last, -1) : bearingFrom(line, first, 1);
-      return { way, bearing: Math.round(bearing), isOpen: this.isOpen(end) };
-    });
-    return { arms, sign: this.signs.get(this.store.ids[this.nodeOf(ends[0])]) };
+    return junctionOf(this, ends);
   }
 
   /** The nodes passed in riding a chain of ends. */

@@ -1,7 +1,14 @@
+import { driveSide } from "@rapideditor/country-coder";
 import { boundsOf } from "#rules";
-import { ROAD_SCHEMA, encodeShape } from "../../../src/region/roadTable.js";
+import {
+  ROAD_SCHEMA,
+  encodeJunction,
+  encodeShape,
+} from "../../../src/region/roadTable.js";
+import { isRoundabout } from "../../../src/region/turns.js";
 import { keyOfSpot } from "../../../src/utils/positions.js";
 import openScratchDatabase from "../scratchDatabase.js";
+import { isJunction } from "./junctions.js";
 
 const ROUNDING_DEGREES = 6e-7;
 
@@ -29,7 +36,7 @@ export default class RoadTableWriter {
       );
     this.#addWay = insert("ways", 7);
     this.#addShape = insert("shapes", 6);
-    this.#addJunction = insert("junctions", 3);
+    this.#addJunction = insert("junctions", 2);
     this.#addBar = insert("bars", 7);
     insert("region", 1).run(JSON.stringify(facts));
   }
@@ -54,17 +61,13 @@ export default class RoadTableWriter {
   /** Takes a mesh whose stretches all have their `id`. */
   addJunctions(mesh) {
     for (const ends of mesh.joints()) {
-      if (ends.length < 3) continue;
-      const { arms, sign } = mesh.junctionOf(ends);
-      const text = JSON.stringify(
-        arms.map(({ bearing, isOpen }, i) => [
-          mesh.stretchOf(ends[i]).id,
-          bearing,
-          isOpen,
-        ]),
-      );
-      for (const spot of spotsOf(mesh.store.pointAt(mesh.nodeOf(ends[0]))))
-        this.#addJunction.run(spot, sign ?? null, text);
+      if (!isJunction(mesh, ends)) continue;
+      const junction = mesh.junctionOf(ends);
+      const point = mesh.store.pointAt(mesh.nodeOf(ends[0]));
+      const keepsLeft =
+        isRoundabout(junction) && driveSide([point.lng, point.lat]) === "left";
+      const text = encodeJunction({ ...junction, keepsLeft });
+      for (const spot of spotsOf(point)) this.#addJunction.run(spot, text);
     }
   }
 

@@ -24,8 +24,12 @@ function flagsOf(road) {
   return flags;
 }
 
-/** @returns {Promise<MappedWay[]>} */
-export default async function readRoads({ file, found, progress }, store) {
+/** Adds the other roads to `barredArms`. @returns {Promise<MappedWay[]>} */
+export default async function readRoads(
+  { file, found, progress },
+  store,
+  barredArms,
+) {
   const tollBooths = new Set(
     [...found.roadNodeTags].flatMap(([id, tags]) =>
       tags.barrier === "toll_booth" ? [id] : [],
@@ -43,7 +47,7 @@ export default async function readRoads({ file, found, progress }, store) {
     progress,
     way({ id, tags, refs }) {
       const road = roadOf(tags);
-      if (!road) return;
+      if (!road) return barredArms.add(tags, refs);
       road.toll ||=
         tags.toll !== "no" && refs.some((ref) => tollBooths.has(ref));
       const { highway, tunnel, service } = tags;

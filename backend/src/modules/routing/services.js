@@ -13,6 +13,7 @@ import {
   unreadableStretches,
   verdictDuring,
 } from "./warnings/closures.js";
+import createCharacters from "./turns/character.js";
 import withDirections from "./turns/directions.js";
 import fuelGapsOf from "./warnings/fuelGaps.js";
 import { createRouters } from "./router.js";
@@ -47,6 +48,7 @@ export const USES = ["region", "places", "clock"];
 export default function createRoutingService({ region, places, clock }) {
   const { roads } = region;
   const routerFor = createRouters(region);
+  const characterOf = createCharacters({ roads, places });
   const [nameAt, townAt] = [places.nameAt, places.townAt].map(keptByPoint);
   const placed = (spot) => ({ ...spot, place: townAt(spot) });
   const named = (point) =>
@@ -69,7 +71,9 @@ export default function createRoutingService({ region, places, clock }) {
       closures: stretches.filter(({ closure }) => closure),
       fuelGaps: fuelGapsOf(traced, places),
       timezone: timezoneAt(plan.points[0]),
+      character: characterOf(traced),
       cues: null,
+      departures: null,
     };
   }
 
@@ -96,7 +100,7 @@ export default function createRoutingService({ region, places, clock }) {
   async function preview(request, caller) {
     const traced = await routerFor(caller).trace(request);
     const found = routeOf(traced, request);
-    const { closures, cues, ...reply } = found;
+    const { closures, cues, departures, ...reply } = found;
     const now = clock.now();
     reply.zone = zoneOf(found.timezone, now - DAY, now + PLANNING_DAYS * DAY);
     reply.avoided = traced.avoided;
@@ -136,7 +140,7 @@ export default function createRoutingService({ region, places, clock }) {
     routerFor,
     named,
     isShutDuring,
-    /** A stored route with its `cues` and its legs' `roads`, or null where the region lacks its line. */
+    /** A stored route with its `cues`, `departures`, `character` and legs' `roads`, or null where the region lacks its line. */
     withDirections: (route) =>
       withDirections(route, { roads, places, inTurn: routerFor().inTurn }),
   };

@@ -7,7 +7,8 @@ import {
   nearestOnLine,
 } from "#rules";
 import { hasFlag } from "../../../region/roadTable.js";
-import { armsAt, turnBetween } from "../turns/junctions.js";
+import { turnBetween } from "../../../region/turns.js";
+import { armsAt } from "../turns/junctions.js";
 import { dearerLinesOf, wholeOf } from "./dearerLines.js";
 import createKeptResults from "./keptResults.js";
 

@@ -3,9 +3,9 @@
 
 /**
  * Which kind of link opens a device's own maps app. "oldApple" is a system from
- * before Apple's unified links.
+ * before Apple's unified links, and "androidInApp" may refuse a `geo:` link.
  *
- * @typedef {"apple" | "oldApple" | "android" | "web"} MapsPlatform
+ * @typedef {"apple" | "oldApple" | "android" | "androidInApp" | "web"} MapsPlatform
  */
 
 /**
@@ -55,6 +55,9 @@ export function applePlatformOf(version) {
 export const isApplePlatform = (platform) =>
   platform === "apple" || platform === "oldApple";
 
+export const isAndroidPlatform = (platform) =>
+  platform === "android" || platform === "androidInApp";
+
 // Android marks a web view with "wv", and on an iPhone one lacks Safari's name.
 // The rest are chat apps that add their own to a full browser's.
 const CHAT_APP =
@@ -72,18 +75,17 @@ export function platformOf(userAgent = "") {
   if (/iPhone|iPad|Macintosh/.test(userAgent)) {
     return applePlatformOf(/(?:OS |Version\/)([\d._]+)/.exec(userAgent)?.[1]);
   }
-  return userAgent.includes("Android") && !isInAppBrowser(userAgent)
-    ? "android"
-    : "web";
+  if (!userAgent.includes("Android")) return "web";
+  return isInAppBrowser(userAgent) ? "androidInApp" : "android";
 }
 
 /** Directions from wherever the reader is to a place. */
-export const navigateUrlOf = (place, platform = "web") =>
-  NAVIGATE[platform](position(place));
+export const navigateUrlOf = (place, platform) =>
+  (NAVIGATE[platform] ?? NAVIGATE.web)(position(place));
 
 /** A pin on a place. */
-export const placeUrlOf = (place, platform = "web") =>
-  SHOW[platform](position(place), encodeURIComponent(place.name));
+export const placeUrlOf = (place, platform) =>
+  (SHOW[platform] ?? SHOW.web)(position(place), encodeURIComponent(place.name));
 
 /** A query of the `[name, value]` pairs that have a value. */
 const queryOf = (pairs) =>

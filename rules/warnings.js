@@ -1,4 +1,4 @@
-import { formatDistance, tripMeterOf } from "./format.js";
+import { formatDistance, formatList, tripMeterOf } from "./format.js";
 import { ANY_READER } from "./reader.js";
 import { darknessText } from "./timetable.js";
 
@@ -114,8 +114,6 @@ export function cautionWhereText({ warnings }, reader = ANY_READER) {
   const all = warnings.map(({ atMeters }) => tripMeterOf(atMeters, reader));
   const distances = [...new Set(all.sort((a, b) => a - b))];
   const listed = distances.slice(0, MOST_DISTANCES).map((at) => at.toFixed(1));
-  const last = listed.pop();
-  const list = listed.length > 0 ? `${listed.join(", ")} and ${last}` : last;
   const more = distances.length > MOST_DISTANCES ? ", and later" : "";
-  return `At ${list} ${reader.units} from the start${more}`;
+  return `At ${formatList(listed)} ${reader.units} from the start${more}`;
 }

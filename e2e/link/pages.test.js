@@ -93,8 +93,8 @@ needs("browser")("the public page", () => {
     const page = await open(ride, { javaScriptEnabled: false });
     await page.getByText("Apple Maps").tap();
     await page.getByRole("link", { name: "Get the links" }).tap();
-    const link = page.getByRole("link", { name: /^Open in Apple Maps/ });
-    expect(await link.getAttribute("href")).toContain("&waypoint=");
+    const link = page.getByRole("link", { name: /^Part 1 of 2.* to Whimsy/ });
+    expect(await link.getAttribute("href")).toContain("maps.apple.com");
   });
 
   it("breaks no stop's name within a word at 320 px", async () => {
@@ -141,6 +141,27 @@ needs("browser")("the public page", () => {
       await check(kickoff - DAY, "Canceled");
       await page.goto(await stage.pageUrl());
       await expectAccessible(page);
+    },
+  );
+
+  it.each([
+    ["a phone", {}],
+    ["a desktop", DESKTOP],
+  ])(
+    "keeps a cancel in view at the foot of the page, on %s",
+    async (_, options) => {
+      const ride = await postRide(LONGEST);
+      await stage.cancel(ride);
+      for (const ending of ["", "/roadbook"]) {
+        const page = await stage.open(ride.shareUrl + ending, {
+          ...options,
+          javaScriptEnabled: false,
+        });
+        await page.getByText("Privacy and contact").focus();
+        expect((await page.locator("h1").boundingBox()).y).toBeLessThan(0);
+        const bar = page.getByText("Canceled", { exact: true });
+        expect((await bar.boundingBox()).y).toBe(0);
+      }
     },
   );
 

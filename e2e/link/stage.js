@@ -76,3 +76,14 @@ export async function expectAccessible(page) {
     page.viewportSize().width,
   );
 }
+
+/** The addresses of all that the browser keeps for when there is no signal. */
+export const keptFilesOf = (page) =>
+  page.evaluate(async () => {
+    const kept = await Promise.all(
+      (await caches.keys()).map(async (name) =>
+        (await caches.open(name)).keys(),
+      ),
+    );
+    return kept.flat().map(({ url }) => url);
+  });

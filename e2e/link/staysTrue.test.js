@@ -20,7 +20,7 @@ needs("browser")("an open page", () => {
     const ride = await stage.postRide();
     const page = await stage.open(ride.shareUrl, withClock);
     await page.getByText("Google Maps", { exact: true }).tap();
-    const part = page.getByRole("link", { name: /^Open in Google Maps/ });
+    const part = page.getByRole("link", { name: /^Part 1 of 2/ });
     await part.focus();
 
     await stage.edit(ride, { startPoint: Whimsy, notes: "" });

@@ -300,8 +300,10 @@ it("offers nothing that is gone, once the organizer's account is", async () => {
   const offered = [...html.matchAll(/href="(\/r\/[^"]+)"/g)].map(
     ([, path]) => path,
   );
-  expect(offered).toEqual([`${pathOf(ride)}/ride.ics`]);
-  expect(await bodyOf(server.guest.get(offered[0]))).toContain("CANCELLED");
+  expect(offered).toEqual([]);
+  expect(await bodyOf(server.guest.get(`${pathOf(ride)}/ride.ics`))).toContain(
+    "CANCELLED",
+  );
   for (const file of LINE_FILES) {
     expect((await server.guest.get(`${pathOf(ride)}/${file}`)).status).toBe(
       404,

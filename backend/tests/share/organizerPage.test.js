@@ -80,6 +80,33 @@ describeOnBoth("An organizer's page", (database) => {
     }
   });
 
+  it("has a feed that outlives its account, canceled and wordless, until its rides have passed", async () => {
+    const { server, organizer, path, events, feed, post, edit, cancel } =
+      await setUp(await database());
+    const first = await post("Planted run", 3, { notes: "Planted notes" });
+    await edit(first, { message: "Planted message" });
+    await cancel(await post("Planted too", 5), "Planted reason");
+    await post("Secret run", 4, { audience: "link" });
+    const before = await events();
+    await bodyOf(organizer.delete("/me"));
+
+    const statusOf = async (address) =>
+      (await server.guest.get(address)).status;
+    const after = await events();
+    expect(after.map(([uid, , status, start]) => [uid, status, start])).toEqual(
+      before.map(([uid, , , start]) => [uid, "CANCELLED", start]),
+    );
+    after.forEach(([, sequence], i) =>
+      expect(Number(sequence)).toBeGreaterThan(Number(before[i][1])),
+    );
+    expect(JSON.stringify(await feed())).not.toMatch(/Planted|Sunday riders/);
+    expect(await statusOf(path)).toBe(404);
+    server.clock.advance(5 * DAY);
+    expect(await statusOf(`${path}/rides.ics`)).toBe(200);
+    server.clock.advance(3 * DAY);
+    expect(await statusOf(`${path}/rides.ics`)).toBe(404);
+  });
+
   it("has a feed that follows a change, a cancel and a ride's leaving", async () => {
     const { feed, events, post, edit, cancel } = await setUp(await database());
     const [a, b] = [await post("Coast run", 3), await post("Hill run", 4)];
@@ -168,4 +195,17 @@ it("has a chat preview that names no ride, so that a pinned one stays true", asy
     width: 1200,
     height: 630,
   });
+});
+
+it("offers Google's subscribe link and the feed's address, and on Android no webcal: link", async () => {
+  const { url } = await setUp();
+  const htmlFor = async (userAgent) =>
+    (await fetch(url, { headers: { "user-agent": userAgent } })).text();
+  const android = await htmlFor("Mozilla/5.0 (Linux; Android 14; K)");
+  const [google] = /https:\/\/calendar\.google[^"]+/.exec(android);
+  const webcal = `${url.replace("http", "webcal")}/rides.ics`;
+  expect(new URL(google).searchParams.get("cid")).toBe(webcal);
+  expect(textOf(android)).toContain(`${url}/rides.ics`);
+  expect(android).not.toContain('href="webcal:');
+  expect(await htmlFor("Mozilla/5.0 (iPhone)")).toContain(`href="${webcal}"`);
 });

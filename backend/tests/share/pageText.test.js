@@ -36,7 +36,37 @@ describe("an upcoming ride", () => {
       "It’s on Sunday run Sun 6 Jun, 09:15 BST From Douglas 47 km distance 1 h riding Arrives about 11:00 3 going",
     );
     expect(text).toContain("09:45 1 Peel 45 min stop, leave 10:30");
-    expect(text).toContain("Curvy 18% bends");
+  });
+
+  it("says what kind of ride it is, in its preview too, or nothing where that is unknown", async () => {
+    const character = {
+      turns: 14,
+      openBendShare: 0.1,
+      laneShare: 0,
+      townShare: 0.1,
+      via: ["Sulby"],
+    };
+    const { text, tag } = await pageOf({ character, pace: "relaxed" });
+    expect(text).toContain(
+      "Relaxed pace. Sweeping main roads, 14 turns. By Sulby.",
+    );
+    expect(tag("description")).toContain(
+      "Sweeping main roads, 14 turns, relaxed pace.",
+    );
+    expect((await pageOf()).text).not.toMatch(/%|\d turns|pace/);
+  });
+
+  it("gives the meeting time first, and once", async () => {
+    const { text } = await pageOf({ meetMinutes: 30 });
+    expect(text.match(/\d\d:\d\d/g).lastIndexOf("08:45")).toBe(0);
+  });
+
+  it("says how to reach a real browser, only inside a chat app", async () => {
+    const reader = { platform: "apple", isInApp: true };
+    expect((await pageOf({}, reader)).text).toMatch(
+      /Downloads may not work inside this app.*Open in Safari/,
+    );
+    expect((await pageOf()).text).not.toContain("inside this app");
   });
 
   it("is back, when it is a loop", async () => {
@@ -56,9 +86,7 @@ describe("an upcoming ride", () => {
       { meetMinutes: 30 },
       readerOf("en-US"),
     );
-    expect(text).toContain(
-      "Sun, Jun 6, 9:15 AM BST Meet 8:45 AM, leave 9:15 AM",
-    );
+    expect(text).toContain("Sun, Jun 6 Meet 8:45 AM, leave 9:15 AM BST");
     expect(text).not.toMatch(/:\d\d(?! [AP]M)|6 Jun/);
     expect(html).toContain("<title>Sun, Jun 6, 9:15 AM");
     expect(tag("title")).toContain("Sun 6 Jun, 09:15");
@@ -166,24 +194,25 @@ describe("the links to a maps app", () => {
 });
 
 describe("road warnings", () => {
-  const stretch = (kind, place) => ({
+  const stretch = (kind, place, fromIndex = 1) => ({
     kind,
     place,
     distanceMeters: 2000,
-    fromIndex: 1,
-    toIndex: 9,
+    fromIndex,
+    toIndex: fromIndex + 8,
   });
 
-  it("lead with a closure, and total a kind that has many stretches", async () => {
-    const tolls = ["Peel", "Laxey", "Peel"].map((place) =>
-      stretch("toll", place),
+  it("lead with a closure, total a kind that has many stretches, and say where", async () => {
+    const tolls = ["Peel", "Laxey", "Peel"].map((place, i) =>
+      stretch("toll", place, [0, 200, 391][i]),
     );
     const { text } = await pageOf({
       warnings: [...tolls, stretch("closed", "Sulby")],
     });
     expect(text).toContain(
-      "Closed on the ride&#39;s date: 2.0 km near SulbyToll: 6.0 km in 3 stretches, near Peel, Laxey",
+      "Closed on the ride&#39;s date: 2.0 km near Sulby At 0.1 km from the startToll: 6.0 km in 3 stretches, near Peel, Laxey At 0.0, ",
     );
+    expect(text).toMatch(/At 0\.0, 1[89]\.\d and 4[56]\.\d km from the start/);
   });
 
   it.each(["ford", "narrow"])(
@@ -260,6 +289,20 @@ describe("after kickoff", () => {
   it("the ride has finished when the timetable ends", async () => {
     const { text } = await pageOf({}, { now: KICKOFF + 105 * MINUTE });
     expect(text).toContain("This ride has finished.");
+  });
+
+  it("a late group's message outlasts the timetable, and its number can be tapped", async () => {
+    const changes = [
+      { at: toIso(KICKOFF + HOUR), message: "Puncture. Ring 07700 900123" },
+      { at: toIso(SATURDAY_EVENING), message: "Bring cash", route: true },
+    ];
+    const { text, html } = await pageOf(
+      { changes },
+      { now: KICKOFF + 2 * HOUR },
+    );
+    expect(text).toMatch(/Puncture.*a late group may still be out/);
+    expect(text).not.toMatch(/Bring cash|route changed/);
+    expect(html).toContain('href="tel:07700900123"');
   });
 });
 

@@ -23,6 +23,11 @@ test("it promises to tell Apple of a deletion only where the server can", async 
   expect(await privacyOf(env, { appleKey: {} })).toContain("it asks Apple");
 });
 
+test("it says how long backups hold a deleted account, where the server makes them", async () => {
+  expect(await privacyOf({}, { backupDir: "/backups" })).toContain("14 days");
+  expect(await privacyOf()).toContain("until whoever runs this server removes");
+});
+
 test("every public page links to it, and a ride's pages to its report", async () => {
   const server = await start();
   const organizer = await server.signIn();

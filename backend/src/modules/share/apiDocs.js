@@ -1,5 +1,7 @@
+import { PACES } from "#rules";
 import {
   cues,
+  departures,
   listOf,
   number,
   oneOf,
@@ -36,6 +38,8 @@ export const REPLIES = {
     ...rideDetails,
     host: text.allow(null).description("The title of the organizer's page"),
     cues,
+    departures,
+    pace: oneOf(PACES),
     mapsLinks: listOf(
       shape({
         ...directionsUrls,

@@ -2,7 +2,7 @@ import { isInAppBrowser, platformOf, readerOf } from "#rules";
 import HttpError from "../../utils/HttpError.js";
 import { CALENDAR_TYPE } from "./downloads/calendar.js";
 import { pack, sendPacked } from "./packed.js";
-import { SCRIPT, SCRIPT_URL, contentPolicyOf } from "./page/assets.js";
+import { SCRIPT, SCRIPT_URL, WORKER, contentPolicyOf } from "./page/assets.js";
 import problemPage from "./page/problemPage.js";
 import { PICTURES } from "./pictures/kinds.js";
 
@@ -15,6 +15,10 @@ const LIVE = {
 const JSON_HEADERS = {
   ...LIVE,
   "Content-Type": "application/json; charset=utf-8",
+};
+const SCRIPT_HEADERS = {
+  ...LIVE,
+  "Content-Type": "text/javascript; charset=utf-8",
 };
 const pageHeadersOf = (look) => ({
   ...LIVE,
@@ -117,12 +121,19 @@ export default function createControllers(share) {
 
     script(req, res) {
       sendPacked(req, res, SCRIPT, {
-        ...LIVE,
+        ...SCRIPT_HEADERS,
         "Cache-Control":
           req.originalUrl === SCRIPT_URL ? IMMUTABLE : "no-cache",
-        "Content-Type": "text/javascript; charset=utf-8",
       });
     },
+
+    /** A page registers it for /r/ or /p/, which lie outside its own folder. */
+    worker: (req, res) =>
+      sendPacked(req, res, WORKER, {
+        ...SCRIPT_HEADERS,
+        "Service-Worker-Allowed": "/",
+        "Content-Security-Policy": "default-src 'none'; connect-src 'self'",
+      }),
 
     appLinks(_req, res, next) {
       const links = share.appLinks();

@@ -17,11 +17,14 @@ export default function createOrganizerLink(deps) {
   const { pages, rides, clock, documents, pictureRenderer } = deps;
   const find = async (slug) =>
     (await pages.findBySlug(slug)) ?? refuse(PAGE_NOT_FOUND);
+  /** A deleted account's feed outlives its page, so that calendars hear that the rides are off. */
+  const findFeed = async (slug) =>
+    (await pages.findFeedBySlug(slug)) ?? refuse(PAGE_NOT_FOUND);
 
   /** As with a ride, every request reads a stamp, and all else is cached under it. */
-  function documentsOf(daysBack) {
+  function documentsOf(findPage, daysBack) {
     const stampedPage = sharedRead(async (slug) => {
-      const page = await find(slug);
+      const page = await findPage(slug);
       const since = (Math.floor(clock.now() / DAY) - daysBack) * DAY;
       const ofRides = await rides.stampOfPage(page.organizerId, since);
       return {
@@ -47,8 +50,8 @@ export default function createOrganizerLink(deps) {
       return packed;
     };
   }
-  const pageDocument = documentsOf(PAGE_DAYS_BACK);
-  const feedDocument = documentsOf(FEED_DAYS_BACK);
+  const pageDocument = documentsOf(find, PAGE_DAYS_BACK);
+  const feedDocument = documentsOf(findFeed, FEED_DAYS_BACK);
 
   return {
     page(slug, reader) {

@@ -28,6 +28,24 @@ const publicPlace = ({ name, detail, lat, lng }) => ({
   lng,
 });
 
+const publicCharacter = (character) => ({
+  ...pick(character, [
+    "turns",
+    "openBendShare",
+    "laneShare",
+    "townShare",
+    "ferryShare",
+  ]),
+  via: character.via.map(line),
+});
+
+/** What a cue or a departure says of the road to take. */
+const publicRoad = ({ road, roadName, toward }) => ({
+  road: line(road),
+  roadName: lineIfAny(roadName),
+  toward: lineIfAny(toward),
+});
+
 /** Those of `RIDE_FIELDS` whose row says so. */
 const publicFieldsOf = (ride) =>
   Object.fromEntries(
@@ -88,6 +106,7 @@ export const publicSummaryOf = (ride) => ({
     ...pick(leg, ["distanceMeters", "durationSeconds"]),
     roads: leg.roads.map(line),
   })),
+  character: ride.character ? publicCharacter(ride.character) : null,
   changes: pickEach(ride.changes, CHANGE_FIELDS),
 });
 
@@ -106,9 +125,14 @@ export default function publicViewOf(ride) {
     legAvoids: segmentOptionsOf(plan).filter(isAtPlace).map(kindsAvoidedBy),
     cues: ride.cues.map((cue) => ({
       ...pick(cue, ["atMeters", "lat", "lng", "turn", "exit"]),
-      road: line(cue.road),
+      ...pick(cue, ["junction", "sketch"]),
+      ...publicRoad(cue),
+      crosses: lineIfAny(cue.crosses),
       place: lineIfAny(cue.place),
-      toward: lineIfAny(cue.toward),
+    })),
+    departures: (ride.departures ?? []).map((departure) => ({
+      bearing: departure.bearing,
+      ...publicRoad(departure),
     })),
     warnings: publicWarningsOf(ride),
     fuelGaps: pickEach(ride.fuelGaps, ["fromMeters", "distanceMeters"]),

@@ -6,7 +6,7 @@ import { RIDE_NOT_FOUND } from "./refusals.js";
 import sharedRead from "./sharedRead.js";
 
 const CACHE_BYTES = 8 * 2 ** 20;
-const BYTES_A_CUE = 200;
+const BYTES_A_CUE = 600;
 const BYTES_BESIDE_LINE = 8000;
 
 /**
@@ -35,7 +35,7 @@ export default function createRideCache({ rides, guestWork }) {
     async fetchMethod(_key, _stale, { context: { slug, kind }, options }) {
       const ride = await guestWork(`ride for ${kind}`, () => read(slug));
       // An old ride's turns may yet be read off its line, which moves no stamp.
-      if (ride.view.cues.length === 0) options.ttl = MINUTE;
+      if (ride.view.departures.length === 0) options.ttl = MINUTE;
       return ride;
     },
   });

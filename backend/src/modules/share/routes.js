@@ -36,6 +36,7 @@ export default function shareRoutes({ services, guards }) {
     ["get", "/me/role/:slug", signedIn, limit("read"), answer.role],
     ["get", "/privacy", read, answer.privacy],
     ["get", "/share/page.js", answer.script],
+    ["get", "/share/worker.js", answer.worker],
     ["get", "/.well-known/apple-app-site-association", answer.appLinks],
     // Whatever else is asked under a link, and whatever failed there, gets a page.
     ["use", "/r/:slug", read, answer.notUnderRide],

@@ -1,5 +1,7 @@
 import {
+  PACE_LABELS,
   PURPOSE_LABELS,
+  characterWordsOf,
   finishText,
   formatDistance,
   formatDuration,
@@ -29,6 +31,17 @@ const placeLabelsOf = (view) => [
   isLoopRide(view) ? "A" : "B",
 ];
 
+/** "Relaxed pace". A steady one is the default, which the organizer may never have weighed, so it goes unsaid. */
+export const paceText = ({ pace = "steady" }) =>
+  pace === "steady" ? "" : `${PACE_LABELS[pace]} pace`;
+
+/** "Sweeping main roads, 14 turns, relaxed pace", or as much of that as is known. */
+export function kindOfRideText(view, reader) {
+  const roads = characterWordsOf(view, reader)?.summary;
+  const pace = paceText(view);
+  return roads && pace ? `${roads}, ${pace.toLowerCase()}` : (roads ?? pace);
+}
+
 function distanceText({ distanceMeters }, reader) {
   const inUnits = (units) => formatDistance(distanceMeters, { units });
   return reader ? inUnits(reader.units) : `${inUnits("km")} (${inUnits("mi")})`;
@@ -42,6 +55,7 @@ export function summaryText(view, reader) {
   return [
     meetText(view, reader),
     figures,
+    kindOfRideText(view, reader),
     finishText(view, reader),
     places.join(" → "),
   ]
@@ -62,7 +76,7 @@ export function timetableTextsOf(view, reader) {
   const legs = legTextsOf(view.legs, reader);
   const labels = placeLabelsOf(view);
   function whatOf({ place: { purpose, pauseMinutes }, arriveAt, leaveAt }) {
-    if (!arriveAt) return meetText(view, reader) ?? "Start";
+    if (!arriveAt) return view.meetMinutes ? "Leave" : "Start";
     if (!leaveAt) return "Finish";
     const pause =
       pauseMinutes > 0 &&

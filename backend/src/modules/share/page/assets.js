@@ -33,12 +33,17 @@ export const STYLES = {
   problem: stylesOf("base"),
 };
 
+/** Without comments or indentation. No string in these files spans lines. */
+const scriptOf = (name) =>
+  read(`browser/${name}.js`).replace(/^\s*(\/\/[^\n]*|\/\*\*.*?\*\/)?/gms, "");
+
 // One request for all. Each file gets a block of its own, so they share no names.
 export const SCRIPT = pack(
-  ["stayTrue", "joining", "liveMap", "printing"]
-    .map((name) => `{\n${read(`browser/${name}.js`)}}\n`)
+  ["stayTrue", "keepCopy", "joining", "liveMap", "buttons"]
+    .map((name) => `{\n${scriptOf(name)}}\n`)
     .join(""),
 );
+export const WORKER = pack(scriptOf("copyWorker"));
 export const SCRIPT_URL = `/share/page.js?v=${fingerprintOf(SCRIPT.plain)}`;
 
 /** A page shares an origin with the web app's session, so nothing inline may run. */

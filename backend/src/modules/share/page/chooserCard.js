@@ -1,6 +1,7 @@
 import { NAVIGATION_QUESTION, isOnTheDay, waysToNavigateOf } from "#rules";
 import { markup } from "../../../utils/markup.js";
 import { icon } from "./icons.js";
+import inAppHint from "./inAppHint.js";
 
 const ICONS = {
   google: "pin",
@@ -26,6 +27,7 @@ export default function chooserCard(page) {
     return markup`<details id="${id}" name="way"${id === openWay && markup` open`}>
       <summary>${icon(ICONS[id])}${label}</summary>
       <p>${howTo}</p>
+      ${links?.some(({ isFile }) => isFile) && inAppHint(reader, "Downloads")}
       <p class="links">${links?.map(linkButton) ?? pending}${id === "paper" && PRINT_PAGE}</p>
       </details>`;
   }

@@ -1,11 +1,13 @@
 import {
   finishPartsOf,
+  formatDay,
   formatDistance,
   formatDuration,
   isErasedRide,
   meetText,
   placeDetailOf,
   placeUrlOf,
+  spanAt,
 } from "#rules";
 import { markup } from "../../../utils/markup.js";
 import { kickoffText } from "../wording.js";
@@ -15,10 +17,15 @@ export const badges = ({ view, progress }) => markup`<p class="badges">
   <span class="badge status">${progress.label}</span>
   ${view.sample && markup`<span class="badge">Sample ride</span>`}</p>`;
 
+/** With a meeting time, that is the first time that a rider reads. */
 export function when({ view, reader }) {
+  const { kickoffAt, zone } = view;
   const meet = meetText(view, reader);
-  return markup`<p class="when">${icon("calendar")}<time datetime="${view.kickoffAt}">${kickoffText(view, reader)}</time></p>
-    ${meet && markup`<p class="meet">${icon("clock")}<span>${meet}</span></p>`}`;
+  const day = meet
+    ? formatDay(kickoffAt, zone, reader)
+    : kickoffText(view, reader);
+  return markup`<p class="when">${icon("calendar")}<time datetime="${kickoffAt}">${day}</time></p>
+    ${meet && markup`<p class="meet">${icon("clock")}<span>${meet} ${spanAt(zone, kickoffAt).label}</span></p>`}`;
 }
 
 function where({ view: { startPoint }, reader }) {

@@ -26,7 +26,7 @@ export default function layout({ look, title, head, body }) {
     <title>${title}</title>
     ${head}
     <meta name="robots" content="noindex, nofollow">
-    <meta name="format-detection" content="date=no, address=no">
+    <meta name="format-detection" content="date=no, address=no, telephone=no">
     <link rel="icon" href="${FAVICON}">
     <style>${trusted(STYLES[look])}</style>
     </head>
@@ -40,7 +40,8 @@ const reportLink = (slug) =>
 
 /**
  * A page that keeps itself up to date, and whose `parts` are made by `part`.
- * `reportSlug` names the ride that a reader may report from it.
+ * `reportSlug` names the ride that a reader may report from it, and `copy` says
+ * what browser/keepCopy.js is to keep for when there is no signal.
  */
 export const livePage = ({
   head,
@@ -48,13 +49,14 @@ export const livePage = ({
   parts,
   footnote,
   reportSlug,
+  copy,
   ...page
 }) =>
   layout({
     ...page,
     head: markup`${head}
       <script type="module" src="${SCRIPT_URL}"></script>`,
-    body: markup`<main class="${page.look} ${classes}" data-build="${BUILD}">
+    body: markup`<main class="${page.look} ${classes}" data-build="${BUILD}" data-copy="${copy && JSON.stringify({ ...copy, script: SCRIPT_URL })}">
       ${parts}</main>
       <footer><p>${footnote}
       Times are estimates. Planned with <a href="/app/">${PRODUCT_NAME}</a>.

@@ -1,4 +1,10 @@
-import { formatRecent, isErasedRide, isLive, newsOf } from "#rules";
+import {
+  formatRecent,
+  isErasedRide,
+  currentNewsOf,
+  rideStatus,
+  toMillis,
+} from "#rules";
 import { markup } from "../../../utils/markup.js";
 import { part } from "./layout.js";
 import linkedText from "./linkedText.js";
@@ -10,37 +16,50 @@ const pastTimeText = (time, { view, now, reader }) =>
   formatRecent(time, now, view.zone, reader);
 
 function stateOf(page) {
-  const { view, progress } = page;
+  const { view, now, progress } = page;
   const erased = isErasedRide(view) && ERASED;
   if (progress.phase === "canceled") {
     return markup`<strong>This ride was canceled ${pastTimeText(view.canceledAt, page)}.</strong>
-      <bdi>${erased || linkedText(view.cancelReason ?? "")}</bdi>`;
+      <bdi>${erased || linkedText(view.cancelReason ?? "")}</bdi>
+      ${now < toMillis(view.kickoffAt) && markup`<small>If you added it to your calendar, delete it there.</small>`}`;
   }
   if (progress.phase === "finished") {
-    return markup`<strong>This ride has finished.</strong> ${erased || "You can still take the route."}`;
+    const mayBeLate = rideStatus(view, now) === "scheduled";
+    const after = mayBeLate
+      ? "That is by its timetable: a late group may still be out."
+      : "You can still take the route.";
+    return markup`<strong>This ride has finished.</strong> ${erased || after}`;
   }
   return erased || progress.text;
 }
 
 /** It reads as `newsText` does, with the weight on whatever is new. */
-function newsItem({ kind, at, text, quote }, page) {
-  const words = quote
+const newsWords = ({ text, quote }) =>
+  quote
     ? markup`${text}: <b>“<bdi>${linkedText(quote)}</bdi>”</b>`
     : markup`<b><bdi>${text}</bdi></b>`;
-  const verb = kind === "message" ? "Sent" : "Updated";
-  return markup`<li class="news-${kind}">${words} <small>${verb} ${pastTimeText(at, page)}</small></li>`;
+
+/** Lines that come from one edit share its time, which follows the last of them. */
+function newsCard(page) {
+  const news = currentNewsOf(page.view, page.now, page.reader);
+  const items = news.map((each, i) => {
+    const verb = each.kind === "message" ? "Sent" : "Updated";
+    const time =
+      each.at !== news[i + 1]?.at &&
+      markup`<small>${verb} ${pastTimeText(each.at, page)}</small>`;
+    return markup`<li class="news-${each.kind}">${newsWords(each)} ${time}</li>`;
+  });
+  return (
+    news.length > 0 &&
+    markup`<ul class="notice news" aria-label="What changed">${items}</ul>`
+  );
 }
 
 export default function notices(page) {
-  const { view, now, reader } = page;
   const state = stateOf(page);
-  const news = isLive(view, now) ? newsOf(view, reader) : [];
+  // What the organizer says of the day outranks what the timetable does.
   return [
-    part("state", state && markup`<p class="notice">${state}</p>`),
-    part(
-      "news",
-      news.length > 0 &&
-        markup`<ul class="notice news">${news.map((each) => newsItem(each, page))}</ul>`,
-    ),
+    part("news", newsCard(page)),
+    part("state", state && markup`<p class="notice state">${state}</p>`),
   ];
 }

@@ -9,7 +9,8 @@ import {
   wallClock,
 } from "#rules";
 import { markup } from "../../../utils/markup.js";
-import { cancelText } from "../wording.js";
+import { cancelText, kindOfRideText } from "../wording.js";
+import feedCard from "./feedCard.js";
 import { badges, when } from "./headline.js";
 import { icon } from "./icons.js";
 import { livePage, part } from "./layout.js";
@@ -19,7 +20,7 @@ import scanCard from "./scanCard.js";
 // As many as keep the page within 70 KB when every text is at its longest.
 const MOST_LISTED = 45;
 
-/** The gravest of its news. The ride's own page has the rest. */
+/** The first of its news. The ride's own page has the rest. */
 function alertText(view, reader) {
   if (view.canceledAt) return cancelText(view);
   const [news, ...more] = newsOf(view, reader);
@@ -32,6 +33,7 @@ function rideCard(view, { now, reader }) {
   const page = { view, reader, progress: progressOf(view, now, reader) };
   const { phase } = page.progress;
   const day = wallClock(view.kickoffAt, view.zone);
+  const kind = kindOfRideText(view, reader);
   const alert = alertText(view, reader);
   return markup`<li class="card listed ${phase}">
     <span class="tile" aria-hidden="true">${day.format("MMM")} <b>${day.format("D")}</b></span>
@@ -40,6 +42,7 @@ function rideCard(view, { now, reader }) {
     ${when(page)}
     <p class="where">From <bdi>${placeText(view.startPoint)}</bdi></p>
     <p class="facts">${formatDistance(view.distanceMeters, reader)} · ${formatDuration(view.durationSeconds)} riding · ${view.goingCount} going</p>
+    ${kind && markup`<p class="facts">${kind}</p>`}
     ${phase === "underWay" && badges(page)}
     </div>
     ${alert && markup`<p class="notice" dir="auto">${alert}</p>`}
@@ -58,17 +61,10 @@ function rideList(page) {
     ${later > 0 && markup`<p class="later">And ${later} more after these, all in the calendar.</p>`}`;
 }
 
-const feedCard = (feedUrl) => markup`<section class="card feed">
-  <h2>Get these rides in your calendar</h2>
-  <p>New rides, changes and cancellations follow by themselves. Some calendars look only once a day, so check here before you set off.</p>
-  <a class="button" href="${feedUrl.replace(/^https?/, "webcal")}">${icon("calendar")}Subscribe</a>
-  <p><small>For Google Calendar, on a computer, choose Other calendars, From URL, and paste this address:</small>
-  <a class="address" href="${feedUrl}">${feedUrl}</a></p>
-  </section>`;
-
 /** An organizer's coming `rides`, each a public summary, under the page's `title`. */
 export default function organizerPage(page) {
   const { title, url, preview } = page;
+  const link = new URL(url).pathname;
   return livePage({
     look: "organizer",
     title,
@@ -81,13 +77,14 @@ export default function organizerPage(page) {
       image: `${url}/${preview.file}`,
       imageText: title,
     }),
+    copy: { link, pages: [link] },
     parts: [
       part(
         "heading",
         markup`<header><h1 dir="auto">${title}</h1><p class="host">Coming rides</p></header>`,
       ),
       part("rides", rideList(page)),
-      part("feed", feedCard(`${url}/rides.ics`)),
+      part("feed", feedCard(`${url}/rides.ics`, page.reader)),
       part("scan", scanCard(url)),
     ],
   });

@@ -1,14 +1,21 @@
-import { isErasedRide, navigateUrlOf, progressOf, toMillis } from "#rules";
+import {
+  isApplePlatform,
+  isErasedRide,
+  navigateUrlOf,
+  progressOf,
+} from "#rules";
 import { markup } from "../../../utils/markup.js";
 import chooserCard from "./chooserCard.js";
 import { figures, heading } from "./headline.js";
 import { icon } from "./icons.js";
+import inAppHint from "./inAppHint.js";
 import { livePage, part } from "./layout.js";
 import linkedText from "./linkedText.js";
 import mapCard from "./mapCard.js";
 import notices from "./notices.js";
 import { headlineOf, ridePreviewTags } from "./previewTags.js";
 import printFitOf from "./printFit.js";
+import rideFrameOf from "./rideFrame.js";
 import roadCard from "./roadCard.js";
 import scanCard from "./scanCard.js";
 import timetableCard from "./timetableCard.js";
@@ -33,25 +40,22 @@ function mainAction({ view, reader, progress: { phase, place } }) {
   );
 }
 
-function otherActions({ view, path, now, reader, progress: { phase } }) {
-  const calendar = (text) => button(`${path}/ride.ics`, "calendar", text);
+function otherActions({ view, path, reader, progress: { phase } }) {
   const start = navigateUrlOf(view.startPoint, reader.platform);
   const more = button("/app/", null, "See upcoming rides");
   const buttons = {
     upcoming: [
       button(start, "navigate", "Navigate to the start"),
-      calendar("Add to calendar"),
+      button(`${path}/ride.ics`, "calendar", "Add to calendar"),
     ],
     underWay: isErasedRide(view)
       ? more
       : button(`${path}/roadbook`, "right", "Open the roadbook"),
     finished: more,
-    canceled: [
-      now < toMillis(view.kickoffAt) && calendar("Cancel it in your calendar"),
-      more,
-    ],
+    canceled: more,
   };
-  return markup`<p class="actions">${buttons[phase]}</p>`;
+  return markup`<p class="actions">${buttons[phase]}</p>
+    ${phase === "upcoming" && inAppHint(reader, "Add to calendar")}`;
 }
 
 const notesCard = ({ view: { notes } }) =>
@@ -62,7 +66,7 @@ const notesCard = ({ view: { notes } }) =>
     </section>`;
 
 const openInApp = ({ view, reader }) =>
-  reader.platform === "apple" &&
+  isApplePlatform(reader.platform) &&
   markup`<a class="open-app" href="rideorganizer://r/${view.shareSlug}">Have the app? Open this ride in it</a>`;
 
 /**
@@ -93,6 +97,6 @@ export default function ridePage(input) {
       ${ofRoute("scan", () => scanCard(view.shareUrl))}
       </div>`,
     footnote: openInApp(page),
-    reportSlug: !isErased && view.shareSlug,
+    ...rideFrameOf(page),
   });
 }

@@ -1,5 +1,6 @@
-// What the page's 70 KB leaves for a map, after the longest text and the script.
-const WEBP = { format: "webp", extension: "webp", maxBytes: 50_000 };
+// What a first visit's 70 KB leaves for a map, after the page, its scripts and
+// the copy of the roadbook.
+const WEBP = { format: "webp", extension: "webp", maxBytes: 42_000 };
 const JPEG = { format: "jpeg", extension: "jpg", maxBytes: 280_000 };
 
 /** Each picture's size in layout pixels, which `scale` multiplies. */

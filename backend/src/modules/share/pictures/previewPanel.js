@@ -5,7 +5,7 @@ export const PADDING = 28;
 const TITLE_SIZES = [56, 48, 42, 36, 31, 27, 23, 20];
 const TITLE_LEADING = 1.2;
 const TITLE_TOP = 66;
-const LINE_PITCH = 29;
+const LINE_PITCH = 27;
 const STRONG = { color: "#fff", size: 23, weight: 700 };
 export const SOFT = { color: "#e6efff", size: 18, weight: 500 };
 
@@ -60,7 +60,12 @@ export function groundSvg({ width, height }, canceled = false) {
 /** The words beside a preview's map, as SVG. */
 export default async function previewPanel(words, size) {
   const width = size.width - 2 * PADDING;
-  const rule = size.height - 84;
+  const figures = [
+    [words.distance, STRONG],
+    [words.riding, SOFT],
+    [words.kind, SOFT],
+  ].filter(([text]) => text);
+  const rule = size.height - 26 - figures.length * LINE_PITCH;
   const when = [
     [words.kickoff, STRONG],
     [words.meet, { ...SOFT, color: "#fff", weight: 700 }],
@@ -69,8 +74,11 @@ export default async function previewPanel(words, size) {
   const top = rule - 25 - (when.length - 1) * LINE_PITCH;
   const lines = [
     ...when.map(([text, style], i) => [text, top + i * LINE_PITCH, style]),
-    [words.distance, rule + 26, STRONG],
-    [words.riding, rule + 26 + LINE_PITCH, SOFT],
+    ...figures.map(([text, style], i) => [
+      text,
+      rule + 26 + i * LINE_PITCH,
+      style,
+    ]),
   ];
   const parts = await Promise.all([
     groundSvg(size, words.canceled),

@@ -1,12 +1,13 @@
 import {
   boundsAround,
+  characterWordsOf,
   formatDistance,
   formatDuration,
   isErasedRide,
   meetText,
   placesOfRide,
 } from "#rules";
-import { kickoffText } from "../wording.js";
+import { kickoffText, paceText } from "../wording.js";
 
 const TOWN_METERS = 4000;
 
@@ -34,7 +35,10 @@ const wordsOf = (view) => ({
   distance: ["km", "mi"]
     .map((units) => formatDistance(view.distanceMeters, { units }))
     .join(" · "),
-  riding: `${formatDuration(view.durationSeconds)} riding`,
+  kind: characterWordsOf(view)?.kind,
+  riding: [`${formatDuration(view.durationSeconds)} riding`, paceText(view)]
+    .filter(Boolean)
+    .join(" · "),
 });
 
 /**

@@ -19,8 +19,10 @@ main.prepend(warning);
 
 let source = location.pathname;
 let shownTag, timer, request;
-// The history entry remembers this, since Back shows a stored copy without asking.
-let checkedAt = history.state?.checkedAt;
+// copyWorker.js marks a copy that it answers with. Back shows the browser's own
+// copy without asking, so the history entry remembers the time too.
+const isCopy = "checkedAt" in main.dataset;
+let checkedAt = Number(main.dataset.checkedAt) || history.state?.checkedAt;
 
 function markChecked() {
   checkedAt = Date.now();
@@ -64,6 +66,7 @@ function show(page) {
   if (fresh.dataset.build !== main.dataset.build) return location.reload();
   document.title = page.title;
   main.className = fresh.className;
+  main.dataset.copy = fresh.dataset.copy;
   const parts = partsOf(main);
   partsOf(fresh).forEach((part, i) => {
     if (part.innerHTML !== sent.get(parts[i])) replace(parts[i], part);
@@ -104,7 +107,8 @@ async function check() {
   if (isAnswered) markChecked();
   else warnOfAge("Can't reach the server.");
   timer = setTimeout(check, isAnswered ? EVERY_MS : RETRY_MS);
-  document.dispatchEvent(new Event("pagechecked"));
+  const detail = { isAnswered, version: shownTag ?? checkedAt };
+  document.dispatchEvent(new CustomEvent("pagechecked", { detail }));
 }
 
 /** An opened way to navigate that has no links yet names the page that waits for them. */
@@ -122,6 +126,10 @@ addEventListener("online", check);
 addEventListener("offline", check);
 addEventListener("pageshow", ({ persisted }) => persisted && check());
 
+if (isCopy) {
+  history.replaceState({ checkedAt }, "");
+  warnOfAge("Checking for changes.");
+}
 if (checkedAt) check();
 else {
   markChecked();

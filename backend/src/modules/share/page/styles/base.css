@@ -46,6 +46,9 @@ small {
 a {
   color: var(--deep);
 }
+a[href^="tel:"] {
+  white-space: nowrap;
+}
 ol,
 ul {
   padding: 0;

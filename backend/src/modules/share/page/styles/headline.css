@@ -48,14 +48,12 @@ header .icon {
 }
 .when {
   margin-top: 6px;
+}
+.when,
+.meet {
   color: var(--slate);
   font-size: clamp(1rem, 4.8vw, 1.125rem);
   font-weight: 700;
-}
-.meet {
-  color: var(--slate);
-  font-size: 0.9375rem;
-  font-weight: 600;
 }
 .host,
 .where {
@@ -72,24 +70,32 @@ header .icon {
 .notice strong {
   display: block;
 }
+.notice a {
+  color: inherit;
+}
+.state small {
+  display: block;
+  color: inherit;
+}
+.in-app {
+  background: var(--field);
+  color: var(--slate);
+  font-size: 0.875rem;
+}
 .news {
-  padding: 0;
+  padding: 8px 0;
   overflow: hidden;
   background: var(--cautionTint);
   color: var(--cautionText);
 }
 .news li {
-  padding: 8px 14px;
-}
-.news li + li {
-  border-top: 2px solid var(--ground);
+  padding: 3px 14px;
 }
 .news small {
   margin-left: 2px;
   white-space: nowrap;
 }
-.news-message {
-  background: var(--tint);
+.news-message b {
   color: var(--slate);
 }
 .canceled h1 {
@@ -100,6 +106,29 @@ header .icon {
   text-decoration: line-through;
 }
 
+/* A cancel's badge is a bar that stays in view, however far the reader scrolls. */
+@media screen {
+  main.canceled {
+    padding-top: 36px;
+  }
+  main.canceled .status {
+    position: fixed;
+    inset: 0 0 auto;
+    z-index: 6;
+    padding: 0;
+    border-radius: 0;
+    font-size: 1.0625rem;
+    line-height: 40px;
+    text-align: center;
+  }
+  main.canceled :is(.stale, [data-part="map"]) {
+    top: 48px;
+  }
+  html:has(main.canceled) {
+    scroll-padding-top: 48px;
+  }
+}
+
 /* When the server can't be reached */
 .stale {
   position: sticky;
@@ -107,11 +136,12 @@ header .icon {
   z-index: 5;
   grid-column: 1 / -1;
   margin-top: 8px;
-  padding: 10px 14px;
+  padding: 6px 12px;
   border-radius: 12px;
   background: var(--slate);
   color: var(--ground);
-  font-size: 0.9375rem;
+  font-size: 0.875rem;
+  line-height: 1.25;
 }
 .stale:empty {
   position: absolute;

@@ -11,6 +11,15 @@
 .canceled img {
   filter: grayscale(1);
 }
+.character {
+  padding: 10px 16px;
+  font-size: 0.9375rem;
+}
+@media print {
+  .character {
+    padding: 0.3rem 0 0;
+  }
+}
 .explore {
   display: flex;
   gap: 8px;

@@ -63,7 +63,6 @@ h1 {
 }
 .listed .meet {
   margin: 0;
-  font-weight: 400;
 }
 .facts,
 .later {
@@ -99,16 +98,24 @@ h1 {
   height: 36px;
   color: var(--primary);
 }
+.feed {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 10px;
+}
+.feed h2 {
+  margin: 0;
+}
 .feed p {
   font-size: 0.9375rem;
-}
-.feed .button {
-  margin: 12px 0;
 }
 .address {
   display: block;
   padding-top: 4px;
   font-size: 0.875rem;
+  font-weight: 600;
+  -webkit-user-select: all;
+  user-select: all;
 }
 
 /* On a small phone only the title and the day stand beside the tile. */

@@ -39,6 +39,9 @@
   padding-inline: 10px;
   font-size: 0.9375rem;
 }
+.actions + .in-app {
+  margin-top: 8px;
+}
 [data-part="main"] span {
   display: -webkit-box;
   overflow: hidden;

@@ -1,31 +1,5 @@
-.curviness {
-  display: flex;
-  gap: 8px;
-  align-items: baseline;
-}
-.bars {
-  display: flex;
-  gap: 2px;
-  align-items: baseline;
-  width: 20px;
-}
-.bars i {
-  flex: 1;
-  height: 16px;
-  border-radius: 2px;
-  background: var(--border);
-}
-.bars i:nth-child(1) {
-  height: 7px;
-}
-.bars i:nth-child(2) {
-  height: 10px;
-}
-.bars i:nth-child(3) {
-  height: 13px;
-}
-.bars .on {
-  background: var(--primary);
+.road li small {
+  display: block;
 }
 .road li {
   display: flex;

@@ -121,6 +121,11 @@ describe("roads and turns, read off a stored line", () => {
     ).toEqual({
       ...route,
       cues: expect.any(Array),
+      // The hamlet is passed on the way out and on the way back.
+      character: {
+        ...route.character,
+        via: expect.arrayContaining(["Four Ways", "Northby"]),
+      },
       departures: [
         { bearing: 90, road: "A1" },
         { bearing: 180, road: "A2", toward: "Four Ways" },

@@ -48,10 +48,9 @@ export function viaOf(passed, ends, distanceMeters) {
     named.push(best);
     left = left.filter(({ name }) => name !== best.name);
   }
-  const firstPassOf = (name) => passed.findIndex((each) => each.name === name);
   return named
-    .map(({ name }) => name)
-    .sort((a, b) => firstPassOf(a) - firstPassOf(b));
+    .sort((a, b) => a.alongMeters - b.alongMeters)
+    .map(({ name }) => name);
 }
 
 /**

@@ -12,6 +12,7 @@ const PATHS = {
   print: "M7 9V4h10v5M7 17H4V9h16v8h-3M7 14h10v6H7z",
   warning: "M12 4 2.5 20h19zM12 10v4M12 17v.1",
   check: "m5 13 4 4L19 7",
+  copy: "M9 9h11v11H9zM5 15H4V4h11v1",
   back: "m15 5-7 7 7 7",
   // One for each of `TURN_LABELS`.
   straight: "M12 21V4M6 10l6-6 6 6",

@@ -13,6 +13,7 @@ import { icon } from "./icons.js";
 import { livePage, part } from "./layout.js";
 import notices from "./notices.js";
 import { headlineOf, ridePreviewTags } from "./previewTags.js";
+import rideFrameOf from "./rideFrame.js";
 import scanCard from "./scanCard.js";
 import { legLine, marker } from "./timetableCard.js";
 
@@ -98,7 +99,7 @@ export default function roadbookPage(input) {
     title: `Roadbook: ${headlineOf(view, reader)}`,
     head: ridePreviewTags(page, "/roadbook"),
     classes: page.progress.phase,
-    reportSlug: view.shareSlug,
+    ...rideFrameOf(page),
     parts: markup`<nav class="tools">
       <a href="/r/${view.shareSlug}">${icon("back")}The ride</a>
       <button type="button" class="print">${icon("print")}Print</button>

@@ -1,5 +1,5 @@
 import { jest } from "@jest/globals";
-import roadNodeOf from "../scripts/region/roads/nodeTags.js";
+import roadNodeOf, { isTollBooth } from "../scripts/region/roads/nodeTags.js";
 import { restrictionOf } from "../scripts/region/roads/restrictions.js";
 import { roadOf } from "../scripts/region/roads/roadTags.js";
 import { twistinessOf } from "../scripts/region/roads/twistiness.js";
@@ -52,6 +52,10 @@ describe("the directions that a way can be ridden in", () => {
     ["access=no|motor_vehicle:conditional=yes @ (weight<3.5)", "no"],
     ["motor_vehicle:conditional=no @ (length<5 m)", undefined],
     ["winter_road=yes", undefined],
+    ["impassable=yes", undefined],
+    ["status=impassable", undefined],
+    ["smoothness=bad;impassable", undefined],
+    ["impassable=no", "no"],
   ])("%s: oneway is %s", (text, oneway) => {
     expect(roadWith(text)?.oneway).toBe(oneway);
   });
@@ -175,7 +179,34 @@ describe("barriers", () => {
     ["barrier=bollard|motorcycle=yes", SUNDAY, "open"],
     ["barrier=bollard|access:conditional=yes @ (Su)", WEDNESDAY, "shut"],
     ["barrier=bollard|access:conditional=no @ (Su)", WEDNESDAY, "open"],
-    ["barrier=cattle_grid", SUNDAY, "open"],
+    ["access:conditional=no @ (Su)", SUNDAY, "shut"],
+    ...[
+      "barrier=cattle_grid",
+      "barrier=toll_booth",
+      "barrier=border_control",
+      "barrier=kerb",
+      "barrier=height_restrictor",
+      "barrier=no",
+      "barrier=kissing_gate;gate",
+      "barrier=lift_gate,lights",
+      "barrier=yes|railway=level_crossing",
+      "access=destination",
+      "highway=crossing|motor_vehicle=no",
+      "amenity=parking|access=private",
+      "access=no|motorcycle=yes",
+    ].map((text) => [text, SUNDAY, "open"]),
+    ...[
+      "barrier=barrier_board",
+      "barrier=ditch",
+      "barrier=yes",
+      "barrier=bollard;block",
+      "barrier=gate; block",
+      "barrier=kissing_gate",
+      "barrier=bollard|railway=level_crossing",
+      "access=no",
+      "motor_vehicle=private|foot=yes|note=Sign",
+      "impassable=yes",
+    ].map((text) => [text, SUNDAY, "blocked"]),
   ])("%s at %s: %s", async (text, at, expected) => {
     const node = roadNodeOf(tagsOf(text));
     expect(
@@ -184,6 +215,35 @@ describe("barriers", () => {
         : await stateOf(node?.hazard?.closures ?? [], at),
     ).toBe(expected);
   });
+});
+
+test.each([
+  ["surface=laterite", true],
+  ["surface=asphalt;gravel", true],
+  ["surface=concrete:lanes;mud:lanes", true],
+  ["tracktype=grade1;grade3", true],
+  ["highway=track|surface=unknown", true],
+  ["surface=unknown", false],
+  ["surface=Asphalt; paving stones", false],
+  ["surface=concrete:plates", false],
+  ["surface=chipseal", false],
+  ["surface=paved;poor", false],
+])("%s is unpaved: %s", (text, unpaved) => {
+  expect(roadWith(text).unpaved).toBe(unpaved);
+});
+
+test.each([
+  ["lit=no", "barrier=toll_booth", true],
+  ["lit=no", "barrier=lift_gate;toll_booth", true],
+  ["toll=no|toll:motorcycle=yes", "barrier=no", true],
+  ["toll=yes|toll:motorcycle=no", "barrier=toll_booth", false],
+  ["toll:hgv=yes", "highway=toll_gantry", false],
+  ["lit=no", "barrier=toll_booth|toll:motorcycle=no", false],
+])("a way with %s through %s is a toll: %s", (way, node, toll) => {
+  const hasTollBooth = isTollBooth(tagsOf(node));
+  expect(roadOf(tagsOf(`highway=trunk|${way}`), { hasTollBooth }).toll).toBe(
+    toll,
+  );
 });
 
 test.each([
@@ -201,6 +261,8 @@ test.each([
 
 test.each([
   ["lanes=1", true],
+  ["lanes=2;1", true],
+  ["lanes=0", false],
   ["width=3,2", true],
   ["width=10'", true],
   ["passing_places=yes", true],

@@ -4,7 +4,7 @@ import { asImportError } from "./osm/blocks.js";
 import { NodeCollector } from "./osm/NodeStore.js";
 import readOsm from "./osm/readOsm.js";
 import { isPlaceOfInterest } from "./places/placeTags.js";
-import roadNodeOf from "./roads/nodeTags.js";
+import roadNodeOf, { isTollBooth } from "./roads/nodeTags.js";
 import { restrictionOf } from "./roads/restrictions.js";
 
 const SIGNS = /^(mini_roundabout|traffic_signals|give_way|stop)$/;
@@ -21,6 +21,7 @@ export default async function survey(file, progress) {
     roadNodeTags: new Map(),
     roadHazards: new Map(),
     roadSigns: new Map(),
+    tollBooths: new Set(),
     restrictions: [],
     states: new Set(),
     areaNames: new Set(),
@@ -37,6 +38,7 @@ export default async function survey(file, progress) {
         found.settlements.push({ name, kind, population, lat, lng });
       }
       if (SIGNS.test(tags.highway)) found.roadSigns.set(id, tags.highway);
+      if (isTollBooth(tags)) found.tollBooths.add(id);
       const roadNode = roadNodeOf(tags);
       if (roadNode) found.roadNodeTags.set(id, roadNode.tags);
       if (roadNode?.hazard) found.roadHazards.set(id, roadNode.hazard);

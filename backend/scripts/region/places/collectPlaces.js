@@ -15,6 +15,7 @@ import { tidyName } from "../../../src/region/placeNames.js";
 import Settlements from "../../../src/region/Settlements.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import readOsm from "../osm/readOsm.js";
+import { valuesOf } from "../osm/tagValues.js";
 import { roadClassOf } from "../roads/roadTags.js";
 import { contactOf } from "./contactTags.js";
 import {
@@ -116,7 +117,7 @@ export default async function collectPlaces(db, { file, found, progress }) {
     }
     const address = addressOf(tags);
     if (address) add({ kind: "address", name: address, point, tags });
-    for (const postcode of postcodeOf(tags)?.split(";") ?? []) {
+    for (const postcode of valuesOf(postcodeOf(tags))) {
       add({ kind: "postcode", name: postcode.toUpperCase(), point, tags });
     }
   }
@@ -125,7 +126,7 @@ export default async function collectPlaces(db, { file, found, progress }) {
     const name = tidyName(tags.name ?? tags.ref);
     const along = distancesAlong(line);
     const meters = along.at(-1);
-    const aliases = [...otherNamesOf(tags), ...(tags.ref?.split(";") ?? [])];
+    const aliases = [...otherNamesOf(tags), ...valuesOf(tags.ref)];
     const point = pointAlong(line, meters / 2, along);
     add({ kind: "street", name, point, tags, aliases, weight: meters });
     wholeRoads.add(tags, { line, middle: point, meters });

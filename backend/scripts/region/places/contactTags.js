@@ -1,5 +1,6 @@
 // Anyone can edit the map, and these values become links that a rider taps. So
 // only what is plainly a phone number, or a public web address, is kept.
+import { valuesOf } from "../osm/tagValues.js";
 
 const PHONE_KEYS = ["phone", "contact:phone", "mobile", "contact:mobile"];
 const WEBSITE_KEYS = ["website", "contact:website", "url"];
@@ -37,8 +38,8 @@ function websiteOf(text) {
 
 const firstOf = (tags, keys, read) =>
   keys
-    .flatMap((key) => tags[key]?.split(";") ?? [])
-    .map((value) => read(value.trim()))
+    .flatMap((key) => valuesOf(tags[key]))
+    .map(read)
     .find(Boolean) ?? null;
 
 /** A place's `{phone, website}`, each null where the map has no sound one. */

@@ -1,5 +1,6 @@
 import { tidyLine } from "#rules";
 import { isSettlement } from "../../../src/region/placeKinds.js";
+import { valuesOf } from "../osm/tagValues.js";
 
 /** Tried in order: a kind, the tag it is read from, and that tag's values. */
 const KIND_TAGS = [
@@ -69,7 +70,7 @@ function kindOf(tags) {
 export const otherNamesOf = (tags) =>
   Object.keys(tags)
     .filter((key) => NAME_KEYS.test(key))
-    .flatMap((key) => tags[key].split(";"));
+    .flatMap((key) => valuesOf(tags[key]));
 
 /** The words for what a place is, such as "museum", where its kind is too broad to say. */
 const typeWordsOf = (tags) =>

@@ -6,6 +6,7 @@ import { foldWords } from "../../../src/region/folding.js";
 import { addressText, tidyName } from "../../../src/region/placeNames.js";
 import PointGrid from "../../../src/utils/PointGrid.js";
 import { roundedOf } from "../../../src/utils/positions.js";
+import { valuesOf } from "../osm/tagValues.js";
 import { roadOf } from "../roads/roadTags.js";
 
 const THROUGH_ROADS =
@@ -93,7 +94,7 @@ export default function createWholeRoads(db, settlements) {
       isOpen: !road.inTown && !settlements.around(middle)?.within,
     };
     const name = tidyName(tags.name ?? "");
-    const numbers = tags.ref?.split(";").map(tidyName) ?? [];
+    const numbers = valuesOf(tags.ref).map(tidyName);
     for (const label of new Set([name, ...numbers])) {
       const key = foldWords(label).join("");
       const isNumber = numbers.includes(label);

@@ -2,6 +2,7 @@
 // "Conditional restrictions": a narrower mode beats a wider one, a direction
 // beats both ways, a condition beats none, and the last one that holds wins.
 import { datedPartsOf, unbracketed } from "../../../src/region/conditions.js";
+import { keywordsOf } from "../osm/tagValues.js";
 
 /**
  * What the map says of one way past: the usual `access` ("open", "local",
@@ -19,11 +20,11 @@ export const PASSAGE_KEY =
 const OPEN = /^(yes|designated|permissive|public|official|unknown)$/;
 const LOCAL_ONLY = /^(destination|customers?|discouraged)$/;
 const CLOSED =
-  /^(no|private|agricultural|forestry|delivery|permits?|permit_holder|licen[cs]e|emergency|military|psv|bus|taxi|hov|residents?|restricted|disabled|employees)$/;
+  /^(no|private|agricultural|forestry|delivery|permits?|permit_holder|licen[cs]e|emergency|military|psv|bus|taxi|hov|residents?|restricted|disabled|employees|impassable)$/;
 
 /** "open", "local", "closed", or undefined for a value that can't be read. */
 export function readAccess(value) {
-  const words = value.split(";").map((word) => word.trim());
+  const words = keywordsOf(value);
   if (words.some((word) => OPEN.test(word))) return "open";
   if (words.some((word) => LOCAL_ONLY.test(word))) return "local";
   return words.some((word) => CLOSED.test(word)) ? "closed" : undefined;

@@ -30,11 +30,6 @@ export default async function readRoads(
   store,
   barredArms,
 ) {
-  const tollBooths = new Set(
-    [...found.roadNodeTags].flatMap(([id, tags]) =>
-      tags.barrier === "toll_booth" ? [id] : [],
-    ),
-  );
   // All ways are held at once, so those of one kind share its description.
   const kinds = new Map();
   function shared(road) {
@@ -46,10 +41,9 @@ export default async function readRoads(
   await readOsm(file, {
     progress,
     way({ id, tags, refs }) {
-      const road = roadOf(tags);
+      const hasTollBooth = refs.some((ref) => found.tollBooths.has(ref));
+      const road = roadOf(tags, { hasTollBooth });
       if (!road) return barredArms.add(tags, refs);
-      road.toll ||=
-        tags.toll !== "no" && refs.some((ref) => tollBooths.has(ref));
       const { highway, tunnel, service } = tags;
       for (const nodes of store.runsOf(refs)) {
         const speed = road.ferry

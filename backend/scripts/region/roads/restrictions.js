@@ -1,3 +1,4 @@
+import { keywordsOf } from "../osm/tagValues.js";
 import { MODES, entriesOf } from "./accessTags.js";
 
 const KEYS = [...MODES.map((mode) => `restriction:${mode}`), "restriction"];
@@ -9,7 +10,7 @@ const ROLES = /^(from|via|to)$/;
  */
 export function restrictionOf(tags) {
   if (!tags.type?.startsWith("restriction")) return null;
-  const excepted = (tags.except ?? "").split(";").map((mode) => mode.trim());
+  const excepted = keywordsOf(tags.except);
   if (MODES.some((mode) => excepted.includes(mode))) return null;
   const keys = KEYS.includes(tags.type) ? KEYS : KEYS.slice(0, -1);
   for (const key of keys) {

@@ -1,5 +1,7 @@
 // What OpenStreetMap's tags mean for a motorcycle.
+import { valuesOf } from "../osm/tagValues.js";
 import {
+  MODES,
   PASSAGE_KEY,
   accessOf,
   closuresOf,
@@ -8,6 +10,9 @@ import {
   isNeverOpen,
   readAccess,
 } from "./accessTags.js";
+import { isImpassable, isUnpaved, needsFourWheelDrive } from "./surfaceTags.js";
+
+export { isUnpaved };
 
 /** A group's km/h on each class of road: in the open, and the most a limit can lift it to. */
 const CLASS_SPEEDS = new Map([
@@ -36,9 +41,6 @@ const SINGLE_TRACK_METERS = 4;
 
 const DIRECTIONS = ["forward", "backward"];
 const OPEN_ROADS = /^(trunk|primary|secondary|tertiary|unclassified)$/;
-const LOOSE_SURFACE =
-  /^(unpaved|gravel|fine_gravel|compacted|dirt|earth|ground|grass|mud|sand|pebblestone|rock|clay|woodchips|salt|snow|ice)/;
-const ROUGH = /^(very_bad|horrible|very_horrible)$/;
 
 function speedLimitOf({ maxspeed = "" }) {
   if (/:(urban|zone)/.test(maxspeed)) return 50;
@@ -65,17 +67,18 @@ export function roadClassOf(tags) {
   return CLASS_SPEEDS.has(name) && tags.area !== "yes" ? name : null;
 }
 
-const needsFourWheelDrive = (tags) =>
-  tags["4wd_only"] === "yes" || /horrible$/.test(tags.smoothness);
+const TOLL_KEYS = [...MODES.map((mode) => `toll:${mode}`), "toll"];
+const LORRY_TOLL_KEYS = ["toll:hgv", "toll:N2", "toll:N3"];
 
-/** Loose, or too rough for a road bike whatever it is made of. */
-export const isUnpaved = (tags) =>
-  ROUGH.test(tags.smoothness) ||
-  /^(yes|recommended)$/.test(tags["4wd_only"]) ||
-  (tags.surface
-    ? LOOSE_SURFACE.test(tags.surface)
-    : /^grade[2-5]/.test(tags.tracktype) ||
-      (tags.highway === "track" && tags.tracktype !== "grade1"));
+/** Whether a motorcycle pays on a way or at a booth. Undefined where the map doesn't say. */
+export function tollOf(tags) {
+  const key = TOLL_KEYS.find((each) => /^(yes|no)$/.test(tags[each]));
+  if (key) return tags[key] === "yes";
+  const isForLorries =
+    !tags["toll:motorcar"] &&
+    LORRY_TOLL_KEYS.some((each) => tags[each] === "yes");
+  return isForLorries ? false : undefined;
+}
 
 export const isFord = (tags) =>
   (tags.ford ?? "no") !== "no" || tags.highway === "ford";
@@ -90,8 +93,9 @@ function isSingleTrack(tags) {
   const meters =
     parseFloat(width.replace(",", ".")) *
     (/'|ft/.test(width) ? METERS_PER_FOOT : 1);
-  return tags.lanes
-    ? Number(tags.lanes) < 1.5
+  const lanes = valuesOf(tags.lanes).filter((count) => count > 0);
+  return lanes.length > 0
+    ? Math.min(...lanes) < 1.5
     : meters < SINGLE_TRACK_METERS ||
         tags.narrow === "yes" ||
         tags.passing_places === "yes";
@@ -135,10 +139,10 @@ function onewayOf([{ direction }, other]) {
 }
 
 /** What a way is to a motorcycle, or null when it may never use it. */
-export function roadOf(tags) {
+export function roadOf(tags, { hasTollBooth = false } = {}) {
   const ferry = tags.route === "ferry" || tags.route === "shuttle_train";
   const roadClass = ferry ? "ferry" : roadClassOf(tags);
-  if (!roadClass || tags.smoothness === "impassable") return null;
+  if (!roadClass || isImpassable(tags)) return null;
   if (tags.service === "emergency_access" || isNoRoadInSummer(tags))
     return null;
   const directions = knownDirectionsOf(
@@ -171,9 +175,7 @@ export function roadOf(tags) {
     inTown,
     localOnly: directions.some(({ localOnly }) => localOnly),
     lastResort: needsFourWheelDrive(tags) || tags.oneway === "reversible",
-    toll:
-      (tags["toll:motorcycle"] ?? tags["toll:motor_vehicle"] ?? tags.toll) ===
-      "yes",
+    toll: tollOf(tags) ?? hasTollBooth,
     oneway,
     closures: directions.flatMap(({ direction, closures }) =>
       closures.map((closure) => ({ direction, closure })),
@@ -203,4 +205,4 @@ export const isGoodToRide = (road) =>
 
 /** What a sign calls a road: its number, or else its name. */
 export const labelOf = (tags) =>
-  (tags.ref?.split(";")[0] || tags.name || "").trim();
+  valuesOf(tags.ref)[0] ?? tags.name?.trim() ?? "";

@@ -36,7 +36,6 @@ export default function createAlongService({ routing, places }) {
 
   return {
     offersOn,
-    placesOnRoute,
     placesAlong: async (request, caller) =>
       placesOnRoute(await routing.routerFor(caller).trace(request), request),
   };

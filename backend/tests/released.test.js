@@ -8,10 +8,12 @@ import { backUp, restore } from "../scripts/operator/backups.js";
 import { loadConfig } from "../src/config/settings.js";
 import { postgresSettings } from "../src/lib/database/postgres.js";
 import migrationSource, { TABLES } from "../src/migrations/index.js";
+import { openRegion } from "../src/region/open.js";
 import { closeAfterEach, tempDirFor } from "./support/cleanup.js";
 import { bodyOf, clientOf } from "./support/client.js";
 import { createTestClock } from "./support/clock.js";
 import { describeOnBoth } from "./support/postgres.js";
+import { testRegionDir } from "./support/regions.js";
 import { createStraightLineRouting } from "./support/straightLineRouting.js";
 import { startTestServer } from "./support/testServer.js";
 
@@ -70,7 +72,7 @@ const WAYS_IN = [
 function opener(release, database) {
   const keep = closeAfterEach();
   const { before } = release;
-  return async (load, overrides) => {
+  return async (load, overrides, region) => {
     const env = {
       ...(await database()),
       DATA_DIR: await tempDirFor(keep),
@@ -78,7 +80,9 @@ function opener(release, database) {
     };
     await load(env, release);
     const clock = createTestClock(before.now);
-    const server = await keep(startTestServer({ env, clock, overrides }));
+    const server = await keep(
+      startTestServer({ env, clock, overrides, region }),
+    );
     const [a, b] = Object.values(before.tokens).map((token) =>
       clientOf(server.url, token),
     );
@@ -146,6 +150,7 @@ describeOnBoth("Data of release 0.1.0", (database) => {
       return {
         ...route,
         cues,
+        departures: [],
         legs: route.legs.map((leg) => ({ ...leg, roads: ["B3"] })),
       };
     };
@@ -182,6 +187,7 @@ describeOnBoth("Data of release 0.1.0", (database) => {
 
 describeOnBoth("Data of release 0.2.0", (database) => {
   const open = opener(SECOND, database);
+  const keep = closeAfterEach();
   const { before } = SECOND;
 
   test.each(WAYS_IN)("%s gives every field that it gave", async (_, load) => {
@@ -195,6 +201,22 @@ describeOnBoth("Data of release 0.2.0", (database) => {
       saved.reverse(),
     );
   });
+
+  test("coming rides have their cues read again on their own line, and gain a character", async () => {
+    const region = await keep(openRegion(await testRegionDir("sample")));
+    const { server, b } = await open(layOut, undefined, region);
+    await server.services.rides.addDirections();
+    const { going } = await bodyOf(b.get("/me/rides"));
+    expect(going).toHaveLength(2);
+    for (const { id, character } of going) {
+      const { routePolyline, revision, changes, legs } =
+        before.replies[`/rides/${id}`];
+      const ride = await bodyOf(b.get(`/rides/${id}`));
+      expect(ride).toMatchObject({ routePolyline, revision, changes });
+      expect(ride.departures).toHaveLength(legs.length);
+      expect(ride.cues).toHaveLength(character.turns);
+    }
+  }, 180_000);
 
   test("riders still get what they were owed", async () => {
     const { a, b } = await open(layOut);

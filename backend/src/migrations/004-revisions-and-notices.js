@@ -1,5 +1,5 @@
-// Gives saved routes a revision, lets a page's feed outlast its account, and
-// has each notice hold what its rider is yet to be told.
+// Gives saved routes a revision, lets a page's feed outlast its account, has
+// each notice hold what its rider is yet to be told, and has cues read again.
 
 // knex would rebuild a SQLite table for this.
 const dropColumn = (db, column) =>
@@ -71,8 +71,11 @@ export async function up(db) {
       table.integer("revision").notNullable().defaultTo(1);
     })
     .alterTable("pages", (table) => table.bigInteger("feedUntil"))
-    .alterTable("rides", (table) => table.index(["organizerId", "kickoffAt"]));
+    .alterTable("rides", (table) =>
+      table.index(["organizerId", "kickoffAt", "audience"]),
+    );
   await reshapeNotices(db);
+  await db("rideDetails").update({ lacksDirections: true });
 }
 
 export { down } from "./001-first.js";

@@ -40,7 +40,7 @@ const without = (object, keys) =>
     Object.entries(object).filter(([key]) => !keys.includes(key)),
   );
 
-function accountCalls({ users, sessions, iso, url }) {
+function accountCalls({ users, deletedIds, sessions, iso, url }) {
   return {
     "post /auth/code": (_req, res) => {
       res.status(202);
@@ -63,6 +63,9 @@ function accountCalls({ users, sessions, iso, url }) {
     },
     "post /auth/sign-out": ({ me, token }) => ({
       success: me() && sessions.delete(token),
+    }),
+    "get /accounts/:id": ({ params }) => ({
+      deleted: deletedIds.has(params.id),
     }),
     "get /me": ({ me }) => me(),
     "patch /me": ({ me, body: { displayName, pushEnabled } }) => {
@@ -87,7 +90,7 @@ function accountCalls({ users, sessions, iso, url }) {
   };
 }
 
-function rideCalls({ rides, users, sessions, clock, iso, url }) {
+function rideCalls({ rides, users, deletedIds, sessions, clock, iso, url }) {
   const nameOf = ({ id, displayName }) => ({ id, displayName });
   const viewOf = (ride) => ({
     ...without(ride, ["requestId", "lastEdit", "toldMinutes"]),
@@ -124,6 +127,12 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
     if (kickoff !== undefined && iso(kickoff) !== ride.kickoffAt) {
       refuse(rules.whyNotKickoff(kickoff, clock.now()));
       next.kickoffAt = iso(kickoff);
+    }
+    if (
+      next.kickoffAt !== ride.kickoffAt ||
+      next.meetMinutes !== ride.meetMinutes
+    ) {
+      refuse(rules.whyNotMeeting(next, clock.now()));
     }
     return Object.assign(ride, next, route, {
       routePolyline: polyline,
@@ -270,6 +279,7 @@ function rideCalls({ rides, users, sessions, clock, iso, url }) {
       upcoming(postedBy(me())).forEach((ride) => cancel(ride));
       rides.forEach((ride) => ride.attendees.delete(me()));
       me().page = null;
+      deletedIds.add(me().id);
       me().displayName = rules.MESSAGES.formerRider;
       return { success: users.delete(sessions.get(token)) };
     },
@@ -290,6 +300,7 @@ export async function startFakeApi({ clock = createTestClock() } = {}) {
   const state = {
     users: new Map(),
     sessions: new Map(),
+    deletedIds: new Set(),
     rides: [],
     clock,
     iso,

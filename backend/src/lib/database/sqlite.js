@@ -3,6 +3,7 @@ import path from "node:path";
 import Database from "better-sqlite3";
 import KnexClient from "knex/lib/dialects/better-sqlite3/index.js";
 import KnexTransaction from "knex/lib/dialects/sqlite3/execution/sqlite-transaction.js";
+import { LRUCache } from "lru-cache";
 import { markingFaults, rethrowAsFault } from "./faults.js";
 
 export const sqliteFileIn = (dataDir) => path.join(dataDir, "rides.sqlite");
@@ -28,6 +29,18 @@ class WriteTransaction extends KnexTransaction {
   }
 }
 
+/** knex compiles a statement anew for each query, which costs as much as running it. */
+function keepingStatements(connection) {
+  const prepare = connection.prepare.bind(connection);
+  const kept = new LRUCache({
+    max: 100,
+    maxSize: 100_000,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => prepare(sql),
+  });
+  return Object.assign(connection, { prepare: (sql) => kept.memo(sql) });
+}
+
 class SqliteClient extends markingFaults(KnexClient) {
   async acquireRawConnection() {
     const connection = new Database(this.connectionSettings.filename);
@@ -37,7 +50,7 @@ class SqliteClient extends markingFaults(KnexClient) {
       connection.close();
       throw error;
     }
-    return connection;
+    return keepingStatements(connection);
   }
 
   transaction(...args) {

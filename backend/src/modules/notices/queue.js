@@ -130,6 +130,7 @@ export default function createNoticeQueue({ sockets, clock }) {
   /** The end of a ride takes the place of all other news of it. */
   async function callOff(trx, ride, wording) {
     await dropAll(trx, ride);
+    emitSync(trx, [{ id: ride.organizerId }]);
     if (ride.goingCount === 0) return;
     const riders = await ridersOf(trx, ride);
     const rows = newsRows(riders, ride, {

@@ -1,5 +1,7 @@
+import { LRUCache } from "lru-cache";
 import { transact } from "../../lib/database/index.js";
 import {
+  lacksDirections,
   lockRides,
   recordOf,
   selectWholeRides,
@@ -7,7 +9,7 @@ import {
   updateRoute,
 } from "./store.js";
 
-/** Gives roads and turns to rides that were stored without them. Their lines never move. */
+/** Gives roads, turns and a character to rides that lack them. Their lines never move. */
 export default function createDirections({ db, clock, routing, logger }) {
   const store = (record) =>
     transact(db, async (trx) => {
@@ -20,17 +22,32 @@ export default function createDirections({ db, clock, routing, logger }) {
   const report = (error) =>
     logger.warn("A ride's directions were put off", { error: error.message });
 
+  // The region stays the same while the server runs, so a second try would fail too.
+  const offTheMap = new LRUCache({ max: 2000 });
+
   /** The record, with its directions if the region can give them. Never rejects. */
-  async function withDirections(record) {
-    if (record.route.cues !== null) return record;
+  async function readDirections(record) {
+    const key = `${record.id} ${record.revision}`;
+    if (
+      !lacksDirections(record.route) ||
+      !record.route.polyline ||
+      offTheMap.has(key)
+    )
+      return record;
     const route = await routing.withDirections(record.route).catch(report);
-    if (!route?.cues) return record;
-    const completed = { ...record, route };
-    await store(completed).catch(report);
+    if (route === null) offTheMap.set(key, true);
+    return route?.departures ? { ...record, route } : record;
+  }
+
+  /** The same for a stored ride, which keeps them. */
+  async function withDirections(record) {
+    const completed = await readDirections(record);
+    if (completed !== record) await store(completed).catch(report);
     return completed;
   }
 
   return {
+    readDirections,
     withDirections,
 
     /** So that lists name the roads of coming rides that nobody has opened. */

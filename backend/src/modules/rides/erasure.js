@@ -20,6 +20,7 @@ export default function erased(record, town, now) {
   } = town ?? {};
   const place = { name, lat, lng };
   const { distanceMeters, durationSeconds, bendShare, timezone } = record.route;
+  const { style, pace } = record.plan;
   const figures = { distanceMeters, durationSeconds };
   const kept = ownFieldsOf(record, (field) => field.outlivesAccount);
   return {
@@ -33,7 +34,7 @@ export default function erased(record, town, now) {
     cancelReason: null,
     changes: [],
     warnings: [],
-    plan: planOf({ points: [place, place], style: record.plan.style }),
+    plan: planOf({ points: [place, place], style, pace }),
     route: routeOf({
       ...figures,
       bendShare,

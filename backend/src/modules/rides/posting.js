@@ -65,12 +65,16 @@ export default function createPosting(deps) {
       const { requestId } = body;
       const earlier = await findPosted(db, userId, requestId);
       if (earlier) return { id: earlier, isNew: false };
-      const ride = await building.newRide(userId, body);
+      const ride = await deps.readDirections(
+        await building.newRide(userId, body),
+      );
       return transact(db, async (trx) => {
         await lockActiveUser(trx, userId);
         const rival = await findPosted(trx, userId, requestId);
-        if (!rival) await insertRide(trx, ride);
-        return { id: rival ?? ride.id, isNew: !rival };
+        if (rival) return { id: rival, isNew: false };
+        await insertRide(trx, ride);
+        noticeQueue.emitSync(trx, [{ id: userId }]);
+        return { id: ride.id, isNew: true };
       });
     },
 

@@ -13,12 +13,19 @@ import { riderOf } from "./views.js";
 // The longest ride, with every pause at its longest, is over within this.
 const LONGEST_RIDE_MS = 7 * DAY;
 
+const NO_END = Number.MAX_SAFE_INTEGER;
+
 const postedBy = (query, organizerId) => query.where({ organizerId });
 
 const onPageOf = (query, arg) =>
   postedBy(query, arg("organizerId"))
     .whereNot({ audience: "link" })
     .where("kickoffAt", ">", arg("since"));
+
+const inWindowOf = (query, arg) =>
+  onPageOf(query, arg)
+    .where("kickoffAt", "<=", arg("until"))
+    .orderBy(["kickoffAt", "rides.id"]);
 
 const joinedBy = (query, userId) =>
   query
@@ -62,12 +69,16 @@ function prepareReads(db) {
         .where("shareSlug", arg("slug")),
     ),
     pageStamp: prepareRead(db, (arg) =>
-      onPageOf(db("rides"), arg)
-        .select("id", "revision", "goingCount")
-        .orderBy("id"),
+      inWindowOf(db("rides"), arg).select("id", "revision", "goingCount"),
     ),
-    onPage: prepareRead(db, (arg) =>
-      onPageOf(selectWithDetails(db), arg).orderBy(["kickoffAt", "rides.id"]),
+    onPage: prepareRead(db, (arg) => inWindowOf(selectWithDetails(db), arg)),
+    kickoffOnPage: prepareRead(db, (arg) =>
+      onPageOf(db("rides"), arg)
+        .select("kickoffAt")
+        .orderByRaw("?? limit 1 offset ?", ["kickoffAt", arg("skip")]),
+    ),
+    countOnPage: prepareRead(db, (arg) =>
+      onPageOf(db("rides"), arg).count({ count: "*" }),
     ),
     posted: cards((query, arg) => postedBy(query, arg("userId"))),
     going: cards((query, arg) =>
@@ -118,13 +129,30 @@ export default function createReading({ db, clock, viewOf, withDirections }) {
     findMany: async (ids) =>
       (await read.many({ ids: JSON.stringify(ids) })).map(viewOfRow),
 
-    /** The same, for what an organizer's page may list from `since` on, canceled rides too. */
-    listOnPage: async (organizerId, since) =>
-      (await read.onPage({ organizerId, since })).map(viewOfRow),
+    /** The same, for what an organizer's page may list between two kickoffs, canceled rides too. */
+    listOnPage: async (organizerId, since, until = NO_END) =>
+      (await read.onPage({ organizerId, since, until })).map(viewOfRow),
 
     /** A text that changes whenever that list would. */
-    stampOfPage: async (organizerId, since) =>
-      (await read.pageStamp({ organizerId, since })).map(Object.values).join(),
+    stampOfPage: async (organizerId, since, until = NO_END) =>
+      (await read.pageStamp({ organizerId, since, until }))
+        .map(Object.values)
+        .join(),
+
+    /** `{until, later}`: the kickoff by which a page has `most` coming rides, and how many follow. */
+    async endOfPage(organizerId, most) {
+      const [last] = await read.kickoffOnPage({
+        organizerId,
+        since: clock.now(),
+        skip: most - 1,
+      });
+      if (!last) return { until: NO_END, later: 0 };
+      const [{ count }] = await read.countOnPage({
+        organizerId,
+        since: last.kickoffAt,
+      });
+      return { until: last.kickoffAt, later: count };
+    },
 
     async listFor(userId) {
       const now = clock.now();

@@ -24,11 +24,11 @@ export const USES = [
 
 export default function createRidesService(deps) {
   const viewOf = createRideView(deps);
-  const { withDirections, addDirections } = createDirections(deps);
+  const { addDirections, ...directions } = createDirections(deps);
   const shared = {
     ...deps,
     viewOf,
-    withDirections,
+    ...directions,
     building: createBuilding({ ...deps, viewOf }),
     emitRideChanged: (trx, id) =>
       afterCommit(trx, () => deps.sockets.emitRideChanged(id)),

@@ -77,9 +77,12 @@ export function rideRowOf(record) {
   };
 }
 
+/** True of a new route, and of one whose cues were read by a release that missed some turns. */
+export const lacksDirections = (route) => !route.departures;
+
 const routeColumnsOf = ({ route }) => ({
   route: JSON.stringify(route),
-  lacksDirections: route.cues === null,
+  lacksDirections: lacksDirections(route),
 });
 
 export const detailsRowOf = (record) => ({

@@ -2,6 +2,7 @@ const onNode = (displayName, folder) => ({
   displayName,
   testMatch: [`<rootDir>/${folder}/**/*.test.js`],
   modulePathIgnorePatterns: ["<rootDir>/data/", "<rootDir>/frontend/dist/"],
+  testEnvironment: "<rootDir>/backend/tests/support/jestEnvironment.js",
   transform: {},
 });
 

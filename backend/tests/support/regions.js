@@ -1,11 +1,4 @@
-import {
-  existsSync,
-  mkdirSync,
-  mkdtempSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-} from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 import { ROOT, hashFiles } from "../../../scripts/hashFiles.js";
 import importRegion from "../../scripts/region/importRegion.js";
@@ -50,15 +43,7 @@ export async function testRegionDir(name) {
   const source = name === "sample" ? undefined : sourceOf(name);
   const version = source ? digestOf(readFileSync(source)).slice(0, 8) : "";
   const dataDir = path.join(CACHE, `${path.basename(name)}.${version}`);
-  if (!existsSync(dataDir)) {
-    mkdirSync(CACHE, { recursive: true });
-    const draft = mkdtempSync(`${dataDir}-`);
-    await importRegion(draft, { source });
-    try {
-      renameSync(draft, dataDir);
-    } catch {
-      rmSync(draft, { recursive: true }); // Another test file got there first.
-    }
-  }
+  // Imports into one folder take turns, so a second test file waits and finds it done.
+  if (!currentRegionDir(dataDir)) await importRegion(dataDir, { source });
   return currentRegionDir(dataDir);
 }

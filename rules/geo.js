@@ -23,6 +23,15 @@ const SAME_PLACE_METERS = 50;
 
 export const isSamePlace = (a, b) => metersBetween(a, b) < SAME_PLACE_METERS;
 
+/** A place this near to a line is at its wayside. */
+export const WAYSIDE_METERS = 1000;
+
+/** How much farther it is by way of a place, as the crow flies. */
+export const detourBy = (place, from, to) =>
+  metersBetween(from, place) +
+  metersBetween(place, to) -
+  metersBetween(from, to);
+
 /** Degrees clockwise from north, for points a short way apart. */
 export function bearingBetween(a, b) {
   const east = wrapLng(b.lng - a.lng) * Math.cos(a.lat * RADIANS);

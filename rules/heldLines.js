@@ -17,8 +17,8 @@ import { decodePolyline, encodePolyline } from "./polyline.js";
  * found by its ends and options, so one that no longer fits is just not used.
  *
  * @typedef {object} HeldLine
- * @property {import("./geo.js").Position} from The plan's point, which may lie off the line.
- * @property {import("./geo.js").Position} to
+ * @property {{lat: number, lng: number, shaping?: true}} from The plan's point, which may lie off the line.
+ * @property {{lat: number, lng: number, shaping?: true}} to
  * @property {object} options Those that it was made for, as `segmentOptionsOf` gives them.
  * @property {string} polyline
  */
@@ -45,12 +45,17 @@ const optionKeys = Object.entries({ ...PLAN_OPTIONS, ...POINT_OPTIONS })
   .filter(([, { movesLine }]) => movesLine)
   .map(([key, { schema }]) => [key, schema]);
 
+const endSchema = Joi.object({
+  ...POSITION,
+  shaping: Joi.boolean(),
+}).required();
+
 export const heldLinesSchema = Joi.array()
   .max(LIMITS.heldLines.count)
   .items(
     Joi.object({
-      from: Joi.object(POSITION).required(),
-      to: Joi.object(POSITION).required(),
+      from: endSchema,
+      to: endSchema,
       options: Joi.object(Object.fromEntries(optionKeys)).required(),
       polyline: Joi.string()
         .pattern(POLYLINE)
@@ -65,13 +70,17 @@ export const heldLinesSchema = Joi.array()
   )
   .description("The lines that the plan was shown with, whose roads it keeps");
 
-const positionOf = ({ lat, lng }) => ({ lat, lng });
+const endOf = ({ lat, lng, shaping }) => ({
+  lat,
+  lng,
+  ...(shaping && { shaping }),
+});
 
 /** A plan's segments, as `{from, to, options}`. */
 export const segmentsOfPlan = (plan) =>
   segmentOptionsOf(plan).map((options, i) => ({
-    from: positionOf(plan.points[i]),
-    to: positionOf(plan.points[i + 1]),
+    from: endOf(plan.points[i]),
+    to: endOf(plan.points[i + 1]),
     options,
   }));
 

@@ -32,6 +32,7 @@ import { MESSAGES } from "./messages.js";
  * @property {import("./geo.js").Position[]} avoidRoads A spot on each road not to use.
  * @property {boolean} noRetrace Later legs keep off the roads of earlier ones.
  * @property {string} pace Changes the times, and moves no line.
+ * @property {import("./heldLines.js").HeldLine[]} [heldLines] In requests and drafts only: `planOf` leaves them out.
  */
 
 const style = Joi.string().valid(...ROUTE_STYLES);
@@ -64,7 +65,7 @@ export const PLAN_OPTIONS = {
   pace: { schema: Joi.string().valid(...PACES), fallback: "steady" },
 };
 
-/** The options of one point, and the roles that can have each. */
+/** The options of one point, and the roles that can have each. Those that move the line are its leg's. */
 export const POINT_OPTIONS = {
   name: { schema: FIELDS.placeName, roles: PLACE },
   ownName: { schema: Joi.boolean(), roles: PLACE },
@@ -84,8 +85,13 @@ export function roleAt(points, index) {
 function pointOf(source, role) {
   const point = { lat: source.lat, lng: source.lng };
   if (role === "shaping") point.shaping = true;
-  for (const [key, { roles, fallback }] of Object.entries(POINT_OPTIONS)) {
-    const value = source[key] || fallback;
+  for (const [key, { roles, fallback, movesLine }] of Object.entries(
+    POINT_OPTIONS,
+  )) {
+    // A leg's "no" must be kept, to overrule the plan's "yes".
+    const value = movesLine
+      ? (source[key] ?? fallback)
+      : source[key] || fallback;
     if (value !== undefined && roles.includes(role)) point[key] = value;
   }
   return point;
@@ -112,6 +118,19 @@ export const planOf = (source) => ({
   ),
   ...optionsOf(source),
 });
+
+const isLegOption = ([key]) => POINT_OPTIONS[key]?.movesLine;
+
+/** The options that a place gives to the leg that ends there. Every edit moves them as one. */
+export const legOptionsOf = (place) =>
+  Object.fromEntries(Object.entries(place ?? {}).filter(isLegOption));
+
+/** A place with these options for its leg, and no others. */
+export const withLegOptions = (place, options = {}) =>
+  Object.fromEntries([
+    ...Object.entries(place).filter((entry) => !isLegOption(entry)),
+    ...Object.entries(options).filter(([, value]) => value !== undefined),
+  ]);
 
 /** The start, stops and finish. */
 export const placesOfPlan = ({ points }) =>
@@ -153,8 +172,6 @@ export function segmentOptionsOf(source) {
     return { ...options, ...own };
   });
 }
-
-export const hopOptionsOf = segmentOptionsOf;
 
 /** The kinds of road that some options keep off: those asked for, and motorways in any style but fastest. */
 export const kindsAvoidedBy = ({ style, avoid }) =>

@@ -24,6 +24,17 @@
  */
 
 /**
+ * @typedef {object} Rerouted A stretch of a held line that can no longer be ridden, and a spot on it.
+ * @property {"gone" | "barred"} reason The map has no open road there, or a one-way street, a banned turn or a locked gate.
+ * @property {string} polyline
+ * @property {number} distanceMeters
+ * @property {number} lat
+ * @property {number} lng
+ * @property {string} road Its number or name, or "".
+ * @property {?string} place The town that it is near.
+ */
+
+/**
  * @typedef {object} Cue A turn that a rider needs.
  * @property {number} atMeters
  * @property {number} lat
@@ -91,3 +102,20 @@ export const routeOf = (stored) => ({
   ...stored,
   legs: stored.legs.map((leg) => ({ ...leg, roads: leg.roads ?? [] })),
 });
+
+/** About how long each pace takes on good riding roads, as a share of steady's time. */
+export const PACE_TIME_SHARES = { relaxed: 1.11, steady: 1, brisk: 0.94 };
+
+/** A route at another pace, by those shares. It serves where the map can no longer time the line. */
+export function roughlyRetimed(route, paceWas, pace) {
+  const scale = PACE_TIME_SHARES[pace] / PACE_TIME_SHARES[paceWas];
+  const legs = route.legs.map((leg) => ({
+    ...leg,
+    durationSeconds: Math.round(leg.durationSeconds * scale),
+  }));
+  const durationSeconds = legs.reduce(
+    (sum, leg) => sum + leg.durationSeconds,
+    0,
+  );
+  return { ...route, legs, durationSeconds };
+}

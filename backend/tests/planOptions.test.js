@@ -73,7 +73,11 @@ describe("a plan's options", () => {
       });
       expect(roadsOf(route)).toEqual(["A2", "A2"]);
       const [{ polylines, ...avoided }] = route.avoided;
-      expect(avoided).toEqual({ road: "A1", isRidden: false });
+      expect(avoided).toEqual({
+        road: "A1",
+        isRidden: false,
+        riddenMeters: 800,
+      });
       const offOf = (polyline) =>
         nearestOnLine(km(2, 0), decodePolyline(polyline)).offMeters;
       expect(Math.min(...polylines.map(offOf))).toBeLessThan(2);

@@ -1,9 +1,18 @@
 import { METERS_PER_DEGREE, RADIANS, wrapLng } from "#rules";
 
 const STEP_METERS = 20;
-const CORNERING = 0.2 * 9.81;
-const ACCELERATION = 1.4;
 const BEND_RADIUS = 175;
+const GRAVITY = 9.81;
+
+// A road's own speed is at most 95% of its limit, so brisk stays under that.
+// Corners are in g, and braking and acceleration in m/s².
+const RIDING = {
+  relaxed: { openRoad: 0.86, slowRoad: 0.95, corners: 0.16, acceleration: 1 },
+  steady: { openRoad: 1, slowRoad: 1, corners: 0.2, acceleration: 1.4 },
+  brisk: { openRoad: 1.05, slowRoad: 1, corners: 0.25, acceleration: 2 },
+};
+/** A road no faster than this is a town street or a lane. */
+const SLOW_ROAD_SPEED = 50;
 
 /** Metres east and north of the start at each sample, as flat lists: a long ride has many. */
 function samplesOf(line, along) {
@@ -39,25 +48,31 @@ function radiusAt({ count, xs, ys }, i, reach) {
 /**
  * Rides a line, one sample every `STEP_METERS`: no faster than the road allows
  * or its bends permit, braking and accelerating smoothly. `speedAt(meters)`
- * gives km/h and is asked in rising order. Returns, from the start to each
- * sample, the `seconds` ridden and the `bendMeters` spent in bends.
+ * gives km/h, and `paceAt(meters)` the pace. Both are asked in rising order.
+ * Returns, from the start to each sample, the
+ * `seconds` ridden and the `bendMeters` spent in bends.
  */
-export function rideProfile(line, along, speedAt) {
+export function rideProfile(line, along, speedAt, paceAt = () => "steady") {
   const samples = samplesOf(line, along);
   const { count } = samples;
   const speeds = new Float64Array(count + 1);
-  const reachable = (speed) =>
-    Math.sqrt(speed * speed + 2 * ACCELERATION * STEP_METERS);
+  const accelerations = new Float64Array(count);
+  const reachable = (speed, i) =>
+    Math.sqrt(speed * speed + 2 * accelerations[i] * STEP_METERS);
   for (let i = 0; i < count; i++) {
+    const speed = speedAt(i * STEP_METERS);
+    const riding = RIDING[paceAt(i * STEP_METERS)];
+    const share = speed > SLOW_ROAD_SPEED ? riding.openRoad : riding.slowRoad;
+    accelerations[i] = riding.acceleration;
     speeds[i] = Math.min(
-      speedAt(i * STEP_METERS) / 3.6,
-      Math.sqrt(CORNERING * radiusAt(samples, i, 1)),
-      i > 0 ? reachable(speeds[i - 1]) : Infinity,
+      (share * speed) / 3.6,
+      Math.sqrt(riding.corners * GRAVITY * radiusAt(samples, i, 1)),
+      i > 0 ? reachable(speeds[i - 1], i) : Infinity,
     );
   }
   speeds[count] = speeds[count - 1];
   for (let i = count - 2; i >= 0; i--) {
-    speeds[i] = Math.min(speeds[i], reachable(speeds[i + 1]));
+    speeds[i] = Math.min(speeds[i], reachable(speeds[i + 1], i));
   }
 
   const seconds = new Float32Array(count + 1);

@@ -47,8 +47,8 @@ async function straysFrom(points, samples) {
   return strays;
 }
 
-/** The unbroken runs of true in a list, as `{first, last}`, longest first. */
-export function runsOf(flags) {
+/** The unbroken stretches of true in a list, as `{first, last}`, longest first. */
+export function stretchesOf(flags) {
   const runs = [];
   flags.forEach((flag, i) => {
     if (!flag) return;

@@ -1,16 +1,15 @@
 import { pinsByRoads, pinsByShape } from "./pins/pins.js";
-import planAlong from "./planAlong.js";
 import withStop from "./withStop.js";
 
 export {
   SAMPLE_METERS,
   differenceOf,
   matchedShareOf,
-  runsOf,
+  stretchesOf,
   samplesOf,
 } from "./likeness.js";
 export { default as createPicker, totalOf } from "./picker.js";
-export { fittedSpans, pointsOfSpans } from "./planAlong.js";
+export { fittedSegments, pointsOfSegments } from "./shapingPoints.js";
 export { default as Track } from "./track.js";
 export { pinsByShape };
 
@@ -19,7 +18,6 @@ export const USES = ["routing"];
 /** Finds the few points that make our router follow a given line. */
 export default function createFittingService({ routing }) {
   return {
-    planAlong,
     withStop: (request, caller) => withStop(request, routing.routerFor(caller)),
 
     /** The points that hold other routers to a ride, found in the guests' share of the engine. */

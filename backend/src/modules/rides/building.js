@@ -1,12 +1,16 @@
 import {
   changeOf,
-  lineKeyOf,
+  heldLinesOf,
+  isSamePosition,
   minutesOutOf,
   ownFieldsOf,
+  placesOfRide,
   planOfRide,
   rideFieldsOfPlan,
+  roadsKeyOf,
   toLocalText,
   whyNotKickoff,
+  whyNotMeeting,
   withChange,
 } from "#rules";
 import { kickoffOf, zoneOf } from "../../lib/timeZones.js";
@@ -25,14 +29,31 @@ const contentOf = (ride) =>
     { ...ride.plan, avoid: [...ride.plan.avoid].sort() },
   ]);
 
+/** Among more or fewer stops, the shaping points of the legs that are still there, by their new numbers. */
+function shapingOfKeptLegs(was, now) {
+  if (was.shapingPoints.length === 0) return [];
+  const [old, places] = [was, now].map(placesOfRide);
+  return was.shapingPoints
+    .map((point) => ({
+      ...point,
+      leg: places
+        .slice(1)
+        .findIndex(
+          (to, leg) =>
+            isSamePosition(places[leg], old[point.leg]) &&
+            isSamePosition(to, old[point.leg + 1]),
+        ),
+    }))
+    .filter(({ leg }) => leg >= 0);
+}
+
 function planAfter(before, body) {
   const was = before.plan
     ? rideFieldsOfPlan(before.plan)
     : { stops: [], shapingPoints: [] };
   const fields = { ...was, ...body };
-  // The old shaping points' legs mean nothing among a different number of stops.
   if (!body.shapingPoints && fields.stops.length !== was.stops.length) {
-    fields.shapingPoints = [];
+    fields.shapingPoints = shapingOfKeptLegs(was, fields);
   }
   if (fields.shapingPoints.some(({ leg }) => leg > fields.stops.length)) {
     refuse(NO_SUCH_LEG);
@@ -53,19 +74,39 @@ function kickoffAfter(before, body, timezone) {
 
 /** Works out the record that a request asks for. It routes, but stores nothing. */
 export default function createBuilding({ routing, clock, viewOf }) {
+  /** A ride keeps to its stored roads unless the request holds others, and its line is untouched until its route is edited. */
+  async function routeAfter(before, plan, heldLines) {
+    const caller = { accountId: before.organizerId };
+    if (!before.plan) return routing.route({ ...plan, heldLines }, caller);
+    const stored = {
+      ...before.plan,
+      heldLines: heldLinesOf(before.plan, before.route),
+    };
+    const asked = { ...plan, heldLines: heldLines ?? stored.heldLines };
+    if (roadsKeyOf(asked) !== roadsKeyOf(stored))
+      return routing.route(asked, caller);
+    return plan.pace === stored.pace
+      ? before.route
+      : routing.retimed(before.route, before.plan, plan.pace, caller);
+  }
+
   async function apply(before, body) {
     const plan = planAfter(before, body);
-    const route =
-      before.plan && lineKeyOf(before.plan) === lineKeyOf(plan)
-        ? before.route
-        : await routing.route(plan, { accountId: before.organizerId });
+    const route = await routeAfter(before, plan, body.heldLines);
     const kickoffAt = kickoffAfter(before, body, route.timezone);
     if (kickoffAt !== before.kickoffAt) {
       refuse(whyNotKickoff(kickoffAt, clock.now()));
     }
+    const own = ownFieldsOf({ ...before, ...body });
+    if (
+      kickoffAt !== before.kickoffAt ||
+      own.meetMinutes !== before.meetMinutes
+    ) {
+      refuse(whyNotMeeting({ ...own, kickoffAt }, clock.now()));
+    }
     return {
       ...before,
-      ...ownFieldsOf({ ...before, ...body }),
+      ...own,
       plan,
       route,
       kickoffAt,

@@ -2,7 +2,9 @@ import {
   flag,
   listOf,
   marks,
+  oneOf,
   point,
+  position,
   routeDetails,
   routeSummary,
   shape,
@@ -32,8 +34,23 @@ export const REPLIES = {
         road: text,
         polylines: listOf(text).description("The stretch that is kept off"),
         isRidden: flag.description("No other way leads past the spot"),
+        riddenMeters: whole.description(
+          "How much of that stretch is still ridden",
+        ),
       }),
     ).description("One for each of `avoidRoads`"),
+    rerouted: listOf(
+      shape({
+        reason: oneOf(["gone", "barred"]),
+        polyline: text,
+        distanceMeters: whole,
+        ...position,
+        road: text,
+        place: text.allow(null),
+      }),
+    ).description(
+      "The stretches of `heldLines` that can no longer be ridden, and that the line goes round",
+    ),
     kickoffAt: time
       .optional()
       .description("Given back when a kickoff was sent"),

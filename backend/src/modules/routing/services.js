@@ -1,8 +1,11 @@
 import { LRUCache } from "lru-cache";
 import {
   DAY,
+  distancesAlong,
+  encodePolyline,
   metersBetween,
   placesOfPlan,
+  pointAlong,
   toIso,
   whyNotOnTheClock,
 } from "#rules";
@@ -16,6 +19,7 @@ import {
 import createCharacters from "./turns/character.js";
 import withDirections from "./turns/directions.js";
 import fuelGapsOf from "./warnings/fuelGaps.js";
+import retimed from "./held/retiming.js";
 import { createRouters } from "./router.js";
 import { keyOfPoint } from "./line/snapping.js";
 import { warningsOf } from "./warnings/warnings.js";
@@ -29,10 +33,8 @@ export { spurBetween } from "./line/spurs.js";
 const PLANNING_DAYS = 200;
 
 /** Where a traced plan's line passes one of its points. */
-function spotOf({ pieces }, index) {
-  const { segment, from, to } = pieces[Math.max(0, index - 1)];
-  return segment.line[index === 0 ? from : to];
-}
+const spotOf = ({ segments }, index) =>
+  segments[index - 1]?.line.at(-1) ?? segments[0].line[0];
 
 /** Keeps a look-up's answers, since each edit asks again about the points that it left alone. */
 function keptByPoint(lookUp) {
@@ -77,6 +79,19 @@ export default function createRoutingService({ region, places, clock }) {
     };
   }
 
+  /** @returns {import("#rules").Rerouted} */
+  function reroutedOf({ line, ...stretch }) {
+    const meters = distancesAlong(line).at(-1);
+    const { lat, lng } = pointAlong(line, meters / 2);
+    return placed({
+      ...stretch,
+      polyline: encodePolyline(line),
+      distanceMeters: Math.round(meters),
+      lat,
+      lng,
+    });
+  }
+
   const withClosed = (closed, warnings) => [
     ...warningsOf(closed).map(placed),
     ...warnings,
@@ -96,14 +111,14 @@ export default function createRoutingService({ region, places, clock }) {
     return withClosed(closed, warnings);
   }
 
-  /** The reply to `POST /route`. */
-  async function preview(request, caller) {
-    const traced = await routerFor(caller).trace(request);
+  /** The reply to `POST /route`, for a request that has been traced. */
+  async function previewOf(traced, request) {
     const found = routeOf(traced, request);
     const { closures, cues, departures, ...reply } = found;
     const now = clock.now();
     reply.zone = zoneOf(found.timezone, now - DAY, now + PLANNING_DAYS * DAY);
     reply.avoided = traced.avoided;
+    reply.rerouted = traced.lost.map(reroutedOf);
     reply.points = request.points.map((point, i) => {
       const { lineIndex } = found.marks[i];
       const offMeters = Math.round(metersBetween(point, spotOf(traced, i)));
@@ -135,8 +150,12 @@ export default function createRoutingService({ region, places, clock }) {
   return {
     route: async (plan, caller) =>
       routeOf(await routerFor(caller).trace(plan), plan),
+    retimed: (route, plan, pace, caller) =>
+      retimed(route, plan, pace, routerFor(caller)),
     warningsOn,
-    preview,
+    previewOf,
+    preview: async (request, caller) =>
+      previewOf(await routerFor(caller).trace(request), request),
     routerFor,
     named,
     isShutDuring,

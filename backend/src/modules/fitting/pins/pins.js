@@ -142,7 +142,7 @@ export async function pinsByRoads(given, router) {
   if (onRoad.includes(null)) return pinsByShape(given);
 
   const found = await picker.withMorePoints(
-    await picker.spansThrough(
+    await picker.segmentsThrough(
       ride.places.map((anchor, i) => ({ ...onRoad[i], ...anchor })),
       () => optionsOf({ style: "fastest" }),
     ),

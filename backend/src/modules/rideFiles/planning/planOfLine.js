@@ -4,12 +4,12 @@ import {
   SAMPLE_METERS,
   differenceOf,
   matchedShareOf,
-  runsOf,
+  stretchesOf,
   samplesOf,
   Track,
   createPicker,
-  fittedSpans,
-  pointsOfSpans,
+  fittedSegments,
+  pointsOfSegments,
   totalOf,
 } from "../../fitting/services.js";
 import anchorsOf from "./anchors.js";
@@ -30,7 +30,7 @@ async function spansInBestStyle(track, picker, fixed) {
   let best;
   for (const style of STYLES) {
     const through = (anchors) =>
-      picker.spansThrough(anchors, () => optionsOf({ style }));
+      picker.segmentsThrough(anchors, () => optionsOf({ style }));
     const spans = await through(fixed);
     if (totalOf(spans) <= picker.toleranceMeters) return spans;
     const meters = totalOf(await through(probes)) + totalOf(spans) / 100;
@@ -40,7 +40,7 @@ async function spansInBestStyle(track, picker, fixed) {
 }
 
 function departuresOf(samples, missed) {
-  return runsOf(missed)
+  return stretchesOf(missed)
     .slice(0, MOST_DEPARTURES)
     .sort((a, b) => a.first - b.first)
     .map(({ first, last }) => ({
@@ -58,13 +58,13 @@ export default async function planOfLine(course, context) {
   const fixed = await anchorsOf(course, track, context);
   if (!fixed) return null;
   const picker = createPicker(track, router, { shaping: true });
-  const spans = await fittedSpans(
+  const spans = await fittedSegments(
     picker,
     await spansInBestStyle(track, picker, fixed),
     () => performance.now() > deadline,
   );
   const plan = {
-    points: pointsOfSpans(track, spans),
+    points: pointsOfSegments(track, spans),
     style: spans[0].options.style,
   };
   const { line, along } = await router.trace(plan);

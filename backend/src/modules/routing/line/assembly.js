@@ -1,46 +1,48 @@
-import { encodePolyline, metersBetween, pointAlong } from "#rules";
+import { encodePolyline, pointAlong } from "#rules";
 import { totalAt } from "../../../region/ridingTime.js";
+import { secondsAtPace } from "./describe.js";
 import legRoadsOf from "./legRoads.js";
 
 const FERRY_BOARDING_SECONDS = 15 * 60;
 /** Slowing to park, and getting a group moving again. */
 const SECONDS_PER_LEG = 20;
 
-function encodePiece({ segment, from, to }, lastPoint) {
-  const first = segment.line[from];
-  const joins = lastPoint?.lat === first.lat && lastPoint.lng === first.lng;
-  const isWhole = to - from === segment.line.length - 1;
-  const tail = isWhole
-    ? segment.encodedTail
-    : encodePolyline(segment.line.slice(from + 1, to + 1), first);
-  return {
-    joins,
-    text: (joins ? "" : encodePolyline([first], lastPoint)) + tail,
-  };
-}
+/**
+ * A plan's segments as one line.
+ *
+ * @typedef {object} Assembly
+ * @property {import("./describe.js").Segment[]} segments Each starts where the one before it ends.
+ * @property {import("#rules").Position[]} line Only built when it is asked for.
+ * @property {number[]} along Metres to each point of the line.
+ * @property {string} polyline
+ * @property {number} distanceMeters
+ * @property {number} durationSeconds At the plan's pace, as all its times are.
+ * @property {number} bendShare
+ * @property {import("#rules").Leg[]} legs
+ * @property {import("#rules").Mark[]} marks
+ * @property {object[]} stretches Where and when it is on roads worth a warning.
+ * @property {(meters: number) => number} secondsAt The riding time to any distance.
+ */
 
-const runsOf = ({ segment: { ways, along }, from, to }) =>
-  ways.map((run) => ({
-    label: run.way.label,
-    meters: Math.max(
-      0,
-      along[Math.min(run.to, to)] - along[Math.max(run.from, from)],
-    ),
+const labeledLengthsOf = ({ ways, along }) =>
+  ways.map(({ way, from, to }) => ({
+    label: way.label,
+    meters: along[to] - along[from],
   }));
 
-function wholeLineOf(pieces, starts) {
-  const [line, along] = [[], []];
-  pieces.forEach(({ segment, from, to }, i) => {
-    const { joins, meters } = starts[i];
-    for (let index = joins ? from + 1 : from; index <= to; index++) {
+function wholeLineOf(segments) {
+  const [line, along] = [[segments[0].line[0]], [0]];
+  for (const segment of segments) {
+    const meters = along.at(-1);
+    for (let index = 1; index < segment.line.length; index++) {
       line.push(segment.line[index]);
-      along.push(meters + segment.along[index] - segment.along[from]);
+      along.push(meters + segment.along[index]);
     }
-  });
+  }
   return { line, along };
 }
 
-/** Riding seconds to any distance, from the `clocks` set at each piece's start and on each ferry. */
+/** Riding seconds to any distance, from the `clocks` set at each segment's start and on each ferry. */
 const timerOf = (clocks) => (meters) => {
   const clock = clocks.findLast((each) => each.meters <= meters) ?? clocks[0];
   const [then, now] = [0, meters - clock.meters].map((since) =>
@@ -49,93 +51,79 @@ const timerOf = (clocks) => (meters) => {
   return clock.seconds + now - then;
 };
 
-/**
- * Joins the pieces between a route's points into one `line`, with the metres
- * `along` it. `marks` says where each point falls on it, and `stretches` where
- * the roads worth a warning do. The line is only built when it is asked for.
- */
-export default function assemble(pieces, points) {
-  const legs = [];
-  const stretches = [];
+/** @returns {Assembly} */
+export default function assemble(segments, { points, pace }) {
+  const [legs, stretches, clocks] = [[], [], []];
   const marks = [{ lineIndex: 0, meters: 0 }];
-  const [clocks, starts] = [[], []];
   let whole;
-  let polyline = "";
-  let legRuns = [];
-  let lastPoint;
-  let [lineIndex, meters, seconds, bendMeters] = [-1, 0, 0, 0];
-  let legStart = { meters, seconds };
+  let polyline = encodePolyline([segments[0].line[0]]);
+  let [lineIndex, meters, seconds, bendMeters] = [0, 0, 0, 0];
+  let legStart = { meters, seconds, segment: 0 };
 
-  pieces.forEach((piece, i) => {
-    const { segment, from, to } = piece;
+  segments.forEach((segment, i) => {
     const { line, along } = segment;
-    const between = (totals, end) =>
-      totalAt(totals, along[end]) - totalAt(totals, along[from]);
-    const { joins, text } = encodePiece(piece, lastPoint);
-    polyline += text;
-    if (!joins) lineIndex++;
-    if (lastPoint) meters += metersBetween(lastPoint, line[from]);
+    const totals = secondsAtPace(segment, pace);
+    const secondsTo = (index) => seconds + totalAt(totals, along[index]);
     const setClock = (index) =>
       clocks.push({
-        meters: meters + along[index] - along[from],
-        seconds: seconds + between(segment.seconds, index),
-        totals: segment.seconds,
+        meters: meters + along[index],
+        seconds: secondsTo(index),
+        totals,
         offset: along[index],
       });
-    setClock(from);
-    starts.push({ joins, meters });
+    setClock(0);
 
-    for (const { kind, closure, at, ...range } of segment.stretches) {
-      const [start, end] = [Math.max(range.from, from), Math.min(range.to, to)];
-      if (start >= end || at < from || at > to) continue;
+    for (const { kind, closure, at, from, to } of segment.stretches) {
+      if (from === to) continue;
       const isSameCrossing =
         stretches.findLast((other) => other.kind === "ferry")?.toIndex ===
-        lineIndex + start - from;
+        lineIndex + from;
       if (kind === "ferry" && !isSameCrossing) {
         seconds += FERRY_BOARDING_SECONDS;
-        setClock(start);
+        setClock(from);
       }
       const { lat, lng } =
-        line[at] ?? pointAlong(line, (along[start] + along[end]) / 2, along);
+        line[at] ?? pointAlong(line, (along[from] + along[to]) / 2, along);
       stretches.push({
         kind,
         closure,
         lat,
         lng,
         leg: legs.length,
-        fromIndex: lineIndex + start - from,
-        toIndex: lineIndex + end - from,
-        fromMeters: meters + along[start] - along[from],
-        distanceMeters: along[end] - along[start],
-        fromSeconds: seconds + between(segment.seconds, start),
-        toSeconds: seconds + between(segment.seconds, end),
+        fromIndex: lineIndex + from,
+        toIndex: lineIndex + to,
+        fromMeters: meters + along[from],
+        distanceMeters: along[to] - along[from],
+        fromSeconds: secondsTo(from),
+        toSeconds: secondsTo(to),
       });
     }
 
-    legRuns.push(...runsOf(piece));
-    lineIndex += to - from;
-    meters += along[to] - along[from];
-    seconds += between(segment.seconds, to);
-    bendMeters += between(segment.bendMeters, to);
-    lastPoint = line[to];
+    polyline += segment.encodedTail;
+    lineIndex += line.length - 1;
+    meters += along.at(-1);
+    seconds = secondsTo(line.length - 1);
+    bendMeters += totalAt(segment.bendMeters, along.at(-1));
     marks.push({ lineIndex, meters: Math.round(meters) });
     if (points[i + 1].shaping) return;
     seconds += SECONDS_PER_LEG;
     legs.push({
       distanceMeters: Math.round(meters) - Math.round(legStart.meters),
       durationSeconds: Math.round(seconds) - Math.round(legStart.seconds),
-      roads: legRoadsOf(legRuns),
+      roads: legRoadsOf(
+        segments.slice(legStart.segment, i + 1).flatMap(labeledLengthsOf),
+      ),
     });
-    legRuns = [];
-    legStart = { meters, seconds };
+    legStart = { meters, seconds, segment: i + 1 };
   });
 
   return {
+    segments,
     get line() {
-      return (whole ??= wholeLineOf(pieces, starts)).line;
+      return (whole ??= wholeLineOf(segments)).line;
     },
     get along() {
-      return (whole ??= wholeLineOf(pieces, starts)).along;
+      return (whole ??= wholeLineOf(segments)).along;
     },
     polyline,
     distanceMeters: Math.round(meters),

@@ -7,8 +7,10 @@ import {
 } from "#rules";
 import { paddedBoundsOf } from "../../../utils/positions.js";
 
-const REACH_METERS = 15;
-const STEPS_AT_ONCE = 16;
+/** A line this near to a way lies on it, as a new map may draw a road a little to one side. */
+export const REACH_METERS = 15;
+/** How much of a line shares one look-up of the ways around it. */
+const AT_ONCE = { steps: 16, meters: 2000 };
 /** A way at right angles counts as this much farther off, or the step's length if that is less. */
 const CROSSWISE_METERS = 10;
 const STAYING_METERS = 0.5;
@@ -30,6 +32,25 @@ function wayStepsAround(points, roads) {
     }
   }
   return steps;
+}
+
+/** The way steps `near` a line, from one index `until` another. */
+function surroundingsFrom(line, first, roads) {
+  const last = Math.min(first + AT_ONCE.steps, line.length - 1);
+  let until = first;
+  while (
+    until < last &&
+    metersBetween(line[first], line[until + 1]) < AT_ONCE.meters
+  )
+    until++;
+  if (until > first)
+    return { near: wayStepsAround(line.slice(first, until + 1), roads), until };
+  // The box round one long step could hold the whole region.
+  const spots = [line[first], pointBetween(line[first], line[first + 1], 0.5)];
+  return {
+    near: spots.flatMap((spot) => wayStepsAround([spot], roads)),
+    until: first + 1,
+  };
 }
 
 function bestMatchOf(from, to, near, lastWay) {
@@ -56,9 +77,8 @@ function bestMatchOf(from, to, near, lastWay) {
  */
 export function* matchSteps(line, roads) {
   let [near, way, forward] = [];
-  for (let i = 0; i < line.length - 1; i++) {
-    if (i % STEPS_AT_ONCE === 0)
-      near = wayStepsAround(line.slice(i, i + STEPS_AT_ONCE + 1), roads);
+  for (let i = 0, until = 0; i < line.length - 1; i++) {
+    if (i === until) ({ near, until } = surroundingsFrom(line, i, roads));
     ({ way, forward } = bestMatchOf(line[i], line[i + 1], near, way));
     yield { way, forward, near };
   }

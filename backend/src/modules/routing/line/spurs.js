@@ -1,4 +1,6 @@
-import { bearingBetween } from "#rules";
+import { bearingBetween, isSamePosition } from "#rules";
+import { segmentOf } from "./describe.js";
+import { sliceOf } from "./roadLines.js";
 
 // A shaping point that lands up a side road would be ridden to and back: a spur.
 // A short one is cut off. For a longer one the road is ridden through, if it
@@ -9,17 +11,16 @@ const SLIP_METERS = 80;
 const MEANT_METERS = 500;
 const DETOUR_PER_SPUR_METER = 6;
 
-const isSame = (a, b) => a.lat === b.lat && a.lng === b.lng;
 const lengthOf = (segment) => segment.along.at(-1);
 
 /** How `leaving` retraces the end of `arriving`: `{steps, meters}`. */
 export function spurBetween(arriving, leaving) {
   const most = Math.min(arriving.line.length, leaving.line.length) - 1;
   let steps = 0;
-  if (isSame(arriving.line.at(-1), leaving.line[0])) {
+  if (isSamePosition(arriving.line.at(-1), leaving.line[0])) {
     while (
       steps < most &&
-      isSame(arriving.line.at(-2 - steps), leaving.line[steps + 1])
+      isSamePosition(arriving.line.at(-2 - steps), leaving.line[steps + 1])
     )
       steps++;
   }
@@ -27,8 +28,8 @@ export function spurBetween(arriving, leaving) {
 }
 
 /** Looks for a way through the point between segments `i - 1` and `i`, and takes it. */
-async function rideThrough(hops, i, segmentOf) {
-  const [before, after] = [hops[i - 1], hops[i]];
+async function rideThrough(routed, i, segmentFor) {
+  const [before, after] = [routed[i - 1], routed[i]];
   const spur = spurBetween(before.segment, after.segment);
   if (spur.meters <= SLIP_METERS) return;
   const [tip, next] = after.segment.line;
@@ -39,36 +40,39 @@ async function rideThrough(hops, i, segmentOf) {
   ];
   const nearBase = after.segment.line[Math.max(1, spur.steps - 1)];
   let best = { extra: DETOUR_PER_SPUR_METER * spur.meters };
-  for (const [index, hop] of tries) {
-    const segment = await segmentOf(hop);
-    if (!segment || segment.line.some((point) => isSame(point, nearBase)))
+  for (const [index, other] of tries) {
+    const segment = !other.isHeld && (await segmentFor(other));
+    if (
+      !segment ||
+      segment.line.some((point) => isSamePosition(point, nearBase))
+    )
       continue;
-    const extra = lengthOf(segment) - lengthOf(hops[index].segment);
-    if (extra < best.extra) best = { extra, index, hop: { ...hop, segment } };
+    const extra = lengthOf(segment) - lengthOf(routed[index].segment);
+    if (extra < best.extra)
+      best = { extra, index, other: { ...other, segment } };
   }
-  if (best.hop) hops[best.index] = best.hop;
+  if (best.other) routed[best.index] = best.other;
 }
 
 /**
- * Takes `hops` (`{from, to, segment}`, one between each two points) and returns
- * the part of each segment to ride, as `{segment, from, to}` indexes of its line.
+ * The segments to ride, one between each two points.
+ *
+ * @param {import("../tracing.js").Routed[]} routed
  */
-export default async function withoutSpurs(hops, points, segmentOf) {
-  const shaped = hops.map((_, i) => i).filter((i) => points[i].shaping);
-  const settled = [...hops];
-  for (const i of shaped) await rideThrough(settled, i, segmentOf);
+export default async function withoutSpurs(routed, points, segmentFor) {
+  const shaped = [...routed.keys()].filter((i) => points[i].shaping);
+  const settled = [...routed];
+  for (const i of shaped) await rideThrough(settled, i, segmentFor);
 
-  const pieces = settled.map(({ segment }) => ({
-    segment,
-    from: 0,
-    to: segment.line.length - 1,
-  }));
+  const segments = settled.map(({ segment }) => segment);
   for (const i of shaped) {
-    const [before, after] = [pieces[i - 1], pieces[i]];
-    const { steps, meters } = spurBetween(before.segment, after.segment);
-    if (meters >= MEANT_METERS) continue;
-    after.from = Math.min(steps, before.to - before.from);
-    before.to -= after.from;
+    const [before, after] = [segments[i - 1], segments[i]];
+    const { steps, meters } = spurBetween(before, after);
+    if (steps === 0 || meters >= MEANT_METERS) continue;
+    segments[i - 1] = segmentOf(
+      sliceOf(before, 0, before.line.length - 1 - steps),
+    );
+    segments[i] = segmentOf(sliceOf(after, steps));
   }
-  return pieces;
+  return segments;
 }

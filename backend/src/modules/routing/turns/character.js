@@ -149,9 +149,12 @@ export default function createCharacters({ roads, places }) {
     }
     return { segment, survey: surveys.get(segment), from, to };
   }
-  return ({ pieces }) =>
+  return ({ segments }) =>
     characterOf(
-      pieces.filter(({ from, to }) => to > from).map(surveyed),
+      segments
+        .map((segment) => ({ segment, from: 0, to: segment.line.length - 1 }))
+        .filter(({ from, to }) => to > from)
+        .map(surveyed),
       roads,
     );
 }

@@ -16,14 +16,16 @@ function stationsOn(segment, places) {
   return stationsBySegment.get(segment);
 }
 
-/** Each run of 150 km or more of a traced plan with no fuel station near the line. */
-export default function fuelGapsOf({ pieces, marks, distanceMeters }, places) {
+/** Each stretch of 150 km or more of a traced plan with no fuel station near the line. */
+export default function fuelGapsOf(
+  { segments, marks, distanceMeters },
+  places,
+) {
   if (distanceMeters < FUEL_RANGE_METERS) return [];
-  const stations = pieces.flatMap(({ segment, from, to }, i) =>
-    (to > from ? stationsOn(segment, places) : []).map((meters) => {
-      const into = Math.max(0, Math.round(meters - segment.along[from]));
-      return Math.min(marks[i].meters + into, marks[i + 1].meters);
-    }),
+  const stations = segments.flatMap((segment, i) =>
+    (segment.line.length > 1 ? stationsOn(segment, places) : []).map((meters) =>
+      Math.min(marks[i].meters + Math.round(meters), marks[i + 1].meters),
+    ),
   );
   const fills = [0, ...stations, distanceMeters];
   return fills

@@ -2,8 +2,8 @@ import { WARNING_LABELS } from "#rules";
 
 const KIND_ORDER = Object.keys(WARNING_LABELS);
 const SHORTEST_METERS = { unpaved: 15, narrow: 200 };
-/** Stretches of one kind with less than this between them are one warning. */
-const JOIN_METERS = 1000;
+/** Stretches of one kind with less than this between them are one warning. Riders need to know of each ford. */
+const joinMetersOf = ({ kind }) => (kind === "ford" ? 50 : 1000);
 
 const endOf = ({ fromMeters, distanceMeters }) => fromMeters + distanceMeters;
 
@@ -35,7 +35,10 @@ export function warningsOf(stretches) {
   for (const stretch of stretches) {
     const key = `${stretch.kind} ${stretch.rule}`;
     const group = latest.get(key);
-    if (group && stretch.fromMeters - endOf(group.at(-1)) < JOIN_METERS) {
+    if (
+      group &&
+      stretch.fromMeters - endOf(group.at(-1)) < joinMetersOf(stretch)
+    ) {
       group.push(stretch);
     } else groups.push(latest.set(key, [stretch]).get(key));
   }

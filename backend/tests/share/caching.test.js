@@ -57,7 +57,7 @@ it("sheds a flood of pictures, while the page keeps answering", async () => {
   await expect(share.ride.picture("Ride 59", "preview")).resolves.toBeDefined();
 });
 
-it("answers a flood of different rides' files in full, and a page among the first of them", async () => {
+it("answers a flood of different rides' files in full, and another guest's page among the first of them", async () => {
   start({
     findBySlug: async (name) =>
       rideOf({ places: [{ ...PLACES.peel, name }, PLACES.ramsey] }),
@@ -65,10 +65,12 @@ it("answers a flood of different rides' files in full, and a page among the firs
   let written = 0;
   const flood = Promise.all(
     times(60, (i) =>
-      share.ride.download(`Start ${i}`, "garmin").then(() => written++),
+      share.ride
+        .download(`Start ${i}`, "garmin", "one guest")
+        .then(() => written++),
     ),
   );
-  await share.ride.page("Calm", READER);
+  await share.ride.page("Calm", READER, undefined, "another");
   expect(written).toBeLessThan(10);
   await flood;
   expect(written).toBe(60);

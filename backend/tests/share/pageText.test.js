@@ -195,6 +195,7 @@ describe("the links to a maps app", () => {
 
 describe("road warnings", () => {
   const stretch = (kind, place, fromIndex = 1) => ({
+    ...PLACES.douglas,
     kind,
     place,
     distanceMeters: 2000,

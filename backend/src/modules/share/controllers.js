@@ -40,6 +40,9 @@ const readerOfRequest = (req) => ({
   isInApp: isInAppBrowser(req.headers["user-agent"]),
 });
 
+/** Whose turn a request's work takes. A club shares one address, so its files and its pages wait apart. */
+const askerOf = (req) => `${req.ip} ${req.route?.path}`;
+
 const sendFile = (req, res, { packed, type, fileName }, headers) =>
   sendPacked(req, res, packed, {
     ...LIVE,
@@ -49,19 +52,23 @@ const sendFile = (req, res, { packed, type, fileName }, headers) =>
   });
 
 const sending = (headers, find) => async (req, res) =>
-  sendPacked(req, res, await find(req.params.slug), headers);
+  sendPacked(req, res, await find(req.params.slug, askerOf(req)), headers);
 
 function sendingPage(look, find) {
   const headers = pageHeadersOf(look);
   return async (req, res) => {
-    const page = await find(req.params.slug, readerOfRequest(req));
+    const page = await find(
+      req.params.slug,
+      readerOfRequest(req),
+      askerOf(req),
+    );
     sendPacked(req, res, page, headers);
   };
 }
 
 /** An old address, which a chat may hold for ever, gets the present picture. */
 const sendingPicture = (kind, find) => async (req, res) => {
-  const { version, bytes } = await find(req.params.slug, kind);
+  const { version, bytes } = await find(req.params.slug, kind, askerOf(req));
   res.set({
     "Cache-Control": version === req.params.version ? IMMUTABLE : "no-cache",
     "Content-Type": `image/${PICTURES[kind].format}`,
@@ -76,20 +83,31 @@ export default function createControllers(share) {
   const { ride, organizer } = share;
   return {
     page: (openWay) =>
-      sendingPage("ride", (slug, reader) => ride.page(slug, reader, openWay)),
+      sendingPage("ride", (slug, reader, asker) =>
+        ride.page(slug, reader, openWay, asker),
+      ),
     roadbook: sendingPage("roadbook", ride.roadbook),
     publicRide: sending(JSON_HEADERS, ride.publicRide),
     drawing: sending(JSON_HEADERS, ride.drawing),
     picture: (kind) => sendingPicture(kind, ride.picture),
-    notUnderRide: (req) => ride.refuseUnder(req.params.slug),
+    notUnderRide: (req) => ride.refuseUnder(req.params.slug, askerOf(req)),
 
     download: (kind) => async (req, res) =>
-      sendFile(req, res, await ride.download(req.params.slug, kind)),
+      sendFile(
+        req,
+        res,
+        await ride.download(req.params.slug, kind, askerOf(req)),
+      ),
 
     async calendar(req, res) {
       const locale = localeOf(req);
       const reader = locale && readerOf(locale);
-      const file = await ride.download(req.params.slug, "calendar", reader);
+      const file = await ride.download(
+        req.params.slug,
+        "calendar",
+        askerOf(req),
+        reader,
+      );
       sendFile(req, res, file, { Vary: "Accept-Encoding, Accept-Language" });
     },
 
@@ -98,7 +116,9 @@ export default function createControllers(share) {
     organizerPicture: sendingPicture("preview", organizer.picture),
     notUnderOrganizer: (req) => organizer.refuseUnder(req.params.slug),
 
-    privacy: sendingPage("privacy", share.privacyPage),
+    privacy: sendingPage("privacy", (_slug, _reader, asker) =>
+      share.privacyPage(asker),
+    ),
 
     async role({ params, user }, res) {
       res.json({ role: await share.roleOf(params.slug, user.id) });

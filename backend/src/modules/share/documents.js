@@ -9,13 +9,13 @@ export default function createDocuments(guestWork) {
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ plain, gzipped }) => plain.length + gzipped.length,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: { kind, make } }) =>
-      guestWork(kind, async () => pack(await make())),
+    fetchMethod: (_key, _stale, { context: { asker, make } }) =>
+      guestWork(asker, async () => pack(await make())),
   });
   return {
     /** The one under `key`, whose text `make` gives if it is not kept. */
-    find: (kind, key, make) =>
-      cache.get(key) ?? cache.fetch(key, { context: { kind, make } }),
+    find: (asker, key, make) =>
+      cache.get(key) ?? cache.fetch(key, { context: { asker, make } }),
     forget: (key) => cache.delete(key),
   };
 }

@@ -7,6 +7,8 @@ import createFairQueue from "../../lib/fairQueue.js";
 const QUEUE = {
   atOnce: 1,
   mostEach: 500,
+  crowdedAt: 1000,
+  most: 2000,
   waitMs: 60_000,
   busyMessage: "The server is busy. Try again in a moment",
 };
@@ -14,8 +16,8 @@ const QUEUE = {
 /**
  * Reading a ride or writing a file holds the server's one thread for
  * milliseconds, and anyone can ask for hundreds at once. Returns
- * `guestWork(kind, work)`, which runs such jobs one at a time. The kinds take
- * turns, so a flood of files does not hold up pages.
+ * `guestWork(asker, work)`, which runs such jobs one at a time. An `asker` is
+ * any text that names who wants the work, and the askers take turns.
  *
  * Each job is followed by a rest as long as itself. One turn of the event loop
  * is too little, since Node accepts only one new connection in each.
@@ -36,6 +38,6 @@ export default function createGuestWork() {
     return { result };
   }
 
-  return async (kind, work) =>
-    (await turnsOf({ accountId: kind })(() => begin(work))).result;
+  return async (asker, work) =>
+    (await turnsOf({ accountId: asker })(() => begin(work))).result;
 }

@@ -10,6 +10,7 @@ import {
   tidyLine,
   tidyParagraphs,
 } from "#rules";
+import { passOf } from "../../utils/positions.js";
 
 // XML has no way to write a control character or half a surrogate pair, and
 // names from map data have not been through the ride's validator.
@@ -57,11 +58,18 @@ const publicFieldsOf = (ride) =>
 
 function publicWarningsOf({ warnings, routePolyline }) {
   if (warnings.length === 0) return [];
-  const along = distancesAlong(decodePolyline(routePolyline));
+  const points = decodePolyline(routePolyline);
+  const along = distancesAlong(points);
+  // A ford is a spot, which can lie well into its stretch.
+  const metersTo = ({ kind, fromIndex, toIndex, ...spot }) =>
+    kind === "ford"
+      ? passOf(spot, { line: points, along }, along[fromIndex], along[toIndex])
+          .meters
+      : along[fromIndex];
   return warnings.map((warning) => ({
     ...pick(warning, ["kind", "distanceMeters", "lat", "lng"]),
     ...pick(warning, ["fromIndex", "toIndex", "rule"]),
-    atMeters: Math.round(along[warning.fromIndex]),
+    atMeters: Math.round(metersTo(warning)),
     place: line(warning.place),
   }));
 }

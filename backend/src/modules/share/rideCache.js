@@ -10,10 +10,9 @@ const BYTES_A_CUE = 600;
 const BYTES_BESIDE_LINE = 8000;
 
 /**
- * `(slug, kind) => {edition, view}` for the ride as it is now, where `kind` is
- * the guests' work that needs it. `edition` changes with the ride. The database
- * is asked for the ride's stamp every time, so a change made through any server
- * shows on the very next request.
+ * `(slug, asker) => {edition, view, asker}` for the ride as it is now; `edition`
+ * changes with it. The database is asked for the ride's stamp every time, so a
+ * change made through any server shows on the very next request.
  */
 export default function createRideCache({ rides, guestWork }) {
   const stampOf = sharedRead((slug) => rides.stampOf(slug));
@@ -32,22 +31,22 @@ export default function createRideCache({ rides, guestWork }) {
       view.cues.length * BYTES_A_CUE +
       BYTES_BESIDE_LINE,
     ignoreFetchAbort: true,
-    async fetchMethod(_key, _stale, { context: { slug, kind }, options }) {
-      const ride = await guestWork(`ride for ${kind}`, () => read(slug));
+    async fetchMethod(_key, _stale, { context: { slug, asker }, options }) {
+      const ride = await guestWork(asker, () => read(slug));
       // An old ride's turns may yet be read off its line, which moves no stamp.
       if (ride.view.departures.length === 0) options.ttl = MINUTE;
       return ride;
     },
   });
 
-  return async function currentRide(slug, kind) {
+  return async function currentRide(slug, asker) {
     const stamp = (await stampOf(slug)) ?? refuse(RIDE_NOT_FOUND);
     const key = `${slug} ${stamp}`;
     const ride =
-      cache.get(key) ?? (await cache.fetch(key, { context: { slug, kind } }));
+      cache.get(key) ?? (await cache.fetch(key, { context: { slug, asker } }));
     // A rider joined during the read. If one leaves, the old stamp comes back,
     // and must not find this copy.
     if (ride.stamp !== stamp) cache.delete(key);
-    return ride;
+    return { edition: ride.edition, view: ride.view, asker };
   };
 }

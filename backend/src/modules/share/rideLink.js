@@ -32,16 +32,16 @@ const NO_PINS = { basis: "none", mapsLinks: [] };
  * @typedef {import("#rules").Reader & {platform: import("#rules").MapsPlatform, isInApp: boolean}} PageReader
  */
 
-/** All that is served under a ride's link. */
+/** All that is served under a ride's link. An `asker` is as guestWork.js takes it. */
 export default function createRideLink(deps) {
   const { map, clock, documents, pictureRenderer } = deps;
   const currentRide = createRideCache(deps);
   const pinCache = createPinCache(deps);
-  const document = (ride, [kind, ...variant], make) =>
-    documents.find(kind, `${ride.edition} ${kind} ${variant}`, make);
+  const document = ({ edition, asker }, variant, make) =>
+    documents.find(asker, `${edition} ${variant}`, make);
 
-  async function rideWithLine(slug, kind) {
-    const ride = await currentRide(slug, kind);
+  async function rideWithLine(slug, asker) {
+    const ride = await currentRide(slug, asker);
     return isErasedRide(ride.view) ? refuse(notUnderRide(slug)) : ride;
   }
 
@@ -62,8 +62,8 @@ export default function createRideLink(deps) {
 
   return {
     /** The page waits for the links to a maps app only when `openWay` names one. */
-    async page(slug, reader, openWay) {
-      const ride = await currentRide(slug, "page");
+    async page(slug, reader, openWay, asker) {
+      const ride = await currentRide(slug, asker);
       let pins = NO_PINS;
       if (!isErasedRide(ride.view)) {
         pins = openWay
@@ -80,16 +80,16 @@ export default function createRideLink(deps) {
       );
     },
 
-    roadbook: async (slug, reader) =>
+    roadbook: async (slug, reader, asker) =>
       pageOf(
-        await rideWithLine(slug, "roadbook"),
+        await rideWithLine(slug, asker),
         ["roadbook"],
         reader,
         roadbookPage,
       ),
 
-    async publicRide(slug) {
-      const ride = await currentRide(slug, "json");
+    async publicRide(slug, asker) {
+      const ride = await currentRide(slug, asker);
       const { view } = ride;
       const { basis, mapsLinks } = isErasedRide(view)
         ? NO_PINS
@@ -101,18 +101,18 @@ export default function createRideLink(deps) {
       });
     },
 
-    async drawing(slug) {
-      const ride = await rideWithLine(slug, "drawing");
+    async drawing(slug, asker) {
+      const ride = await rideWithLine(slug, asker);
       return document(ride, ["drawing"], () =>
         JSON.stringify(liveDrawingOf(ride.view)),
       );
     },
 
     /** Without a `reader`, a file is worded for anyone. */
-    async download(slug, kind, reader) {
+    async download(slug, kind, asker, reader) {
       const { make, type, ending } = DOWNLOADS[kind];
       const find = type === GPX_TYPE ? rideWithLine : currentRide;
-      const ride = await find(slug, kind);
+      const ride = await find(slug, asker);
       const { view } = ride;
       const pins = kind === "garmin" ? await pinCache.find(view) : NO_PINS;
       const day = toLocalText(view.kickoffAt, view.zone).slice(0, 10);
@@ -127,14 +127,14 @@ export default function createRideLink(deps) {
     },
 
     /** The ride's present picture of one kind: `{version, bytes}`. */
-    async picture(slug, kind) {
-      const { view } = await currentRide(slug, "picture");
+    async picture(slug, kind, asker) {
+      const { view } = await currentRide(slug, asker);
       const { version, draw } = pictureRenderer.picturesOf(view)[kind];
       return { version, bytes: await draw() };
     },
 
-    async refuseUnder(slug) {
-      await currentRide(slug, "page");
+    async refuseUnder(slug, asker) {
+      await currentRide(slug, asker);
       refuse(notUnderRide(slug));
     },
 

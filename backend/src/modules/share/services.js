@@ -29,8 +29,8 @@ export default function createShareService(deps) {
     ride,
     organizer: createOrganizerLink(shared),
 
-    privacyPage: () =>
-      documents.find("page", "privacy", () => privacyPage(config)),
+    privacyPage: (asker) =>
+      documents.find(asker, "privacy", () => privacyPage(config)),
 
     roleOf: (slug, userId) => rides.roleOf(slug, userId),
 

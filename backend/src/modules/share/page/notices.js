@@ -39,14 +39,16 @@ const newsWords = ({ text, quote }) =>
     ? markup`${text}: <b>“<bdi>${linkedText(quote)}</bdi>”</b>`
     : markup`<b><bdi>${text}</bdi></b>`;
 
-/** Lines that come from one edit share its time, which follows the last of them. */
+/** A message has its own time. Other lines from one edit share one, after the last of them. */
 function newsCard(page) {
   const news = currentNewsOf(page.view, page.now, page.reader);
   const items = news.map((each, i) => {
-    const verb = each.kind === "message" ? "Sent" : "Updated";
+    const isMessage = ({ kind }) => kind === "message";
+    const next = news[i + 1];
+    const sharesTime = next?.at === each.at && ![each, next].some(isMessage);
     const time =
-      each.at !== news[i + 1]?.at &&
-      markup`<small>${verb} ${pastTimeText(each.at, page)}</small>`;
+      !sharesTime &&
+      markup`<small>${isMessage(each) ? "Sent" : "Updated"} ${pastTimeText(each.at, page)}</small>`;
     return markup`<li class="news-${each.kind}">${newsWords(each)} ${time}</li>`;
   });
   return (

@@ -2,6 +2,7 @@ import {
   finishTimeOf,
   formatDistance,
   formatDuration,
+  isUpcoming,
   newsOf,
   newsText,
   placeText,
@@ -18,15 +19,18 @@ import { previewTags } from "./previewTags.js";
 import scanCard from "./scanCard.js";
 
 // As many as keep the page within 70 KB when every text is at its longest.
-const MOST_LISTED = 45;
+export const MOST_LISTED = 45;
 
-/** The first of its news. The ride's own page has the rest. */
-function alertText(view, reader) {
+const MEETING_NEWS = ["kickoff", "start", "meet"];
+
+/** The news that a rider can least afford to miss. The ride's own page has the rest. */
+function alertText(view, { now, reader }) {
   if (view.canceledAt) return cancelText(view);
-  const [news, ...more] = newsOf(view, reader);
-  return (
-    news && newsText(news) + (more.length > 0 ? ` (+${more.length} more)` : "")
-  );
+  const all = newsOf(view, reader);
+  const movesMeeting = ({ kind }) => MEETING_NEWS.includes(kind);
+  const news = (isUpcoming(view, now) && all.find(movesMeeting)) || all[0];
+  const more = all.length > 1 ? ` (+${all.length - 1} more)` : "";
+  return news && newsText(news) + more;
 }
 
 function rideCard(view, { now, reader }) {
@@ -34,7 +38,7 @@ function rideCard(view, { now, reader }) {
   const { phase } = page.progress;
   const day = wallClock(view.kickoffAt, view.zone);
   const kind = kindOfRideText(view, reader);
-  const alert = alertText(view, reader);
+  const alert = alertText(view, { now, reader });
   return markup`<li class="card listed ${phase}">
     <span class="tile" aria-hidden="true">${day.format("MMM")} <b>${day.format("D")}</b></span>
     <div>
@@ -56,7 +60,7 @@ function rideList(page) {
     return markup`<p class="card empty">${icon("calendar")}<b>No rides are planned yet</b>
       <small>Keep this link. The next one will appear here.</small></p>`;
   }
-  const later = coming.length - MOST_LISTED;
+  const later = page.later + Math.max(0, coming.length - MOST_LISTED);
   return markup`<ol class="rides">${coming.slice(0, MOST_LISTED).map((view) => rideCard(view, page))}</ol>
     ${later > 0 && markup`<p class="later">And ${later} more after these, all in the calendar.</p>`}`;
 }

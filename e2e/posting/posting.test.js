@@ -1,4 +1,4 @@
-import { MESSAGES } from "#rules";
+import { MESSAGES, addLocalDays, toLocalText } from "#rules";
 import { needs } from "../../backend/tests/support/needs.js";
 import {
   fillDetails,
@@ -40,7 +40,7 @@ needs("browser")("posting and saving", () => {
     return { page, rider, ride };
   }
 
-  test("second thoughts after a lost reply make one ride, with its meeting time and audience", async () => {
+  test("second thoughts after a lost reply can change that ride, with its meeting time and audience", async () => {
     stage.allow(/ERR_FAILED/);
     const { page, rider } = await openPlanner(stage);
     await planRoute(page, PLACES);
@@ -52,9 +52,34 @@ needs("browser")("posting and saving", () => {
     await see(page, "Meet 08:45, leave 09:00");
     await tap(page, /^Only people with the link/, "radio");
     await tap(page, "Post");
+    await tap(page, "Change the first ride");
     await page.waitForURL(/\/rides\//);
     expect(await postedBy(rider)).toMatchObject([
       { title: "Second thoughts", meetMinutes: 15, audience: "link" },
+    ]);
+  });
+
+  test("next week's ride after a lost reply is asked about, and leaves the first with its rider", async () => {
+    stage.allow(/ERR_FAILED/);
+    const { page, rider } = await openPlanner(stage);
+    await planRoute(page, PLACES);
+    await tap(page, "Next");
+    await tapAndLoseReply(page, "Post");
+    const [first] = await postedBy(rider);
+    await (await stage.server.signIn()).join(first);
+
+    await fillDetails(page, {
+      title: "Next week",
+      kickoffLocal: addLocalDays(toLocalText(first.kickoffAt, first.zone), 7),
+    });
+    await page.reload();
+    await tap(page, "Post");
+    await see(page, /is posted for .*, and 1 rider is going/);
+    await tap(page, "Post as another ride");
+    await page.waitForURL(/\/rides\//);
+    expect(await postedBy(rider)).toMatchObject([
+      { ...first, goingCount: 1 },
+      { title: "Next week" },
     ]);
   });
 

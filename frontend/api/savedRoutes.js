@@ -4,6 +4,8 @@ const pathOf = (id) => `/me/routes/${encodeURIComponent(id)}`;
 
 export const fetchSavedRoutes = () => bodyOf(http.get("/me/routes"));
 
+export const fetchSavedRoute = (id) => bodyOf(http.get(pathOf(id)));
+
 export const postSavedRoute = (body) => bodyOf(http.post("/me/routes", body));
 
 export const putSavedRoute = (id, body) => bodyOf(http.put(pathOf(id), body));

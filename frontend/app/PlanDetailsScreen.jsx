@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import RouteCanvas from "@/components/map/RouteCanvas";
 import AudienceField from "@/components/posting/AudienceField";
 import DayPlan from "@/components/posting/DayPlan";
+import EarlierPostSheet from "@/components/posting/EarlierPostSheet";
 import KickoffField from "@/components/posting/KickoffField";
 import MeetField from "@/components/posting/MeetField";
 import RouteWarnings from "@/components/ride/RouteWarnings";
@@ -34,7 +35,7 @@ export default function PlanDetailsScreen({ navigation }) {
     const detail = { name: "RideDetail", params: { id, offerUpdate: hasNews } };
     navigation.reset({ ...stack, index: 1, routes: [stack.routes[0], detail] });
   });
-  const { errors, banner } = form;
+  const { errors, banner, earlier } = form;
 
   const toRoute = () => navigation.popTo("PlanRoute");
   const frame = {
@@ -87,7 +88,7 @@ export default function PlanDetailsScreen({ navigation }) {
         label={isEdit ? "Save" : "Post"}
         disabled={!form.canSave}
         loading={form.isSaving}
-        onPress={() => requireSignIn(form.save)}
+        onPress={() => requireSignIn(() => form.save())}
       />
     </>
   );
@@ -110,6 +111,7 @@ export default function PlanDetailsScreen({ navigation }) {
           onChange={(kickoffLocal) => editDraft({ kickoffLocal })}
         />
         <MeetField
+          error={errors.meetMinutes}
           ride={ride}
           onChange={(meetMinutes) => editDraft({ meetMinutes })}
         />
@@ -144,10 +146,6 @@ export default function PlanDetailsScreen({ navigation }) {
           />
         </Card>
       )}
-      <AudienceField
-        value={draft.audience}
-        onChange={(audience) => editDraft({ audience })}
-      />
       <DayPlan
         ride={ride}
         rows={plan.rows}
@@ -155,6 +153,18 @@ export default function PlanDetailsScreen({ navigation }) {
         region={region}
         onPause={pauseAt}
       />
+      <AudienceField
+        value={draft.audience}
+        onChange={(audience) => editDraft({ audience })}
+      />
+      {earlier && (
+        <EarlierPostSheet
+          ride={earlier.ride}
+          mayChange={earlier.mayChange}
+          onChoose={form.save}
+          onClose={form.closeEarlier}
+        />
+      )}
     </Screen>
   );
 }

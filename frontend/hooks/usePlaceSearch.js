@@ -9,9 +9,10 @@ const queryOf = (typed) =>
   textLength(typed) >= MIN_LENGTH ? clipQuery(typed.trim()) : "";
 
 /**
- * `{results, loading, error, submit, retry}` for what is typed. `results` is
+ * `{results, loading, error, submit, retry, marked, mark}` for what is typed. `results` is
  * null until there is something to show, and the last ones stay while the next
  * load. `submit` gives `onPick` the best match, once it is in for that text.
+ * Arrow keys `mark(step)` another result, whose index is then `marked`.
  */
 export default function usePlaceSearch(typed, near, onPick) {
   const query = queryOf(typed);
@@ -51,11 +52,29 @@ export default function usePlaceSearch(typed, near, onPick) {
   const error = (isAnswered && answer.error) || null;
   const retry = () => setAnswer(null);
 
+  const marked = isAnswered ? answer.marked : undefined;
+
+  function mark(step) {
+    const count = isAnswered && answer.results?.length;
+    if (!count) return;
+    const from = marked ?? (step > 0 ? -1 : 0);
+    setAnswer({ ...answer, marked: (from + step + count) % count });
+  }
+
   function submit() {
     if (loading || error) setSubmitted(query);
     if (error) retry();
-    else if (isAnswered && answer.results[0]) onPick(answer.results[0]);
+    else if (isAnswered && answer.results[0])
+      onPick(answer.results[marked ?? 0]);
   }
 
-  return { results: answer?.results ?? null, loading, error, submit, retry };
+  return {
+    results: answer?.results ?? null,
+    loading,
+    error,
+    submit,
+    retry,
+    marked,
+    mark,
+  };
 }

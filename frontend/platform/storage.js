@@ -20,6 +20,8 @@ export async function readStored(key, schema) {
 export const writeStored = (key, value) =>
   AsyncStorage.setItem(key, JSON.stringify(value)).catch(ignore);
 
+export const storedKeys = () => AsyncStorage.getAllKeys().catch(() => []);
+
 export const removeStored = (key) => AsyncStorage.removeItem(key).catch(ignore);
 
 /** Reads a value that may be used only once. */

@@ -3,6 +3,7 @@ const ICONS = {
   town: "business-outline",
   village: "home-outline",
   hamlet: "home-outline",
+  road: "trail-sign-outline",
   street: "trail-sign-outline",
   postcode: "mail-outline",
   fuel: "fuel",

@@ -2,13 +2,13 @@ import { StyleSheet, Text, View } from "react-native";
 import { formatMinutes, meetText } from "#rules";
 import Segments from "@/components/shared/Segments";
 import { READER } from "@/config/reader";
-import { space, type } from "@/constants/theme";
+import { colors, space, type } from "@/constants/theme";
 
 const LABEL = "Meet before kickoff";
 const USUAL_MINUTES = [0, 15, 30, 60];
 
 /** How early the group gathers, over what that means for `ride`. */
-export default function MeetField({ ride, onChange }) {
+export default function MeetField({ ride, error, onChange }) {
   const options = [...new Set([...USUAL_MINUTES, ride.meetMinutes])]
     .sort((a, b) => a - b)
     .map((value) => ({ value, label: value ? formatMinutes(value) : "No" }));
@@ -24,9 +24,18 @@ export default function MeetField({ ride, onChange }) {
         value={ride.meetMinutes}
         onChange={onChange}
       />
-      {text ? <Text style={type.detail}>{text}</Text> : null}
+      {error ? (
+        <Text role="alert" style={styles.error}>
+          {error}
+        </Text>
+      ) : text ? (
+        <Text style={type.detail}>{text}</Text>
+      ) : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: space.xs } });
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  error: { ...type.detail, color: colors.dangerText },
+});

@@ -1,15 +1,19 @@
 import { ActivityIndicator, StyleSheet, Text, View } from "react-native";
 import { placeIconOf } from "@/components/planner/placeIcons";
-import { colors, space, type } from "@/constants/theme";
+import { colors, radius, space, type } from "@/constants/theme";
 import Banner from "./Banner";
 import Row from "./Row";
 
-/** Shows what `usePlaceSearch` returns. */
+const bringIntoView = (row) => void row?.scrollIntoView?.({ block: "nearest" });
+
+/** Shows what `usePlaceSearch` returns. `renderExtra(place)` goes under a result. */
 export default function PlaceSuggestions({
   results,
   loading,
   error,
   retry,
+  marked,
+  renderExtra,
   onPick,
 }) {
   if (error) {
@@ -50,13 +54,20 @@ export default function PlaceSuggestions({
       style={styles.list}
     >
       {results.map((place, index) => (
-        <Row
+        <View
           key={index}
-          icon={placeIconOf(place.kind)}
-          label={place.name}
-          detail={place.detail}
-          onPress={() => onPick(place)}
-        />
+          ref={index === marked ? bringIntoView : undefined}
+          style={[styles.row, index === marked && styles.marked]}
+        >
+          <Row
+            icon={placeIconOf(place.kind)}
+            label={place.name}
+            detail={place.detail}
+            aria-current={index === marked}
+            onPress={() => onPick(place)}
+          />
+          {renderExtra?.(place)}
+        </View>
       ))}
     </View>
   );
@@ -64,5 +75,11 @@ export default function PlaceSuggestions({
 
 const styles = StyleSheet.create({
   list: { gap: space.xs },
+  row: {
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+  },
+  marked: { backgroundColor: colors.tint },
   note: { padding: space.md, textAlign: "center" },
 });

@@ -7,7 +7,15 @@ import {
   View,
   useWindowDimensions,
 } from "react-native";
-import { colors, radius, shadow, space, tones, type } from "@/constants/theme";
+import {
+  colors,
+  radius,
+  shadow,
+  size,
+  space,
+  tones,
+  type,
+} from "@/constants/theme";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 import Touchable from "./Touchable";
@@ -23,9 +31,12 @@ const ICONS = {
   danger: "alert-circle-outline",
 };
 
-/** A passing message, which stays long enough to be read. A notice's opens its ride. */
+/**
+ * A passing message, which stays long enough to be read. A notice's opens its ride.
+ * An `action`, `{label, onPress}`, is offered beside it.
+ */
 export default function Toast({ toast, onShown, onOpen, onHide }) {
-  const { title, text, tone = "info" } = toast;
+  const { title, text, tone = "info", action } = toast;
   const maxHeight = useWindowDimensions().height * MOST_OF_WINDOW;
 
   useEffect(() => {
@@ -34,7 +45,10 @@ export default function Toast({ toast, onShown, onOpen, onHide }) {
     onShown(toast);
     const timer = setTimeout(
       () => onHide(toast),
-      Math.max(toast.notice ? NOTICE_MS : BRIEF_MS, words.length * MS_A_LETTER),
+      Math.max(
+        toast.notice || toast.action ? NOTICE_MS : BRIEF_MS,
+        words.length * MS_A_LETTER,
+      ),
     );
     return () => clearTimeout(timer);
   }, [toast, onShown, onHide]);
@@ -42,6 +56,11 @@ export default function Toast({ toast, onShown, onOpen, onHide }) {
   function open() {
     onHide(toast);
     onOpen(toast);
+  }
+
+  function act() {
+    onHide(toast);
+    action.onPress();
   }
 
   return (
@@ -61,6 +80,13 @@ export default function Toast({ toast, onShown, onOpen, onHide }) {
           </View>
         </Touchable>
       </ScrollView>
+      {action && (
+        <Touchable onPress={act} style={styles.action}>
+          <Text style={[type.label, styles.ink, styles.actionLabel]}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
       <IconButton
         icon="close"
         label="Dismiss"
@@ -85,5 +111,11 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   words: { flex: 1, gap: space.xs },
+  action: {
+    justifyContent: "center",
+    minWidth: size.touch,
+    paddingLeft: space.md,
+  },
+  actionLabel: { textDecorationLine: "underline" },
   ink: { color: colors.ground },
 });

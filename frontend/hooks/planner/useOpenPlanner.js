@@ -1,11 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import useRequireSignIn from "@/hooks/useRequireSignIn";
-import {
-  noteSitting,
-  openEdit,
-  openFresh,
-  restoreDrafts,
-} from "@/stores/planner/drafts";
+import { openEdit, openFresh, restoreDrafts } from "@/stores/planner/drafts";
 import { openRepeat } from "@/stores/planner/savedRoutes";
 import { showFailure, showToast } from "@/stores/toast";
 
@@ -19,11 +14,10 @@ export default function useOpenPlanner() {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
 
+  /** `open` gives false when the rider would rather keep the draft that they have. */
   async function enter(open) {
-    noteSitting(null);
     await restoreDrafts();
-    await open();
-    navigation.navigate("PlanRoute");
+    if ((await open()) !== false) navigation.navigate("PlanRoute");
   }
   const start = (open) =>
     requireSignIn(

@@ -2,6 +2,7 @@ import { useEffect, useMemo } from "react";
 import {
   restoreDrafts,
   selectDraft,
+  showDraft,
   useDraftStore,
 } from "@/stores/planner/drafts";
 import { commonStyleOf } from "@/stores/planner/planChanges";
@@ -32,6 +33,7 @@ export default function usePlan() {
     restoreDrafts();
     return watchRoute();
   }, []);
+  useEffect(() => (isRestored ? showDraft() : undefined), [isRestored]);
 
   const { points } = draft.plan;
   const { route, status } = routing;

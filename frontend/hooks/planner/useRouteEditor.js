@@ -89,6 +89,12 @@ export default function useRouteEditor() {
       close();
       return;
     }
+    // A directions link with only a destination, pasted into From.
+    if (search.field === "from" && place.role === "finish" && !isLooping) {
+      fill("to", place);
+      if (!plan.points[0]) box.openSearch("from");
+      return;
+    }
     fill(search.field, place);
     const lacksEnd = search.field === "from" && !lastOf(plan.points);
     if (lacksEnd && !isLooping) box.openSearch("to");

@@ -1,11 +1,7 @@
 import { useEffect, useState } from "react";
 import { confirm } from "@/platform/confirm";
-import {
-  editDraft,
-  editablePlanOf,
-  selectDraft,
-  useDraftStore,
-} from "@/stores/planner/drafts";
+import { whenStale } from "@/stores/live";
+import { selectDraft, useDraftStore } from "@/stores/planner/drafts";
 import { hasEnds } from "@/stores/planner/points";
 import {
   copyRoute,
@@ -17,6 +13,7 @@ import {
   renameRoute,
   saveAsNew,
   saveChanges,
+  saveOverOther,
   suggestedNameOf,
   useSavedRoutesStore,
 } from "@/stores/planner/savedRoutes";
@@ -39,7 +36,10 @@ export default function useSavedRoutes({ onOpened }) {
   const [busy, setBusy] = useState(false);
 
   const load = () => loadSavedRoutes().then(() => setError(null), setError);
-  useEffect(() => void load(), []);
+  useEffect(() => {
+    load();
+    return whenStale([], load);
+  }, []);
 
   /** One at a time, so that a double tap does a thing once. */
   const act = (action) => async (route) => {
@@ -55,12 +55,7 @@ export default function useSavedRoutes({ onOpened }) {
   };
 
   async function open(route) {
-    // A posted ride keeps its day and its riders, and takes only the roads.
-    if (draft.original) editDraft({ plan: editablePlanOf(route.plan) });
-    else if (draft.savedRoute?.id !== route.id || !isSaved(draft)) {
-      await openSavedRoute(route);
-    }
-    onOpened();
+    if (await openSavedRoute(route)) onOpened();
   }
 
   return {
@@ -70,11 +65,13 @@ export default function useSavedRoutes({ onOpened }) {
     current: hasEnds(draft.plan.points) && {
       savedName: draft.savedRoute?.name,
       isSaved: isSaved(draft),
+      isStale: draft.savedRoute?.isStale,
       suggestedName: suggestedNameOf(draft),
     },
     onRetry: load,
-    onSaveAsNew: saveAsNew,
+    onSaveAsNew: (name) => saveAsNew(name),
     onSaveChanges: act(saveChanges),
+    onSaveOverOther: act(saveOverOther),
     onOpen: act(open),
     onRename: renameRoute,
     onCopy: act(copyRoute),

@@ -212,7 +212,7 @@ test("the legs add up to the figures as shown, and name their roads", async () =
 
 test("places along the way show when the group arrives, and which are shut then", async () => {
   await showRouted();
-  editDraft({ kickoffLocal: "2027-03-21T10:00" });
+  act(() => void editDraft({ kickoffLocal: "2027-03-21T10:00" }));
   press("Fuel, café");
   const { body } = await answer("POST /route/places", [
     {

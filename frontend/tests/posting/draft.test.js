@@ -125,7 +125,7 @@ describe("riding again", () => {
     expect(body).toEqual({
       ...same,
       kickoffLocal: "2027-03-28T09:00",
-      requestId: expect.any(String),
+      heldLines: [],
     });
     expect(check(newRideSchema, body).message).toBeNull();
   });
@@ -146,6 +146,14 @@ describe("step 2", () => {
     ["0202-03-28T09:00", MESSAGES.kickoffInvalid],
   ])("checks a kickoff of %s", (local, message) => {
     expect(errorsOf(draftAt(local), ROUTE, NOW).kickoff).toBe(message);
+  });
+
+  test("refuses a meeting time that has passed", () => {
+    const draft = { ...draftAt("2027-03-17T12:40"), meetMinutes: 60 };
+    expect(errorsOf(draft, ROUTE, NOW)).toMatchObject({
+      kickoff: null,
+      meetMinutes: expect.stringMatching(/meet/i),
+    });
   });
 
   test("checks and sends an edit's kickoff only when it moves", () => {

@@ -1,4 +1,5 @@
 import { planOf } from "#rules";
+import { confirm } from "@/platform/confirm";
 import { currentDraft, editDraft } from "@/stores/planner/drafts";
 import {
   isSaved,
@@ -25,10 +26,19 @@ const ADD = "POST /me/routes";
 const COAST = {
   id: "coast",
   name: "Coast",
+  revision: 1,
   plan: planOf({ points: [PEEL, LAXEY], style: "twisty" }),
 };
 
+jest.mock("@/platform/confirm");
+
 setUpDrafts();
+
+async function open(route) {
+  const opened = openSavedRoute(route);
+  await (await lastCall(`GET /me/routes/${route.id}`)).answer(route);
+  return opened;
+}
 
 async function answerAdd(id = "new") {
   const call = await lastCall(ADD);
@@ -48,7 +58,7 @@ test("starting another ride saves the draft, whose step 2 comes back with it", a
   );
   expect(currentDraft()).toMatchObject({ title: RIDE.title, message: "" });
 
-  await openSavedRoute(route);
+  await open(route);
   expect(await callsTo(ADD)).toHaveLength(1);
   expect([names(), currentDraft()]).toMatchObject([
     ["Douglas", "Laxey"],
@@ -58,13 +68,13 @@ test("starting another ride saves the draft, whose step 2 comes back with it", a
 
 test("when the draft can't be saved it stays, and a retry is the same request", async () => {
   plan(DOUGLAS, LAXEY);
-  const failure = openSavedRoute(COAST).catch((error) => error);
+  const failure = openRepeat(RIDE).catch((error) => error);
   await (await lastCall(ADD)).timeOut();
   expect([(await failure).timedOut, names()]).toEqual([
     true,
     ["Douglas", "Laxey"],
   ]);
-  const opened = openSavedRoute(COAST);
+  const opened = openRepeat(RIDE);
   await answerAdd();
   await opened;
   const [first, second] = await callsTo(ADD);
@@ -72,8 +82,19 @@ test("when the draft can't be saved it stays, and a retry is the same request", 
   expect(currentDraft().plan.style).toBe("twisty");
 });
 
+test("a plan with no finish is discarded only if its rider agrees", async () => {
+  plan(DOUGLAS, PEEL, RAMSEY);
+  editDraft({ plan: { points: currentDraft().plan.points.with(2, null) } });
+  confirm.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+  expect([await openRepeat(RIDE), names()]).toEqual([
+    false,
+    ["Douglas", "Peel", undefined],
+  ]);
+  expect([await open(COAST), names()]).toEqual([true, ["Peel", "Laxey"]]);
+});
+
 test("a changed route is set aside beside its original, never over it", async () => {
-  await openSavedRoute(COAST);
+  await open(COAST);
   expect(isSaved(currentDraft())).toBe(true);
   editDraft({ plan: { style: "fastest" } });
   const repeat = openRepeat(RIDE);
@@ -82,10 +103,12 @@ test("a changed route is set aside beside its original, never over it", async ()
 });
 
 test("updating a route that was removed elsewhere saves it afresh", async () => {
-  await openSavedRoute(COAST);
+  await open(COAST);
   editDraft({ plan: { style: "fastest" } });
   const saved = saveChanges();
   await (await lastCall("PUT /me/routes/coast")).refuse(404, {});
+  await (await lastCall("GET /me/routes/coast")).refuse(404, {});
+  await (await lastCall("GET /me/routes")).answer({ routes: [] });
   await answerAdd();
   await saved;
   expect(currentDraft().savedRoute).toMatchObject({ id: "new", name: "Coast" });
@@ -93,7 +116,7 @@ test("updating a route that was removed elsewhere saves it afresh", async () => 
 });
 
 test("a removed route no longer counts as holding the draft", async () => {
-  await openSavedRoute(COAST);
+  await open(COAST);
   const removed = removeRoute(COAST);
   await (await lastCall("DELETE /me/routes/coast")).answer({});
   await removed;

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DOUGLAS, LAXEY, PEEL, RAMSEY, RIDE } from "../planner/fixtures";
 import {
   currentDraft,
@@ -7,7 +8,12 @@ import {
   openFresh,
   rideBodyOf,
   useDraftStore,
+  draftOwnerIds,
+  forgetDraftsOf,
+  isAsSent,
+  ownDrafts,
 } from "@/stores/planner/drafts";
+import SECOND from "./drafts-0.2.0.json";
 import RELEASED from "./drafts-0.1.0.json";
 import {
   lastCall,
@@ -19,24 +25,29 @@ import {
 } from "./support";
 
 setUpDrafts();
+beforeEach(() => {
+  jest.spyOn(Date, "now").mockReturnValue(Date.parse("2027-01-01T12:00:00Z"));
+});
+afterEach(() => Date.now.mockRestore());
 
 describe("after a restart", () => {
-  test("both drafts are back, with the request id and half-typed text", async () => {
+  test("both drafts are back, with their half-typed text", async () => {
     plan(DOUGLAS, PEEL, RAMSEY);
     editDraft({ title: "S", kickoffLocal: "T09:00" });
-    const fresh = currentDraft();
+    const { id, past, ...fresh } = currentDraft();
     openEdit(RIDE);
+    editDraft({ notes: "Half" });
     await (
       await restart()
     ).restored;
-    expect(currentDraft().original.id).toBe(RIDE.id);
-    openFresh();
-    expect(currentDraft()).toEqual({ ...fresh, past: [] });
+    expect(currentDraft()).toMatchObject(fresh);
+    openEdit(RIDE);
+    expect(currentDraft().notes).toBe("Half");
   });
 
   const withPoints = (change) => (text) => {
     const stored = JSON.parse(text);
-    change(stored.fresh.plan.points);
+    change(stored.plan.points);
     return JSON.stringify(stored);
   };
 
@@ -58,8 +69,43 @@ describe("after a restart", () => {
   });
 });
 
+async function upgradeFrom(drafts) {
+  await AsyncStorage.setItem("drafts", JSON.stringify(drafts));
+  return restart();
+}
+
+test("drafts that release 0.2.0 stored open whole, on this launch and the next", async () => {
+  const { drafts, ride } = SECOND;
+  const parked = {
+    version: 2,
+    ownerId: "rider-b",
+    fresh: { ...drafts.fresh, requestId: "b", notes: "Parked" },
+  };
+  await AsyncStorage.setItem("drafts.rider-b", JSON.stringify(parked));
+  await signInAs(drafts.ownerId);
+  for (const launch of [() => upgradeFrom(drafts), restart]) {
+    const { restored } = await launch();
+    await (await lastCall("GET /me/rides")).answer({ posted: [], going: [] });
+    await restored;
+    openFresh();
+    const { unanswered, copied, ...fresh } = drafts.fresh;
+    expect(currentDraft()).toMatchObject({ ...fresh, isRoutedAfresh: true });
+    expect(isAsSent(currentDraft())).toBe(true);
+    expect(
+      ownDrafts()
+        .map(({ notes }) => notes)
+        .sort(),
+    ).toEqual(["Bring waterproofs", "Full tanks", "Set aside"]);
+  }
+  expect(openEdit({ ...ride, revision: 2, title: "Theirs" })).toMatch(
+    /ride's title changed somewhere else. That is taken in/,
+  );
+  await signInAs("rider-b");
+  expect(currentDraft().notes).toBe("Parked");
+});
+
 describe("drafts that release 0.1.0 stored", () => {
-  const open = () => restart(() => JSON.stringify(RELEASED));
+  const open = () => upgradeFrom(RELEASED);
   const route = { timezone: RIDE.timezone };
 
   test("open whole, and send what they would have sent", async () => {
@@ -76,9 +122,9 @@ describe("drafts that release 0.1.0 stored", () => {
     openFresh();
     const { unanswered, ...fresh } = RELEASED.fresh;
     expect(currentDraft()).toMatchObject(fresh);
-    expect(rideBodyOf(currentDraft(), route)).toMatchObject(
-      JSON.parse(unanswered),
-    );
+    const { requestId, ...body } = JSON.parse(unanswered);
+    expect(rideBodyOf(currentDraft(), route)).toMatchObject(body);
+    expect(currentDraft().isRoutedAfresh).toBe(true);
   });
 
   test("learn that an unanswered Post made its ride", async () => {
@@ -105,12 +151,26 @@ describe("on a device that two riders use", () => {
     expect(names()).toEqual(["Peel", "Laxey"]);
   });
 
+  test("a deleted account's drafts go, and the other's stay", async () => {
+    plan(DOUGLAS, RAMSEY);
+    await signInAs("rider-b");
+    plan(PEEL, LAXEY);
+    expect(await draftOwnerIds()).toEqual(["rider-b", "rider-a"]);
+    await forgetDraftsOf("rider-a");
+    await (
+      await restart()
+    ).restored;
+    const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(String(stored)).not.toMatch(/Douglas|rider-a/);
+    expect(names()).toEqual(["Peel", "Laxey"]);
+  });
+
   test("a guest's plan goes to whoever signs in", async () => {
     await signInAs(null);
     forgetDrafts();
     plan(PEEL, LAXEY);
     await signInAs("rider-b");
     expect(names()).toEqual(["Peel", "Laxey"]);
-    expect(useDraftStore.getState().ownerId).toBe("rider-b");
+    expect(currentDraft().ownerId).toBe("rider-b");
   });
 });

@@ -3,8 +3,7 @@ import { useNetworkStore } from "@/stores/network";
 import {
   currentDraft,
   editDraft,
-  forgetDrafts,
-  noteSitting,
+  emptyDraft,
   restoreDrafts,
   useDraftStore,
 } from "@/stores/planner/drafts";
@@ -35,14 +34,16 @@ export async function signInAs(id) {
   await settle();
 }
 
-/** Starts the stores again from what is stored, or from what `tamper` makes of that. */
-export async function restart(tamper = (stored) => stored) {
+const quit = () =>
+  useDraftStore.setState({ draft: emptyDraft(), shelf: [], isRestored: false });
+
+/** Starts the stores again from what is stored, or from what `tamper` makes of the open draft's text. */
+export async function restart(tamper) {
   await settle();
-  const stored = await AsyncStorage.getItem("drafts");
-  forgetDrafts();
-  noteSitting(null);
-  await AsyncStorage.setItem("drafts", tamper(stored));
-  useDraftStore.setState({ isRestored: false });
+  const key = `draft.${currentDraft().slot}`;
+  if (tamper)
+    await AsyncStorage.setItem(key, tamper(await AsyncStorage.getItem(key)));
+  quit();
   return { restored: restoreDrafts() };
 }
 
@@ -53,7 +54,7 @@ export function setUpDrafts() {
     heldCalls = holdServer();
     await signInAs(null);
     await AsyncStorage.clear();
-    forgetDrafts();
+    quit();
     await signInAs("rider-a");
     useNetworkStore.setState({ online: true });
     stopWatching = watchRoute();

@@ -4,8 +4,14 @@ import Button from "@/components/shared/Button";
 import { space } from "@/constants/theme";
 
 /** Saves the open plan: afresh, or over the saved route that it came from. */
-export default function SaveControls({ current, busy, onName, onSaveChanges }) {
-  const { savedName, isSaved } = current;
+export default function SaveControls({
+  current,
+  busy,
+  onName,
+  onSaveChanges,
+  onSaveOverOther,
+}) {
+  const { savedName, isSaved, isStale } = current;
   if (isSaved) {
     return (
       <Banner tone="success" text={`This route is saved as “${savedName}”`} />
@@ -13,7 +19,22 @@ export default function SaveControls({ current, busy, onName, onSaveChanges }) {
   }
   return (
     <View style={styles.buttons}>
-      {savedName ? (
+      {isStale ? (
+        <>
+          <Banner
+            tone="caution"
+            title={`“${savedName}” was changed somewhere else`}
+            text="Your route is not saved yet. Either choice keeps both."
+          />
+          <Button
+            label="Save over it, and keep a copy"
+            variant="secondary"
+            compact
+            loading={busy}
+            onPress={onSaveOverOther}
+          />
+        </>
+      ) : savedName ? (
         <Button
           label={`Update “${savedName}”`}
           compact

@@ -57,6 +57,7 @@ export default function SavedRoutesPanel(props) {
             })
           }
           onSaveChanges={props.onSaveChanges}
+          onSaveOverOther={props.onSaveOverOther}
         />
       )}
       {error && (

@@ -29,6 +29,7 @@ export default function FromToBox({
     onFocus: () => editor.openSearch(field),
     onChange: (query) => editor.openSearch(field, query),
     onSubmit: () => search?.suggestions.submit(),
+    onArrow: (step) => search?.suggestions.mark(step),
     onClear: () => editor.clear(field),
   });
 

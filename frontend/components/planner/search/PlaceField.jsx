@@ -4,6 +4,8 @@ import Icon from "@/components/shared/Icon";
 import IconButton from "@/components/shared/IconButton";
 import { colors, radius, size, space, type } from "@/constants/theme";
 
+const ARROW_STEPS = { ArrowDown: 1, ArrowUp: -1 };
+
 /** A row of the From/To box. It shows `name`, or `query` while it is searching. */
 export default function PlaceField({
   label,
@@ -13,6 +15,7 @@ export default function PlaceField({
   onFocus,
   onChange,
   onSubmit,
+  onArrow,
   onClear,
 }) {
   const input = useRef(null);
@@ -23,6 +26,13 @@ export default function PlaceField({
     if (isActive) input.current.focus();
     else input.current.blur();
   }, [isActive]);
+
+  function handleKey(event) {
+    const step = ARROW_STEPS[event.nativeEvent.key];
+    if (!step) return;
+    event.preventDefault();
+    onArrow(step);
+  }
 
   return (
     <View style={[styles.row, isActive && styles.active]}>
@@ -40,6 +50,7 @@ export default function PlaceField({
         blurOnSubmit={false}
         onFocus={isActive ? undefined : onFocus}
         onChangeText={onChange}
+        onKeyPress={handleKey}
         onSubmitEditing={onSubmit}
         style={styles.input}
       />

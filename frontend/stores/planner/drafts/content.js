@@ -1,19 +1,26 @@
 import {
   FIELDS,
+  RIDE_FIELDS,
   check,
+  formatList,
+  heldLinesOf,
   optionsOf,
+  ownFieldsOf,
   planOf,
   planOfRide,
   planSchema,
+  roadsKeyOf,
   toLocalText,
 } from "#rules";
 import { hasEnds, pointsFrom } from "../points";
 
 /**
- * The part of a draft that a ride also has. To compare two, each field is
- * reduced to a key: its text as the server would store it.
+ * The part of a draft that a ride also has: its plan, its kickoff and each of
+ * `RIDE_FIELDS`. To compare two, each field is reduced to a key, which is its
+ * text as the server would store it. `roads` stands for the plan's line, and is
+ * missing until that is known.
  *
- * @typedef {Record<"plan" | "title" | "kickoffLocal" | "meetMinutes" | "notes" | "audience", string>} ContentKeys
+ * @typedef {Record<string, string>} ContentKeys
  */
 
 const tidied = (schema, value) => {
@@ -21,49 +28,67 @@ const tidied = (schema, value) => {
   return checked.message ? value : checked.value;
 };
 
-const CONTENT = {
-  plan: {
-    label: "route",
-    tidy: (plan) =>
-      hasEnds(plan.points) ? tidied(planSchema, planOf(plan)) : plan,
-  },
-  title: { label: "title", tidy: (title) => tidied(FIELDS.title, title) },
-  kickoffLocal: { label: "kickoff" },
-  meetMinutes: { label: "meeting time" },
-  notes: { label: "notes", tidy: (notes) => tidied(FIELDS.notes, notes) },
-  audience: { label: "audience" },
+const DETAILS = {
+  ...RIDE_FIELDS,
+  kickoffLocal: { label: "kickoff", schema: FIELDS.kickoffLocal },
 };
-
+const CONTENT = { plan: { label: "route" }, ...DETAILS };
 const CONTENT_FIELDS = Object.keys(CONTENT);
+
+/** The fields of step 2. One that has no default is null until it is set. */
+export function detailsOf(source) {
+  const values = { ...source, ...ownFieldsOf(source) };
+  return Object.fromEntries(
+    Object.keys(DETAILS).map((field) => [field, values[field] ?? null]),
+  );
+}
 
 /** Any plan, ready to edit. */
 export const editablePlanOf = (plan) => ({
   points: pointsFrom(plan.points),
   ...optionsOf(plan),
+  heldLines: plan.heldLines ?? [],
+  rerouted: [],
 });
 
-export const contentOfRide = (ride) => ({
-  plan: editablePlanOf(planOfRide(ride)),
-  title: ride.title,
-  kickoffLocal: toLocalText(ride.kickoffAt, ride.zone),
-  meetMinutes: ride.meetMinutes,
-  notes: ride.notes,
-  audience: ride.audience,
-});
+export function contentOfRide(ride) {
+  const plan = planOfRide(ride);
+  const line = { polyline: ride.routePolyline, marks: ride.marks };
+  return {
+    ...detailsOf(ride),
+    plan: editablePlanOf({ ...plan, heldLines: heldLinesOf(plan, line) }),
+    kickoffLocal: toLocalText(ride.kickoffAt, ride.zone),
+  };
+}
 
-export const planKeyOf = (plan) => JSON.stringify(CONTENT.plan.tidy(plan));
+/** The `ContentKeys` of a plan alone. */
+export const planKeysOf = (plan) =>
+  hasEnds(plan.points)
+    ? {
+        plan: JSON.stringify(tidied(planSchema, planOf(plan))),
+        ...(plan.heldLines?.length > 0 && { roads: roadsKeyOf(plan) }),
+      }
+    : { plan: JSON.stringify({ points: plan.points }) };
 
 /** @returns {ContentKeys} */
-export const keysOf = (content) =>
-  Object.fromEntries(
-    Object.entries(CONTENT).map(([field, { tidy = (value) => value }]) => [
+export const keysOf = (content) => ({
+  ...planKeysOf(content.plan),
+  ...Object.fromEntries(
+    Object.entries(detailsOf(content)).map(([field, value]) => [
       field,
-      JSON.stringify(tidy(content[field])),
+      JSON.stringify(tidied(DETAILS[field].schema, value)),
     ]),
-  );
+  ),
+});
+
+export const isSamePlan = (a, b) =>
+  a.plan === b.plan && (!a.roads || !b.roads || a.roads === b.roads);
+
+const agreeOn = (field, a, b) =>
+  field === "plan" ? isSamePlan(a, b) : a[field] === b[field];
 
 export const isSameContent = (a, b) =>
-  CONTENT_FIELDS.every((field) => a[field] === b[field]);
+  CONTENT_FIELDS.every((field) => agreeOn(field, a, b));
 
 /** What an edit remembers of the ride that it started from. */
 export function originalOf(ride) {
@@ -106,12 +131,12 @@ export function rebased(edit, ride) {
   const draft = { ...edit, original: originalOf(ride), unanswered: [] };
   const [elsewhere, replaced] = [[], []];
   for (const field of CONTENT_FIELDS) {
-    const isOwn = [base, mine, ...edit.unanswered].some(
-      (keys) => keys[field] === theirs[field],
+    const isOwn = [base, mine, ...edit.unanswered].some((keys) =>
+      agreeOn(field, keys, theirs),
     );
     if (isOwn) continue;
     elsewhere.push(CONTENT[field].label);
-    if (mine[field] === base[field]) draft[field] = content[field];
+    if (agreeOn(field, mine, base)) draft[field] = content[field];
     else replaced.push(CONTENT[field].label);
   }
   if (hasSentMessage(edit, ride)) draft.message = "";
@@ -120,17 +145,12 @@ export function rebased(edit, ride) {
   return { draft, elsewhere, replaced };
 }
 
-const listText = (words) =>
-  [words.slice(0, -1).join(", "), words[words.length - 1]]
-    .filter(Boolean)
-    .join(" and ");
-
 /** What `rebased` did, for the organizer, or null when nobody else changed a thing. */
 export function rebaseText({ elsewhere, replaced }) {
   if (elsewhere.length === 0) return null;
   const outcome =
     replaced.length > 0
-      ? `Saving replaces the ${listText(replaced)} with yours`
+      ? `Saving replaces the ${formatList(replaced)} with yours`
       : "That is taken in, and your changes are kept";
-  return `The ride's ${listText(elsewhere)} changed somewhere else. ${outcome}`;
+  return `The ride's ${formatList(elsewhere)} changed somewhere else. ${outcome}`;
 }

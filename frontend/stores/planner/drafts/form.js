@@ -6,12 +6,15 @@ import {
   clipText,
   fromLocalText,
   isLocalText,
+  ownFieldSchemas,
+  ownFieldsOf,
   rideFieldsOfPlan,
   wallClock,
   whyNotKickoff,
+  whyNotMeeting,
 } from "#rules";
 import { hasEnds, isLoop, nameOf } from "../points";
-import { keysOf } from "./content";
+import { isSameContent, keysOf } from "./content";
 
 const USUAL_KICKOFF = "09:00";
 
@@ -38,6 +41,11 @@ export const sendableKeysOf = (draft) =>
     hasEnds(draft.plan.points) ? { ...draft, title: titleOf(draft) } : draft,
   );
 
+/** Whether the draft has been sent with no answer, and is still what every try sent. */
+export const isAsSent = (draft) =>
+  draft.unanswered.length > 0 &&
+  draft.unanswered.every((keys) => isSameContent(keys, sendableKeysOf(draft)));
+
 /** The kickoff that step 2 starts from. */
 export function comingSundayMorning(zone, now) {
   const today = wallClock(now, zone);
@@ -56,30 +64,41 @@ const setsKickoff = ({ original, kickoffLocal }, route) =>
   original?.kickoffLocal !== kickoffLocal ||
   original.timezone !== route.timezone;
 
-function kickoffError(draft, route, now) {
-  if (!setsKickoff(draft, route)) return null;
-  const kickoff = kickoffOf(draft, route.zone);
-  if (kickoff === undefined) return MESSAGES.kickoffInvalid;
-  return whyNotKickoff(kickoff, now)?.message ?? null;
+function kickoffErrorsOf(draft, route, now) {
+  const kickoffAt = kickoffOf(draft, route.zone);
+  if (kickoffAt === undefined) return { kickoff: MESSAGES.kickoffInvalid };
+  const isSet = setsKickoff(draft, route);
+  const kickoff = isSet && whyNotKickoff(kickoffAt, now)?.message;
+  if (kickoff) return { kickoff };
+  const { meetMinutes, original } = draft;
+  const meeting =
+    (isSet || original.keys.meetMinutes !== String(meetMinutes)) &&
+    whyNotMeeting({ kickoffAt, meetMinutes }, now);
+  return { kickoff: null, ...(meeting && { meetMinutes: meeting.message }) };
 }
 
-/** A message, or null, for each field of step 2. */
-export const errorsOf = (draft, route, now) => ({
-  title: check(FIELDS.title, titleOf(draft)).message,
-  kickoff: kickoffError(draft, route, now),
-  notes: check(FIELDS.notes, draft.notes).message,
-  message: check(FIELDS.message, draft.message).message,
-});
+const fieldsOf = (draft) => ownFieldsOf({ ...draft, title: titleOf(draft) });
 
-/** The body of `POST /rides`, or of `PATCH /rides/:id` for an edit, less its revision. */
+/** A message, or null, for each field of step 2. */
+export function errorsOf(draft, route, now) {
+  const values = { ...fieldsOf(draft), message: draft.message };
+  const schemas = { ...ownFieldSchemas(), message: FIELDS.message };
+  const errors = Object.entries(schemas).map(([field, schema]) => [
+    field,
+    check(schema, values[field]).message,
+  ]);
+  return {
+    ...Object.fromEntries(errors),
+    ...kickoffErrorsOf(draft, route, now),
+  };
+}
+
+/** The body of `POST /rides`, or of `PATCH /rides/:id` for an edit, less its revision and request id. */
 export const rideBodyOf = (draft, route) => ({
-  title: titleOf(draft),
-  notes: draft.notes,
-  meetMinutes: draft.meetMinutes,
-  audience: draft.audience,
+  ...fieldsOf(draft),
   ...(setsKickoff(draft, route) && { kickoffLocal: draft.kickoffLocal }),
   ...rideFieldsOfPlan(draft.plan),
-  requestId: draft.requestId,
+  heldLines: draft.plan.heldLines,
   ...(draft.message && { message: draft.message }),
 });
 
@@ -87,6 +106,6 @@ export const rideBodyOf = (draft, route) => ({
 export const previewOf = (draft, route) => ({
   ...route,
   ...rideFieldsOfPlan(draft.plan),
-  meetMinutes: draft.meetMinutes,
+  ...fieldsOf(draft),
   kickoffAt: kickoffOf(draft, route.zone) ?? null,
 });

@@ -4,4 +4,3 @@ export * from "./history";
 export * from "./opening";
 export * from "./shape";
 export * from "./store";
-export * from "./unansweredPost";

@@ -1,18 +1,43 @@
-import { DAY } from "#rules";
+import { fetchMyRides } from "@/api/account";
 import { loadRide } from "@/stores/rides";
+import { currentRider } from "@/stores/session";
+import { showToast } from "@/stores/toast";
 import { hasUnsavedChanges, rebaseText, rebased } from "./content";
-import { draftToEdit, emptyDraft } from "./shape";
+import { isAsSent } from "./form";
+import { draftToEdit } from "./shape";
 import {
   currentDraft,
+  dropDraft,
   editDraft,
-  keepDrafts,
   loadDrafts,
-  useDraftStore,
+  openDraft,
+  ownDrafts,
 } from "./store";
-import { learnIfPosted } from "./unansweredPost";
 
 /** How long the planner waits to hear whether its draft is already a ride. */
 const LEARN_WAIT_MS = 2000;
+
+/**
+ * Asks whether a Post that got no answer made a ride. If so, that is no longer a
+ * draft. One that has changed since stays, and its next Post asks what is meant.
+ */
+async function learnIfPosted() {
+  const inDoubt = () =>
+    ownDrafts().filter((draft) => !draft.original && isAsSent(draft));
+  if (inDoubt().length === 0 || !currentRider()) return;
+  // With no answer now, the next Post finds out.
+  const mine = await fetchMyRides().catch(() => null);
+  for (const draft of inDoubt()) {
+    const ride = mine?.posted.find(
+      (each) => each.requestId === draft.requestId,
+    );
+    if (!ride) continue;
+    dropDraft(draft);
+    showToast({
+      text: `Your earlier Post went through: “${ride.title}” is in My rides`,
+    });
+  }
+}
 
 export async function restoreDrafts() {
   await loadDrafts();
@@ -24,27 +49,13 @@ export async function restoreDrafts() {
   clearTimeout(timer);
 }
 
-export const openFresh = () => keepDrafts({ editingId: null });
-
-const isWorthKeeping = (edit) =>
-  hasUnsavedChanges(edit) &&
-  Date.parse(edit.original.kickoffLocal) > Date.now() - 2 * DAY;
-
 /** Opens a whole ride to edit. Returns what to tell the organizer of unsaved changes, or null. */
 export function openEdit(ride) {
-  const { [ride.id]: earlier, ...others } = useDraftStore.getState().edits;
+  const earlier = ownDrafts().find(({ original }) => original?.id === ride.id);
   const carried = earlier && rebased(earlier, ride);
   const resumes = carried && hasUnsavedChanges(carried.draft);
-  const kept = Object.entries(others).filter(([, edit]) =>
-    isWorthKeeping(edit),
-  );
-  keepDrafts({
-    edits: {
-      ...Object.fromEntries(kept),
-      [ride.id]: resumes ? carried.draft : draftToEdit(ride),
-    },
-    editingId: ride.id,
-  });
+  if (earlier && !resumes) dropDraft(earlier);
+  openDraft(resumes ? carried.draft : draftToEdit(ride));
   if (!resumes) return null;
   return ["Your unsaved changes are back", rebaseText(carried)]
     .filter(Boolean)
@@ -62,9 +73,8 @@ export async function reloadEdit() {
 
 /** Starts again: from nothing, or from the ride as the server now has it. */
 export async function startOver() {
-  const { original, id } = currentDraft();
-  const clean = original
-    ? draftToEdit(await loadRide({ id: original.id }))
-    : emptyDraft();
-  editDraft(clean, { id });
+  const draft = currentDraft();
+  const ride = draft.original && (await loadRide({ id: draft.original.id }));
+  dropDraft(draft);
+  if (ride) openDraft(draftToEdit(ride));
 }

@@ -1,26 +1,42 @@
-import { LIMITS, MINUTE, addLocalDays, optionsOf, toLocalText } from "#rules";
+import {
+  LIMITS,
+  MINUTE,
+  RIDE_FIELDS,
+  addLocalDays,
+  optionsOf,
+  toLocalText,
+} from "#rules";
 import { randomId } from "@/platform/ids";
 import { NO_POINTS } from "../points";
-import { contentOfRide, isSameContent, keysOf, originalOf } from "./content";
+import {
+  contentOfRide,
+  detailsOf,
+  isSameContent,
+  keysOf,
+  originalOf,
+} from "./content";
 import { NO_HISTORY } from "./history";
 
 /**
- * A ride in the making: a plan with its undo history, and the fields of step 2.
+ * A ride in the making: a plan with its undo history, a kickoff, and each of
+ * `RIDE_FIELDS`.
  *
  * @typedef {object} Draft
- * @property {string} id
+ * @property {string} id Names it while the app runs.
+ * @property {string} slot Names it in the device's storage.
+ * @property {?string} ownerId Null until someone signs in, who then has it.
+ * @property {number} changedAt
  * @property {import("#rules").Plan & {title?: string}} plan Each point has an `id`, and either end may be null.
  * @property {?string} title Null until the rider sets it.
  * @property {?string} kickoffLocal Likewise.
- * @property {number} meetMinutes
- * @property {string} notes
- * @property {string} audience
  * @property {string} message For an edit, to its riders.
  * @property {?object} original The ride being edited, as `originalOf` gives it.
- * @property {?{id: string, name: string, planKey: string}} savedRoute The one that its plan came from.
- * @property {string} requestId Makes its tries one request.
+ * @property {?import("../savedRoutes").RouteLink} savedRoute The one that its plan came from.
+ * @property {?string} requestId Makes the tries of one Post or Save one request.
  * @property {import("./content").ContentKeys[]} unanswered What was sent with no word back.
  * @property {import("./content").ContentKeys} [copied] What it held when it was copied from a ride.
+ * @property {string} [waitsFor] The saved route that its plan became. Only its step 2 is left.
+ * @property {boolean} [isRoutedAfresh] It was stored with no line, and its rider is yet to be told.
  */
 
 export const EMPTY_PLAN = { points: NO_POINTS, ...optionsOf({}) };
@@ -28,17 +44,16 @@ export const EMPTY_PLAN = { points: NO_POINTS, ...optionsOf({}) };
 /** @returns {Draft} */
 export const emptyDraft = () => ({
   id: randomId(),
+  slot: randomId(),
+  ownerId: null,
+  changedAt: 0,
   plan: EMPTY_PLAN,
   ...NO_HISTORY,
-  title: null,
-  kickoffLocal: null,
-  meetMinutes: 0,
-  notes: "",
-  audience: "nearby",
+  ...detailsOf({}),
   message: "",
   original: null,
   savedRoute: null,
-  requestId: randomId(),
+  requestId: null,
   unanswered: [],
 });
 
@@ -70,5 +85,9 @@ export function draftToRepeat(ride, now) {
 export const isUntouched = (draft) =>
   Boolean(draft.copied) && isSameContent(keysOf(draft), draft.copied);
 
-export const isBlank = ({ plan, title, notes }) =>
-  !plan.points.some(Boolean) && !title && !notes;
+/** Whether nothing has been chosen or typed. Step 2 fills in a kickoff by itself. */
+export const isBlank = (draft) =>
+  !draft.plan.points.some(Boolean) &&
+  Object.entries(RIDE_FIELDS).every(
+    ([field, { fallback }]) => !draft[field] || draft[field] === fallback,
+  );

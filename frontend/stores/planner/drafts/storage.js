@@ -1,137 +1,79 @@
-import Joi from "joi";
 import {
-  FIELDS,
-  PLAN_OPTION_KEYS,
-  optionsOf,
-  pointSchema,
-  whyNotPlan,
-} from "#rules";
-import { readStored, writeStored } from "@/platform/storage";
-import { sendableKeysOf } from "./form";
-import { NO_HISTORY } from "./history";
-import { emptyDraft } from "./shape";
+  readStored,
+  removeStored,
+  storedKeys,
+  writeStored,
+} from "@/platform/storage";
+import { keepInTab, keptInTab, onStoredElsewhere } from "@/platform/tabs";
+import {
+  BUNDLE_SCHEMA,
+  DRAFT_SCHEMA,
+  fromBundle,
+  fromStored,
+  toStored,
+} from "./storedShape";
 
-const KEY = "drafts";
-const VERSION = 2;
+// Each draft is stored under a key of its own, so that tabs which work on
+// different drafts never write over each other.
 
-// Typed text is kept as typed, valid or not: the planner says what is wrong with it.
-const typed = Joi.string().allow("");
+const SLOT = "draft.";
+const FORGET = "forgetDraftsOf.";
+const ON_SCREEN = "draftOnScreen";
+const BUNDLE = "drafts";
 
-const point = pointSchema.keys({
-  id: Joi.number().integer().required(),
-  name: typed,
-});
+export const writeDraft = (draft) =>
+  writeStored(SLOT + draft.slot, toStored(draft));
 
-const isSound = (points) =>
-  points.slice(1, -1).every(Boolean) && !whyNotPlan({ points });
+export const removeDraft = ({ slot }) => removeStored(SLOT + slot);
 
-// Only what every version has is required. The rest has a default.
-const draft = Joi.object({
-  plan: Joi.object({
-    points: Joi.array()
-      .min(2)
-      .items(point.allow(null))
-      .unique((a, b) => a !== null && a.id === b?.id)
-      .custom((points, helpers) =>
-        isSound(points) ? points : helpers.error("any.invalid"),
-      )
-      .required(),
-    ...PLAN_OPTION_KEYS,
-    title: typed,
-  }).required(),
-  title: typed.allow(null),
-  kickoffLocal: Joi.string()
-    .pattern(/^[\d-]*T[\d:]*$/)
-    .allow(null),
-  meetMinutes: FIELDS.meetMinutes,
-  notes: typed,
-  message: typed,
-  audience: FIELDS.audience,
-  original: Joi.object({
-    id: Joi.string().required(),
-    revision: Joi.number().integer().required(),
-    timezone: Joi.string().required(),
-    kickoffLocal: Joi.string().required(),
-    keys: Joi.object(),
-  }).allow(null),
-  savedRoute: Joi.object({ id: Joi.string(), name: typed }).allow(null),
-  requestId: Joi.string().required(),
-  unanswered: [Joi.array().items(Joi.object()), Joi.string().allow(null)],
-});
-
-const edit = draft.fork("original", (field) => field.invalid(null).required());
-
-const schema = Joi.object({
-  version: Joi.valid(VERSION),
-  ownerId: Joi.string().allow(null),
-  fresh: draft.required(),
-  edits: Joi.object().pattern(Joi.string(), edit),
-  editingId: Joi.string().allow(null),
-  setAside: Joi.object().pattern(Joi.string(), Joi.object()),
-  edit: edit.allow(null),
-}).required();
-
-const mapValues = (object, change) =>
-  Object.fromEntries(
-    Object.entries(object).map(([key, value]) => [key, change(value)]),
-  );
-
-const withDefaults = (stored) => ({
-  ...emptyDraft(),
-  ...stored,
-  plan: { ...stored.plan, ...optionsOf(stored.plan) },
-});
-
-/** It didn't remember the ride's content, save that no ride then had these two set. */
-function editFromVersion1(stored) {
-  const { audience, meetMinutes } = sendableKeysOf(emptyDraft());
-  const original = { ...stored.original, keys: { audience, meetMinutes } };
-  return { ...stored, original, unanswered: [] };
+async function readDraft(key) {
+  const stored = await readStored(key, DRAFT_SCHEMA);
+  return stored && fromStored(stored);
 }
 
-/** Version 1 had one edit, no owner, and an unanswered Post as its body's text. */
-function fromVersion1({ fresh, edit: only, isEditing }) {
-  const unanswered = fresh.unanswered
-    ? [sendableKeysOf(withDefaults(fresh))]
-    : [];
+/** The bundle goes only once its drafts are safe, which on a full device they may not be. */
+async function unpackBundle(key) {
+  const bundle = await readStored(key, BUNDLE_SCHEMA);
+  const drafts = bundle ? fromBundle(bundle) : [];
+  await Promise.all(drafts.map(writeDraft));
+  const keys = await storedKeys();
+  if (drafts.every(({ slot }) => keys.includes(SLOT + slot))) {
+    await removeStored(key);
+  }
+  return drafts;
+}
+
+/** Every account's `drafts` on this device, and the one that this tab had `onScreen`, if any. */
+export async function readDrafts() {
+  const keys = await storedKeys();
+  const readAll = (prefix, read) =>
+    Promise.all(keys.filter((key) => key.startsWith(prefix)).map(read));
+  const [stored, parked, bundled] = await Promise.all([
+    readAll(SLOT, readDraft),
+    readAll(`${BUNDLE}.`, unpackBundle),
+    unpackBundle(BUNDLE),
+  ]);
+  const kept = keptInTab(ON_SCREEN);
   return {
-    ownerId: null,
-    fresh: { ...fresh, unanswered },
-    edits: only ? { [only.original.id]: editFromVersion1(only) } : {},
-    editingId: (isEditing && only?.original.id) || null,
+    drafts: [...stored.filter(Boolean), ...parked.flat(), ...bundled],
+    onScreen: DRAFT_SCHEMA.validate(kept).error ? bundled[0] : fromStored(kept),
   };
 }
 
-/** Undo history is not stored. */
-const withEachDraft = (drafts, change) => ({
-  ownerId: drafts.ownerId ?? null,
-  fresh: { ...change(drafts.fresh), ...NO_HISTORY },
-  edits: mapValues(drafts.edits ?? {}, (each) => ({
-    ...change(each),
-    ...NO_HISTORY,
-  })),
-  editingId: drafts.editingId ?? null,
-  setAside: drafts.setAside ?? {},
-});
+export const keepOnScreen = (draft) =>
+  keepInTab(ON_SCREEN, draft && toStored(draft));
 
-async function read(key) {
-  const stored = await readStored(key, schema);
-  if (!stored) return null;
-  const drafts = stored.version ? stored : fromVersion1(stored);
-  return withEachDraft(drafts, withDefaults);
-}
-
-const write = (key, drafts) =>
-  writeStored(
-    key,
-    drafts && { version: VERSION, ...withEachDraft(drafts, (each) => each) },
+/** Has the other tabs forget an account's drafts too. */
+export const tellTabsToForget = (ownerId) =>
+  writeStored(FORGET + ownerId, true).then(() =>
+    removeStored(FORGET + ownerId),
   );
 
-/** The drafts of the last run, or null when there are none that make sense. */
-export const readDrafts = () => read(KEY);
-export const writeDrafts = (drafts) => write(KEY, drafts);
-
-/** The drafts of an account that another has followed on this device. */
-export const readParkedDrafts = (ownerId) => read(`${KEY}.${ownerId}`);
-export const parkDrafts = (ownerId, drafts) =>
-  write(`${KEY}.${ownerId}`, drafts);
+/** `onDraft(slot, draft or null)` and `onForget(ownerId)` hear what other tabs do. */
+export const watchOtherTabs = ({ onDraft, onForget }) =>
+  onStoredElsewhere(async (key) => {
+    if (key.startsWith(FORGET)) onForget(key.slice(FORGET.length));
+    else if (key.startsWith(SLOT)) {
+      onDraft(key.slice(SLOT.length), await readDraft(key));
+    }
+  });

@@ -1,51 +1,69 @@
 import { create } from "zustand";
-import { whyNotPlan } from "#rules";
+import { DAY, whyNotPlan } from "#rules";
+import { randomId } from "@/platform/ids";
 import { useSessionStore } from "@/stores/session";
 import { showFailure } from "@/stores/toast";
+import { hasUnsavedChanges, isSameContent, keysOf } from "./content";
+import { isAsSent } from "./form";
 import { withPlan } from "./history";
 import { emptyDraft, isBlank } from "./shape";
 import {
-  parkDrafts,
+  keepOnScreen,
   readDrafts,
-  readParkedDrafts,
-  writeDrafts,
+  removeDraft,
+  tellTabsToForget,
+  watchOtherTabs,
+  writeDraft,
 } from "./storage";
 
 /**
- * A new ride and each edit are separate drafts, so that opening one never costs another.
- *
- * @typedef {object} Drafts
- * @property {?string} ownerId Whose they are. Null until someone signs in, who then has them.
- * @property {import("./shape").Draft} fresh
- * @property {Record<string, import("./shape").Draft>} edits By ride id.
- * @property {?string} editingId The edit that is open, in place of `fresh`.
- * @property {Record<string, object>} setAside By saved route, the step 2 of a draft that became it.
+ * `draft` is the open one. `shelf` holds the device's others, of every account:
+ * a new ride and each edit are separate drafts, so opening one never costs another.
  */
-
-/** @returns {Drafts} */
-const noDrafts = (ownerId = null) => ({
-  ownerId,
-  fresh: emptyDraft(),
-  edits: {},
-  editingId: null,
-  setAside: {},
-});
-
 export const useDraftStore = create(() => ({
-  ...noDrafts(),
+  draft: emptyDraft(),
+  shelf: [],
   isRestored: false,
 }));
 
 const { getState, setState } = useDraftStore;
 
-export const selectDraft = ({ fresh, edits, editingId }) =>
-  edits[editingId] ?? fresh;
+export const selectDraft = ({ draft }) => draft;
+export const currentDraft = () => getState().draft;
 
-export const currentDraft = () => selectDraft(getState());
+const allDrafts = () => [currentDraft(), ...getState().shelf];
+const shelfWithout = (slot) =>
+  getState().shelf.filter((each) => each.slot !== slot);
+const signedInId = () => useSessionStore.getState().user?.id;
 
-export function keepDrafts(changes) {
-  setState(changes);
-  writeDrafts(getState());
+/** The drafts of whoever has the open one: that first, and then the latest. */
+export const ownDrafts = () => [
+  currentDraft(),
+  ...getState()
+    .shelf.filter(({ ownerId }) => ownerId === currentDraft().ownerId)
+    .sort((a, b) => b.changedAt - a.changedAt),
+];
+
+const isWorthKeeping = (draft) =>
+  draft.original
+    ? hasUnsavedChanges(draft) &&
+      Date.parse(draft.original.kickoffLocal) > Date.now() - 2 * DAY
+    : Boolean(draft.waitsFor) || !isBlank(draft);
+
+/** How many of the planner's screens show the open draft. */
+let screens = 0;
+
+function setOpen(draft, shelf = getState().shelf) {
+  keepOnScreen(screens > 0 ? draft : null);
+  setState({ draft, shelf });
+}
+
+/** Keeps a draft here and on the device. One that is not open goes on the shelf. */
+export function keepDraft(changed) {
+  const draft = { ...changed, changedAt: Date.now() };
+  (isWorthKeeping(draft) ? writeDraft : removeDraft)(draft);
+  if (draft.id === currentDraft().id) setOpen(draft);
+  else setState({ shelf: [...shelfWithout(draft.slot), draft] });
 }
 
 /**
@@ -56,8 +74,7 @@ export function keepDrafts(changes) {
  * `run` undo as one. A plan past a limit is refused aloud, and gives false.
  */
 export function editDraft(changes, { id = currentDraft().id, run } = {}) {
-  const { fresh, edits } = getState();
-  const draft = [fresh, ...Object.values(edits)].find((each) => each.id === id);
+  const draft = allDrafts().find((each) => each.id === id);
   if (!draft) return false;
   const fields = typeof changes === "function" ? changes(draft) : changes;
   if (fields === draft) return true;
@@ -71,65 +88,144 @@ export function editDraft(changes, { id = currentDraft().id, run } = {}) {
     }
     next = withPlan({ ...next, plan: draft.plan }, plan, run);
   }
-  keepDrafts(
-    draft === fresh
-      ? { fresh: next }
-      : { edits: { ...edits, [draft.original.id]: next } },
-  );
+  keepDraft(next);
   return true;
 }
 
-export function closeDraft({ id, original }) {
-  if (!original) return editDraft(emptyDraft(), { id });
-  const { edits, editingId } = getState();
-  const { [original.id]: closed, ...others } = edits;
-  if (closed?.id !== id) return;
-  keepDrafts({
-    edits: others,
-    editingId: editingId === original.id ? null : editingId,
-  });
+/** Opens a draft from the shelf, or a new one. The one that was open is shelved. */
+export function openDraft(next) {
+  const { draft, shelf } = getState();
+  if (next === draft) return;
+  const isLeft = next.slot !== draft.slot && isWorthKeeping(draft);
+  setOpen({ ...next, ownerId: signedInId() ?? next.ownerId ?? draft.ownerId }, [
+    ...shelfWithout(next.slot),
+    ...(isLeft ? [draft] : []),
+  ]);
+  if (!shelf.includes(next)) keepDraft(currentDraft());
 }
 
-async function takeBackParked(ownerId) {
-  const parked = await readParkedDrafts(ownerId);
-  const isFree = getState().ownerId === ownerId && isBlank(getState().fresh);
-  if (!parked || !isFree) return;
-  keepDrafts({ ...parked, edits: { ...parked.edits, ...getState().edits } });
-  await parkDrafts(ownerId, null);
+/** Throws a draft away. In place of the open one comes an empty one. */
+export function dropDraft({ id }) {
+  const draft = allDrafts().find((each) => each.id === id);
+  if (!draft) return;
+  removeDraft(draft);
+  if (draft !== currentDraft()) setState({ shelf: shelfWithout(draft.slot) });
+  else setOpen({ ...emptyDraft(), ownerId: draft.ownerId });
+}
+
+export const isNewRide = (draft) =>
+  !draft.original && !draft.waitsFor && !isBlank(draft);
+
+/** Opens the draft of a new ride, or begins one. */
+export const openFresh = () =>
+  openDraft(ownDrafts().find(isNewRide) ?? emptyDraft());
+
+/** Guards the open draft against other tabs, until the returned function is called. */
+export function showDraft() {
+  screens += 1;
+  keepOnScreen(currentDraft());
+  return () => {
+    screens -= 1;
+    if (screens === 0) keepOnScreen(null);
+  };
 }
 
 /**
- * Drafts outlast their owner's session, so that signing in again carries on.
- * When somebody else signs in, they are put away until their owner is back.
+ * Another tab may have changed or dropped the draft that this one shows, and
+ * `theirs` is what is stored in its slot. If the two differ, each carries on as
+ * a draft of its own, so neither tab loses what is on its screen.
  */
-async function followSession() {
-  const id = useSessionStore.getState().user?.id;
-  const drafts = getState();
-  if (!id || !drafts.isRestored) return;
-  if (drafts.ownerId === null) keepDrafts({ ownerId: id });
-  else if (drafts.ownerId !== id) {
-    parkDrafts(drafts.ownerId, drafts);
-    keepDrafts(noDrafts(id));
+function defendOpenDraft(theirs) {
+  const { draft, shelf } = getState();
+  const isSame =
+    theirs?.message === draft.message &&
+    isSameContent(keysOf(theirs), keysOf(draft));
+  if (isSame) {
+    const { requestId, unanswered, savedRoute } = theirs;
+    setOpen({ ...draft, requestId, unanswered, savedRoute });
+  } else if (!theirs && isAsSent(draft)) {
+    // The other tab has posted or saved it.
+    dropDraft(draft);
+  } else {
+    if (theirs) setState({ shelf: [...shelf, theirs] });
+    keepDraft({ ...draft, slot: randomId() });
   }
-  await takeBackParked(id);
 }
 
-/** Resolves once the store holds what this device kept for whoever is signed in. */
+function takeFromOtherTab(slot, theirs) {
+  const draft = currentDraft();
+  if (slot !== draft.slot) {
+    setState({ shelf: [...shelfWithout(slot), ...(theirs ? [theirs] : [])] });
+  } else if (screens > 0) defendOpenDraft(theirs);
+  else if (theirs) setOpen(theirs);
+  else dropDraft(draft);
+}
+
+function forgetHere(ownerId) {
+  allDrafts()
+    .filter((draft) => draft.ownerId === ownerId)
+    .forEach(dropDraft);
+  if (currentDraft().ownerId === ownerId) setOpen(emptyDraft());
+}
+
+watchOtherTabs({ onDraft: takeFromOtherTab, onForget: forgetHere });
+
+/**
+ * Drafts outlast their owner's session, so that signing in again carries on.
+ * When somebody else signs in, they wait on the shelf until their owner is back.
+ */
+function followSession() {
+  const [ownerId, draft] = [signedInId(), currentDraft()];
+  if (!ownerId || ownerId === draft.ownerId) return;
+  for (const { id } of allDrafts().filter((each) => each.ownerId === null)) {
+    editDraft({ ownerId }, { id });
+  }
+  if (draft.ownerId !== null) openDraft(emptyDraft());
+  if (isBlank(currentDraft())) openFresh();
+}
+
+async function restore() {
+  const { drafts, onScreen } = await readDrafts();
+  if (getState().isRestored) return;
+  drafts.filter((each) => !isWorthKeeping(each)).forEach(removeDraft);
+  setState({ shelf: drafts.filter(isWorthKeeping) });
+  if (onScreen) {
+    setOpen(onScreen, shelfWithout(onScreen.slot));
+    defendOpenDraft(drafts.find(({ slot }) => slot === onScreen.slot));
+  }
+  followSession();
+  if (!onScreen) openFresh();
+  setState({ isRestored: true });
+}
+
+let restoring = null;
+
+/** Resolves once the store holds what this device kept. */
 export async function loadDrafts() {
-  if (!getState().isRestored) {
-    const stored = await readDrafts();
-    if (!getState().isRestored) setState({ ...stored, isRestored: true });
-  }
-  await followSession();
+  if (getState().isRestored) return;
+  restoring ??= restore().finally(() => (restoring = null));
+  await restoring;
 }
 
-useSessionStore.subscribe(({ user }, before) => {
-  if (user?.id !== before.user?.id) loadDrafts();
-});
+useSessionStore.subscribe(() =>
+  getState().isRestored ? followSession() : loadDrafts(),
+);
 
-/** For signing out: the next rider on this device starts clean. */
-export function forgetDrafts() {
-  const { ownerId } = getState();
-  if (ownerId) parkDrafts(ownerId, null);
-  keepDrafts({ ...noDrafts(), isRestored: true });
+/** The accounts that have drafts on this device. */
+export async function draftOwnerIds() {
+  await loadDrafts();
+  const ids = allDrafts()
+    .filter(isWorthKeeping)
+    .map(({ ownerId }) => ownerId);
+  return [...new Set(ids)].filter(Boolean);
 }
+
+/** Takes an account's drafts off the device, and out of every tab. By default, the last to sign in. */
+export function forgetDrafts(ownerId = currentDraft().ownerId) {
+  // They hear first, or one that shows a draft would store it again.
+  tellTabsToForget(ownerId);
+  forgetHere(ownerId);
+}
+
+export const forgetDraftsOf = (ownerId) =>
+  loadDrafts().then(() => forgetDrafts(ownerId));

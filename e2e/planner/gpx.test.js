@@ -66,6 +66,25 @@ needs("browser", "shared")("GPX import in Andorra", () => {
     await see(page, "Where do you start?");
   });
 
+  test("an address that the map lacks is named, and a TomTom file imports", async () => {
+    const { page } = await openPlanner(stage);
+    const placemarks = ["Ordino", "Carrer Major 5, Barcelona", "Encamp"].map(
+      (address) => `<Placemark><address>${address}</address></Placemark>`,
+    );
+    await choose(
+      page,
+      "Import GPX",
+      madeUp(Buffer.from(`<kml>${placemarks.join("")}</kml>`)),
+    );
+    await see(page, /no sure match for “Carrer Major 5, Barcelona”/);
+    await marker(page, /^Destination: Encamp/).waitFor();
+    await tap(page, "Done");
+    await tap(page, "More");
+    await choose(page, "Import GPX", sharedFile("cases/files/tomtom.itn"));
+    await marker(page, /^Destination: Canillo/).waitFor();
+    await see(page, /roads between them are our choice/);
+  });
+
   test("a file that can't be used gets its cause and leaves the plan alone", async () => {
     stage.allow(/status of 4\d\d/);
     const { page } = await openPlanner(stage);

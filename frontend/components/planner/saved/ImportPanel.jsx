@@ -42,14 +42,19 @@ function Report({ report, onShow }) {
   const isWhole = departures.length === 0 && !leftOut;
   return (
     <>
-      {hasLine && (
+      {hasLine ? (
         <Banner
           tone={isWhole ? "success" : "caution"}
           text={`The plan follows ${Math.floor(matchedShare * 100)}% of ${days.length > 1 ? "this ride's" : "the file's"} line.`}
         />
+      ) : (
+        <Banner
+          tone="info"
+          text="The file gives only points, so the roads between them are our choice."
+        />
       )}
       {notes.map((note) => (
-        <Banner key={note} text={note} />
+        <Banner key={note} tone={leftOut ? "caution" : "info"} text={note} />
       ))}
       {departures.map((departure, index) => (
         <Row

@@ -10,6 +10,7 @@ import {
   segmentOptionsOf,
 } from "./plan.js";
 import { decodePolyline, encodePolyline } from "./polyline.js";
+import { planOfRide } from "./ride.js";
 
 /**
  * The line that one segment of a plan was shown with. A plan that carries it in
@@ -165,6 +166,15 @@ export const heldPlanOf = (source) => ({
   ...planOf(source),
   ...(source.heldLines && { heldLines: source.heldLines }),
 });
+
+/** A ride's plan, held to its stored line. */
+export function heldPlanOfRide(ride) {
+  const plan = planOfRide(ride);
+  const route = { polyline: ride.routePolyline, marks: ride.marks };
+  return { ...plan, heldLines: heldLinesOf(plan, route) };
+}
+
+export const isWhollyHeld = (plan) => ownLinesOf(plan).every(Boolean);
 
 /** The same roads, the other way. @returns {HeldLine} */
 export const reversedLine = ({ from, to, options, polyline }) => ({

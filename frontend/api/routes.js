@@ -9,7 +9,6 @@ const routingCall = (path) => (body, signal) =>
 
 export const fetchRoute = routingCall("/route");
 export const fetchPlacesAlong = routingCall("/route/places");
-export const fetchWaysideStop = routingCall("/route/stop");
 export const fetchLoops = routingCall("/route/loops");
 export const fetchChoices = routingCall("/route/choices");
 

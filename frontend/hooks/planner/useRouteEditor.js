@@ -1,6 +1,6 @@
 import { useState } from "react";
 import useIsWide from "@/hooks/useIsWide";
-import { changePoints, putPlace, takePoints } from "@/stores/planner/edits";
+import { changePoints, takePoints } from "@/stores/planner/edits";
 import {
   addStop,
   backToStart,
@@ -77,7 +77,7 @@ export default function useRouteEditor() {
 
   /** Gives a place to "from", "stop" or "to", or with no field to the next that needs one. */
   function fill(field, place) {
-    putPlace(FIELD_EDITS[field] ?? dropPin, place, plan.road);
+    changePoints(FIELD_EDITS[field] ?? dropPin, place, plan.road);
     box.closeSearch();
     setSpot(null);
   }

@@ -1,24 +1,25 @@
-import { linePlanOf } from "#rules";
-import { fetchRoute, fetchWaysideStop } from "@/api/routes";
-import { showToast } from "@/stores/toast";
 import { currentDraft, editDraft } from "./drafts";
 import {
   withAvoidedRoad,
+  withLegStyle,
+  withOneStyle,
   withPoints,
   withServedPlan,
-  withoutShapingOn,
 } from "./planChanges";
 import {
   NO_POINTS,
   backToStart,
+  legStylesOf,
   pointsFrom,
   removePoint,
   renamePoint,
   restoreName,
   setPause,
   shapingOf,
+  straightenLeg,
 } from "./points";
-import { editAndRefine } from "./routing";
+import { currentRouting } from "./routing";
+import { offerUndo } from "./undoOffer";
 
 // Step 1's edits of the open draft. Each is one step of its history.
 
@@ -31,7 +32,7 @@ export function changePoints(edit, ...details) {
   const ids = new Set(points.map((point) => point?.id));
   const losesShaping = shapingOf(plan.points).some(({ id }) => !ids.has(id));
   if (editDraft({ plan: withPoints(plan, points) }) && losesShaping) {
-    showToast({ text: "The legs that changed lost their shaping points" });
+    offerUndo("The legs that changed lost their shaping points");
   }
 }
 
@@ -58,38 +59,42 @@ export const renameAt = editInRun(renamePoint, "name");
 export const restoreNameAt = editInRun(restoreName, "name");
 export const pauseAt = editInRun(setPause, "pause");
 
-/**
- * Puts a place in the plan by an `edit` such as `addStop`. For a stop beside the
- * line, the server then holds the rest of the line as it was.
- */
-export function putPlace(edit, place, road) {
-  const plan = currentPlan();
-  const points = edit(plan.points, place, road);
-  const isNew = ({ id }) => !plan.points.some((point) => point?.id === id);
-  if (!points.some((point) => point?.wayside && isNew(point))) {
-    changePoints(() => points);
-    return;
-  }
-  const { lat, lng, alongMeters } = place;
-  const body = { plan: linePlanOf(plan), stop: { lat, lng }, alongMeters };
-  editAndRefine({ points }, async (signal) => {
-    const served = await fetchWaysideStop(body, signal);
-    return withServedPlan(currentPlan(), served.plan);
-  });
+/** Shaping points on the road stay, passed by, so that allowing it again brings the line back. */
+export const avoidRoadAt = (spot) =>
+  editDraft({ plan: withAvoidedRoad(currentPlan(), spot) });
+
+/** The fastest way needs no shaping, save on a leg that it alone makes a loop. */
+function restyle(changes, legs, style) {
+  const points =
+    style === "fastest"
+      ? legs.reduce(straightenLeg, changes.points)
+      : changes.points;
+  editDraft({ plan: { ...changes, points } });
+  const count = changes.points.length - points.length;
+  if (count > 0)
+    offerUndo(
+      `Fastest cleared ${count === 1 ? "1 shaping point" : `${count} shaping points`}`,
+    );
 }
 
-/** Keeps the route off the road at a spot, although shaping points held it there. */
-export function avoidRoadAt(spot) {
-  const changes = withAvoidedRoad(currentPlan(), spot);
-  if (shapingOf(currentPlan().points).length === 0) {
-    editDraft({ plan: changes });
-    return;
-  }
-  editAndRefine(changes, async (signal) => {
-    const { avoided } = await fetchRoute(linePlanOf(currentPlan()), signal);
-    return withoutShapingOn(currentPlan(), avoided.at(-1).polylines);
-  });
+export const setLegStyle = (leg, style) =>
+  restyle(withLegStyle(currentPlan(), leg, style), [leg], style);
+
+export function setStyle(style) {
+  const plan = currentPlan();
+  restyle(
+    withOneStyle(plan, style),
+    [...legStylesOf(plan.points).keys()],
+    style,
+  );
 }
+
+/** Leaves a posted line for the way round the stretches that can no longer be ridden. */
+export const takeDetours = () =>
+  editDraft({ plan: { heldLines: currentRouting().route.linesRound } });
+
+/** What a plan loses when another route takes its place. */
+const OF_THE_OLD_ROUTE = { title: undefined, rerouted: undefined };
 
 /** Replaces the points with those of a pasted directions link. */
 export const takePoints = (points) =>
@@ -97,17 +102,19 @@ export const takePoints = (points) =>
     plan: {
       noRetrace: false,
       ...withPoints({ points: NO_POINTS }, pointsFrom(points)),
-      title: undefined,
+      heldLines: [],
+      ...OF_THE_OLD_ROUTE,
     },
   });
 
-/** Takes a suggested loop. Trying several in a row undoes as one. */
-export function takeLoop({ plan }) {
-  const points = backToStart([currentPlan().points[0], null]);
-  editDraft(
-    { plan: { ...withServedPlan({ points }, plan), title: undefined } },
-    { run: "loop" },
+/** Takes a suggested ride. The places that it keeps stay as they are, and trying several in a row undoes as one. */
+export function takeLoop({ plan: served }) {
+  const plan = currentPlan();
+  const changes = withServedPlan(
+    { ...plan, points: backToStart(plan.points) },
+    served,
   );
+  editDraft({ plan: { ...changes, ...OF_THE_OLD_ROUTE } }, { run: "loop" });
 }
 
 /** Takes another way for a leg, in the same manner. */

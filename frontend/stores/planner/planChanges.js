@@ -1,24 +1,28 @@
-import { decodePolyline, nearestOnLine, optionsOf } from "#rules";
+import { optionsOf } from "#rules";
+import { asMadeFor, turnedWith } from "./heldLines";
 import {
   adoptPoints,
   comesBack,
   legStylesOf,
-  setLegStyle,
-  withoutLegStyles,
+  setLegOptions,
+  withoutLegOption,
 } from "./points";
 
 // Edits that touch a plan's options as well as its points. Each takes the plan,
 // and returns the fields that change.
 
-/** A shaping point this near to a road holds the line on it. */
-const ON_THE_ROAD_METERS = 60;
-
-/** A plan that becomes a loop takes a different way back, until it is a loop no more. */
+/**
+ * A plan that becomes a loop takes a different way back, until it is a loop no
+ * more. The legs that it already had keep their roads.
+ */
 export function withPoints(plan, points) {
   const isLoopNow = comesBack(points);
-  return isLoopNow === comesBack(plan.points)
-    ? { points }
-    : { points, noRetrace: isLoopNow };
+  const options = isLoopNow !== comesBack(plan.points) && {
+    noRetrace: isLoopNow,
+  };
+  const turned = plan.heldLines && turnedWith(plan, points);
+  const heldLines = turned && options ? asMadeFor(turned, options) : turned;
+  return { points, ...options, heldLines };
 }
 
 /** The style of every leg, or null when they differ. */
@@ -29,12 +33,12 @@ export function commonStyleOf({ points, style }) {
 
 export const withOneStyle = ({ points }, style) => ({
   style,
-  points: withoutLegStyles(points),
+  points: withoutLegOption(points, "style"),
 });
 
 /** Once all legs agree, their style is the plan's, and a new leg has it too. */
 export function withLegStyle(plan, leg, style) {
-  const points = setLegStyle(plan.points, leg, style);
+  const points = setLegOptions(plan.points, leg, { style });
   return commonStyleOf({ ...plan, points })
     ? withOneStyle(plan, style)
     : { points };
@@ -43,6 +47,8 @@ export function withLegStyle(plan, leg, style) {
 /** Takes a plan that the server has made from this one. */
 export const withServedPlan = (plan, served) => ({
   ...optionsOf(served),
+  pace: plan.pace,
+  heldLines: served.heldLines ?? [],
   points: adoptPoints(plan.points, served.points),
 });
 
@@ -56,15 +62,3 @@ export const withAvoidedRoad = ({ avoidRoads }, { lat, lng }) => ({
 export const withoutAvoidedRoad = ({ avoidRoads }, index) => ({
   avoidRoads: avoidRoads.filter((_, i) => i !== index),
 });
-
-/** Drops the shaping points that would pull the line back onto some roads. */
-export function withoutShapingOn({ points }, polylines) {
-  const lines = polylines.map((polyline) => decodePolyline(polyline));
-  const isOnThem = (point) =>
-    lines.some(
-      (line) => nearestOnLine(point, line).offMeters <= ON_THE_ROAD_METERS,
-    );
-  return {
-    points: points.filter((point) => !(point?.shaping && isOnThem(point))),
-  };
-}

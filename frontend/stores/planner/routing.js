@@ -1,13 +1,12 @@
 import { create } from "zustand";
-import { lineKeyOf } from "#rules";
-import { randomId } from "@/platform/ids";
+import { heldLinesOf } from "#rules";
 import { useNetworkStore } from "@/stores/network";
 import { currentRider, useSessionStore } from "@/stores/session";
-import { currentDraft, editDraft, useDraftStore } from "./drafts";
+import { amended, currentDraft, editDraft, useDraftStore } from "./drafts";
 import { findRoute } from "./findRoute";
 import { giveName, lookUpNames } from "./pinNames";
 import { lacksLoopStop } from "./points";
-import { requestOf } from "./routeRequest";
+import { keyedRequest, requestOf } from "./routeRequest";
 
 /**
  * What came back: the last `answer` (`{draftId, key, lineKey, route}`) and
@@ -44,49 +43,41 @@ export const currentRouting = () =>
   routingOf(currentDraft(), getState(), Boolean(currentRider()));
 
 let pending = null;
-/** `{lineKey, run, refine}` while the last edit waits for the server to finish it. */
-let unrefined = null;
 
-/**
- * An edit that shows at once, and that `refine(signal)` finishes with further
- * changes before any route is asked for. The two undo as one.
- */
-export function editAndRefine(changes, refine) {
-  const run = randomId();
-  const { plan } = currentDraft();
-  unrefined = { lineKey: lineKeyOf({ ...plan, ...changes }), run, refine };
-  if (!editDraft({ plan: changes }, { run })) unrefined = null;
+const isGone = ({ reason }) => reason === "gone";
+
+/** Holds the draft's plan to the line of an answer, and gives that answer the keys of the plan so held. */
+function hold(route, draftId, { body }) {
+  const heldLines = heldLinesOf(body, route);
+  const { key, lineKey } = keyedRequest(draftId, { ...body, heldLines });
+  pending.key = key;
+  if (JSON.stringify(heldLines) !== JSON.stringify(body.heldLines)) {
+    // Word of a road that has gone stands until it is dismissed.
+    const rerouted = route.rerouted?.length
+      ? route.rerouted
+      : currentDraft().plan.rerouted?.filter(isGone);
+    editDraft(amended({ heldLines, rerouted }), { id: draftId });
+  }
+  return { draftId, key, lineKey, route };
 }
 
-async function refineEdit(signal) {
-  const { run, refine } = unrefined;
-  const changes = await refine(signal).catch((error) => {
-    // After a refusal the edit stands as it is, and the route says what is wrong.
-    const isRefusal = error.status <= 422;
-    if (!isRefusal) throw error;
-    return {};
-  });
-  if (signal.aborted) return;
-  unrefined = null;
-  editDraft({ plan: changes }, { run });
-}
-
-async function routeFor(draft, body, signal) {
-  if (unrefined) await refineEdit(signal);
-  return signal.aborted ? null : findRoute(draft, body, signal);
-}
-
-async function ask({ body, key, lineKey }) {
+async function ask(request) {
   const draft = currentDraft();
-  const draftId = draft.id;
-  const mine = { key, control: new AbortController() };
+  const mine = { key: request.key, control: new AbortController() };
   pending = mine;
-  const outcome = await routeFor(draft, body, mine.control.signal).then(
-    (route) => ({ answer: { draftId, key, lineKey, route }, failure: null }),
-    (error) => ({ failure: { key, error } }),
+  const { route, error } = await findRoute(
+    draft,
+    request.body,
+    mine.control.signal,
+  ).then(
+    (found) => ({ route: found }),
+    (thrown) => ({ error: thrown }),
   );
   if (pending !== mine) return;
-  if (outcome.answer) nameFrom(outcome.answer.route, draftId);
+  if (route) nameFrom(route, draft.id);
+  const outcome = route
+    ? { answer: hold(route, draft.id, request), failure: null }
+    : { failure: { key: request.key, error } };
   pending = null;
   setState(outcome);
   syncRoute();
@@ -102,9 +93,6 @@ function syncRoute() {
   lookUpNames();
   const { request, error, isAnswered } = currentRouting();
   if (pending && pending.key === request?.key) return;
-  if (!request || unrefined?.lineKey !== lineKeyOf(request.body)) {
-    unrefined = null;
-  }
   // A failure is not kept for a plan that comes back later, by Undo for one.
   if (getState().failure && !error) setState({ failure: null });
   pending?.control.abort();

@@ -267,7 +267,7 @@ describe("a leg's style", () => {
   test("stays, with its shaping, between places that are still neighbours", () =>
     holds(wholePlan, ({ points }, _, pick) => {
       const keyOf = ({ from, to }) => [from.id, to.id].sort().join();
-      const wayOf = ({ style, shaping }) => [style, idsOf(shaping).sort()];
+      const wayOf = ({ options, shaping }) => [options, idsOf(shaping).sort()];
       const before = new Map(legsOf(points).map((leg) => [keyOf(leg), leg]));
       for (const leg of legsOf(reorder(points, _, pick))) {
         const old = before.get(keyOf(leg)) ?? { ...leg, shaping: [] };

@@ -13,6 +13,7 @@ const routeFor = ({ points }) => ({
     name: "Named by the route",
     lineIndex,
   })),
+  marks: points.map((_, lineIndex) => ({ lineIndex })),
   distanceMeters: 18_000 * (points.length - 1),
   durationSeconds: 1200 * (points.length - 1),
   legs: points

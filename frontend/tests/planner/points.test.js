@@ -241,7 +241,7 @@ describe("reordering", () => {
       const places = placesOf(points);
       const [from, to] = [a % places.length, b % places.length];
       const moved = reorderPlaces(points, from, to);
-      expect(placesOf(moved)[to]).toBe(places[from]);
+      expect(placesOf(moved)[to]).toEqual(places[from]);
       expect(placesOf(reorderPlaces(moved, to, from))).toEqual(places);
       expect(reorderPlaces(points, from, from)).toEqual(points);
     });

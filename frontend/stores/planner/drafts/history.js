@@ -19,6 +19,12 @@ export function withPlan(draft, plan, run = null) {
   return { ...draft, plan, past, future: [], run };
 }
 
+/** Changes the present plan with no step, for what follows from an edit and is none itself. */
+export const amended = (changes) => (draft) => ({
+  ...draft,
+  plan: { ...draft.plan, ...changes },
+});
+
 export function undo(draft) {
   const { plan, past, future } = draft;
   if (past.length === 0) return draft;

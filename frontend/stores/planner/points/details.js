@@ -1,5 +1,4 @@
-import { PURPOSE_PAUSES } from "#rules";
-import { withStyle } from "./legs";
+import { PURPOSE_PAUSES, legOptionsOf, withLegOptions } from "#rules";
 import { isLoop, needsName, placeIndexesOf } from "./reading";
 
 /** A point for a search result, a place on the map or a bare position. */
@@ -69,16 +68,24 @@ export function withPurpose({ purpose: old, pauseMinutes, ...point }, purpose) {
 export const setPurpose = (points, index, purpose) =>
   change(points, index, (point) => withPurpose(point, purpose));
 
-export function setLegStyle(points, leg, style) {
+/** Changes some of a leg's own options. */
+export function setLegOptions(points, leg, changes) {
   const end = placeIndexesOf(points)[leg + 1];
   return points.map((point, i) =>
-    i === end ? withStyle(point, style) : point,
+    i === end && point
+      ? withLegOptions(point, { ...legOptionsOf(point), ...changes })
+      : point,
   );
 }
 
-export const withoutLegStyles = (points) =>
-  points.map((point) => {
-    if (!point) return point;
-    const { style, stopStyle, ...plain } = point;
-    return plain;
-  });
+/** Leaves one option to the plan, in every leg. */
+export function withoutLegOption(points, key) {
+  const without = ({ [key]: _own, ...rest }) => rest;
+  return points.map(
+    (point) =>
+      point && {
+        ...without(point),
+        ...(point.stopOptions && { stopOptions: without(point.stopOptions) }),
+      },
+  );
+}

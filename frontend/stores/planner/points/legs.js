@@ -1,9 +1,14 @@
-import { distancesAlong, metersBetween } from "#rules";
+import {
+  distancesAlong,
+  legOptionsOf,
+  metersBetween,
+  withLegOptions,
+} from "#rules";
 import { lastOf, placeIndexesOf } from "./reading";
 
-// Shaping and style belong to a leg, although a plan lists them among its
+// Shaping and options belong to a leg, although a plan lists them among its
 // points. An edit that moves places therefore works on legs, each
-// `{from, to, shaping, style, isNew?}`.
+// `{from, to, shaping, options, isNew?}`.
 
 /** An end that moves less than this is still in the same town. */
 const SAME_END_METERS = 2000;
@@ -14,14 +19,8 @@ export function legsOf(points) {
     from: points[indexes[leg]],
     to: points[end],
     shaping: points.slice(indexes[leg] + 1, end),
-    style: points[end]?.style,
+    options: legOptionsOf(points[end]),
   }));
-}
-
-export function withStyle(point, style) {
-  if (!point || point.style === style) return point;
-  const { style: _old, ...plain } = point;
-  return style ? { ...plain, style } : plain;
 }
 
 /** A stop at the end of a new leg is no longer an addition to an older one. */
@@ -33,32 +32,32 @@ function settled(point) {
 
 /** The reverse of `legsOf`. */
 export function pointsOf(legs) {
-  const placeAt = (order, point, style) => {
+  const placeAt = (order, point, options) => {
     const isSettled = legs[order - 1]?.isNew || legs[order]?.isNew;
-    return withStyle(isSettled ? settled(point) : point, style);
+    return point && withLegOptions(isSettled ? settled(point) : point, options);
   };
   return [
     placeAt(0, legs[0].from),
-    ...legs.flatMap(({ shaping, to, style }, leg) => [
+    ...legs.flatMap(({ shaping, to, options }, leg) => [
       ...shaping,
-      placeAt(leg + 1, to, style),
+      placeAt(leg + 1, to, options),
     ]),
   ];
 }
 
-export const newLeg = (from, to, style) => ({
+export const newLeg = (from, to, options) => ({
   from,
   to,
-  style,
+  options,
   shaping: [],
   isNew: true,
 });
 
-export const turnedRound = ({ from, to, shaping, style }) => ({
+export const turnedRound = ({ from, to, shaping, options }) => ({
   from: to,
   to: from,
-  style,
-  shaping: shaping.map(({ stopStyle, ...point }) => point).reverse(),
+  options,
+  shaping: shaping.map(({ stopOptions, ...point }) => point).reverse(),
 });
 
 /** As the crow flies, by way of its shaping. */
@@ -78,7 +77,7 @@ export function replacePlaces(points, replace, share = 0) {
       !was || (now && metersBetween(was, now) <= reach);
     return holds(leg.from, from) && holds(leg.to, to)
       ? { ...leg, from, to }
-      : newLeg(from, to, leg.style);
+      : newLeg(from, to, leg.options);
   });
   return pointsOf(legs);
 }

@@ -27,7 +27,7 @@ export function movePoint(points, index, position) {
     : replacePlaces(points, move, SLIGHT_SHARE);
 }
 
-/** The same roads the other way, so each leg keeps its shaping and its style. */
+/** The same roads the other way, so each leg keeps its shaping and its options. */
 export function reverse(points) {
   if (lacksLoopStart(points)) {
     return clearEnd(reverse(setStart(points, lastOf(points))), 0);
@@ -37,7 +37,7 @@ export function reverse(points) {
 
 /**
  * Moves a place to another position among the places. A leg whose two ends are
- * still neighbours is kept whole. A new one has no shaping, and the style in
+ * still neighbours is kept whole. A new one has no shaping, and the options with
  * which its end was reached before.
  */
 export function reorderPlaces(points, from, to) {
@@ -48,7 +48,7 @@ export function reorderPlaces(points, from, to) {
   const legBetween = (a, b) => {
     if (b === a + 1) return legs[a];
     if (b === a - 1) return turnedRound(legs[b]);
-    return newLeg(places[a], places[b], legs[Math.max(0, b - 1)].style);
+    return newLeg(places[a], places[b], legs[Math.max(0, b - 1)].options);
   };
   return pointsOf(order.slice(1).map((b, i) => legBetween(order[i], b)));
 }

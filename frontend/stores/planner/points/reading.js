@@ -10,7 +10,7 @@ import { isSamePlace } from "#rules";
  * @property {true} [closesLoop] A finish that waits for its loop's new start.
  * @property {true} [wayside] A stop that was added beside the line.
  * @property {number[]} [olderShaping] The shaping that a stop's leg had before it.
- * @property {?string} [stopStyle] The style that a shaping point had as a stop.
+ * @property {object} [stopOptions] The options that a shaping point gave its leg as a stop.
  */
 
 export const NO_POINTS = [null, null];

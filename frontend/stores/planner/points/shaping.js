@@ -1,4 +1,5 @@
-import { nearestOnLine, pointAlong } from "#rules";
+import { isSamePlace, nearestOnLine, pointAlong } from "#rules";
+import { legsOf } from "./legs";
 import { legAt, nextId } from "./reading";
 
 /**
@@ -31,6 +32,12 @@ export const insertAt = (points, index, point) => [
 
 export const unshapeLeg = (points, leg) =>
   points.filter((point, i) => !point?.shaping || legAt(points, i) !== leg);
+
+/** Unshapes a leg, unless it is a loop by itself and would be left with no line. */
+export function straightenLeg(points, leg) {
+  const { from, to } = legsOf(points)[leg];
+  return from && to && isSamePlace(from, to) ? points : unshapeLeg(points, leg);
+}
 
 /** Pulls the line from a position on it to `target`, or else holds it there. */
 export function addShapingPoint(points, position, road, target) {

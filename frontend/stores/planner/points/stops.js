@@ -1,24 +1,23 @@
-import { metersBetween } from "#rules";
-import { pointAt, setLegStyle, withPurpose } from "./details";
+import {
+  WAYSIDE_METERS,
+  detourBy,
+  legOptionsOf,
+  metersBetween,
+  withLegOptions,
+} from "#rules";
+import { pointAt, withPurpose } from "./details";
 import {
   setDestination,
   setStart,
   withoutDestination,
   withoutStart,
 } from "./ends";
-import { legsOf, lengthOf, pointsOf, withStyle } from "./legs";
+import { legsOf, lengthOf, pointsOf } from "./legs";
 import { hasEnds, lastOf, legAt, nextId } from "./reading";
 import { insertAt, spotOn } from "./shaping";
 
-/** A place this near the line is at its wayside, whichever points lie nearest. */
-const WAYSIDE_METERS = 1000;
-/** So is one that lengthens the way between its neighbours by less than this share. */
+/** A stop is at the wayside if it lengthens the way between its neighbours by less than this share. */
 const WAYSIDE_SHARE = 0.1;
-
-const detourBy = (place, before, after) =>
-  metersBetween(before, place) +
-  metersBetween(place, after) -
-  metersBetween(before, after);
 
 function cheapestGap(points, place) {
   let best = { detour: Infinity };
@@ -30,16 +29,16 @@ function cheapestGap(points, place) {
   return best.index;
 }
 
-/** Both halves of the leg that a stop splits keep its style. */
+/** Both halves of the leg that a stop splits keep its options. */
 function insertStop(points, index, place, isWayside) {
-  const { style, shaping } = legsOf(points)[legAt(points, index)];
+  const { options, shaping } = legsOf(points)[legAt(points, index)];
   const stop = {
     ...withPurpose(pointAt(nextId(points), place), place.purpose),
     ...(isWayside
       ? { wayside: true }
       : shaping.length > 0 && { olderShaping: shaping.map(({ id }) => id) }),
   };
-  return insertAt(points, index, withStyle(stop, style));
+  return insertAt(points, index, withLegOptions(stop, options));
 }
 
 /**
@@ -63,13 +62,23 @@ export function dropPin(points, place, road) {
   return addStop(points, place, road);
 }
 
-/** Two legs that become one take the style of the longer. */
-const joinedStyleOf = (arriving, leaving) =>
-  (lengthOf(arriving) > lengthOf(leaving) ? arriving : leaving).style;
+/** Two legs that become one take the options of the longer. */
+const joinedOptionsOf = (arriving, leaving) =>
+  (lengthOf(arriving) > lengthOf(leaving) ? arriving : leaving).options;
 
 const isWayside = (stop, from, to) =>
   stop.wayside ||
   detourBy(stop, from, to) <= WAYSIDE_SHARE * metersBetween(from, to);
+
+/** A stored plan does not say which stops were added beside its line, but the points around one do. */
+function isBetweenShaping(points, index) {
+  const [before, stop, after] = points.slice(index - 1, index + 2);
+  return (
+    (before.shaping || after.shaping) &&
+    (Boolean(stop.purpose) || isWayside(stop, before, after)) &&
+    !stop.olderShaping
+  );
+}
 
 /** The line outlasts a wayside stop. Any other takes along the shaping made for it. */
 function withoutStop(points, index) {
@@ -80,12 +89,15 @@ function withoutStop(points, index) {
   ];
   const [arriving, leaving] = [legs[at], legs[at + 1]];
   const [from, to] = [arriving.from, leaving.to];
-  const keepsLine = from && to && isWayside(stop, from, to);
+  const keepsLine =
+    from &&
+    to &&
+    (isWayside(stop, from, to) || isBetweenShaping(points, index));
   const shaping = [...arriving.shaping, ...leaving.shaping].filter(
     ({ id }) => keepsLine || stop.olderShaping?.includes(id),
   );
-  const style = joinedStyleOf(arriving, leaving);
-  legs.splice(at, 2, { from, to, shaping, style, isNew: !keepsLine });
+  const options = joinedOptionsOf(arriving, leaving);
+  legs.splice(at, 2, { from, to, shaping, options, isNew: !keepsLine });
   return pointsOf(legs);
 }
 
@@ -103,16 +115,16 @@ const replaceAt = (points, index, point) =>
 
 /** Turns a shaping point into a stop, or a stop into a shaping point. */
 export function toggleShaping(points, index) {
-  const { shaping, style, stopStyle, ...point } = points[index];
+  const { shaping, stopOptions, ...point } = points[index];
   if (!shaping) {
-    const through = { ...point, shaping: true, stopStyle: style ?? null };
-    return replaceAt(points, index, through);
+    const through = { shaping: true, stopOptions: legOptionsOf(point) };
+    return replaceAt(points, index, { ...withLegOptions(point), ...through });
   }
-  const leg = legAt(points, index);
-  const wasStop = stopStyle !== undefined;
-  return setLegStyle(
-    replaceAt(points, index, wasStop ? point : { ...point, wayside: true }),
-    leg,
-    (wasStop ? stopStyle : legsOf(points)[leg].style) ?? undefined,
-  );
+  const stop = stopOptions
+    ? withLegOptions(point, stopOptions)
+    : withLegOptions(
+        { ...point, wayside: true },
+        legsOf(points)[legAt(points, index)].options,
+      );
+  return replaceAt(points, index, stop);
 }

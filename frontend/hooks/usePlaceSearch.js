@@ -13,11 +13,14 @@ const queryOf = (typed) =>
  * null until there is something to show, and the last ones stay while the next
  * load. `submit` gives `onPick` the best match, once it is in for that text.
  * Arrow keys `mark(step)` another result, whose index is then `marked`.
+ * An `error` may ask which place a link means, and `choose` answers it.
  */
 export default function usePlaceSearch(typed, near, onPick) {
   const query = queryOf(typed);
   const [answer, setAnswer] = useState(null);
   const [submitted, setSubmitted] = useState(null);
+  const [chosen, setChosen] = useState(null);
+  if (chosen && chosen.query !== query) setChosen(null);
   if (!query && answer) setAnswer(null);
   if (submitted !== null && submitted !== query) setSubmitted(null);
 
@@ -33,7 +36,11 @@ export default function usePlaceSearch(typed, near, onPick) {
 
   const search = useEffectEvent((signal) => {
     const keep = (outcome) => signal.aborted || hear({ query, ...outcome });
-    searchPlaces(query, near && { lat: near.lat, lng: near.lng }, signal).then(
+    const params = {
+      ...(near && { lat: near.lat, lng: near.lng }),
+      ...(chosen && { answers: chosen.answers.join() }),
+    };
+    searchPlaces(query, params, signal).then(
       (results) => keep({ results }),
       (error) => keep({ error }),
     );
@@ -61,6 +68,11 @@ export default function usePlaceSearch(typed, near, onPick) {
     setAnswer({ ...answer, marked: (from + step + count) % count });
   }
 
+  function choose(choice) {
+    setChosen({ query, answers: [...(chosen?.answers ?? []), choice] });
+    retry();
+  }
+
   function submit() {
     if (loading || error) setSubmitted(query);
     if (error) retry();
@@ -76,5 +88,6 @@ export default function usePlaceSearch(typed, near, onPick) {
     retry,
     marked,
     mark,
+    choose,
   };
 }

@@ -6,6 +6,31 @@ import Row from "./Row";
 
 const bringIntoView = (row) => void row?.scrollIntoView?.({ block: "nearest" });
 
+/** Which of some places a name in a pasted link means. */
+function Question({ message, choices, canLeaveOut, onChoose }) {
+  return (
+    <View role="group" aria-label="Which place?" style={styles.list}>
+      <Banner tone="info" text={message} />
+      {choices.map((place, index) => (
+        <Row
+          key={index}
+          icon={placeIconOf(place.kind)}
+          label={place.name}
+          detail={place.detail}
+          onPress={() => onChoose(index)}
+        />
+      ))}
+      {canLeaveOut && (
+        <Row
+          icon="close-outline"
+          label="Leave it out"
+          onPress={() => onChoose("skip")}
+        />
+      )}
+    </View>
+  );
+}
+
 /** Shows what `usePlaceSearch` returns. `renderExtra(place)` goes under a result. */
 export default function PlaceSuggestions({
   results,
@@ -14,8 +39,11 @@ export default function PlaceSuggestions({
   retry,
   marked,
   renderExtra,
+  choose,
   onPick,
 }) {
+  if (error?.data?.choices)
+    return <Question {...error.data} onChoose={choose} />;
   if (error) {
     // A refusal says what to type instead, and would only be given again.
     const isRefusal = [400, 422].includes(error.status);

@@ -169,6 +169,8 @@ describe("pasting into the search", () => {
     "Figmint",
     "High Street",
     "Figment, Ohio",
+    "Figment, OH",
+    "Prodigal",
     "High Street, Paris",
     "fuel",
   ])("directions to %s are asked about", async (name) => {

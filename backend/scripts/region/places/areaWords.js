@@ -13,9 +13,11 @@ export default function areaWordsOf({ settlements, areaNames }) {
       .map(({ properties }) => properties)
       .filter(({ level }) => COUNTRY_LEVELS.test(level)),
   );
-  const namesOf = ({ nameEn, iso1A2, iso1A3 = "" }) => [
+  const namesOf = ({ nameEn, iso1A2, iso1A3 = "", aliases = [] }) => [
     nameEn,
+    iso1A2 ?? "",
     iso1A3,
+    ...aliases,
     ...(iso1A2 ? LANGUAGES : []).map((language) =>
       new Intl.DisplayNames(language, { type: "region" }).of(iso1A2),
     ),

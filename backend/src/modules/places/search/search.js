@@ -54,6 +54,18 @@ export default function createSearch(
     return { text, rows: best.map(({ row }) => row) };
   }
 
+  function rowOfJunction(spot) {
+    const address = addressText("", settlements.around(spot));
+    return {
+      ...roundedOf(spot),
+      name: tidyName(spot.name),
+      kind: "junction",
+      address,
+      names: foldWords(spot.name).join(" "),
+      context: `|${foldWords(address).join(" ")}`,
+    };
+  }
+
   function junctionsIn(text, bias) {
     const [streets, ...where] = text.split(",");
     const pairs = streetPairsIn(streets);
@@ -65,12 +77,7 @@ export default function createSearch(
       .filter((sides) => sides.every(({ rows }) => rows.length > 0))
       .flatMap((sides) => junctionsOf(...sides))
       .sort((a, b) => away(a) - away(b))
-      .map((spot) => ({
-        ...roundedOf(spot),
-        name: tidyName(spot.name),
-        kind: "junction",
-        address: addressText("", settlements.around(spot)),
-      }));
+      .map(rowOfJunction);
   }
 
   function placesNamed(text, near, orJunctions) {
@@ -97,11 +104,7 @@ export default function createSearch(
     search: (text, near) => rowsFor(text, near).map(placeOfRow),
     matchName(text, near) {
       const rows = rowsFor(text, near);
-      const junctions = rows.filter(({ kind }) => kind === "junction");
-      const sure =
-        junctions.length === 1
-          ? junctions[0]
-          : sureAmong(rows.slice(junctions.length), typedOf(text, regionWords));
+      const sure = sureAmong(rows, typedOf(text, regionWords));
       return { found: rows.map(placeOfRow), sure: sure && placeOfRow(sure) };
     },
   };

@@ -12,6 +12,19 @@ const RIVAL = { meters: 1000, importance: 5 };
 const POST_TOWN_METERS = 12_000;
 /** Every town has a High Street, so these must be in the very town that is named. */
 const TOWN_BOUND_KINDS = ["street", "address"];
+/** Addresses there end in a state's letters, such as "PA", which the map does not hold. */
+const STATE_CODE_COUNTRIES = ["usa", "can", "aus"];
+
+/** One word alone is likelier a far city than the pub or shop that is named after it. */
+const mayGoByOneWord = ({ kind }) =>
+  [
+    ...SETTLEMENT_KINDS,
+    ...TOWN_BOUND_KINDS,
+    "locality",
+    "pass",
+    "postcode",
+    "road",
+  ].includes(kind);
 
 const isIn = (word, words) =>
   [word, ...synonymsOf(word)].some((each) => words.includes(each));
@@ -41,12 +54,15 @@ export default function createSureMatch(db, { landmarks, regionWords }) {
     ...regionWords,
     ...db.prepare("SELECT word FROM area_words").pluck().all(),
   ]);
-  /** Few maps have every house number and postal code, and "PA" or "UK" pick out no place. */
+  const hasStateCodes = STATE_CODE_COUNTRIES.some((code) =>
+    areaWords.has(code),
+  );
+  /** Few maps have every house number and postal code. */
   const saysLittle = ({ word, later }) =>
     isLight(word) ||
     /\d/.test(word) ||
     areaWords.has(word) ||
-    (later && /^[a-z]{1,2}$/.test(word));
+    (later && hasStateCodes && /^[a-z]{2,3}$/.test(word));
 
   const postTownWordsOf = (row) =>
     TOWN_BOUND_KINDS.includes(row.kind)
@@ -58,6 +74,11 @@ export default function createSureMatch(db, { landmarks, regionWords }) {
   function fits(row, typed, whereWordsOf) {
     const rest = besidesName(row, typed)?.filter((each) => !saysLittle(each));
     if (!rest) return false;
+    if (
+      typed.filter((each) => !saysLittle(each)).length < 2 &&
+      !mayGoByOneWord(row)
+    )
+      return false;
     const { words, beside } = KINDS[row.kind];
     const known = [row.context, row.names, row.typeWords, words, beside]
       .join(" ")

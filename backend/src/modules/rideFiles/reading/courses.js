@@ -86,7 +86,7 @@ function courseOf(parts, { name, routePoints, waypoints, hasLine }) {
   const vias = stopsAmong(routePoints);
   const unordered = vias.length === 0;
   const points = unordered ? waypoints : vias;
-  return parts[0].mayBeDrawn && isSketch(joined)
+  return parts[0].mayBeDrawn && isSketch(joined, points)
     ? { ...course, line: null, points: pointsOfSketch(joined, points) }
     : { ...course, line: joined, points, unordered };
 }

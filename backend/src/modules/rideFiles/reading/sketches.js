@@ -4,10 +4,13 @@ import { LIMITS, distancesAlong, metersBetween } from "#rules";
 import { passOf } from "../../../utils/positions.js";
 
 const LEAST_MEAN_STEP_METERS = 500;
+/** Each is measured against every corner, so a larger map's lines are taken as tracks. */
+const MOST_STOPS = 100;
 const AT_CORNER_METERS = 150;
 const BESIDE_METERS = 1000;
 
-export const isSketch = (line) =>
+export const isSketch = (line, stops) =>
+  stops.length <= MOST_STOPS &&
   line.length > 2 &&
   line.length <= LIMITS.shapingPoints &&
   distancesAlong(line).at(-1) / (line.length - 1) >= LEAST_MEAN_STEP_METERS;

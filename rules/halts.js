@@ -27,6 +27,8 @@ const REST_MINUTES = 20;
 const MEAL_MINUTES = 45;
 /** A halt leaves at least this share of the longest unbroken riding on each side. */
 const LEAST_SHARE = 0.2;
+/** Nobody wants coffee this soon before or after lunch, however short the ride. */
+const LEAST_SECONDS_BETWEEN_RESTS = 40 * 60;
 
 const isWithin = (hour, [from, to]) => hour >= from && hour < to;
 
@@ -79,9 +81,9 @@ export function haltsThatSuit(places, ride) {
 
   function judge(place) {
     const hour = hourOf(place, ride.zone);
-    const share =
-      Math.min(...rests.map((at) => Math.abs(at - place.ridingSeconds))) /
-      longest;
+    const gaps = rests.map((at) => Math.abs(at - place.ridingSeconds));
+    if (Math.min(...gaps.slice(1, -1)) < LEAST_SECONDS_BETWEEN_RESTS) return [];
+    const share = Math.min(...gaps) / longest;
     if (!(share >= LEAST_SHARE && isLikelyOpen(place, hour))) return [];
     const isMealtime =
       !hasMeal && MEAL_HOURS.some((hours) => isWithin(hour, hours));

@@ -49,7 +49,7 @@ test("lunch a little past half way beats coffee just before it", () => {
 });
 
 test("a halt breaks the riding, and a look at a view is no rest", () => {
-  const places = [0.1, 1.9, 3.95].map((hours) => placeAt("cafe", hours, 10));
+  const places = [0.1, 2.5, 3.95].map((hours) => placeAt("cafe", hours, 10));
   const [rested, viewed] = ["coffee", "view"].map((purpose) =>
     rideWith({ purpose, pauseMinutes: 10 }),
   );

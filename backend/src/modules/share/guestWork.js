@@ -1,7 +1,4 @@
-import {
-  setImmediate as nextTurn,
-  setTimeout as sleep,
-} from "node:timers/promises";
+import { setTimeout as sleep } from "node:timers/promises";
 import createFairQueue from "../../lib/fairQueue.js";
 
 const QUEUE = {
@@ -12,6 +9,8 @@ const QUEUE = {
   waitMs: 60_000,
   busyMessage: "The server is busy. Try again in a moment",
 };
+// A job that took longer than this was mostly waiting, as for the engine.
+const LONGEST_REST_MS = 100;
 
 /**
  * Reading a ride or writing a file holds the server's one thread for
@@ -26,18 +25,18 @@ export default function createGuestWork() {
   const turnsOf = createFairQueue(QUEUE);
   let restUntil = 0;
 
-  /** The turn ends when the work first waits, as on a database. */
-  async function begin(work) {
+  async function runAfterRest(work) {
     const rest = restUntil - performance.now();
     if (rest > 0) await sleep(rest);
     const began = performance.now();
-    const result = Promise.resolve().then(work);
-    await Promise.race([result.catch(() => {}), nextTurn()]);
-    const ended = performance.now();
-    restUntil = ended + (ended - began);
-    return { result };
+    try {
+      return await work();
+    } finally {
+      const ended = performance.now();
+      restUntil = ended + Math.min(ended - began, LONGEST_REST_MS);
+    }
   }
 
-  return async (asker, work) =>
-    (await turnsOf({ accountId: asker })(() => begin(work))).result;
+  return (asker, work) =>
+    turnsOf({ accountId: asker })(() => runAfterRest(work));
 }

@@ -85,10 +85,7 @@ export default function createSearch(
     if (typed.length === 0) return [];
     const hits = hitsFor(typed, near);
     const isFound = hits[0]?.whole && hits[0].missing === 0;
-    const rows = withWholeRoads(
-      hits.map(({ row }) => row),
-      typed,
-    );
+    const rows = withWholeRoads(hits, typed).map(({ row }) => row);
     const wantsHouse =
       /\d/.test(text) || rows.every((row) => row.kind === "address");
     return [

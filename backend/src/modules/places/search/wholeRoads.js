@@ -1,5 +1,8 @@
 import { foldWords } from "../../../region/folding.js";
-import { keyOf } from "./ranking.js";
+import { keyOf, ranked } from "./ranking.js";
+
+/** Over a street, on the scale of a kind's importance. */
+const HEAD_START = 6;
 
 /** Whether a search picks out one part of a street, by its town or by a house number. */
 function saysWhereOn({ names, context }, typed) {
@@ -13,12 +16,13 @@ function saysWhereOn({ names, context }, typed) {
 }
 
 /**
- * Returns `withWholeRoads(rows, typed)`: a search's results with each whole
+ * Returns `withWholeRoads(hits, typed)`: a search's hits with each whole
  * road in place of the streets that are parts of it.
  */
 export default function createWholeRoads(db) {
+  // Below zero, its id is no place's.
   const roadAt = db.prepare(
-    `SELECT rowid, 'road' AS kind, name, address, lat, lng FROM roads
+    `SELECT -rowid AS id, 'road' AS kind, name, address, lat, lng FROM roads
      WHERE key = ? AND ? BETWEEN south AND north AND ? BETWEEN west AND east`,
   );
 
@@ -32,14 +36,12 @@ export default function createWholeRoads(db) {
     );
   }
 
-  return function withWholeRoads(rows, typed) {
-    const listed = new Set();
-    return rows.flatMap((row) => {
-      const road = row.kind === "street" && wholeOf(row, typed);
-      if (!road) return [row];
-      if (listed.has(road.rowid)) return [];
-      listed.add(road.rowid);
-      return [{ ...row, ...road }];
-    });
-  };
+  return (hits, typed) =>
+    ranked(
+      hits.map((hit) => {
+        const road = hit.row.kind === "street" && wholeOf(hit.row, typed);
+        const score = hit.score + HEAD_START;
+        return road ? { ...hit, row: { ...hit.row, ...road }, score } : hit;
+      }),
+    );
 }

@@ -16,6 +16,9 @@ const KINDS = {
 };
 const DRAWBACKS = { noMeal: 0.15, hoursUnknown: 0.05, kilometerOffLine: 0.1 };
 
+/** A place may have no road to it, as on a summit, so it must be within a walk of the line. */
+const MOST_OFF_METERS = 400;
+
 export const HALT_KINDS = Object.keys(KINDS);
 
 const MEAL_HOURS = [
@@ -101,6 +104,7 @@ export function haltsThatSuit(places, ride) {
 
   return places
     .filter(({ kind }) => HALT_KINDS.includes(kind))
+    .filter(({ offMeters }) => offMeters <= MOST_OFF_METERS)
     .flatMap(judge)
     .sort((a, b) => a.drawback - b.drawback)
     .map(({ halt }) => halt);

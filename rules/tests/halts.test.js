@@ -58,6 +58,10 @@ test("a halt breaks the riding, and a look at a view is no rest", () => {
   expect([rested, viewed].map(longestUnbrokenSeconds)).toEqual([7200, 14_400]);
 });
 
+test("a café far off the line is not offered", () => {
+  expect(haltsOf([placeAt("cafe", 1, 10, { offMeters: 900 })])).toEqual([]);
+});
+
 test("with no kickoff a place keeps its own purpose", () => {
   const place = placeAt("food", 1, null, { purpose: "food" });
   expect(haltsThatSuit([place], rideWith())).toEqual([place]);

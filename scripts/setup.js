@@ -1,6 +1,9 @@
-// Installs dependencies and builds the web app, skipping what is up to date.
+// Usage: node scripts/setup.js [--install-only]
+// Installs dependencies, readies their native parts and builds the web app,
+// skipping what is up to date.
 // It runs before anything is installed, so it imports only Node's own modules.
-import { spawnSync } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
+import { once } from "node:events";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { ROOT, hashFiles } from "./hashFiles.js";
@@ -11,19 +14,15 @@ const read = (name) =>
 const packagesIn = (lockfile) =>
   JSON.parse(read(lockfile) || "{}").packages ?? {};
 
-function run(doing, command, args) {
+async function run(doing, command, args) {
   console.error(`${doing}…`);
   // Standard output is left to the caller: `npm pack` prints its file's name there.
-  const { status } = spawnSync(command, args, {
-    cwd: ROOT,
-    stdio: ["ignore", 2, 2],
-  });
-  if (status === 0) return;
-  console.error(`${doing} failed. The cause is above.`);
-  process.exit(1);
+  const child = spawn(command, args, { cwd: ROOT, stdio: ["ignore", 2, 2] });
+  const [status] = await once(child, "exit");
+  if (status !== 0) throw new Error(`${doing} failed. The cause is above.`);
 }
 
-function install() {
+async function install() {
   // An install ends by running this script, as the package's `prepare`.
   if (/^(ci|install)$/.test(process.env.npm_command)) return;
   const installed = packagesIn("node_modules/.package-lock.json");
@@ -33,19 +32,33 @@ function install() {
     !devOptional &&
     installed[name]?.version !== version;
   if (!Object.entries(packagesIn("package-lock.json")).some(isMissing)) return;
-  run("Installing dependencies (a few minutes, the first time)", "npm", [
+  await run("Installing dependencies", "npm", [
     "ci",
     "--include=dev",
+    // Only better-sqlite3's script is needed. It runs next, beside the web app's build.
+    "--ignore-scripts",
     "--no-audit",
     "--no-fund",
   ]);
 }
 
-function buildWebApp() {
+/** better-sqlite3's binary fits one major version of Node. The other addons fit all. */
+async function buildSqlite() {
+  const trial = 'new (require("better-sqlite3"))(":memory:")';
+  const { status } = spawnSync(process.execPath, ["-e", trial], { cwd: ROOT });
+  if (status === 0) return;
+  await run(
+    `Building better-sqlite3 for Node ${process.version} (up to two minutes)`,
+    "npm",
+    ["rebuild", "better-sqlite3"],
+  );
+}
+
+async function buildWebApp() {
   const stampFile = "frontend/dist/.sources";
   const stamp = hashFiles(["frontend", "rules", "package-lock.json"]);
   if (read(stampFile) === stamp) return;
-  run("Building the web app (about a minute)", process.execPath, [
+  await run("Building the web app (about a minute)", process.execPath, [
     "frontend/scripts/buildWeb.js",
   ]);
   writeFileSync(at(stampFile), stamp);
@@ -53,6 +66,12 @@ function buildWebApp() {
 
 // An installed package has its dependencies and its build, and no lockfile.
 if (existsSync(at("package-lock.json"))) {
-  install();
-  buildWebApp();
+  try {
+    await install();
+    if (!process.argv.includes("--install-only"))
+      await Promise.all([buildSqlite(), buildWebApp()]);
+  } catch (error) {
+    console.error(error.message);
+    process.exitCode = 1;
+  }
 }

@@ -87,7 +87,7 @@ const restrictImports = (allowed) => ({
 });
 
 export default defineConfig([
-  { ignores: ["data", "frontend/{build,dist,ios,android,.expo}"] },
+  { ignores: ["data", "frontend/{build,dist*,ios,android,.expo}"] },
   expo,
   {
     settings: {

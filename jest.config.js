@@ -1,5 +1,5 @@
-const onNode = (displayName, folder) => ({
-  displayName,
+const onNode = (folder) => ({
+  displayName: folder,
   testMatch: [`<rootDir>/${folder}/**/*.test.js`],
   modulePathIgnorePatterns: ["<rootDir>/data/", "<rootDir>/frontend/dist/"],
   testEnvironment: "<rootDir>/backend/tests/support/jestEnvironment.js",
@@ -8,9 +8,8 @@ const onNode = (displayName, folder) => ({
 
 export default {
   testTimeout: 60_000,
-  projects: [
-    onNode("rules", "rules"),
-    onNode("backend", "backend"),
-    onNode("e2e", "e2e"),
-  ],
+  // How long a loaded machine may take to exit before scripts/test.js calls it a leak.
+  openHandlesTimeout: 30_000,
+  // The slowest start first.
+  projects: ["e2e", "backend", "rules"].map(onNode),
 };

@@ -7,6 +7,7 @@ module.exports = {
   preset: "jest-expo/ios",
   testMatch: ["<rootDir>/tests/**/*.test.{js,jsx}"],
   testTimeout: 60_000,
+  openHandlesTimeout: 30_000,
   setupFiles: ["<rootDir>/tests/support/setup.js"],
   resolver: "react-native-worklets/jest/resolver.js",
   moduleNameMapper: {

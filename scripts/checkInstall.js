@@ -2,7 +2,7 @@
 // Installs the package outside the checkout, starts it, and posts a ride.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { existsSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
 import {
@@ -23,6 +23,20 @@ const npm = (cwd, ...args) =>
     stdio: ["ignore", "pipe", "inherit"],
   });
 
+/** Offers better-sqlite3's installer the checkout's binary, in place of compiling the same one again. */
+function offerSqliteBinary() {
+  const from = path.join(ROOT, "node_modules/better-sqlite3");
+  const { version } = JSON.parse(readFileSync(path.join(from, "package.json")));
+  const { versions, platform, arch } = process;
+  const name = `better-sqlite3-v${version}-node-v${versions.modules}-${platform}-${arch}.tar.gz`;
+  execFileSync(
+    "tar",
+    ["-czf", path.join(home, name), "build/Release/better_sqlite3.node"],
+    { cwd: from },
+  );
+  process.env.npm_config_better_sqlite3_local_prebuilds = home;
+}
+
 const spec =
   process.argv[2] === "git"
     ? `git+${pathToFileURL(path.resolve(ROOT))}`
@@ -31,6 +45,7 @@ const spec =
         npm(ROOT, "pack", "--silent", "--pack-destination", home).trim(),
       );
 writeFileSync(path.join(home, "package.json"), "{}");
+offerSqliteBinary();
 npm(home, "install", "--loglevel=error", spec);
 
 const command = runCommand({

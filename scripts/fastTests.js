@@ -1,11 +1,10 @@
 // Usage: npm run test:fast
 // Runs every test but those that build a region, start a program or draw a
 // screen. That is told from what each test imports, so no list of tests is kept.
-import { execFileSync, spawnSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
 import path from "node:path";
 import { ROOT } from "./hashFiles.js";
-
-const JEST = path.join(ROOT, "node_modules/jest/bin/jest.js");
+import { APP_SUITE, NODE_SUITE, testFilesOf } from "./jestSuites.js";
 
 const SLOW = [
   "backend/scripts/region/buildRegion.js",
@@ -14,22 +13,10 @@ const SLOW = [
   "e2e/support/browser.js",
 ].map((name) => path.join(ROOT, name));
 
-const SUITES = [
-  { cwd: ROOT, jest: ["--experimental-vm-modules", "--no-warnings", JEST] },
-  { cwd: path.join(ROOT, "frontend"), jest: [JEST] },
-];
-
-function passes({ cwd, jest }) {
-  const list = (...args) =>
-    JSON.parse(
-      execFileSync(
-        process.execPath,
-        [...jest, "--listTests", "--json", ...args],
-        { cwd, stdio: "pipe" },
-      ),
-    );
-  const slow = list("--findRelatedTests", ...SLOW);
-  const fast = list().filter(
+function passes(suite) {
+  const { cwd, jest } = suite;
+  const slow = testFilesOf(suite, ["--findRelatedTests", ...SLOW]);
+  const fast = testFilesOf(suite).filter(
     (file) => !slow.includes(file) && !file.endsWith(".jsx"),
   );
   const { status } = spawnSync(
@@ -41,4 +28,4 @@ function passes({ cwd, jest }) {
   return status === 0;
 }
 
-process.exitCode = SUITES.map(passes).every(Boolean) ? 0 : 1;
+process.exitCode = [NODE_SUITE, APP_SUITE].map(passes).every(Boolean) ? 0 : 1;

@@ -1,7 +1,6 @@
 import {
   WAYSIDE_METERS,
   detourBy,
-  distancesAlong,
   hasSameEnds,
   hasSameOptions,
   includesPosition,
@@ -12,9 +11,7 @@ import {
   optionsOfLine,
 } from "#rules";
 import { polylineOf } from "../line/describe.js";
-import { joined, sliceOf } from "../line/roadLines.js";
-import { spurBetween } from "../line/spurs.js";
-import { withFault } from "./faults.js";
+import { withoutVisit } from "./faults.js";
 import { KEEPING_OFF, goesRoundNeedlessly } from "./keepingOff.js";
 
 /**
@@ -115,18 +112,7 @@ async function rejoinedHoldOf(segment, { spare, router }) {
     return null;
   if ((await isUsual(arriving, router)) && (await isUsual(leaving, router)))
     return null;
-  const { steps } = spurBetween(before, after);
-  const joint = before.line.length - 1 - steps;
-  const whole = joined([sliceOf(before, 0, joint), sliceOf(after, steps)]);
-  // The stop may have been reached by going round the block.
-  const along = distancesAlong(whole.line);
-  const roads = withFault(
-    whole,
-    "moved",
-    ({ from, to }) =>
-      along[to] >= along[joint] - NUDGE_METERS &&
-      along[from] <= along[joint] + NUDGE_METERS,
-  );
+  const roads = withoutVisit(before, after);
   return holdOf({ ...arriving, to: leaving.to }, roads, segment);
 }
 

@@ -1,5 +1,6 @@
-import { bearingBetween, indexAtMost, metersBetween, pointAlong } from "#rules";
+import { bearingBetween, indexAtMost, pointAlong } from "#rules";
 import { turnBetween } from "../../../region/turns.js";
+import { isPointOf } from "../line/roadLines.js";
 
 /**
  * A way round part of a line.
@@ -13,7 +14,9 @@ import { turnBetween } from "../../../region/turns.js";
 /** The engine takes a spot within 5 m of a junction for the junction, and then ignores its banned turns. */
 const CLEAR_METERS = 7;
 const SAME_WAY_DEGREES = 60;
-const BESIDE_METERS = 15;
+/** The two directions of a road may part for this long, as at a roundabout or through a village. */
+const PARTED_METERS = 400;
+const LEAST_MOVE_METERS = 15;
 const MOST_TRIES = 8;
 
 /**
@@ -33,26 +36,35 @@ function edgeFrom({ line, along, isSound }, meters, side) {
   return null;
 }
 
-/** How far a detour runs back over the part of the line that is kept, beyond one of its edges. */
-function doubledMeters(found, held, edge, side) {
-  if (!edge) return 0;
+const headingAt = ({ step }, { line }) =>
+  Math.floor(bearingBetween(line[step], line[step + 1]));
+
+/** Whether a detour meets the line at an edge facing the wrong way. */
+function facesBack(found, held, edge, side) {
+  if (!edge) return false;
   const length = found.along.at(-1);
-  if (length === 0) return BESIDE_METERS;
-  const onFound = (meters) =>
-    pointAlong(found.line, side < 0 ? meters : length - meters, found.along);
-  const onHeld = (meters) =>
-    pointAlong(held.line, Math.max(0, edge.meters + side * meters), held.along);
-  const [bearing, backward] = [onFound, onHeld].map((pointAt) =>
-    bearingBetween(pointAt(0), pointAt(Math.min(CLEAR_METERS, length))),
+  if (length === 0) return true;
+  const [end, inside] = [0, Math.min(CLEAR_METERS, length)].map((meters) =>
+    pointAlong(found.line, side < 0 ? meters : length - meters, found.along),
   );
-  if (Math.abs(turnBetween(bearing, backward)) > SAME_WAY_DEGREES) return 0;
-  let meters = BESIDE_METERS;
-  while (
-    meters < length &&
-    metersBetween(onFound(meters), onHeld(meters)) < BESIDE_METERS
-  )
-    meters += BESIDE_METERS;
-  return meters;
+  const outward = headingAt(edge, held) + (side < 0 ? 180 : 0);
+  return (
+    Math.abs(turnBetween(bearingBetween(end, inside), outward)) <
+    SAME_WAY_DEGREES
+  );
+}
+
+/** How much of the line that is kept, from an edge outward, a detour rides as well. */
+function doubledMeters(found, { line, along }, edge, side) {
+  if (!edge) return 0;
+  const isRidden = isPointOf([found]);
+  let [doubled, missed] = [0, 0];
+  const first = side < 0 ? edge.step : edge.step + 1;
+  for (let i = first; line[i] && missed - doubled < PARTED_METERS; i += side) {
+    missed = Math.abs(along[i] - edge.meters);
+    if (isRidden(line[i])) doubled = missed;
+  }
+  return doubled;
 }
 
 /** The engine's segment, which ends in the middle of two steps, drawn out to those steps' far ends. */
@@ -83,26 +95,31 @@ export default async function* detoursBetween(
 ) {
   const { line } = held;
   const find = ([from, to]) => between(from ?? line[0], to ?? line.at(-1));
-  const headed = (edge) =>
-    edge && {
-      ...edge,
-      heading: Math.floor(bearingBetween(line[edge.step], line[edge.step + 1])),
-    };
-
+  const headed = (edge) => edge && { ...edge, heading: headingAt(edge, held) };
   let edges = SIDES.map((side, i) => edgeFrom(held, distances[i], side));
+  const atEdges = (measure, found) =>
+    SIDES.map((side, i) => measure(found, held, edges[i], side));
+
   for (let tries = 0; tries < MOST_TRIES; tries++) {
     const found = await find(edges);
     if (!found) return;
-    const doubledOf = (segment) =>
-      SIDES.map((side, i) => doubledMeters(segment, held, edges[i], side));
-    const doubled = doubledOf(found);
-    if (!doubled.some(Boolean)) return yield detourOf(found, held, edges);
-    const onward = mayRideOn && tries === 0 && (await find(edges.map(headed)));
-    if (onward && !doubledOf(onward).some(Boolean))
-      yield detourOf(onward, held, edges);
+    const isBack = atEdges(facesBack, found);
+    if (!isBack.includes(true)) yield detourOf(found, held, edges);
+    else if (mayRideOn && tries === 0) {
+      const onward = await find(edges.map(headed));
+      if (onward && !atEdges(facesBack, onward).includes(true))
+        yield detourOf(onward, held, edges);
+    }
+    const doubled = atEdges(doubledMeters, found);
+    if (![...isBack, ...doubled].some(Boolean)) return;
     edges = SIDES.map((side, i) =>
-      doubled[i]
-        ? edgeFrom(held, edges[i].meters + side * doubled[i], side)
+      isBack[i] || doubled[i]
+        ? edgeFrom(
+            held,
+            edges[i].meters +
+              side * (doubled[i] + LEAST_MOVE_METERS * 2 ** tries),
+            side,
+          )
         : edges[i],
     );
   }

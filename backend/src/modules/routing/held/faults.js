@@ -1,4 +1,9 @@
-import { metersBetween, nearestOnLine } from "#rules";
+import {
+  distancesAlong,
+  indexAtMost,
+  metersBetween,
+  nearestOnLine,
+} from "#rules";
 import { NO_WAY, joined, sliceOf } from "../line/roadLines.js";
 
 // Whatever stops a held line from being ridden as it is becomes a `fault` on
@@ -6,6 +11,9 @@ import { NO_WAY, joined, sliceOf } from "../line/roadLines.js";
 
 /** Spots this close are one, as lines are rounded to about a metre. */
 export const SAME_SPOT_METERS = 2;
+
+/** How much road may lead only to a stop, each way, and how far apart the ways in and out may lie. */
+const VISIT = { leastMeters: 300, mostMeters: 3000, apartMeters: 40 };
 
 export const hasFaults = ({ ways }) => ways.some(({ fault }) => fault);
 
@@ -41,4 +49,27 @@ export function withEnds(roads, from, to) {
     sliceOf(roads, first, last),
     ...(keepsEnd ? [] : [leapBetween(line[last], to)]),
   ]);
+}
+
+/** The segments to and from a stop as one line, with a fault on the roads that only served the stop. */
+export function withoutVisit(arriving, leaving) {
+  const whole = joined([arriving, leaving]);
+  const along = distancesAlong(whole.line);
+  const stop = arriving.along.at(-1);
+  const [first, joint, last] = [-1, 0, 1].map((side) =>
+    indexAtMost(along, stop + side * VISIT.mostMeters),
+  );
+  const isNear = (i) => (point) =>
+    metersBetween(point, whole.line[i]) < VISIT.apartMeters;
+  const wayOut = whole.line.slice(joint, last + 1);
+  let parting = first;
+  while (!wayOut.some(isNear(parting))) parting++;
+  const meeting = joint + wayOut.findLastIndex(isNear(parting));
+  return withFault(
+    whole,
+    "moved",
+    ({ from, to }) =>
+      along[to] >= along[parting] - VISIT.leastMeters &&
+      along[from] <= along[meeting] + VISIT.leastMeters,
+  );
 }

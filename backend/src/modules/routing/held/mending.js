@@ -1,7 +1,14 @@
-import { distancesAlong, metersBetween, nearestOnLine } from "#rules";
+import {
+  distancesAlong,
+  isSamePosition,
+  metersBetween,
+  nearestOnLine,
+} from "#rules";
 import { segmentOf } from "../line/describe.js";
+import legRoadsOf from "../line/legRoads.js";
 import {
   joined,
+  labeledLengthsOf,
   metersWhere,
   sharingWith,
   sliceOf,
@@ -21,8 +28,11 @@ import detoursBetween from "./detours.js";
 const MARGINS = [20, 300, 1500, 6000];
 /** Faults with less sound road than this between them are one. */
 const ONE_FAULT_METERS = 100;
-/** A metre of avoided road is worth this many of detour. */
-const AVOIDED_WORTH = 8;
+/** In metres of detour: a metre ridden twice, a metre of avoided road, and turning round in the road. */
+const WORTH = { riddenTwice: 1, avoided: 8, turningRound: 3000 };
+const FIRM_FACTOR = 100;
+/** A loop can be cut down to nothing by a short cut. One that leaves less than this of a leg is no way round. */
+const LEAST_SHARE_LEFT = 0.2;
 /** A line with more faults than this is not worth keeping to. */
 const MOST_DETOURS = 300;
 /** A detour that stays this close, as round the other side of a roundabout, is on the same road. */
@@ -49,15 +59,26 @@ function faultsOn({ ways, along }, isCounted = () => true) {
   return faults;
 }
 
-/** How far a detour moves a line: the sound road that it leaves, the new road that it rides, and any avoided road. */
+const turnsRoundIn = (line) =>
+  line.filter((point, i) => i > 1 && isSamePosition(point, line[i - 2])).length;
+
+/** How far a detour moves a line: the sound road that it leaves and the new road that it rides, with more for what a group would mind. */
 function costOf({ first, last, roads }, held, isAvoided) {
   const [old, found] = [sliceOf(held, first, last), roads].map(measured);
-  const shared = sharingWith([old])(found);
+  const [shared, known] = [old, held].map((each) => sharingWith([each])(found));
   const sound = metersWhere(old, ({ fault }) => !fault);
+  const meters = held.along.at(-1);
+  if (
+    meters - old.along.at(-1) + found.along.at(-1) <
+    LEAST_SHARE_LEFT * meters
+  )
+    return Infinity;
   return (
     Math.max(0, sound - shared) +
     (found.along.at(-1) - shared) +
-    AVOIDED_WORTH * metersWhere(found, isAvoided)
+    WORTH.riddenTwice * (known - shared) +
+    WORTH.avoided * metersWhere(found, isAvoided) +
+    WORTH.turningRound * turnsRoundIn(found.line)
   );
 }
 
@@ -65,30 +86,52 @@ function costOf({ first, last, roads }, held, isAvoided) {
 const plainOptionsOf = (options) =>
   options.style === "fastest" ? options : { ...options, style: "noMotorways" };
 
-async function leastDetour(held, fault, { options, isAvoided, router }) {
-  const isLong = fault.reasons.has("gone") || fault.reasons.has("avoided");
-  const between = (from, to) =>
-    router.segmentBetween(from, to, isLong ? options : plainOptionsOf(options));
+/** The detour that moves the line least, as `{cost, detour}`, of those that one kind of search finds. */
+async function leastOf(search, held, fault, isAvoided) {
+  const { along } = held;
   let best = { cost: Infinity, detour: null };
   for (const margin of MARGINS) {
     if (best.cost <= margin) break;
-    const distances = [
-      held.along[fault.from] - margin,
-      held.along[fault.to] + margin,
-    ];
-    const search = { between, mayRideOn: !isLong };
+    const distances = [along[fault.from] - margin, along[fault.to] + margin];
     for await (const detour of detoursBetween(held, distances, search)) {
       const cost = costOf(detour, held, isAvoided);
       if (cost < best.cost) best = { cost, detour };
     }
   }
-  return best.detour;
+  return best;
+}
+
+async function detourRound(fault, held, { options, isAvoided, router }) {
+  const { reasons } = fault;
+  const isLong = reasons.has("gone") || reasons.has("avoided");
+  const asked = isLong ? options : plainOptionsOf(options);
+  function least(keepOff) {
+    const between = (from, to) =>
+      router.segmentBetween(from, to, asked, keepOff);
+    return leastOf(
+      { between, mayRideOn: reasons.has("barred") },
+      held,
+      fault,
+      isAvoided,
+    );
+  }
+  const plain = await least();
+  if (!reasons.has("avoided") || !plain.detour?.roads.ways.some(isAvoided))
+    return plain.detour;
+  // Far from its spot an avoided road is only dearer, and a good one may still be the router's choice.
+  const stretch = segmentOf(sliceOf(held, fault.from, fault.to));
+  const firm = await least({ segments: [stretch], factor: FIRM_FACTOR });
+  return (firm.cost < plain.cost ? firm : plain).detour;
 }
 
 /** What the road of a fault is called. One that has gone is named only where both sides agree. */
-function roadAt({ ways }, { from, to, reasons }) {
+function roadAt({ line, ways }, { from, to, reasons }) {
   if (!reasons.has("gone"))
-    return ways.find((each) => each.to > from).way.label;
+    return (
+      legRoadsOf(
+        labeledLengthsOf(measured(sliceOf({ line, ways }, from, to))),
+      )[0] ?? ""
+    );
   const before = ways.findLast((each) => each.to <= from)?.way.label;
   const after = ways.find((each) => each.from >= to)?.way.label;
   return before && before === after ? before : "";
@@ -148,7 +191,7 @@ export default async function mended(segments, tools) {
       const cut = (from, i) => segmentOf(sliceOf(held, from, cuts[i]));
       return { segments: [0, ...cuts].map(cut), lost };
     }
-    const detour = await leastDetour(held, fault, tools);
+    const detour = await detourRound(fault, held, tools);
     if (!detour) break;
     const { first, last, roads } = detour;
     if (!isSameRoad(detour, held))

@@ -2,6 +2,7 @@ import { encodePolyline, pointAlong } from "#rules";
 import { totalAt } from "../../../region/ridingTime.js";
 import { secondsAtPace } from "./describe.js";
 import legRoadsOf from "./legRoads.js";
+import { labeledLengthsOf } from "./roadLines.js";
 
 const FERRY_BOARDING_SECONDS = 15 * 60;
 /** Slowing to park, and getting a group moving again. */
@@ -23,12 +24,6 @@ const SECONDS_PER_LEG = 20;
  * @property {object[]} stretches Where and when it is on roads worth a warning.
  * @property {(meters: number) => number} secondsAt The riding time to any distance.
  */
-
-const labeledLengthsOf = ({ ways, along }) =>
-  ways.map(({ way, from, to }) => ({
-    label: way.label,
-    meters: along[to] - along[from],
-  }));
 
 function wholeLineOf(segments) {
   const [line, along] = [[segments[0].line[0]], [0]];

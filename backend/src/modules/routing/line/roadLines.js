@@ -1,4 +1,5 @@
 import { isSamePosition } from "#rules";
+import { keyOfSpot } from "../../../utils/positions.js";
 
 /**
  * A line with the ways under it: the part of a `Segment` that can be cut and joined.
@@ -71,16 +72,26 @@ export const metersWhere = ({ ways, along }, isCounted) =>
     .filter(isCounted)
     .reduce((sum, { from, to }) => sum + along[to] - along[from], 0);
 
-const keyOf = ({ lat, lng }) =>
-  Math.round(lat * 1e5) * 4e7 + Math.round(lng * 1e5);
+/** A segment's stretches, as `legRoadsOf` takes them. */
+export const labeledLengthsOf = ({ ways, along }) =>
+  ways.map(({ way, from, to }) => ({
+    label: way.label,
+    meters: along[to] - along[from],
+  }));
+
+/** Returns a test for whether a point is one of some lines' own. */
+export function isPointOf(others) {
+  const known = new Set(others.flatMap(({ line }) => line.map(keyOfSpot)));
+  return (point) => known.has(keyOfSpot(point));
+}
 
 /** Returns `sharedMetersOf({line, along})`: how much of it runs on some other lines, in either direction. */
 export function sharingWith(others) {
-  const known = new Set(others.flatMap(({ line }) => line.map(keyOf)));
+  const isKnown = isPointOf(others);
   return ({ line, along }) =>
     line.reduce(
       (sum, point, i) =>
-        i > 0 && known.has(keyOf(point)) && known.has(keyOf(line[i - 1]))
+        i > 0 && isKnown(point) && isKnown(line[i - 1])
           ? sum + along[i] - along[i - 1]
           : sum,
       0,

@@ -23,7 +23,7 @@ import { toMillis } from "./zone.js";
  * @property {string} [quote] The organizer's own words, which `text` leads into.
  */
 
-const MESSAGES_SHOWN = 3;
+export const MESSAGES_SHOWN = 3;
 const LONGEST_QUOTE = 300;
 
 /** The values that a field had, oldest first, less the one that it has now. */

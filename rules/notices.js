@@ -91,15 +91,18 @@ export function changeNotice(ride, { changes, messageCount }, now) {
   if (news.length === 0) return null;
   const more = messageCount - MESSAGES_TOLD;
   // What was taken out is never repeated, so the rider is given what is left.
-  const isCut = ride.notes && news.some(({ kind }) => kind === "notesCut");
+  const notesLeft =
+    ride.notes &&
+    newsText({
+      text: "The notes now say",
+      quote: quoteOf(tidyLine(ride.notes)),
+    });
   const lines = [
-    ...news.map(newsText),
+    ...news.flatMap((item) => [
+      newsText(item),
+      item.kind === "notesCut" && notesLeft,
+    ]),
     more > 0 && `And ${more} earlier ${more === 1 ? "message" : "messages"}`,
-    isCut &&
-      newsText({
-        text: "The notes now say",
-        quote: quoteOf(tidyLine(ride.notes)),
-      }),
     ...(isUpcoming(ride, now) ? [departureText(ride), meetText(ride)] : []),
   ];
   return {

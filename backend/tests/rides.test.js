@@ -5,6 +5,7 @@ import {
   finishTimeOf,
   formatKickoff,
   metersBetween,
+  newsOf,
   toIso,
   wrapLng,
 } from "#rules";
@@ -51,6 +52,7 @@ describeOnBoth("Rides", (database) => {
     plans = 0;
     const straight = createStraightLineRouting();
     const routing = {
+      ...straight,
       route(plan) {
         plans += 1;
         return straight.route(plan);
@@ -356,5 +358,29 @@ describeOnBoth("Rides", (database) => {
       (await bodyOf(without([a.id, "sample-organizer"]))).rides,
     ).toMatchObject([{ id }]);
     expect((await without(Array(101).fill(a.id))).status).toBe(400);
+  });
+
+  test("a meeting time can't be set in the past, and one that has passed blocks no other edit", async () => {
+    const kickoffAt = toIso(clock.now() + HOUR);
+    const early = rideBody(clock, { kickoffAt, meetMinutes: 61 });
+    expect((await a.post("/rides", early)).body.code).toBe("meetingPassed");
+    const { id } = await a.postRide({ kickoffAt, meetMinutes: 45 });
+    clock.advance(HOUR / 2);
+    const statusOf = async (body) =>
+      (await a.patch(`/rides/${id}`, body)).status;
+    expect(await statusOf({ meetMinutes: 40 })).toBe(400);
+    expect(await statusOf({ meetMinutes: 45, notes: "Full tanks" })).toBe(200);
+  });
+
+  test("a new pace is news as a pause is: when it moves the finish by 15 minutes", async () => {
+    const newsOfSlowing = async (endPoint) => {
+      const { id } = await a.postRide({ endPoint });
+      const ride = await bodyOf(a.patch(`/rides/${id}`, { pace: "relaxed" }));
+      return newsOf(ride).map(({ kind }) => kind);
+    };
+    expect(await newsOfSlowing(PLACES.ramsey)).toEqual([]);
+    expect(await newsOfSlowing({ ...PLACES.ramsey, lat: 56 })).toEqual([
+      "finish",
+    ]);
   });
 });

@@ -2,7 +2,7 @@ import axe from "axe-core";
 import { needs } from "../../backend/tests/support/needs.js";
 import { waitFor } from "../../backend/tests/support/waitFor.js";
 import { START, card, notice, openRide, twoRiders } from "../support/rides.js";
-import { field, see, tap } from "../support/screen.js";
+import { agree, field, see, seeNo, tap, text } from "../support/screen.js";
 import { setUpStage } from "../support/stage.js";
 
 const MIN_TARGET = 44;
@@ -12,8 +12,6 @@ needs("browser")("Accounts", () => {
 
   const openProfile = (rider) =>
     stage.open({ as: rider, path: "/app/profile" });
-  const agree = (page, name) =>
-    page.getByRole("alertdialog").getByRole("button", { name }).tap();
 
   test("Sign-in explains a bad address, failing mail, a wrong code and a short name, then returns to its caller", async () => {
     stage.allow(/400|503/);
@@ -34,12 +32,13 @@ needs("browser")("Accounts", () => {
     await enter("E-mail address", email, "Send code");
     await see(page, "No mail can be sent");
     await tap(page, "Send code");
+    await enter("Code", "123", "Continue");
+    await see(page, /^That code is wrong/);
     await tap(page, "Send a new code");
+    await seeNo(page, /^That code is wrong/);
     await see(page, /If none comes, the last one may still work$/);
     await see(page, /Your code is in the terminal/);
     const code = stage.server.codeFor(email);
-    await enter("Code", "123", "Continue");
-    await see(page, /^That code is wrong/);
     await field(page, "Code").fill(code === "000000" ? "111111" : "000000");
     await see(page, /^That code is wrong/);
     await field(page, "Code").fill(` ${code} `);
@@ -146,7 +145,7 @@ needs("browser")("Accounts", () => {
     await see(pageOfA, /saved routes and page are erased/);
     await agree(pageOfA, "Delete account");
 
-    await notice(pageOfB, "Canceled: Breakfast run").waitFor();
+    await notice(pageOfB, "Canceled: Ride from Sampleton").waitFor();
     await see(pageOfB, "Organized by Former rider");
     await see(pageOfB, "Ride from Sampleton");
     await tap(pageOfB, "Dismiss");
@@ -159,11 +158,13 @@ needs("browser")("Accounts", () => {
   });
 
   test("at 320 px, each screen passes axe-core and has 44-point targets", async () => {
-    const { b, ride } = await twoRiders(stage.server, {
+    const { a, b, ride } = await twoRiders(stage.server, {
       title: "W".repeat(60),
       notes: "n".repeat(200),
     });
     await b.join(ride);
+    const displayName = "M".repeat(30);
+    for (const rider of [a, b]) await rider.patch("/me", { displayName });
     const viewport = { width: 320, height: 568 };
 
     async function inspect(page, words) {
@@ -173,6 +174,10 @@ needs("browser")("Accounts", () => {
       expect(
         violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
       ).toEqual([]);
+      for (const name of await text(page, /M{30}/).all()) {
+        const { x, width } = await name.boundingBox();
+        expect(x + width).toBeLessThanOrEqual(viewport.width);
+      }
       for (const role of ["button", "radio", "switch", "tab", "textbox"]) {
         for (const control of await page.getByRole(role).all()) {
           const { x, width, height } = await control.boundingBox();
@@ -185,7 +190,7 @@ needs("browser")("Accounts", () => {
     const page = await stage.open({ as: b, at: START, viewport });
     await inspect(page, ride.title);
     await tap(page, "Profile", "tab");
-    await inspect(page, "Rider B");
+    await inspect(page, displayName);
     await tap(page, "My rides", "tab");
     await inspect(page, "You haven't posted a ride yet");
     await tap(page, "Going to", "radio");

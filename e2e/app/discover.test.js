@@ -161,10 +161,10 @@ needs("browser")("Discover", () => {
     await tap(page, "Discover", "tab");
     await see(page, ride.title);
     await seeNo(page, off.title);
-    await tap(page, "16 mi", "radio");
-    await see(page, /^Nothing is planned within 16 mi of you/);
-    await tap(page, "62 mi", "radio");
-    await see(page, "Only rides within 31 mi were saved");
+    await tap(page, "15 mi", "radio");
+    await see(page, /^Nothing is planned within 15 mi of you/);
+    await tap(page, "60 mi", "radio");
+    await see(page, "Only rides within 30 mi were saved");
 
     await tap(page, "My rides", "tab");
     await tap(page, "Going to", "radio");

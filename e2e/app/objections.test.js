@@ -49,11 +49,14 @@ needs("browser")("Objecting to a ride", () => {
   });
 
   test("a hidden organizer stays out of Discover until Profile shows them again, and the way to navigate is remembered", async () => {
-    const { b, ride } = await twoRiders(stage.server);
+    const { a, b, ride } = await twoRiders(stage.server);
+    // More than a page of them.
+    for (let i = 0; i < 30; i++) await postSampleRide(a);
     await postSampleRide(b, { title: "Evening run" });
     const page = await openRide(stage, ride, { at: START, viewport });
     await tap(page, "Garmin", "radio");
-    await page.getByRole("button", { name: /Hide this organizer/ }).tap();
+    await tap(page, "More");
+    await page.getByRole("button", { name: /Hide this organizer/ }).dblclick();
     await see(page, "Show this organizer again");
 
     await page.goto("/app/");
@@ -67,6 +70,6 @@ needs("browser")("Objecting to a ride", () => {
     await tap(page, "Show Rider A");
     await seeNo(page, "Hidden organizers");
     await tap(page, "Discover", "tab");
-    await card(page, ride.title).waitFor();
+    await card(page, ride.title).first().waitFor();
   });
 });

@@ -276,6 +276,7 @@ needs("browser")("Ride detail", () => {
     );
     expect(await readFile(await download.path(), "utf8")).toBe(served);
 
+    await tap(page, "More");
     await tap(page, "Show QR code");
     const picture = await page
       .getByRole("img", { name: /QR code/ })

@@ -19,6 +19,10 @@ export const field = (page, name) => page.getByRole("textbox", exactly(name));
 export const tap = (page, name, role = "button") =>
   page.getByRole(role, exactly(name)).last().tap();
 
+/** Answers the question that the app is asking. */
+export const agree = (page, name) =>
+  page.getByRole("alertdialog").getByRole("button", { name }).tap();
+
 /** Goes through the Sign-in screen, which must be open. A newcomer needs a `name`. */
 export async function signIn(page, server, { email, name }) {
   await field(page, "E-mail address").fill(email);

@@ -16,6 +16,10 @@ const asSession = (token) => ({
 export const revokeToken = (token) =>
   http.post("/auth/sign-out", undefined, asSession(token));
 
+export const rememberSession = () => http.post("/auth/remember");
+
+export const recoverSession = () => bodyOf(http.post("/auth/recover"));
+
 /** Names the account of a session that the app has yet to take up. */
 export const nameAccount = (token, displayName) =>
   bodyOf(http.patch("/me", { displayName }, asSession(token)));
@@ -25,6 +29,9 @@ export const fetchMe = () => bodyOf(http.get("/me"));
 export const patchMe = (changes) => bodyOf(http.patch("/me", changes));
 
 export const deleteMe = () => http.delete("/me");
+
+export const fetchAccountState = (id) =>
+  bodyOf(http.get(`/accounts/${encodeURIComponent(id)}`));
 
 export const fetchMyRides = () => bodyOf(http.get("/me/rides"));
 

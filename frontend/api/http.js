@@ -11,7 +11,7 @@ export const httpHooks = {
   isOnline: () => true,
   onReply() {},
   async onNoReply() {},
-  onUnauthorized() {},
+  async onUnauthorized() {},
 };
 
 const http = create({ baseURL: SERVER_URL, timeout: TIMEOUT_MS });
@@ -43,7 +43,7 @@ function failureOf(error) {
 /** Reports the route's pattern and the status only: never an id, a query or a body. */
 function reportFailedCall({ config, response, code }) {
   const pattern = config.url.replace(
-    /^\/(rides|r|public\/rides|me\/routes)\/(by-slug\/)?[^/]+/,
+    /^\/(accounts|rides|r|public\/rides|me\/routes)\/(by-slug\/)?[^/]+/,
     "/$1/$2:id",
   );
   const outcome = response?.status ?? code;
@@ -72,7 +72,7 @@ http.interceptors.response.use(
     const failed = failureOf(error);
     const sentToken = error.config?.headers.get("Authorization");
     if (failed.status === 401 && sentToken === `Bearer ${httpHooks.token()}`) {
-      httpHooks.onUnauthorized();
+      await httpHooks.onUnauthorized();
     }
     if (error.config && !failed.canceled && httpHooks.isOnline()) {
       reportFailedCall(error);

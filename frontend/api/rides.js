@@ -2,8 +2,10 @@ import http, { bodyOf, fetchGpxAt } from "./http";
 
 const ridePath = (id) => `/rides/${encodeURIComponent(id)}`;
 
-export const fetchNearbyRides = ({ lat, lng, radiusKm, cursor }) =>
-  bodyOf(http.get("/rides", { params: { lat, lng, radiusKm, cursor } }));
+export const fetchNearbyRides = ({ lat, lng, radiusKm, cursor, except }) =>
+  bodyOf(
+    http.get("/rides", { params: { lat, lng, radiusKm, cursor, except } }),
+  );
 
 export const fetchRide = (id) => bodyOf(http.get(ridePath(id)));
 
@@ -18,7 +20,7 @@ export const postCancel = (id, reason) =>
   bodyOf(http.post(`${ridePath(id)}/cancel`, { reason }));
 
 export const postReport = (id, reason) =>
-  http.post(`${ridePath(id)}/report`, { reason });
+  bodyOf(http.post(`${ridePath(id)}/report`, { reason }));
 
 export const putRsvp = (id, going) =>
   bodyOf(

@@ -1,4 +1,10 @@
-import { MESSAGES, RADII_KM, formatDistance, metersBetween } from "#rules";
+import {
+  MESSAGES,
+  RADII_KM,
+  formatDistance,
+  formatRadius,
+  metersBetween,
+} from "#rules";
 import OriginBanner from "@/components/discover/OriginBanner";
 import TownSearch from "@/components/discover/TownSearch";
 import RideList from "@/components/ride/RideList";
@@ -30,7 +36,7 @@ import { showFailure } from "@/stores/toast";
 
 const WIDEST_KM = Math.max(...RADII_KM);
 
-const radiusText = (km) => formatDistance(km * 1000, READER);
+const radiusText = (km) => formatRadius(km, READER);
 
 function subtitleOf(origin) {
   if (!origin) return "Upcoming group rides";
@@ -47,7 +53,7 @@ function awayText(origin, ride) {
 
 function emptyText(origin, radiusKm, hasHidden) {
   const centre = origin.kind === "region" ? "the region's centre" : origin.name;
-  const besides = hasHidden ? ", except by organizers that you hid" : "";
+  const besides = hasHidden ? ", leaving aside organizers that you hid" : "";
   return `Nothing is planned within ${radiusText(radiusKm)} of ${centre}${besides}. Start one, and share its link with your club.`;
 }
 
@@ -75,7 +81,7 @@ export default function DiscoverScreen({ navigation }) {
   const knownKm = Math.min(radiusKm, results?.radiusKm ?? radiusKm);
   const status = useLiveLoad(loadDiscover, {
     rideIds: results?.ids,
-    trigger: JSON.stringify([place ?? device, radiusKm]),
+    trigger: JSON.stringify([place ?? device, radiusKm, hidden]),
   });
   const post = () => ifOnline(planNew);
 
@@ -113,7 +119,7 @@ export default function DiscoverScreen({ navigation }) {
     <EmptyState
       icon="compass-outline"
       title={MESSAGES.noRidesNearby}
-      text={emptyText(results.origin, knownKm, found.length > 0)}
+      text={emptyText(results.origin, knownKm, hidden.length > 0)}
       actionLabel="Post a ride"
       onAction={post}
     >

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import RideCard from "@/components/ride/RideCard";
 import RideList from "@/components/ride/RideList";
 import EmptyState from "@/components/shared/EmptyState";
 import LoadState from "@/components/shared/LoadState";
@@ -27,13 +28,14 @@ export default function MyRidesScreen({ navigation }) {
   const isLoaded = useMyRidesStore((state) => state.isLoaded);
   const byId = useRidesStore((state) => state.byId);
   const now = useNow();
-  const rides = myRidesOf(byId, rider, now)[shown];
+  const { underWay, [shown]: rides } = myRidesOf(byId, rider, now);
   const status = useLiveLoad(loadMyRides, {
-    rideIds: rides.map(({ id }) => id),
+    rideIds: [...underWay, ...rides].map(({ id }) => id),
     trigger: rider?.id,
   });
   const { planNew } = useOpenPlanner();
   const post = () => ifOnline(planNew);
+  const open = ({ id }) => navigation.navigate("RideDetail", { id });
 
   if (!rider) {
     return (
@@ -57,7 +59,10 @@ export default function MyRidesScreen({ navigation }) {
     },
     going: {
       icon: "people-outline",
-      title: "You're not going to any rides yet",
+      title:
+        underWay.length > 0
+          ? "No other rides to come"
+          : "You're not going to any rides yet",
       text: "Find one near you and join with a tap.",
       actionLabel: "Discover rides",
       onAction: () => navigation.navigate("Discover"),
@@ -71,6 +76,14 @@ export default function MyRidesScreen({ navigation }) {
         now={now}
         header={
           <>
+            {underWay.map((ride) => (
+              <RideCard
+                key={ride.id}
+                ride={ride}
+                now={now}
+                onPress={() => open(ride)}
+              />
+            ))}
             <Segments
               label="Which rides"
               options={LISTS}
@@ -95,7 +108,7 @@ export default function MyRidesScreen({ navigation }) {
         }
         refreshing={status.refreshing}
         onRefresh={status.refresh}
-        onOpen={({ id }) => navigation.navigate("RideDetail", { id })}
+        onOpen={open}
         onPost={post}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { MESSAGES } from "#rules";
+import { MESSAGES, isUpcoming } from "#rules";
 import HiddenOrganizers from "@/components/profile/HiddenOrganizers";
 import NotificationSettings from "@/components/profile/NotificationSettings";
 import PageCard from "@/components/profile/PageCard";
@@ -16,8 +16,9 @@ import NameForm from "@/components/signIn/NameForm";
 import SignInInvitation from "@/components/signIn/SignInInvitation";
 import { space, type } from "@/constants/theme";
 import useLiveLoad from "@/hooks/useLiveLoad";
+import useNow from "@/hooks/useNow";
 import { confirm } from "@/platform/confirm";
-import { loadMyStats, useMyRidesStore } from "@/stores/myRides";
+import { loadMyStats, myRidesOf, useMyRidesStore } from "@/stores/myRides";
 import { ifOnline } from "@/stores/network";
 import {
   offerNotifications,
@@ -26,7 +27,7 @@ import {
 } from "@/stores/notices";
 import { forgetDrafts } from "@/stores/planner/drafts";
 import { showOrganizer, usePreferencesStore } from "@/stores/preferences";
-import { forgetRides } from "@/stores/rides";
+import { useRidesStore } from "@/stores/rides";
 import {
   deleteAccount,
   deletePage,
@@ -39,7 +40,7 @@ import {
   useSessionStore,
 } from "@/stores/session";
 import { copyLink, sharePage } from "@/stores/sharing";
-import { showFailure, showToast } from "@/stores/toast";
+import { showFailure } from "@/stores/toast";
 
 const HEADING = { title: "Profile", subtitle: "Your riding and your settings" };
 const STATS = {
@@ -71,21 +72,13 @@ async function askToDeletePage() {
   if (sure) await deletePage().catch(showFailure);
 }
 
-async function askToDelete(rider) {
+async function askToDelete() {
   const sure = await confirm({
     title: "Delete your account?",
     message: `Your coming rides are canceled, and their riders are told. Your name, e-mail address, RSVPs, saved routes and page are erased. Of each ride you posted, only the date, the town, the figures and who joined stay, under “${MESSAGES.formerRider}”. This can't be undone.`,
     confirmLabel: "Delete account",
   });
-  if (!sure) return;
-  try {
-    await deleteAccount();
-    forgetRides(({ organizerId }) => organizerId === rider.id);
-    forgetDrafts();
-    showToast({ text: "Your account is deleted", tone: "success" });
-  } catch (error) {
-    showFailure(error);
-  }
+  if (sure) await deleteAccount().catch(showFailure);
 }
 
 export default function ProfileScreen() {
@@ -93,7 +86,16 @@ export default function ProfileScreen() {
   const rider = useSessionStore(selectRider);
   const stats = useMyRidesStore((state) => state.stats);
   const permission = useNoticesStore((state) => state.permission);
-  const { error, refresh } = useLiveLoad(loadProfile, { trigger: rider?.id });
+  const byId = useRidesStore((state) => state.byId);
+  const now = useNow();
+  // The counts move when a ride is joined, posted or canceled, anywhere, and when one starts.
+  const counted = myRidesOf(byId, rider, now).live.map((ride) => [
+    ride.id,
+    isUpcoming(ride, now),
+  ]);
+  const { error, refresh } = useLiveLoad(loadProfile, {
+    trigger: String([rider?.id, counted]),
+  });
   const hidden = usePreferencesStore((state) => state.hiddenOrganizers);
   if (naming && !rider) setNaming(false);
 
@@ -180,7 +182,7 @@ export default function ProfileScreen() {
             icon="trash-outline"
             label="Delete account"
             danger
-            onPress={() => ifOnline(() => askToDelete(rider))}
+            onPress={() => ifOnline(askToDelete)}
           />
         </View>
       </Card>
@@ -198,5 +200,5 @@ export default function ProfileScreen() {
 
 const styles = StyleSheet.create({
   identity: { alignItems: "center", gap: space.sm, paddingBottom: space.xs },
-  name: { ...type.heading, textAlign: "center" },
+  name: { ...type.heading, maxWidth: "100%", textAlign: "center" },
 });

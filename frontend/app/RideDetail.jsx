@@ -1,19 +1,18 @@
 import { selectionAsync } from "expo-haptics";
 import { useEffect, useRef, useState } from "react";
-import { isLive, isUpcoming, newsOf, progressOf } from "#rules";
+import { currentNewsOf, isUpcoming, progressOf } from "#rules";
 import Attendees from "@/components/detail/Attendees";
 import CancelSheet from "@/components/detail/CancelSheet";
 import LinkCard from "@/components/detail/LinkCard";
 import MeetingPoint from "@/components/detail/MeetingPoint";
 import MessageSheet from "@/components/detail/MessageSheet";
 import NavigationChooser from "@/components/detail/NavigationChooser";
-import Objections from "@/components/detail/Objections";
 import OrganizerActions from "@/components/detail/OrganizerActions";
-import ReportSheet from "@/components/detail/ReportSheet";
 import RideBanners from "@/components/detail/RideBanners";
 import RideDay from "@/components/detail/RideDay";
 import RideHeading from "@/components/detail/RideHeading";
 import RideMap from "@/components/detail/RideMap";
+import RideMenu from "@/components/detail/RideMenu";
 import RideNews from "@/components/detail/RideNews";
 import RouteOverview from "@/components/detail/RouteOverview";
 import RsvpBar from "@/components/detail/RsvpBar";
@@ -46,6 +45,12 @@ import { setRsvp } from "@/stores/rsvp";
 import { copyLink, sendGpx, shareRide, shareUpdate } from "@/stores/sharing";
 import { showToast } from "@/stores/toast";
 
+const REPORT_MAILED = { text: "Report sent. Thank you", tone: "success" };
+const REPORT_LOGGED = {
+  title: "Nobody was mailed",
+  text: "This server has no address for reports, so it only noted yours in its log. Tell whoever runs it",
+};
+
 /**
  * Ride detail, once there is a ride to show. `onTold` is called when its riders
  * have been sent news. `isReporting` is the screen's, as a link can ask for it.
@@ -63,7 +68,7 @@ export default function RideDetail(props) {
   const organizing = ride.organizerId === rider?.id;
   const upcoming = isUpcoming(ride, now);
   const progress = progressOf(ride, now, READER);
-  const news = isLive(ride, now) ? newsOf(ride, READER) : [];
+  const news = currentNewsOf(ride, now, READER, Infinity);
   const isLoading = online && !status.error;
   const hasMap = isWholeRide(ride) || isLoading;
   const expectsNews = (going || organizing) && upcoming;
@@ -98,11 +103,30 @@ export default function RideDetail(props) {
     offerSharing();
   }
 
-  async function report(reason) {
-    await reportRide(ride.id, reason);
-    onReporting(false);
-    showToast({ text: "Report sent. Thank you", tone: "success" });
+  function closeMenu() {
+    closeSheet();
+    if (isReporting) onReporting(false);
   }
+
+  async function report(reason) {
+    const { isMailed } = await reportRide(ride.id, reason);
+    closeMenu();
+    showToast(isMailed ? REPORT_MAILED : REPORT_LOGGED);
+  }
+
+  function rideAgain() {
+    closeSheet();
+    openPlanner(planner.rideAgain)();
+  }
+
+  const linkCard = (
+    <LinkCard
+      ride={ride}
+      organizing={organizing}
+      onShareUpdate={news.length > 0 && (() => shareUpdate(ride))}
+      onCopy={() => copyLink(ride.shareUrl)}
+    />
+  );
 
   const footer = organizing ? (
     <OrganizerActions
@@ -111,6 +135,7 @@ export default function RideDetail(props) {
       onEdit={openPlanner(planner.edit)}
       onCancel={openSheet("cancel")}
       onShare={() => shareRide(ride)}
+      onMessage={openSheet("message")}
     />
   ) : (
     <RsvpBar
@@ -120,6 +145,7 @@ export default function RideDetail(props) {
       isChecking={isLoading || status.refreshing}
       onRsvp={rsvp}
       onCheck={() => ifOnline(status.refresh)}
+      onShare={() => shareRide(ride)}
     />
   );
 
@@ -129,9 +155,9 @@ export default function RideDetail(props) {
       action={
         !organizing && (
           <IconButton
-            icon="share-outline"
-            label="Share"
-            onPress={() => shareRide(ride)}
+            icon="ellipsis-horizontal"
+            label="More"
+            onPress={() => setSheet("menu")}
           />
         )
       }
@@ -184,39 +210,41 @@ export default function RideDetail(props) {
           onSendGpx={(url) => sendGpx(ride, url)}
         />
       )}
-      <LinkCard
-        ride={ride}
-        organizing={organizing}
-        onShareUpdate={news.length > 0 && (() => shareUpdate(ride))}
-        onCopy={() => copyLink(ride.shareUrl)}
-      />
-      <Button
-        label="Ride this again"
-        icon="repeat-outline"
-        variant="secondary"
-        onPress={openPlanner(planner.rideAgain)}
-      />
-      {!organizing && (
-        <Objections
+      {organizing ? (
+        <>
+          {linkCard}
+          <Button
+            label="Ride this again"
+            icon="repeat-outline"
+            variant="secondary"
+            onPress={rideAgain}
+          />
+        </>
+      ) : (
+        <RideMenu
+          visible={sheet === "menu"}
+          isReporting={isReporting}
           isHidden={isByOneOf(hiddenOrganizers, ride)}
-          onReport={() => ifOnline(() => onReporting(true))}
+          onRideAgain={rideAgain}
+          onStartReport={() => ifOnline(() => onReporting(true))}
+          onReport={report}
           onHide={() => hideOrganizer(ride.organizer)}
           onShow={() => showOrganizer(ride.organizer)}
-        />
+          onClose={closeMenu}
+        >
+          {linkCard}
+        </RideMenu>
       )}
-      <ReportSheet
-        visible={isReporting}
-        onReport={report}
-        onClose={() => onReporting(false)}
-      />
       <MessageSheet
         visible={organizing && sheet === "message"}
         goingCount={ride.goingCount}
+        isUpcoming={upcoming}
         onSend={sendMessage}
         onClose={closeSheet}
       />
       <CancelSheet
-        visible={organizing && sheet === "cancel"}
+        visible={organizing && sheet === "cancel" && !ride.canceledAt}
+        onMessage={sendMessage}
         onCancelRide={cancel}
         onClose={closeSheet}
       />

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { whyNotRsvp } from "#rules";
 import Button from "@/components/shared/Button";
 import Emblem from "@/components/shared/Emblem";
 import PrivacyLink from "@/components/shared/PrivacyLink";
@@ -8,6 +9,7 @@ import CodeStep from "@/components/signIn/CodeStep";
 import EmailStep from "@/components/signIn/EmailStep";
 import JoiningRide from "@/components/signIn/JoiningRide";
 import NameForm from "@/components/signIn/NameForm";
+import useNow from "@/hooks/useNow";
 import useRide from "@/hooks/useRide";
 import {
   selectRider,
@@ -25,8 +27,16 @@ import {
 } from "@/stores/signIn";
 import { showFailure, showToast } from "@/stores/toast";
 
-function Joining({ address }) {
+/** `onClosed` is called once the ride can't be joined, which leaves nothing to sign in for. */
+function Joining({ address, onClosed }) {
   const { ride, error } = useRide(address);
+  const now = useNow();
+  const refusal = ride && whyNotRsvp(ride, null, now)?.message;
+  useEffect(() => {
+    if (!refusal) return;
+    showFailure({ message: refusal });
+    onClosed();
+  }, [refusal, onClosed]);
   return (ride || !error) && <JoiningRide ride={ride} />;
 }
 
@@ -69,7 +79,11 @@ export default function SignInScreen({ navigation }) {
   }, [done, navigation]);
 
   const heading = (icon) =>
-    joining ? <Joining address={joining} /> : <Emblem icon={icon} />;
+    joining ? (
+      <Joining address={joining} onClosed={navigation.goBack} />
+    ) : (
+      <Emblem icon={icon} />
+    );
 
   if (verified && !done) {
     return (

@@ -52,5 +52,8 @@ export const shadow = {
   raised: { boxShadow: "0 3px 12px rgba(30, 41, 59, 0.22)" },
 };
 
+/** For text in a row. A browser would let one long word, such as a name, push the row off the screen. */
+export const shrinking = { flexShrink: 1, minWidth: 0 };
+
 /** The centred column that holds a screen's cards. */
 export const column = { width: "90%", alignSelf: "center" };

@@ -10,6 +10,7 @@
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/app/favicon.svg" />
     <link rel="apple-touch-icon" href="/app/apple-touch-icon.png" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
     <style id="expo-reset">
       html,
       body,

@@ -5,7 +5,12 @@ const path = require("node:path");
 const sharp = require("sharp");
 const { APP_DIR } = require("./expo");
 
-const SIZES = { "assets/icon.png": 1024, "public/apple-touch-icon.png": 180 };
+const SIZES = {
+  "assets/icon.png": 1024,
+  "public/apple-touch-icon.png": 180,
+  "public/icon-192.png": 192,
+  "public/icon-512.png": 512,
+};
 
 // iOS rounds the corners itself, and refuses transparency.
 const square = readFileSync(

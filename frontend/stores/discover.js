@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import {
   DEFAULT_RADIUS_KM,
+  LIMITS,
   MINUTE,
   isInBounds,
   isUpcoming,
@@ -9,6 +10,7 @@ import {
 import { fetchNearbyRides } from "@/api/rides";
 import { currentPosition } from "@/platform/location";
 import byKickoff from "@/utils/byKickoff";
+import { usePreferencesStore } from "./preferences";
 import { loadRegion, useRegionStore } from "./region";
 import { keepRides, readFresh } from "./rides";
 
@@ -77,6 +79,15 @@ export const chooseRadius = (radiusKm) => setState({ radiusKm });
 
 const isSameOrigin = (a, b) => a?.lat === b?.lat && a?.lng === b?.lng;
 
+/** The server leaves hidden organizers out, or one with many rides would fill the page. */
+function fetchPage(origin, radiusKm, cursor) {
+  const hidden = usePreferencesStore
+    .getState()
+    .hiddenOrganizers.slice(-LIMITS.hiddenOrganizers);
+  const except = hidden.map(({ id }) => id).join() || undefined;
+  return fetchNearbyRides({ ...origin, radiusKm, cursor, except });
+}
+
 /** Pages from the first, until as many rides are held as the reader had scrolled through. */
 async function search(origin, radiusKm) {
   const { results } = getState();
@@ -84,7 +95,7 @@ async function search(origin, radiusKm) {
   const rides = [];
   let cursor;
   do {
-    const page = await fetchNearbyRides({ ...origin, radiusKm, cursor });
+    const page = await fetchPage(origin, radiusKm, cursor);
     rides.push(...page.rides);
     cursor = page.next;
   } while (cursor && rides.length < wanted);
@@ -130,7 +141,7 @@ export async function loadMoreRides() {
   const { results } = getState();
   if (!results?.next) return;
   const { origin, radiusKm, next, ids } = results;
-  const page = await fetchNearbyRides({ ...origin, radiusKm, cursor: next });
+  const page = await fetchPage(origin, radiusKm, next);
   if (results !== getState().results) return;
   keepRides(page.rides);
   const all = new Set([...ids, ...page.rides.map(({ id }) => id)]);

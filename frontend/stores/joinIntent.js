@@ -1,6 +1,7 @@
 import Joi from "joi";
-import { MINUTE } from "#rules";
+import { MINUTE, isUpcoming } from "#rules";
 import { takeStored } from "@/platform/storage";
+import { loadRide } from "./rides";
 import { setRsvp } from "./rsvp";
 import { showToast } from "./toast";
 
@@ -19,6 +20,9 @@ export async function followJoinIntent(slug) {
   const intent = await takeStored(KEY, intentSchema);
   if (!intent || intent.slug !== slug) return;
   if (Math.abs(Date.now() - intent.at) > LIFE_MS) return;
+  // The page may have been open since before a cancel.
+  const ride = await loadRide({ slug }).catch(() => null);
+  if (ride && !isUpcoming(ride, Date.now())) return;
   if (await setRsvp({ slug }, true)) {
     showToast({ text: "You're going", tone: "success" });
   }

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { isUpcoming } from "#rules";
+import { isLive, isUpcoming } from "#rules";
 import { fetchMyRides, fetchMyStats } from "@/api/account";
 import coalesce from "@/utils/coalesce";
 import byKickoff from "@/utils/byKickoff";
@@ -10,6 +10,7 @@ import {
   readFresh,
   refreshRides,
   useRidesStore,
+  withTrueNames,
 } from "./rides";
 import { currentRider, onRiderChange } from "./session";
 
@@ -21,18 +22,23 @@ export const useMyRidesStore = create(() => NOTHING);
 
 onRiderChange(() => useMyRidesStore.setState(NOTHING));
 
-/** `posted`, upcoming first and then the latest past; `going`; and the `upcoming` of both. */
+/**
+ * `posted`, those still to end first and then the latest past; `going`; the
+ * joined rides that are `underWay`; and all that are `live`, posted or joined.
+ */
 export function myRidesOf(byId, rider, now) {
   const isPosted = (ride) => ride.organizerId === rider?.id;
   const mine = Object.values(byId)
     .filter((ride) => ride.isGoing || isPosted(ride))
     .sort(byKickoff);
-  const upcoming = mine.filter((ride) => isUpcoming(ride, now));
-  const past = mine.filter((ride) => !isUpcoming(ride, now)).reverse();
+  const live = mine.filter((ride) => isLive(ride, now));
+  const past = mine.filter((ride) => !isLive(ride, now)).reverse();
+  const joined = live.filter((ride) => ride.isGoing);
   return {
-    posted: [...upcoming, ...past].filter(isPosted),
-    going: upcoming.filter((ride) => ride.isGoing),
-    upcoming,
+    posted: [...live, ...past].filter(isPosted),
+    going: joined.filter((ride) => isUpcoming(ride, now)),
+    underWay: joined.filter((ride) => !isUpcoming(ride, now)),
+    live,
   };
 }
 
@@ -47,8 +53,8 @@ async function loadForRider(read, keep) {
   if (rider.id === currentRider()?.id) keep(answer);
 }
 
-const idsOf = ({ posted = [], going }) =>
-  new Set([...posted, ...going].map(({ id }) => id));
+const idsOf = ({ posted = [], going, underWay = [] }) =>
+  new Set([...posted, ...going, ...underWay].map(({ id }) => id));
 
 /** A ride that has left the lists was canceled, taken down or left, and only the ride says which. */
 async function readLists() {
@@ -60,12 +66,12 @@ async function readLists() {
   return lists;
 }
 
-function keepLists({ posted, going }) {
-  const goingIds = idsOf({ going });
-  keepRides([...posted, ...going]);
+function keepLists({ posted, going, underWay = [] }) {
+  const joinedIds = idsOf({ going, underWay });
+  keepRides([...posted, ...going, ...underWay]);
   changeRides((ride) =>
-    isUpcoming(ride, Date.now())
-      ? { ...ride, isGoing: goingIds.has(ride.id) }
+    isLive(ride, Date.now())
+      ? withTrueNames({ ...ride, isGoing: joinedIds.has(ride.id) })
       : ride,
   );
   useMyRidesStore.setState({ isLoaded: true });
@@ -76,9 +82,11 @@ export const loadMyRides = () => loadForRider(readLists, keepLists);
 /** Keeps the lists current, and the next few rides whole, for when there is no signal. */
 export const syncMyRides = coalesce(async () => {
   await loadMyRides();
-  const next = currentMyRides().upcoming.slice(0, KEPT_WHOLE);
+  const next = currentMyRides().live.slice(0, KEPT_WHOLE);
   await refreshRides(
-    next.filter((ride) => !isWholeRide(ride)).map(({ id }) => id),
+    next
+      .filter((ride) => !isWholeRide(ride) || !ride.attendees)
+      .map(({ id }) => id),
   );
 });
 

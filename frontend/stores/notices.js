@@ -1,6 +1,6 @@
 import Joi from "joi";
 import { create } from "zustand";
-import { REMINDER_KINDS } from "#rules";
+import { JOIN_GATHERING_MS, REMINDER_KINDS } from "#rules";
 import { acknowledge, fetchNotices } from "@/api/notices";
 import { randomId } from "@/platform/ids";
 import {
@@ -12,7 +12,7 @@ import {
 import PushChannel, { holdReminders, showNotice } from "@/platform/PushChannel";
 import { readStored, writeStored } from "@/platform/storage";
 import coalesce from "@/utils/coalesce";
-import { refreshRides, useRidesStore } from "./rides";
+import { changeRide, loadRide, markCanceled, useRidesStore } from "./rides";
 import { currentRider, onRiderChange, useSessionStore } from "./session";
 import { hideToast, replaceToasts, showToast, useToastStore } from "./toast";
 
@@ -28,6 +28,19 @@ export const useNoticesStore = create(() => ({
 let registration = null;
 /** The notices that the rider was shown, for as long as the server lists them. */
 let shownIds = new Set();
+
+/** The rides whose further joins are left on the server for now, where they gather into one notice. */
+const gathering = new Set();
+
+function noteShown({ id, kind, rideId }) {
+  shownIds.add(id);
+  if (kind !== "join") return;
+  gathering.add(rideId);
+  setTimeout(() => {
+    gathering.delete(rideId);
+    syncQuietly();
+  }, JOIN_GATHERING_MS);
+}
 
 export const openNotice = ({ rideId }) =>
   useNoticesStore.setState({ opened: { rideId } });
@@ -56,7 +69,7 @@ function offerBanner(notice) {
 /** For when a banner is on the screen. Only then is its notice acknowledged. */
 export function bannerShown(notice) {
   if (isReminder(notice) || shownIds.has(notice.id)) return;
-  shownIds.add(notice.id);
+  noteShown(notice);
   syncQuietly();
 }
 
@@ -87,13 +100,12 @@ async function registeredDevice() {
   return registration.token;
 }
 
-/** No screen may go on saying the opposite of a notice, so its ride is read first. */
-function catchUpWith(notices) {
-  const { byId } = useRidesStore.getState();
-  return refreshRides(
-    notices
-      .filter(({ kind, rideId }) => kind !== "join" && byId[rideId])
-      .map(({ rideId }) => rideId),
+/** No screen may go on saying the opposite of a notice, even when its ride can't be read again. */
+async function catchUpWith({ kind, rideId: id, sendAt, body }) {
+  if (kind === "join" || !useRidesStore.getState().byId[id]) return;
+  if (kind === "cancel") markCanceled(id, sendAt);
+  await loadRide({ id }).catch(() =>
+    changeRide(id, () => ({ unreadNews: body })),
   );
 }
 
@@ -112,11 +124,12 @@ export const syncNotices = coalesce(async () => {
   const deviceToken = await registeredDevice();
   const { notices, reminders } = await fetchNotices();
   // A notice comes again until its acknowledgement gets through.
-  const isNew = ({ id }) => !shownIds.has(id);
-  await catchUpWith(notices.filter(isNew));
+  const isNew = ({ id, kind, rideId }) =>
+    !shownIds.has(id) && !(kind === "join" && gathering.has(rideId));
+  await Promise.all(notices.filter(isNew).map(catchUpWith));
   if (rider.id !== currentRider()?.id) return;
   for (const notice of [...notices].sort((a, b) => gravity(a) - gravity(b))) {
-    if (isNew(notice) && (await showNotice(notice))) shownIds.add(notice.id);
+    if (isNew(notice) && (await showNotice(notice))) noteShown(notice);
   }
   const heldIds = await holdReminders(reminders);
   shownIds = new Set(

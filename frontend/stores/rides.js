@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import * as api from "@/api/rides";
 import { randomId } from "@/platform/ids";
+import { onAccountDeleted } from "./deletedAccounts";
 import { currentRider, onRiderChange } from "./session";
 import { showFailure } from "./toast";
 
@@ -11,6 +12,7 @@ import { showFailure } from "./toast";
  * @typedef {object} KnownRide
  * @property {boolean} [isGoing] Whether the signed-in rider is. A card alone doesn't say.
  * @property {?string} [requestId] The draft that the rider posted it from.
+ * @property {string} [unreadNews] The words of a notice that is newer than the rest of this.
  * @property {boolean} [isRestored] Read from the device, and not yet heard of again.
  */
 
@@ -31,6 +33,14 @@ export const findRide = (byId, { id, slug }) =>
 const listsRider = ({ attendees }) =>
   attendees?.some(({ id }) => id === currentRider()?.id);
 
+/** A card brings a count and no names. Names that no longer agree with it are dropped. */
+export function withTrueNames({ attendees, ...ride }) {
+  const agree =
+    attendees?.length === ride.goingCount &&
+    listsRider({ attendees }) === Boolean(ride.isGoing);
+  return agree ? { ...ride, attendees } : ride;
+}
+
 /**
  * A card adds to the whole ride only at the same revision, so an edit never
  * starts from a mix. What the device stored always gives way, since a server
@@ -38,13 +48,14 @@ const listsRider = ({ attendees }) =>
  */
 function merged(known = {}, ride) {
   if (known.revision > ride.revision && !known.isRestored) return known;
-  return {
+  return withTrueNames({
     requestId: known.requestId,
     ...(known.revision === ride.revision && known),
     ...ride,
     isGoing: listsRider(ride) ?? known.isGoing,
     isRestored: false,
-  };
+    unreadNews: undefined,
+  });
 }
 
 export function keepRides(rides) {
@@ -59,7 +70,23 @@ export function changeRides(change) {
   setState({ byId: Object.fromEntries(rides.map((ride) => [ride.id, ride])) });
 }
 
-export const forgetRides = (isGone) =>
+export const changeRide = (id, change) =>
+  changeRides((ride) => (ride.id === id ? { ...ride, ...change(ride) } : ride));
+
+/** A cancel raises the revision, so no reply that was already on its way can undo this. */
+export const markCanceled = (id, canceledAt) =>
+  changeRide(
+    id,
+    (ride) =>
+      !ride.canceledAt && {
+        canceledAt,
+        status: "canceled",
+        revision: ride.revision + 1,
+        isRestored: false,
+      },
+  );
+
+const forgetRides = (isGone) =>
   changeRides((ride) => (isGone(ride) ? null : ride));
 
 onRiderChange(() =>
@@ -67,6 +94,16 @@ onRiderChange(() =>
     ...ride,
     isGoing: listsRider(ride),
   })),
+);
+
+onAccountDeleted((id) =>
+  changeRides((ride) => {
+    if (ride.organizerId === id) return null;
+    const attendees = ride.attendees?.filter((rider) => rider.id !== id);
+    return attendees
+      ? { ...ride, attendees, goingCount: attendees.length }
+      : ride;
+  }),
 );
 
 const countWrite = () => setState(({ writes }) => ({ writes: writes + 1 }));
@@ -111,17 +148,26 @@ export const withWholeRide = (ride, take) =>
 export const saveRide = async (id, body) =>
   keepWritten(await (id ? api.patchRide(id, body) : api.postRide(body)));
 
-export const cancelRide = async (id, reason) =>
-  keepWritten(await api.postCancel(id, reason));
+/**
+ * Its reply may be lost, so a failure is checked against the ride. Where that
+ * fails too, nobody knows, and the failure's `code` is "unanswered".
+ */
+export async function cancelRide(id, reason) {
+  try {
+    keepWritten(await api.postCancel(id, reason));
+  } catch (error) {
+    const ride = await loadRide({ id }).catch(() => null);
+    if (ride?.canceledAt) countWrite();
+    else throw ride ? error : Object.assign(error, { code: "unanswered" });
+  }
+}
 
 export const reportRide = (id, reason) => api.postReport(id, reason);
 
 export async function saveRsvp(id, going) {
   const { goingCount, attendees } = await api.putRsvp(id, going);
   const isGoing = listsRider({ attendees });
-  changeRides((ride) =>
-    ride.id === id ? { ...ride, goingCount, attendees, isGoing } : ride,
-  );
+  changeRide(id, () => ({ goingCount, attendees, isGoing }));
   countWrite();
 }
 

@@ -1,5 +1,5 @@
 import Joi from "joi";
-import { FIELDS, RADII_KM } from "#rules";
+import { FIELDS, RADII_KM, isCardField, ownFieldsOf } from "#rules";
 import { readStored, writeStored } from "@/platform/storage";
 import coalesce from "@/utils/coalesce";
 import { nearbyRidesOf, restoreSearch, useDiscoverStore } from "./discover";
@@ -73,21 +73,31 @@ export async function restoreRides() {
         .map(({ isGoing, requestId, ...seenByAnyone }) => seenByAnyone);
   const entries = rides.map((each) => [
     each.id,
-    { audience: "nearby", meetMinutes: 0, ...each, isRestored: true },
+    {
+      ...each,
+      ...ownFieldsOf(each, each.changes ? undefined : isCardField),
+      isRestored: true,
+    },
   ]);
   useRidesStore.setState({ byId: Object.fromEntries(entries) });
   useMyRidesStore.setState({ isLoaded: isOurs && Boolean(stored.hasMyRides) });
   if (origin) restoreSearch({ origin, radiusKm, fetchedAt, ids });
 }
 
-const withoutLine = ({ routePolyline, shapingPoints, marks, cues, ...rest }) =>
-  rest;
+const withoutLine = ({
+  routePolyline,
+  shapingPoints,
+  marks,
+  cues,
+  departures,
+  ...rest
+}) => rest;
 
 function storeRides() {
   const { results, radiusKm } = useDiscoverStore.getState();
   const { byId } = useRidesStore.getState();
-  const { upcoming, posted } = currentMyRides();
-  const lists = [upcoming, nearbyRidesOf(byId, results, Date.now()), posted];
+  const { live, posted } = currentMyRides();
+  const lists = [live, nearbyRidesOf(byId, results, Date.now()), posted];
   const [mine, nearby, past] = lists.map((list) =>
     list.slice(0, MOST_IN_A_LIST),
   );

@@ -1,5 +1,6 @@
 import { DAY, METERS_PER_DEGREE, toIso } from "#rules";
 import RELEASED from "./support/stored-0.1.0.json";
+import SECOND from "./support/stored-0.2.0.json";
 
 const mockDisk = new Map();
 
@@ -34,6 +35,7 @@ const wholeOf = (card, fields) => ({
   notes: "",
   changes: [],
   attendees: [RIDER],
+  goingCount: 1,
   ...fields,
 });
 
@@ -100,6 +102,55 @@ test("what release 0.1.0 stored still opens", async () => {
   expect(app.currentRider()).toEqual(RIDER);
   expect(app.nearby()).toEqual(idsOf(releasedRides));
   expect(app.useMyRidesStore.getState().isLoaded).toBe(false);
+});
+
+test("what release 0.2.0 stored opens whole", async () => {
+  for (const [key, value] of Object.entries(SECOND))
+    mockDisk.set(key, JSON.stringify(value));
+  const { rides, ids } = SECOND.lastDiscover;
+  const app = await launch();
+  expect(app.currentRider()).toEqual(SECOND.session.user);
+  expect([app.nearby(), app.mine("going")]).toEqual([ids, idsOf(rides)]);
+  expect(idsOf(rides).map(app.ride)).toMatchObject(
+    rides.map((ride) => ({ ...ride, isRestored: true })),
+  );
+});
+
+test("names that a card's count contradicts are not kept", async () => {
+  const card = cardOf("a", { goingCount: 1 });
+  const app = await launchAndLoad({ going: [card], whole: [wholeOf(card)] });
+  await app.syncMyRides();
+  app.keepRides([card]);
+  expect(app.ride("a").attendees).toEqual([RIDER]);
+  app.keepRides([{ ...card, goingCount: 3 }]);
+  const { goingCount, attendees } = (await launch()).ride("a");
+  expect([goingCount, attendees]).toEqual([3, undefined]);
+});
+
+test("a notice alone marks its ride, when that can't be read again", async () => {
+  const going = [cardOf("off"), cardOf("moved")];
+  const app = await launchAndLoad({ going, nearby: going });
+  const sendAt = toIso(NOW);
+  const notices = [
+    { id: "1", kind: "cancel", rideId: "off", sendAt, body: "It is off" },
+    {
+      id: "2",
+      kind: "change",
+      rideId: "moved",
+      sendAt,
+      body: "Now leaves 10:00",
+    },
+  ];
+  app.fetchNotices.mockResolvedValue({ notices, reminders: [] });
+  app.fetchRide.mockRejectedValue(new Error("No signal"));
+  await app.syncNotices();
+  // A reply that was on its way before the cancel.
+  app.keepRides([going[0]]);
+  expect(app.ride("off").canceledAt).toBe(sendAt);
+
+  const next = await launch();
+  expect([next.nearby(), next.mine("going")]).toEqual([["moved"], ["moved"]]);
+  expect(next.ride("moved").unreadNews).toBe("Now leaves 10:00");
 });
 
 test("both lists, and the next ride whole, outlast a restart", async () => {
@@ -186,9 +237,9 @@ describe("another account on the device", () => {
     const app = await launchAndLoad(server);
     app.signOut();
     expect(app.currentRider()).toBeNull();
-    expect(app.revokeToken).toHaveBeenCalledWith(RELEASED.session.token);
     app.useSessionStore.setState(OTHER);
     await settle();
+    expect(app.revokeToken).toHaveBeenCalledWith(RELEASED.session.token);
     expect([app.mine("going"), app.nearby()]).toEqual([[], ["open"]]);
     expect(mockDisk.get("lastDiscover")).not.toContain("members only");
   });

@@ -2,7 +2,13 @@ import { randomUUID } from "node:crypto";
 import { AppState } from "react-native";
 import { AuthorizationStatus, EventType } from "@notifee/react-native";
 import fc from "fast-check";
-import { HOUR, reminderIdOf, remindersOf, toIso } from "#rules";
+import {
+  HOUR,
+  JOIN_GATHERING_MS,
+  reminderIdOf,
+  remindersOf,
+  toIso,
+} from "#rules";
 import * as api from "@/api/notices";
 import PushChannel from "@/platform/PushChannel";
 import {
@@ -57,6 +63,10 @@ function wait(hours) {
   phone.fireDue();
 }
 
+jest.useFakeTimers({ doNotFake: ["Date", "nextTick", "setImmediate"] });
+
+afterEach(() => jest.runOnlyPendingTimersAsync());
+
 beforeEach(async () => {
   now = START;
   jest.spyOn(Date, "now").mockImplementation(() => now);
@@ -86,6 +96,18 @@ test("each session registers the same device token", async () => {
   const [first, second] = api.putDevice.mock.calls.slice(-2);
   expect(first).toEqual([expect.stringMatching(/^[0-9a-f]{32}$/), "ios"]);
   expect(second).toEqual(first);
+});
+
+test("joins that follow one another are left to gather, and then shown as one", async () => {
+  await sync({ notices: [JOIN] });
+  const later = (id, title) => sync({ notices: [{ ...JOIN, id, title }] });
+  await later("n2", "C joined");
+  expect((await later("n3", "C and D joined")).noticeIds).toEqual([]);
+  await jest.advanceTimersByTimeAsync(JOIN_GATHERING_MS);
+  expect(phone.shown.map(({ title }) => title)).toEqual([
+    "B joined",
+    "C and D joined",
+  ]);
 });
 
 test("a notice shows once, even when its acknowledgement is lost", async () => {
@@ -215,7 +237,7 @@ test("after any syncs the phone holds, and acknowledges, exactly the soonest 60"
 describe("with notifications denied", () => {
   beforeEach(() => phone.reset(AuthorizationStatus.DENIED));
 
-  const joinOf = (id) => ({ ...JOIN, id });
+  const joinOf = (id) => ({ ...JOIN, id, rideId: id });
   const banners = () => useToastStore.getState().toasts;
   const bannerIds = () => banners().map(({ notice }) => notice.id);
 

@@ -80,7 +80,7 @@ test("a guest opens a nearby ride, and shares its link and its GPX, and follows 
     await press(name, "link");
   }
   expect(open.mock.calls.flat()).toEqual([
-    "https://maps.apple.com/?daddr=54.15000,-4.48000&dirflg=d",
+    "https://maps.apple.com/directions?destination=54.15000,-4.48000&mode=driving",
     `${ride.shareUrl}/ride.ics`,
     "https://cafe.example/menu",
   ]);
@@ -198,6 +198,7 @@ test("a sheet steps aside for the ride that a notice opens, and keeps its text",
   });
   const label = /^What is wrong/;
   launch(`https://rides.example.test/r/${ride.shareSlug}`);
+  await press("More");
   await press("Report this ride");
   fireEvent.changeText(await screen.findByLabelText(label), title);
 
@@ -208,6 +209,8 @@ test("a sheet steps aside for the ride that a notice opens, and keeps its text",
   ).toBeNull();
   await press("Back");
   expect((await screen.findByLabelText(label)).props.value).toBe(title);
+  await press("Send report");
+  await screen.findByText("Nobody was mailed");
   useNoticesStore.setState({ opened: null });
 });
 

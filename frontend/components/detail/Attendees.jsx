@@ -4,7 +4,7 @@ import Avatar from "@/components/shared/Avatar";
 import Button from "@/components/shared/Button";
 import Card from "@/components/shared/Card";
 import Tag from "@/components/shared/Tag";
-import { space, type } from "@/constants/theme";
+import { shrinking, space, type } from "@/constants/theme";
 
 const FIRST_SHOWN = 8;
 
@@ -50,5 +50,5 @@ export default function Attendees({ ride, riderId }) {
 const styles = StyleSheet.create({
   list: { gap: space.sm },
   rider: { flexDirection: "row", alignItems: "center", gap: space.md },
-  name: { ...type.body, flexShrink: 1 },
+  name: { ...type.body, ...shrinking },
 });

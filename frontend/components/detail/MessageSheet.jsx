@@ -11,7 +11,13 @@ const messageSchema = FIELDS.message.custom(
 );
 
 /** Stays mounted while hidden, so that an unsent message is not lost. */
-export default function MessageSheet({ visible, goingCount, onSend, onClose }) {
+export default function MessageSheet({
+  visible,
+  goingCount,
+  isUpcoming,
+  onSend,
+  onClose,
+}) {
   const { field, busy, submit } = useFieldForm(messageSchema, send);
 
   async function send(message) {
@@ -32,7 +38,11 @@ export default function MessageSheet({ visible, goingCount, onSend, onClose }) {
         {...field}
         label="Message"
         hint={`${textLength(field.value)} of ${LIMITS.message.max} characters`}
-        placeholder="The café is cash only"
+        placeholder={
+          isUpcoming
+            ? "The café is cash only"
+            : "Puncture, 30 minutes late at lunch"
+        }
         multiline
         autoFocus
       />

@@ -1,19 +1,25 @@
 import { StyleSheet, View } from "react-native";
-import { whyNotCancel, whyNotEdit } from "#rules";
+import { whyNotCancel, whyNotEdit, whyNotMessage } from "#rules";
 import Button from "@/components/shared/Button";
 import { space } from "@/constants/theme";
 
-/** The organizer's foot of Ride detail. Cancel ride is the slightest, and away from the thumb. */
+/**
+ * The organizer's foot of Ride detail. Cancel ride is the slightest, and away
+ * from the thumb. From kickoff, a message takes the place of Edit and comes first.
+ */
 export default function OrganizerActions({
   ride,
   now,
   onEdit,
   onCancel,
   onShare,
+  onMessage,
 }) {
+  const allows = (whyNot) => !whyNot(ride, ride.organizerId, now);
+  const isOnTheRoad = allows(whyNotMessage) && !allows(whyNotEdit);
   return (
     <View style={styles.row}>
-      {!whyNotCancel(ride, ride.organizerId, now) && (
+      {allows(whyNotCancel) && (
         <Button
           label="Cancel ride"
           variant="quietDanger"
@@ -22,15 +28,28 @@ export default function OrganizerActions({
           style={styles.cancel}
         />
       )}
-      {!whyNotEdit(ride, ride.organizerId, now) && (
+      {allows(whyNotEdit) && (
         <Button
           label="Edit"
           variant="secondary"
           onPress={onEdit}
-          style={styles.edit}
+          style={styles.lesser}
         />
       )}
-      <Button label="Share" onPress={onShare} style={styles.share} />
+      <Button
+        label="Share"
+        variant={isOnTheRoad ? "secondary" : "primary"}
+        onPress={onShare}
+        style={isOnTheRoad ? styles.lesser : styles.main}
+      />
+      {isOnTheRoad && (
+        <Button
+          label="Message"
+          aria-label="Message riders"
+          onPress={onMessage}
+          style={styles.main}
+        />
+      )}
     </View>
   );
 }
@@ -38,6 +57,6 @@ export default function OrganizerActions({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   cancel: { paddingHorizontal: space.xs },
-  edit: { flexGrow: 1 },
-  share: { flexGrow: 1.5 },
+  lesser: { flexGrow: 1 },
+  main: { flexGrow: 1.5 },
 });

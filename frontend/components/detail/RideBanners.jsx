@@ -1,5 +1,6 @@
 import { MESSAGES, isErasedRide, progressOf } from "#rules";
 import Banner from "@/components/shared/Banner";
+import LinkedText from "@/components/shared/LinkedText";
 import { READER } from "@/config/reader";
 
 function statusBanner(ride, now) {
@@ -10,7 +11,11 @@ function statusBanner(ride, now) {
         tone: "danger",
         icon: "close-circle-outline",
         title: MESSAGES.rideCanceled,
-        text: ride.cancelReason,
+        text: ride.cancelReason ? (
+          <LinkedText text={ride.cancelReason} />
+        ) : (
+          ride.unreadNews
+        ),
       }
     : { tone: "success", icon: "flag-outline", title: label, text };
 }
@@ -21,6 +26,13 @@ export default function RideBanners({ ride, now }) {
   return (
     <>
       {status && <Banner {...status} />}
+      {ride.unreadNews && !ride.canceledAt ? (
+        <Banner
+          tone="caution"
+          title="Changed since the ride below was saved"
+          text={ride.unreadNews}
+        />
+      ) : null}
       {isErasedRide(ride) && (
         <Banner text="The organizer deleted their account, so the route and the notes are gone." />
       )}

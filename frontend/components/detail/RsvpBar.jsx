@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from "react-native";
 import Button from "@/components/shared/Button";
+import IconButton from "@/components/shared/IconButton";
 import { colors, space, type } from "@/constants/theme";
 
 /** A rider's foot of Ride detail. `going` is undefined until the app knows, and it guesses neither way. */
@@ -10,6 +11,7 @@ export default function RsvpBar({
   isChecking,
   onRsvp,
   onCheck,
+  onShare,
 }) {
   const action =
     going === undefined && !isClosed
@@ -30,6 +32,7 @@ export default function RsvpBar({
         disabled={isClosed}
         style={styles.rsvp}
       />
+      <IconButton icon="share-outline" label="Share" onPress={onShare} />
     </View>
   );
 }

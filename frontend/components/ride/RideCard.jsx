@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from "react-native";
 import {
+  characterWordsOf,
   formatDistance,
   formatDuration,
   formatKickoff,
@@ -17,6 +18,7 @@ import DateTile from "./DateTile";
 export default function RideCard({ ride, now, away, onPress }) {
   const { phase, label } = progressOf(ride, now);
   const upcoming = phase === "upcoming";
+  const character = characterWordsOf(ride, READER);
   return (
     <Touchable onPress={onPress}>
       <Card>
@@ -34,6 +36,7 @@ export default function RideCard({ ride, now, away, onPress }) {
             </Text>
           </View>
         </View>
+        {character && <Text style={styles.character}>{character.text}</Text>}
         <View style={styles.facts}>
           <Fact
             icon="trail-sign-outline"
@@ -64,6 +67,7 @@ const styles = StyleSheet.create({
   top: { flexDirection: "row", gap: space.md },
   words: { flex: 1, gap: space.xxs },
   kickoff: { ...type.label, color: colors.deep },
+  character: { ...type.detail, color: colors.text },
   facts: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,5 +1,12 @@
 import { ActivityIndicator, StyleSheet, Text } from "react-native";
-import { colors, radius, size, space, type } from "@/constants/theme";
+import {
+  colors,
+  radius,
+  shrinking,
+  size,
+  space,
+  type,
+} from "@/constants/theme";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
@@ -65,5 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: { minHeight: size.touch, paddingHorizontal: space.md },
-  label: { flexShrink: 1, textAlign: "center" },
+  label: { ...shrinking, textAlign: "center" },
 });

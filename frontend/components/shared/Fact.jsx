@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from "react-native";
-import { colors, space, type } from "@/constants/theme";
+import { colors, shrinking, space, type } from "@/constants/theme";
 import Icon from "./Icon";
 
 /** A short line of text behind a small icon. */
@@ -15,5 +15,5 @@ export default function Fact({ icon, text, style }) {
 const styles = StyleSheet.create({
   fact: { flexDirection: "row", gap: space.xs },
   icon: { marginTop: space.xxs },
-  text: { ...type.detail, flexShrink: 1 },
+  text: { ...type.detail, ...shrinking },
 });

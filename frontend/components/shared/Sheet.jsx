@@ -7,7 +7,15 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, column, radius, size, space, type } from "@/constants/theme";
+import {
+  colors,
+  column,
+  radius,
+  shrinking,
+  size,
+  space,
+  type,
+} from "@/constants/theme";
 import useIsWide from "@/hooks/useIsWide";
 import Cover from "./Cover";
 import IconButton from "./IconButton";
@@ -88,6 +96,7 @@ const styles = StyleSheet.create({
   },
   title: {
     ...type.heading,
+    ...shrinking,
     flex: 1,
     paddingVertical: space.sm,
     textAlign: "center",

@@ -25,6 +25,12 @@ export default function CodeStep({ email, mailed, onSubmit, onResend }) {
     "",
     isComplete,
   );
+
+  function resend() {
+    field.onChangeText("");
+    onResend();
+  }
+
   return (
     <>
       {!mailed && (
@@ -44,7 +50,7 @@ export default function CodeStep({ email, mailed, onSubmit, onResend }) {
         style={styles.code}
       />
       <Button label="Continue" loading={busy} onPress={submit} />
-      <Button label="Send a new code" variant="quiet" onPress={onResend} />
+      <Button label="Send a new code" variant="quiet" onPress={resend} />
     </>
   );
 }

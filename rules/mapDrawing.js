@@ -83,14 +83,12 @@ function strokesOf(line, warnings) {
   ];
 }
 
-/** A road to keep off is dashed, on a white bed that hides the base map's own colours. */
-function avoidedStrokesOf(avoided) {
-  const lines = avoided.flatMap(({ polylines }) =>
-    polylines.map((polyline) => decodePolyline(polyline)),
-  );
+/** A road that is not ridden is dashed, on a white bed that hides the base map's own colours. */
+function dashedStrokesOf(polylines, color) {
+  const lines = polylines.map((polyline) => decodePolyline(polyline));
   return [
     { kind: "casing", color: PALETTE.ground, width: 6 },
-    { kind: "avoided", color: PALETTE.slate, width: 2.5, dash: AVOIDED_DASH },
+    { kind: "avoided", color, width: 2.5, dash: AVOIDED_DASH },
   ].flatMap((look) => lines.map((line) => ({ ...look, line })));
 }
 
@@ -98,12 +96,14 @@ function avoidedStrokesOf(avoided) {
  * Everything a map shows of a route, as plain data. `points` are ordered as for
  * `POST /route`, and a marker's `index` is its place among them. A loop's start
  * and finish share one marker. `strokes` are the lines to paint, bottom first.
+ * `lost` are stretches that the route had, and that can no longer be ridden.
  */
 export function drawingOf({
   points,
   polyline,
   warnings = [],
   avoided = [],
+  lost = [],
   faultyIndex,
 }) {
   const line = polyline ? decodePolyline(polyline) : [];
@@ -111,8 +111,15 @@ export function drawingOf({
   return {
     line,
     strokes: [
-      ...avoidedStrokesOf(avoided),
+      ...dashedStrokesOf(
+        avoided.flatMap(({ polylines }) => polylines),
+        PALETTE.slate,
+      ),
       ...strokesOf(line, warnings),
+      ...dashedStrokesOf(
+        lost.map((stretch) => stretch.polyline),
+        PALETTE.danger,
+      ),
     ].filter((stroke) => stroke.line.length > 1),
     arrows: arrowsOf(line),
     markers: markersOf(points, faultyIndex),

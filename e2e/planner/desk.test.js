@@ -25,6 +25,38 @@ async function byKeyboard(page) {
 needs("browser", "shared")("planning at a desk", () => {
   const stage = setUpStage({ region: "isle-of-man" });
 
+  test("arrow keys choose a result, and leaving a name gives the keys back to the map", async () => {
+    const { page } = await openPlanner(stage, DESK);
+    const { keyboard } = page;
+    await overTheMountain(page, byKeyboard);
+    await button(page, "Add stop").click();
+    const found = page.waitForResponse("**/geocode?q=Laxey*");
+    await field(page, "Stop").fill("Laxey");
+    const [, { name }] = await (await found).json();
+    await page.getByRole("group", { name: "Suggestions" }).waitFor();
+    for (const key of [
+      "ArrowDown",
+      "ArrowDown",
+      "ArrowDown",
+      "ArrowUp",
+      "Enter",
+    ])
+      await keyboard.press(key);
+    const stop = marker(page, /^Stop 1/);
+
+    await marker(page, `Stop 1: ${name}`).click();
+    await field(page, "Name").fill("Tea");
+    await keyboard.press("Enter");
+    await page.locator("input:focus").waitFor({ state: "detached" });
+    await keyboard.press("Control+z");
+    await marker(page, `Stop 1: ${name}`).waitFor();
+
+    await field(page, "Name").fill("Tea");
+    await stop.click();
+    await keyboard.press("Delete");
+    await stop.waitFor({ state: "detached" });
+  });
+
   test("a mouse and a keyboard shape, stop, avoid, undo and post, beside one panel", async () => {
     const { page } = await openPlanner(stage, DESK);
     const { mouse, keyboard } = page;

@@ -1,32 +1,32 @@
+import { formatClock, formatList } from "#rules";
 import { needs } from "../../backend/tests/support/needs.js";
 import { button, field, see, tap } from "../support/screen.js";
 import { setUpStage } from "../support/stage.js";
-import { marker, openPlanner, rerouted, routeShown } from "./steps.js";
+import { metersOff } from "./isleOfMan.js";
+import {
+  marker,
+  openPlanner,
+  rerouted,
+  routeShown,
+  typePlace,
+} from "./steps.js";
+
+const MOUNTAIN_ROAD = { lat: 54.24623, lng: -4.46628 };
+
+const countTaps = (blank) =>
+  blank.addInitScript(() => {
+    globalThis.taps = 0;
+    globalThis.addEventListener("pointerdown", () => globalThis.taps++, true);
+  });
 
 needs("browser")("suggested loops", () => {
   const stage = setUpStage();
 
   test("an empty planner becomes a posted loop in at most 8 taps, on the line that was shown", async () => {
-    const { page } = await openPlanner(stage, {
-      prepare: (blank) =>
-        blank.addInitScript(() => {
-          globalThis.taps = 0;
-          globalThis.addEventListener(
-            "pointerdown",
-            () => globalThis.taps++,
-            true,
-          );
-        }),
-    });
+    const { page } = await openPlanner(stage, { prepare: countTaps });
     const suggested = page.waitForResponse("**/route/loops");
     await tap(page, "Suggest a loop");
-    await field(page, "From").and(page.locator(":focus")).waitFor();
-    await page.keyboard.type("Sampleton");
-    await page
-      .getByRole("group", { name: "Suggestions" })
-      .getByRole("button")
-      .first()
-      .tap();
+    await typePlace(page, "From", "Sampleton");
 
     const { loops } = await (await suggested).json();
     const rows = page
@@ -36,7 +36,7 @@ needs("browser")("suggested loops", () => {
     expect(
       await page.getByRole("button", { name: /^On the map/ }).count(),
     ).toBe(3);
-    expect(await rows.nth(1).innerText()).toContain(loops[1].via.join(", "));
+    expect(await rows.nth(1).innerText()).toContain(formatList(loops[1].via));
     await rerouted(page, () => rows.nth(1).tap());
     await marker(page, "Start and finish: Sampleton").waitFor();
 
@@ -59,5 +59,50 @@ needs("browser")("suggested loops", () => {
     await field(page, "From").tap();
     await tap(page, /^Sampleton/);
     await marker(page, "Start: Sampleton").waitFor();
+  });
+});
+
+needs("browser", "shared")("a whole day", () => {
+  const stage = setUpStage({ region: "isle-of-man" });
+
+  test("“Leave Peel at eleven, over the Mountain, lunch in Ramsey, home by two” is posted in at most 15 taps", async () => {
+    const { page } = await openPlanner(stage, { prepare: countTaps });
+    async function setTime(label, time) {
+      await page.getByLabel(label).tap({ position: { x: 16, y: 24 } });
+      await page.getByLabel(label).fill(time);
+    }
+    await tap(page, "Suggest a loop");
+    await typePlace(page, "From", "Peel");
+    await tap(page, "Plan the day");
+    await setTime("Leaving time", "11:00");
+    await setTime("Back by", "14:00");
+    await tap(page, "Add road");
+    await typePlace(page, "Road", "Mountain");
+    await tap(page, "Add lunch");
+    await typePlace(page, "Lunch", "Ramsey");
+
+    const suggested = page.waitForResponse("**/route/loops");
+    await tap(page, "Find rides");
+    const { loops } = await (await suggested).json();
+    await page
+      .getByRole("radio", { name: /^Back 1[34]:\d\d/ })
+      .first()
+      .tap();
+    await tap(page, "Done");
+    await see(page, /^Leave Sun 11:00, back 1[34]:\d\d/);
+    await tap(page, "Next");
+    const posted = page.waitForResponse("**/rides");
+    await tap(page, "Post");
+
+    const ride = await (await posted).json();
+    expect(ride).toMatchObject({
+      title: "Loop from Peel",
+      stops: [{ name: "Ramsey", purpose: "food", pauseMinutes: 60 }],
+      routePolyline: loops[0].polyline,
+    });
+    expect(formatClock(ride.kickoffAt, ride.zone)).toBe("11:00");
+    expect(Math.abs(ride.durationSeconds / 60 - 120)).toBeLessThanOrEqual(12);
+    expect(metersOff(MOUNTAIN_ROAD, loops[0])).toBeLessThan(50);
+    expect(await page.evaluate(() => globalThis.taps)).toBeLessThanOrEqual(15);
   });
 });

@@ -16,9 +16,9 @@ export async function routeShown(page) {
   return { km: Number(km), minutes: hours * 60 + Number(minutes) };
 }
 
-/** Searches in "From", "To" or an open "Stop", and takes the first suggestion. */
-export async function choosePlace(page, label, query) {
-  await field(page, label).tap();
+/** Types in a search that has opened by itself, and takes the first suggestion. */
+export async function typePlace(page, label, query) {
+  await field(page, label).and(page.locator(":focus")).waitFor();
   await field(page, label).fill(query);
   await page
     .getByRole("group", { name: "Suggestions" })
@@ -26,6 +26,12 @@ export async function choosePlace(page, label, query) {
     .getByRole("button")
     .first()
     .tap();
+}
+
+/** Searches in "From", "To" or an open "Stop". */
+export async function choosePlace(page, label, query) {
+  await field(page, label).tap();
+  await typePlace(page, label, query);
 }
 
 export async function addStop(page, query) {

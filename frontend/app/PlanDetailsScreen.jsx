@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import RouteCanvas from "@/components/map/RouteCanvas";
+import { roadChangesOf } from "@/components/planner/summary/cautions";
 import AudienceField from "@/components/posting/AudienceField";
 import DayPlan from "@/components/posting/DayPlan";
 import EarlierPostSheet from "@/components/posting/EarlierPostSheet";
@@ -95,6 +96,15 @@ export default function PlanDetailsScreen({ navigation }) {
 
   return (
     <Screen {...frame} footer={footer}>
+      {roadChangesOf(plan).map(({ text }, index) => (
+        <Banner
+          key={index}
+          tone="caution"
+          text={text}
+          actionLabel="Map"
+          onAction={toRoute}
+        />
+      ))}
       <Card>
         <TextField
           label="Title"

@@ -97,11 +97,14 @@ export default function PlanRouteScreen({ navigation }) {
 
   const sheet = (
     <>
-      {toolPanel || spotPanel || summary}
+      {spotPanel || toolPanel || summary}
       {tool && <RouteTrouble {...parts} />}
-      <TapShield key={tool?.name ?? Boolean(spot)} />
+      <TapShield key={spot ? "spot" : tool?.name} />
     </>
   );
+  // A menu is soon gone, so the map holds still under it.
+  const cover = (side) =>
+    tool?.name !== "more" && setCovered((sides) => ({ ...sides, ...side }));
   const narrow = () => (
     <>
       {canvas({ insets: { ...covered, buttons: MAP_BUTTONS_HEIGHT } })}
@@ -109,7 +112,8 @@ export default function PlanRouteScreen({ navigation }) {
         top={(search || !tool) && box}
         buttons={!search && buttons}
         bottom={!search && sheet}
-        onCover={(side) => setCovered((sides) => ({ ...sides, ...side }))}
+        isTall={["day", "clock", "more"].includes(tool?.name)}
+        onCover={cover}
       />
     </>
   );

@@ -8,14 +8,21 @@ const MIN_LENGTH = 2;
 const queryOf = (typed) =>
   textLength(typed) >= MIN_LENGTH ? clipQuery(typed.trim()) : "";
 
+const ledBy = (kinds, places) => [
+  ...kinds.flatMap((kind) => places.filter((place) => place.kind === kind)),
+  ...places.filter(({ kind }) => !kinds.includes(kind)),
+];
+
 /**
- * `{results, loading, error, submit, retry, marked, mark}` for what is typed. `results` is
- * null until there is something to show, and the last ones stay while the next
- * load. `submit` gives `onPick` the best match, once it is in for that text.
- * Arrow keys `mark(step)` another result, whose index is then `marked`.
- * An `error` may ask which place a link means, and `choose` answers it.
+ * `{results, loading, error, submit, retry, marked, mark, choose}` for what is
+ * typed. `results` is null until there is something to show, and the last ones
+ * stay while the next load. Those of any `leadingKinds` come first.
+ *
+ * `submit` gives `onPick` the best match, once it is in for that text. Arrow keys
+ * `mark(step)` another, whose index is then `marked`. An `error` may ask which
+ * place a link means, and `choose` answers it.
  */
-export default function usePlaceSearch(typed, near, onPick) {
+export default function usePlaceSearch(typed, near, onPick, leadingKinds = []) {
   const query = queryOf(typed);
   const [answer, setAnswer] = useState(null);
   const [submitted, setSubmitted] = useState(null);
@@ -41,7 +48,7 @@ export default function usePlaceSearch(typed, near, onPick) {
       ...(chosen && { answers: chosen.answers.join() }),
     };
     searchPlaces(query, params, signal).then(
-      (results) => keep({ results }),
+      (results) => keep({ results: ledBy(leadingKinds, results) }),
       (error) => keep({ error }),
     );
   });

@@ -41,7 +41,7 @@
 /**
  * Something beside the route that is not one of its points: a café, or a road to avoid.
  *
- * @typedef {Position & {id: string | number, icon: string, label: string, tone?: "caution" | "danger"}} Spot
+ * @typedef {Position & {id: string | number, icon: string, label: string, tone?: "caution" | "danger" | "success"}} Spot
  */
 
 /**

@@ -1,15 +1,11 @@
 import {
   MESSAGES,
-  curvinessOf,
+  characterWordsOf,
   formatDistance,
   formatDuration,
   formatRoad,
-  cautionsOf as cautionsOfRoute,
 } from "#rules";
 import { READER } from "@/config/reader";
-
-/** Tolls, ferries and motorways are kept off by the plan's options instead. */
-const AVOIDED_BY_SPOT = ["closed", "ford", "unpaved", "narrow"];
 
 /** The parts that there are, on one line. */
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
@@ -21,16 +17,13 @@ export const lengthText = ({ distanceMeters, durationSeconds }) =>
     formatDuration(durationSeconds),
   );
 
-/** "Curvy (18%)" */
-export function curvinessText({ bendShare }) {
-  const { label, percent } = curvinessOf(bendShare);
-  return `${label} (${percent}%)`;
-}
+/** "Sweeping main roads", or nothing for a route that was stored with no character. */
+export const kindText = (route) => characterWordsOf(route, READER)?.kind;
 
 /** One line under a panel's title, on where the route stands. */
 export function progressText({ status, route }) {
   if (status === "ready") {
-    return dotted(lengthText(route), curvinessOf(route.bendShare).label);
+    return dotted(lengthText(route), characterWordsOf(route, READER)?.turns);
   }
   if (status === "loading") return "Finding the road…";
   return status === "needsStop" ? MESSAGES.loopNeedsStop : null;
@@ -46,54 +39,17 @@ export function roadText(road) {
   return /^\p{Lu}{1,3}-?\d/u.test(road) ? `the ${road}` : formatRoad(road);
 }
 
-const stretchesOf = ({ warnings, fuelGaps }) =>
-  cautionsOfRoute({ warnings, fuelGaps }, READER, Infinity).map(
-    ({ kind, text, warnings: [warning] }) => ({
-      ...warning,
-      text,
-      isClosure: kind === "closed",
-      isAvoidable: AVOIDED_BY_SPOT.includes(kind),
-    }),
-  );
+/** "Mountain Road", or "the road near Laxey" for a spot that is named for a town. */
+export const wishedRoadText = ({ name }) =>
+  roadText(name).replace(/^Near /, "the road near ");
 
-const unavoidedOf = (avoided, avoidRoads) =>
-  avoidRoads.flatMap((spot, i) =>
-    avoided[i].isRidden
-      ? {
-          ...spot,
-          text: `Still on ${roadText(avoided[i].road)}: there is no way round`,
-        }
-      : [],
-  );
+export const rideRoadText = (road) => `Ride ${wishedRoadText(road)}`;
 
-const movedOf = (rows) =>
-  rows
-    .filter(
-      ({ offMeters, marker, index }) => offMeters && marker.index === index,
-    )
-    .map(({ name, point: { lat, lng }, offMeters }) => ({
-      lat,
-      lng,
-      text: `${name}: ${movedText(offMeters)}`,
-    }));
+/** Crossing an avoided road, or using a little of it to reach a stop, is not worth a word. */
+const STILL_RIDDEN_METERS = 200;
 
-/**
- * What a plan's route warns of, as `{text, lat?, lng?, fromIndex?, toIndex?,
- * isClosure?, isAvoidable?}`. Closures lead, and then what is not as it was asked for.
- */
-export function cautionsOf({ route, rows, draft, avoided, isReady }) {
-  if (!route) return [];
-  const { avoidRoads } = draft.plan;
-  const isAvoided = ({ lat, lng }) =>
-    avoidRoads.some((spot) => spot.lat === lat && spot.lng === lng);
-  const stretches = stretchesOf(route).map((stretch) => ({
-    ...stretch,
-    isAvoidable: isReady && stretch.isAvoidable && !isAvoided(stretch),
-  }));
-  return [
-    ...stretches.filter(({ isClosure }) => isClosure),
-    ...unavoidedOf(avoided, avoidRoads),
-    ...movedOf(rows),
-    ...stretches.filter(({ isClosure }) => !isClosure),
-  ];
-}
+/** "0.4 mi still ridden", or null. */
+export const stillRiddenText = ({ riddenMeters }) =>
+  riddenMeters > STILL_RIDDEN_METERS
+    ? `${formatDistance(riddenMeters, READER)} still ridden`
+    : null;

@@ -14,24 +14,34 @@ const INPUT = {
   font: `${type.body.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, sans-serif`,
 };
 
+export function TimePicker({ label, value, onChange }) {
+  return (
+    <input
+      type="time"
+      aria-label={label}
+      value={value}
+      onChange={({ target }) => onChange(target.value)}
+      style={{ ...INPUT, flex: "1 1 130px" }}
+    />
+  );
+}
+
 /** The browser's own pickers. A half-filled one leaves its half of `value` empty. */
-export default function KickoffPicker({ value, onChange }) {
+export default function KickoffPicker({ label = "Kickoff", value, onChange }) {
   const [date, time] = value.split("T");
   return (
     <View style={styles.row}>
       <input
         type="date"
-        aria-label="Kickoff date"
+        aria-label={`${label} date`}
         value={date}
         onChange={({ target }) => onChange(`${target.value}T${time}`)}
         style={{ ...INPUT, flex: "1 1 150px" }}
       />
-      <input
-        type="time"
-        aria-label="Kickoff time"
+      <TimePicker
+        label={`${label} time`}
         value={time}
-        onChange={({ target }) => onChange(`${date}T${target.value}`)}
-        style={{ ...INPUT, flex: "1 1 130px" }}
+        onChange={(next) => onChange(`${date}T${next}`)}
       />
     </View>
   );

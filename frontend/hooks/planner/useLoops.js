@@ -1,46 +1,102 @@
 import { useState } from "react";
-import { isStopAt } from "@/stores/planner/points";
-import { findLoops, loopsRequestOf } from "@/stores/planner/suggestions";
+import { kickoffOf } from "@/stores/planner/drafts";
+import { backToStart, isStopAt, shapingOf } from "@/stores/planner/points";
+import { findLoops } from "@/stores/planner/suggestions";
+import {
+  PLAIN_ZONE,
+  backByOf,
+  finishAfter,
+  lengthOf,
+  loopsRequestOf,
+  minutesLate,
+  pauseMinutesOf,
+  suggestedStyleOf,
+  whyNotSuggest,
+} from "@/stores/planner/wish";
 import useAnswer from "./useAnswer";
 
 /** Long enough to step from two hours to three with one request. */
 const STEPPING_MS = 350;
 
-/** A loop is still the plan after a stop has been added to it. */
-const isTaken = ({ plan }, points) =>
-  plan.points.every(({ lat, lng }) =>
+const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+/** A suggestion is still the plan after a stop has been added to it. */
+const isTaken = ({ plan: suggested }, { points, style }) =>
+  suggested.style === style &&
+  (shapingOf(suggested.points).length > 0 || shapingOf(points).length === 0) &&
+  suggested.points.every(({ lat, lng }) =>
     points.some((point) => point?.lat === lat && point.lng === lng),
   );
 
+const find = async (asked, signal) => ({
+  ...(await findLoops(asked, signal)),
+  asked,
+});
+
+const asLoop = (draft) => ({
+  ...draft,
+  plan: { ...draft.plan, points: backToStart(draft.plan.points) },
+});
+
 /**
- * Loops from a plan's start, while `isOpen`. `wish` is `{minutes or
- * distanceMeters, heading?}`, `taken` is the loop that is the plan now, and
- * `offers` are the places to stop on that one.
+ * The draft's `wish`, and while the "loops" `tool` is open the rides that meet
+ * it. `taken` is the one that is the plan now, and `offers` are the places to
+ * stop on that one. Once it `hasOtherStops` than were asked for it is listed
+ * alone, since taking another would drop them.
  */
-export default function useLoops({ draft, points }, isOpen) {
-  const [{ wish, seed }, setAsked] = useState({
-    wish: { minutes: 120 },
-    seed: 0,
-  });
-  const body = points[0] && loopsRequestOf(draft, { ...wish, seed });
-  const { value, ...answer } = useAnswer(findLoops, body, {
+export default function useLoops(plan, tool) {
+  const [seed, setSeed] = useState(0);
+  const isOpen = tool?.name === "loops";
+  if (!isOpen && seed > 0) setSeed(0);
+
+  const draft = tool?.asLoop ? asLoop(plan.draft) : plan.draft;
+  const { points } = draft.plan;
+  const refusal = whyNotSuggest(draft);
+  const request = points[0] && loopsRequestOf(draft, seed);
+  const body = refusal ? null : request;
+  const takenOf = ({ loops }) =>
+    loops.find((loop) => isTaken(loop, plan.draft.plan));
+  const { value, ...answer } = useAnswer(find, body, {
     isOpen,
     delayMs: STEPPING_MS,
+    covers: (found) =>
+      takenOf(found) &&
+      isSame(found.asked, { ...body, stops: found.asked.stops }),
   });
-  const loops = body ? value?.loops : undefined;
-  const taken = loops?.find((loop) => isTaken(loop, points));
+  const found = body && value;
+  const taken = found ? takenOf(found) : undefined;
 
   return {
     ...answer,
-    wish,
-    loops,
-    note: value?.note,
+    wish: {
+      ...draft.wish,
+      ...lengthOf(draft),
+      backBy: backByOf(draft),
+      pauseMinutes: pauseMinutesOf(points),
+      style: suggestedStyleOf(draft),
+      isLoop: !request?.end,
+      refusal,
+    },
+    loops: found?.loops,
+    note: found?.note,
     taken,
+    hasOtherStops: Boolean(taken) && !isSame(found.asked.stops, body.stops),
     offers: (taken?.offers ?? []).map((place) => ({
       ...place,
       isStop: isStopAt(points, place),
     })),
-    setWish: (next) => setAsked({ wish: next, seed: 0 }),
-    more: () => setAsked({ wish, seed: seed + 1 }),
+    /** `{kickoffAt, zone, finishAt, isLate}` for a route, or null with the clock off. */
+    timesOf({ durationSeconds }) {
+      const minutes = Math.round(durationSeconds / 60);
+      const finishAt = draft.showsClock && finishAfter(draft, minutes);
+      if (!finishAt) return null;
+      return {
+        kickoffAt: kickoffOf(draft, PLAIN_ZONE),
+        zone: PLAIN_ZONE,
+        finishAt,
+        isLate: minutesLate(draft, minutes) > 0,
+      };
+    },
+    more: () => setSeed(seed + 1),
   };
 }

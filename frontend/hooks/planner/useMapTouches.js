@@ -1,3 +1,4 @@
+import { Keyboard } from "react-native";
 import { PURPOSE_OF_KIND } from "#rules";
 import {} from "@/stores/planner/drafts";
 import { changePoints } from "@/stores/planner/edits";
@@ -10,7 +11,7 @@ const placeAt = (position, place) =>
 /** "EVF" or "Car park" tells nobody where to be, so such a pin waits for a fuller name. */
 function pinAt(position, place) {
   const pin = placeAt(position, place);
-  const isVague = ["fuel", "food", "meet"].includes(pin.purpose);
+  const isVague = ["fuel", "coffee", "food", "meet"].includes(pin.purpose);
   return isVague ? { ...pin, name: undefined } : pin;
 }
 
@@ -18,14 +19,21 @@ function pinAt(position, place) {
 export default function useMapTouches(editor, actions) {
   const { plan, camera, tool, spot, search, isWide, loops, ways } = editor;
   const { points, road } = plan;
-  const isChoosing = tool?.name === "loops" || tool?.name === "leg";
+  const { isSuggesting } = editor;
+  const wantsRoad = search?.field === "road" || spot?.isRoad;
+
+  // The map takes no focus, so a name being typed would keep Ctrl+Z and Delete for itself.
+  const leaveName = () => tool?.marker && Keyboard.dismiss();
 
   const shape = (from, to) => changePoints(addShapingPoint, from, road, to);
 
-  // A stray tap must not close a list of choices. Loops that wait for their start take it.
+  // A stray tap must not close a list of choices. Suggestions that wait for a place take it.
   function handlePress(position, { place, isMouse }) {
-    if (isChoosing && search) editor.fill("from", pinAt(position, place));
-    else if (isChoosing || (spot && !place)) editor.closeSpot();
+    if (wantsRoad) editor.openSpot({ ...position, isRoad: true });
+    else if (isSuggesting && search)
+      editor.fill(search.field, pinAt(position, place));
+    else if (tool?.name === "leg" || (spot && !place)) editor.closeSpot();
+    else if (isSuggesting) editor.openSpot(placeAt(position, place));
     else if (!isWide && (tool || search)) editor.close();
     else if (place || isMouse || isWide) {
       editor.openSpot(placeAt(position, place));
@@ -33,11 +41,13 @@ export default function useMapTouches(editor, actions) {
   }
 
   function handleLinePress(position, { isMouse }) {
-    if (search && !isWide) editor.close();
-    else if (road && !isChoosing) {
+    const { lat, lng } = position;
+    if (wantsRoad || isSuggesting) handlePress({ lat, lng }, { isMouse });
+    else if (search && !isWide) editor.close();
+    else if (road && tool?.name !== "leg") {
       editor.openSpot({
-        lat: position.lat,
-        lng: position.lng,
+        lat,
+        lng,
         isOnLine: true,
         hasHandle: !(isMouse && isWide),
       });
@@ -45,7 +55,10 @@ export default function useMapTouches(editor, actions) {
   }
 
   return {
-    onTouch: camera.release,
+    onTouch() {
+      camera.release();
+      leaveName();
+    },
     onCenterChange: editor.setCenter,
     onPress: handlePress,
     onLinePress: handleLinePress,
@@ -54,14 +67,20 @@ export default function useMapTouches(editor, actions) {
       editor.fill(search?.field, pinAt(position, place)),
     onMarkerPress(index) {
       if (index === HANDLE_INDEX) return;
-      editor.openTool({ name: "point", id: points[index].id });
+      leaveName();
+      const { id, lat, lng } = points[index];
+      const from = isSuggesting ? tool.name : undefined;
+      if (wantsRoad) handlePress({ lat, lng }, {});
+      else editor.openTool({ name: "point", id, from });
     },
     onMarkerMove(index, position) {
+      leaveName();
       if (index === HANDLE_INDEX) shape(spot, position);
       else changePoints(movePoint, index, position);
     },
-    onSpotPress({ id, lat, lng, avoided }) {
-      if (avoided === undefined) editor.show(id);
+    onSpotPress({ id, lat, lng, avoided, isWished }) {
+      if (isWished) actions.openDay();
+      else if (avoided === undefined) editor.show(id);
       else editor.openSpot({ lat, lng, avoided });
     },
     onChoicePress(id) {

@@ -1,9 +1,15 @@
 import { useMemo } from "react";
-import { PALETTE, boundsOf, decodePolyline, formatDuration } from "#rules";
+import {
+  PALETTE,
+  boundsAround,
+  boundsOf,
+  decodePolyline,
+  formatDuration,
+} from "#rules";
 import { placeIconOf } from "@/components/planner/placeIcons";
-import { cautionsOf } from "@/components/planner/routeWords";
+import { rideRoadText } from "@/components/planner/routeWords";
+import { cautionsOf } from "@/components/planner/summary/cautions";
 import { extraTimeText } from "@/components/planner/roads/wayWords";
-import { drawingOfPlan } from "@/stores/planner/planView";
 
 /** The marker of a tap on the line, which becomes a shaping point once it is dragged. */
 export const HANDLE_INDEX = -1;
@@ -17,19 +23,18 @@ const handleAt = (lat, lng) => ({
   lng,
 });
 
-/** Until one of the loops on offer is taken, only their start is drawn with them. */
-function useDrawing({ plan, spot, loops }) {
-  const { drawing, points } = plan;
-  const start = loops.loops?.length > 0 && !loops.taken ? points[0] : null;
+/** Until one of the rides on offer is taken, only the plan's places are drawn with them. */
+function useDrawing({ plan: { drawing }, spot, loops }) {
+  const isChoosing = loops.loops?.length > 0 && !loops.taken;
   const { lat, lng } = spot?.hasHandle ? spot : {};
   return useMemo(() => {
-    if (start) return drawingOfPlan([start, null]);
+    if (isChoosing) {
+      const markers = drawing.markers.filter(({ kind }) => kind !== "shaping");
+      return { ...drawing, line: [], strokes: [], arrows: [], markers };
+    }
     const handles = lat === undefined ? [] : [handleAt(lat, lng)];
-    return {
-      ...drawing,
-      markers: [...drawing.markers, ...handles],
-    };
-  }, [drawing, start, lat, lng]);
+    return { ...drawing, markers: [...drawing.markers, ...handles] };
+  }, [drawing, isChoosing, lat, lng]);
 }
 
 /**
@@ -74,6 +79,16 @@ const placeSpotsOf = (places = []) =>
       label: name,
     }));
 
+const roadSpotsOf = ({ rideRoads }) =>
+  rideRoads.map((road, index) => ({
+    ...road,
+    id: `road ${index}`,
+    isWished: true,
+    icon: placeIconOf("road"),
+    tone: "success",
+    label: rideRoadText(road),
+  }));
+
 /** The rows of the open panel's list. Where they have no ids, their numbers serve. */
 function listSpotsOf({ tool, plan, along, loops, gpx }) {
   const numbered = (rows, icon, labelOf) =>
@@ -89,8 +104,9 @@ function listSpotsOf({ tool, plan, along, loops, gpx }) {
   switch (tool?.name) {
     case "along":
       return placeSpotsOf(along.places);
+    case "day":
     case "loops":
-      return placeSpotsOf(loops.offers);
+      return [...roadSpotsOf(loops.wish), ...placeSpotsOf(loops.offers)];
     case "cautions":
       return numbered(cautionsOf(plan), "warning-outline", ({ text }) => text);
     case "import":
@@ -102,6 +118,18 @@ function listSpotsOf({ tool, plan, along, loops, gpx }) {
     default:
       return [];
   }
+}
+
+/** How much country shows around the start of a day that is being planned. */
+const DAY_METERS = 20_000;
+
+/** While the day is planned, the map shows what it asks for, and roads enough to choose from. */
+function wishBoundsOf({ tool, plan: { drawing, points }, loops: { wish } }) {
+  if (tool?.name !== "day" || !points[0]) return null;
+  const asked = [...drawing.line, ...drawing.markers, ...wish.rideRoads];
+  return asked.length > 1
+    ? boundsOf(asked)
+    : boundsAround(points[0], DAY_METERS);
 }
 
 const avoidedId = (index) => `avoided ${index}`;
@@ -119,6 +147,9 @@ export default function useMapView(editor) {
     tone: "danger",
     label: "Avoided road",
   }));
+  // A phone's search covers the map, but for an empty one that asks for a tap on it.
+  const isCovered =
+    search && !isWide && !(editor.isSuggesting && !search.query);
   const isBare = spot && !spot.isOnLine && spot.avoided === undefined;
   // On a wide window the callout marks it.
   const tapped =
@@ -142,6 +173,8 @@ export default function useMapView(editor) {
       tapped[0]?.id ?? (spot ? avoidedId(spot.avoided) : tool?.shown),
     selectedIndex: spot?.hasHandle ? HANDLE_INDEX : tool?.marker?.index,
     dimmed: !plan.isReady,
-    frame: search && !isWide ? null : camera.frameOf(drawing, bounds),
+    frame: isCovered
+      ? null
+      : camera.frameOf(drawing, bounds ?? wishBoundsOf(editor)),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from "react";
 import {
+  previewOf,
   restoreDrafts,
   selectDraft,
   showDraft,
@@ -14,15 +15,21 @@ import {
   legStylesOf,
 } from "@/stores/planner/points";
 import { routingOf, useRouteStore, watchRoute } from "@/stores/planner/routing";
+import { minutesLate, roomyMinutesOf } from "@/stores/planner/wish";
 import { selectRider, useSessionStore } from "@/stores/session";
 
-const useDrawing = (points, route, faultyIndex) =>
-  useMemo(
-    () => drawingOfPlan(points, route, faultyIndex),
-    [points, route, faultyIndex],
+function useDrawing({ points, rerouted }, route, faultyIndex, isReady) {
+  const lost = route?.detours?.length > 0 ? route.detours : rerouted;
+  return useMemo(
+    () => drawingOfPlan(points, route, { faultyIndex, lost, isReady }),
+    [points, route, faultyIndex, lost, isReady],
   );
+}
 
-/** The open draft, its route as `routingOf` describes it, and both ready to draw. */
+/**
+ * The open draft, its route as `routingOf` describes it, and both ready to draw.
+ * `timedRide` is the two in a ride's shape, once they make a timetable.
+ */
 export default function usePlan() {
   const draft = useDraftStore(selectDraft);
   const isRestored = useDraftStore((state) => state.isRestored);
@@ -38,11 +45,19 @@ export default function usePlan() {
   const { points } = draft.plan;
   const { route, status } = routing;
   const fault = faultOf(points, routing);
-  const drawing = useDrawing(points, route, fault?.index);
   const isReady = status === "ready";
+  const drawing = useDrawing(draft.plan, route, fault?.index, isReady);
+  const ride = route && previewOf(draft, route);
+  const timedRide =
+    ride?.kickoffAt && ride.legs.length === ride.stops.length + 1 ? ride : null;
 
   return {
     ...routing,
+    timedRide,
+    minutesLate: route
+      ? minutesLate(draft, Math.round(route.durationSeconds / 60))
+      : 0,
+    roomyMinutes: route && roomyMinutesOf(route),
     draft,
     points,
     isRestored,

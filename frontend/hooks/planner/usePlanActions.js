@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { LIMITS, MESSAGES, isInBounds } from "#rules";
+import { LIMITS, MESSAGES, decodePolyline, isInBounds } from "#rules";
 import useRequireSignIn from "@/hooks/useRequireSignIn";
 import { confirm } from "@/platform/confirm";
 import { currentPosition } from "@/platform/location";
 import {
+  dismissChanges,
   editDraft,
   isBlank,
   redo,
@@ -19,12 +20,14 @@ import {
   restoreNameAt,
   setLegStyle,
   setStyle,
+  takeDetours,
   takeLoop,
   takeWay,
 } from "@/stores/planner/edits";
 import { withoutAvoidedRoad } from "@/stores/planner/planChanges";
 import {
   addStop,
+  backToStart,
   reorderPlaces,
   reverse,
   setPurpose,
@@ -34,6 +37,7 @@ import {
   unshapeLeg,
 } from "@/stores/planner/points";
 import { retryRoute } from "@/stores/planner/routing";
+import { changeWish, showClock } from "@/stores/planner/suggestions";
 import { showFailure, showToast } from "@/stores/toast";
 
 const START_OVER = {
@@ -109,6 +113,37 @@ export default function usePlanActions(editor) {
 
   const open = (name) => editor.openTool({ name });
 
+  const suggest = (next) =>
+    requireSignIn(
+      () => editor.openSuggestions(next),
+      "Sign in to get suggestions",
+    );
+
+  /** A stretch that has been lost may be short, so the map goes to it at once. */
+  function openCautions({ polyline }) {
+    open("cautions");
+    if (polyline) camera.showClose(decodePolyline(polyline));
+  }
+
+  function fillIn() {
+    suggest({ name: "loops" });
+    changeWish({ length: { minutes: plan.roomyMinutes } });
+  }
+
+  function openDay() {
+    if (tool?.asLoop && plan.request) changePoints(backToStart);
+    showClock();
+    suggest({ name: "day" });
+  }
+
+  function openClock() {
+    showClock();
+    editor.openTool({
+      name: "clock",
+      from: tool?.name === "stops" ? "stops" : undefined,
+    });
+  }
+
   return {
     shifts,
     undo: when(draft.past.length > 0, () => editDraft(undo)),
@@ -133,13 +168,27 @@ export default function usePlanActions(editor) {
     avoidRoad: guard(avoidRoad),
     allowRoad: guard((index) => setPlan(withoutAvoidedRoad(draft.plan, index))),
     takeLoop,
+    takeDetours,
+    changeWish,
+    dropRoad: guard((dropped) =>
+      changeWish({
+        rideRoads: draft.wish.rideRoads.filter((each) => each !== dropped),
+      }),
+    ),
+    setKickoff: (kickoffLocal) => editDraft({ kickoffLocal }),
+    dismissChanges,
     takeWay: (way) => takeWay(way, tool.leg),
     open,
     openLeg,
     openLegAt,
     openPoint: ({ point }) =>
       editor.openTool({ name: "point", id: point.id, isRenaming: true }),
-    openLoops: () => requireSignIn(editor.openLoops, "Sign in to get a loop"),
+    openLoops: () => suggest({ name: "loops", asLoop: true }),
+    findRides: () => suggest({ name: "loops" }),
+    fillIn: when(plan.route, fillIn),
+    openDay,
+    openCautions,
+    openClock,
     openSaved: () =>
       requireSignIn(() => open("saved"), "Sign in to keep routes"),
     signIn: () => requireSignIn(),

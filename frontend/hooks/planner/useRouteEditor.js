@@ -10,6 +10,7 @@ import {
   setDestination,
   setStart,
 } from "@/stores/planner/points";
+import { changeWish, wishRoad } from "@/stores/planner/suggestions";
 import { useRegionStore } from "@/stores/region";
 import useAlong from "./useAlong";
 import useCamera from "./useCamera";
@@ -21,11 +22,18 @@ import useSpot from "./useSpot";
 import useTool from "./useTool";
 import useWays from "./useWays";
 
-const FIELD_EDITS = { from: setStart, stop: addStop, to: setDestination };
+const FIELD_EDITS = {
+  from: setStart,
+  stop: addStop,
+  lunch: (points, place, road) =>
+    addStop(points, { ...place, purpose: "food" }, road),
+  to: setDestination,
+};
 
 /**
  * Step 1's state: the plan, and the `search`, `tool` and tapped `spot` that are
- * open over it. Opening one closes the others, though loops wait for their start.
+ * open over it. Opening one closes the others, though the two panels that ask for
+ * suggestions wait while a place is chosen for them.
  */
 export default function useRouteEditor() {
   const plan = usePlan();
@@ -38,11 +46,11 @@ export default function useRouteEditor() {
   const box = usePointSearch(center ?? region?.center, (place) => pick(place));
   const { search } = box;
 
-  const isLooping = tool?.name === "loops";
-  if (isLooping && !plan.points[0] && !search) setTool(null);
+  const isSuggesting = ["loops", "day"].includes(tool?.name);
+  if (isSuggesting && !plan.points[0] && !search) setTool(null);
 
   const along = useAlong(plan, tool?.name === "along");
-  const loops = useLoops(plan, isLooping);
+  const loops = useLoops(plan, tool);
   const ways = useWays(plan, tool?.leg ?? null);
   const gpx = useGpxImport({
     onChosen: () => openTool({ name: "import" }),
@@ -58,28 +66,34 @@ export default function useRouteEditor() {
   const close = () => openTool(null);
 
   function openSearch(field, query) {
-    if (!isLooping || field !== "from") close();
+    if (!isSuggesting) close();
     box.openSearch(field, query);
   }
 
   function openSpot(next) {
     // Beside a wide map, a list can stay open while the rider looks around.
-    if (!isWide || tool?.marker) close();
+    if (tool?.marker || !(isWide || isSuggesting)) close();
     box.closeSearch();
     setSpot(next);
   }
 
-  function openLoops() {
-    openTool({ name: "loops" });
+  /** Opens the "loops" or the "day" tool, which need a start. */
+  function openSuggestions(next) {
+    openTool(next);
     if (!plan.points[0]) box.openSearch("from");
     camera.showPlan();
+    if (!plan.draft.wish.length && plan.route) {
+      changeWish({ length: { minutes: plan.roomyMinutes } });
+    }
   }
 
-  /** Gives a place to "from", "stop" or "to", or with no field to the next that needs one. */
+  /** Gives a place to "from", "stop", "lunch", "road" or "to", or with no field to the next that needs one. */
   function fill(field, place) {
-    changePoints(FIELD_EDITS[field] ?? dropPin, place, plan.road);
+    if (field === "road") wishRoad(place);
+    else changePoints(FIELD_EDITS[field] ?? dropPin, place, plan.road);
     box.closeSearch();
     setSpot(null);
+    if (field === "road" && !isSuggesting) openSuggestions({ name: "loops" });
   }
 
   function pick(place) {
@@ -90,14 +104,14 @@ export default function useRouteEditor() {
       return;
     }
     // A directions link with only a destination, pasted into From.
-    if (search.field === "from" && place.role === "finish" && !isLooping) {
+    if (search.field === "from" && place.role === "finish" && !isSuggesting) {
       fill("to", place);
       if (!plan.points[0]) box.openSearch("from");
       return;
     }
     fill(search.field, place);
     const lacksEnd = search.field === "from" && !lastOf(plan.points);
-    if (lacksEnd && !isLooping) box.openSearch("to");
+    if (lacksEnd && !isSuggesting) box.openSearch("to");
   }
 
   function clear(field) {
@@ -108,7 +122,8 @@ export default function useRouteEditor() {
   function makeLoop() {
     changePoints(backToStart);
     camera.showPlan();
-    close();
+    if (isSuggesting) box.closeSearch();
+    else close();
   }
 
   /** Marks a row of the open panel's list, and zooms to its `positions` if given. */
@@ -117,14 +132,19 @@ export default function useRouteEditor() {
     if (positions) camera.showClose(positions);
   }
 
+  /** One step back: from a spot or a search, or from a panel to the one that opened it. */
+  function back() {
+    if (spot) setSpot(null);
+    else if (search) box.closeSearch();
+    else openTool(tool?.from ? { name: tool.from } : null);
+  }
+
   return {
-    ...{ plan, region, camera, isWide, tool, spot, search },
+    ...{ plan, region, camera, isWide, isSuggesting, tool, spot, search },
     ...{ along, loops, ways, gpx },
-    ...{ openTool, openSearch, openSpot, openLoops, close, show },
+    ...{ openTool, openSearch, openSpot, openSuggestions, close, show },
     ...{ fill, pick, clear, makeLoop, setCenter },
     closeSpot: () => setSpot(null),
-    /** One step back: from a spot, or from a panel to the one that opened it. */
-    back: () =>
-      spot ? setSpot(null) : openTool(tool?.from ? { name: tool.from } : null),
+    back,
   };
 }

@@ -8,11 +8,13 @@ import { legAt } from "@/stores/planner/points";
  * @property {string} name
  * @property {number} [id] The point of a "point" panel, or the end of a "leg".
  * @property {boolean} [isRenaming]
+ * @property {boolean} [asLoop] Suggestions come back to the start, by way of any destination.
  * @property {string} [from] The panel that Done goes back to.
  * @property {*} [shown] The row of its list that is marked on the map.
  */
 
-function subjectOf({ name, id }, { points, drawing, rows }) {
+function subjectOf({ name, id }, { draft, points, drawing, rows }) {
+  if (name === "clock" || name === "day") return draft.showsClock && {};
   const index = points.findIndex((point) => point?.id === id);
   if (name === "point") {
     // A loop's finish has no marker but its start's.

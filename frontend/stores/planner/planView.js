@@ -8,6 +8,7 @@ import {
 
 /** A pin farther than this from where the line passes is worth a word. */
 const FAR_FROM_ROAD_METERS = 150;
+const PASSED_BY_METERS = 50;
 
 /** `{index, name, reason}` of the point that a failed route blames, or null. */
 export function faultOf(points, { status, error }) {
@@ -22,7 +23,11 @@ export function faultOf(points, { status, error }) {
 }
 
 /** Rules' drawing, for points whose ends may be missing. */
-export function drawingOfPlan(points, route, faultyIndex) {
+export function drawingOfPlan(
+  points,
+  route,
+  { faultyIndex, lost, isReady } = {},
+) {
   const hidesFinish = lacksLoopStop(points) || lacksLoopStart(points);
   const shown = hidesFinish ? [...points.slice(0, -1), null] : points;
   const drawing = drawingOf({
@@ -33,9 +38,19 @@ export function drawingOfPlan(points, route, faultyIndex) {
     polyline: route?.polyline,
     warnings: route?.warnings,
     avoided: route?.avoided,
+    lost,
     faultyIndex,
   });
-  const markers = drawing.markers.filter(({ index }) => shown[index]);
+  // A shaping point on an avoided or lost road is passed by, and is shown where the line is now.
+  function onLine(marker) {
+    const { offMeters, lineIndex } = isReady ? route.points[marker.index] : {};
+    return marker.kind === "shaping" && offMeters > PASSED_BY_METERS
+      ? { ...marker, ...drawing.line[lineIndex] }
+      : marker;
+  }
+  const markers = drawing.markers
+    .filter(({ index }) => shown[index])
+    .map(onLine);
   const bounds = markers.length > 0 ? drawing.bounds : null;
   return { ...drawing, markers, bounds };
 }

@@ -1,10 +1,16 @@
-import { FIELDS, check } from "#rules";
-import { comingSundayMorning, kickoffOf } from "./drafts";
-import { commonStyleOf } from "./planChanges";
+import { LIMITS, isSamePlace } from "#rules";
+import { showFailure } from "@/stores/toast";
+import {
+  comingSundayMorning,
+  currentDraft,
+  editDraft,
+  kickoffOf,
+} from "./drafts";
 import { datedPlanOf } from "./routeRequest";
 
-// What step 1 asks the server to suggest, as the bodies of its calls.
+// What step 1 asks the server to suggest, and what it does with the answers.
 
+export { searchPlaces } from "@/api/places";
 export {
   fetchChoices as findWays,
   fetchLoops as findLoops,
@@ -12,23 +18,31 @@ export {
   fetchPlacesAlong as findPlacesAlong,
 } from "@/api/routes";
 
-/**
- * Loops from a draft's start. `wish` is `{minutes or distanceMeters, heading?,
- * seed}`. Nobody rides a loop to get there soonest, so the plan's style counts
- * only when it is to keep off motorways.
- */
-export function loopsRequestOf({ plan, kickoffLocal }, wish) {
-  const { lat, lng } = plan.points[0];
-  const hasDate =
-    kickoffLocal && !check(FIELDS.kickoffLocal, kickoffLocal).message;
-  return {
-    start: { lat, lng },
-    ...wish,
-    style: commonStyleOf(plan) === "noMotorways" ? "noMotorways" : "twisty",
-    avoid: plan.avoid,
-    avoidRoads: plan.avoidRoads,
-    ...(hasDate && { kickoffLocal }),
-  };
+export const changeWish = (changes) =>
+  editDraft(({ wish }) => ({ wish: { ...wish, ...changes } }));
+
+/** Asks that suggestions ride the road at a spot. Past the limit it says so. */
+export function wishRoad({ lat, lng, name }) {
+  const others = currentDraft().wish.rideRoads.filter(
+    (road) => !isSamePlace(road, { lat, lng }),
+  );
+  if (others.length < LIMITS.rideRoads) {
+    changeWish({ rideRoads: [...others, { lat, lng, name }] });
+  } else {
+    showFailure({
+      message: `You can ask for up to ${LIMITS.rideRoads} roads. Remove one under Plan the day`,
+    });
+  }
+}
+
+/** Turns step 1's clock on. It starts at the usual kickoff, by this device's calendar. */
+export function showClock() {
+  const offsetMinutes = -new Date().getTimezoneOffset();
+  const here = { spans: [{ from: 0, offsetMinutes }] };
+  editDraft(({ kickoffLocal }) => ({
+    showsClock: true,
+    kickoffLocal: kickoffLocal ?? comingSundayMorning(here, Date.now()),
+  }));
 }
 
 /** Places along a draft's line. Until it has a kickoff, times are for the one that step 2 starts from. */

@@ -8,6 +8,14 @@ export const KIRK_MICHAEL = { name: "Kirk Michael", lat: 54.284, lng: -4.587 };
 export const SULBY = { name: "Sulby", lat: 54.319, lng: -4.488 };
 export const CASTLETOWN = { name: "Castletown", lat: 54.074, lng: -4.654 };
 
+export const CHARACTER = {
+  turns: 14,
+  openBendShare: 0.1,
+  laneShare: 0,
+  townShare: 0.1,
+  via: [],
+};
+
 /** The clocks go forward at 01:00 on Sunday 28 March 2027. */
 export const ZONE = {
   name: "Europe/Isle_of_Man",

@@ -182,6 +182,26 @@ describe("step 2", () => {
     expect(titled(DOUGLAS, long)).toHaveLength(LIMITS.title.max);
   });
 
+  test.each([
+    [
+      {
+        name: "Shell, by the pumps",
+        ownName: true,
+        detail: "Peel Road, Onchan",
+      },
+      "Onchan to Peel",
+    ],
+    [{ name: "by the pumps", ownName: true }, "Ride to Peel"],
+    [{ name: "54.25000, -4.50000" }, "Ride to Peel"],
+    [{ name: "EVF", detail: "A2, Laxey" }, "Laxey to Peel"],
+    [{ name: "A18, near Laxey", detail: "A18, near Laxey" }, "Laxey to Peel"],
+    [{ name: "Cregneash", detail: "near Port Erin" }, "Cregneash to Peel"],
+    [{ name: "East Quay, Peel" }, "Ride from Peel"],
+  ])("titles a ride from %j", (start, title) => {
+    const plan = planOf({ ...DOUGLAS, ...start }, PEEL);
+    expect(titleOf({ title: null, plan })).toBe(title);
+  });
+
   test("starts from the coming Sunday, a week on when it is Sunday", () => {
     expect(comingSundayMorning(ZONE, NOW)).toBe("2027-03-21T09:00");
     const sunday = Date.parse("2027-04-03T23:30:00Z");

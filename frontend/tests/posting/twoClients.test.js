@@ -67,10 +67,16 @@ async function savedLines({ read }) {
   return new Map(whole.map(({ id, polyline }) => [id, polyline]));
 }
 
+/** In the order made, which unlike the list's own is the same on every run. */
+const madeIds = new Set();
+
 /** A row of the list as this client last saw it, which may be out of date. */
 function listedBy(client, n) {
   const { routes } = client.useSavedRoutesStore.getState();
-  return routes?.[n % Math.min(2, routes.length)];
+  const oldestFirst = [...madeIds].flatMap(
+    (id) => routes?.filter((route) => route.id === id) ?? [],
+  );
+  return oldestFirst[n % Math.min(2, oldestFirst.length)];
 }
 
 const seen = { conflicts: 0, questions: 0, posts: 0, updates: 0 };
@@ -162,7 +168,13 @@ const anyStep = fc.record({
 });
 
 test("two clients that lose replies never lose a save, nor post a line that was not shown", async () => {
-  const steps = fc.sample(fc.noBias(anyStep), { seed: 1907, numRuns: 100 });
+  const steps = [
+    // Both start from one route, so that at least one pair of updates clashes.
+    ...["plan save", "list open", "plan update", "plan update"].map(
+      (actions, n) => ({ who: n % 2, actions, n, isDeaf: false }),
+    ),
+    ...fc.sample(fc.noBias(anyStep), { seed: 1907, numRuns: 100 }),
+  ];
   let before = new Map();
   for (const { who, actions, n, isDeaf } of steps) {
     const client = Object.assign(clients[who], { isDeaf });
@@ -177,6 +189,7 @@ test("two clients that lose replies never lose a save, nor post a line that was 
     }
     const after = await savedLines(client);
     const added = [...after].filter(([id]) => !before.has(id));
+    for (const [id] of added) madeIds.add(id);
     const lost = [...before].filter(
       ([id, line]) =>
         after.get(id) !== line &&

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { StyleSheet, Text } from "react-native";
-import { formatDayClock, rideClockOf } from "#rules";
+import { StyleSheet, Text, View } from "react-native";
+import { formatDayClock } from "#rules";
 import Segments from "@/components/shared/Segments";
 import { READER } from "@/config/reader";
 import { space, type } from "@/constants/theme";
@@ -11,9 +11,7 @@ import PlaceRow from "./PlaceRow";
 
 const KINDS = [
   { value: "fuel", label: "Fuel", none: "no fuel" },
-  { value: "cafe", label: "Cafés", none: "no café" },
-  { value: "food", label: "Food", none: "no restaurant" },
-  { value: "pub", label: "Pubs", none: "no pub" },
+  { value: "food", label: "Food and coffee", none: "nowhere to eat" },
   { value: "viewpoint", label: "Views", none: "no viewpoint" },
 ];
 
@@ -27,7 +25,7 @@ export default function AlongPanel({
   onAdd,
   onClose,
 }) {
-  const { kind, places, day } = along;
+  const { kind, places, halt, day } = along;
   // A place tapped on the map leads the list, since its row may be far down.
   const [chosenHere, setChosenHere] = useState(null);
   const leader = places?.find(
@@ -42,6 +40,19 @@ export default function AlongPanel({
     onSelect(place);
   }
 
+  const renderPlace = (place) => (
+    <PlaceRow
+      key={place.id}
+      place={place}
+      day={day}
+      isOffer={place === halt}
+      isSelected={place.id === selectedId}
+      canAdd={along.isCurrent}
+      onSelect={select}
+      onAdd={onAdd}
+    />
+  );
+
   return (
     <Panel
       title="Along the way"
@@ -54,6 +65,14 @@ export default function AlongPanel({
           value={kind}
           onChange={along.setKind}
         />
+      }
+      footer={
+        halt && (
+          <View>
+            <Hint>Suits the hour</Hint>
+            {renderPlace(halt)}
+          </View>
+        )
       }
       onClose={onClose}
     >
@@ -74,17 +93,7 @@ export default function AlongPanel({
           {formatDayClock(day.kickoffAt, day.zone, READER)}
         </Hint>
       )}
-      {listed?.map((place) => (
-        <PlaceRow
-          key={place.id}
-          place={place}
-          arrival={place.arriveAt && rideClockOf(day, READER)(place.arriveAt)}
-          isSelected={place.id === selectedId}
-          canAdd={along.isCurrent}
-          onSelect={select}
-          onAdd={onAdd}
-        />
-      ))}
+      {listed?.map(renderPlace)}
     </Panel>
   );
 }

@@ -1,5 +1,10 @@
 import { StyleSheet, Text, View } from "react-native";
-import { formatDistance, placeDetailOf } from "#rules";
+import {
+  PURPOSE_LABELS,
+  formatDistance,
+  placeDetailOf,
+  rideClockOf,
+} from "#rules";
 import Icon from "@/components/shared/Icon";
 import IconButton from "@/components/shared/IconButton";
 import Touchable from "@/components/shared/Touchable";
@@ -7,6 +12,7 @@ import { READER } from "@/config/reader";
 import { colors, radius, size, space, type } from "@/constants/theme";
 import { placeIconOf } from "../placeIcons";
 import { dotted } from "../routeWords";
+import ContactLinks from "./ContactLinks";
 
 const AT_THE_START_METERS = 300;
 const AT_THE_ROADSIDE_METERS = 60;
@@ -21,10 +27,14 @@ const whereText = ({ alongMeters, offMeters }, arrival) =>
       `${formatDistance(offMeters, READER)} off`,
   );
 
-/** A place beside the line, to add as a stop. `arrival` is when the group would get there. */
+/**
+ * A place beside the line, to add as a stop. With the `day` (`{kickoffAt, zone}`)
+ * it says when the group would get there. An offer also says what for.
+ */
 export default function PlaceRow({
   place,
-  arrival,
+  day,
+  isOffer,
   isSelected,
   canAdd,
   onSelect,
@@ -32,32 +42,47 @@ export default function PlaceRow({
 }) {
   const { name, kind, shut, hours, isStop } = place;
   const address = placeDetailOf({ name, detail: place.address });
+  const arrival = [
+    isOffer && PURPOSE_LABELS[place.purpose],
+    day && place.arriveAt && rideClockOf(day, READER)(place.arriveAt),
+  ]
+    .filter(Boolean)
+    .join(" at ");
   return (
-    <View role="group" aria-label={name} style={styles.row}>
-      <Touchable style={styles.place} onPress={() => onSelect(place)}>
-        <Icon name={placeIconOf(kind)} color={colors.cautionText} />
-        <View style={styles.words}>
-          <Text numberOfLines={isSelected ? 3 : 1} style={type.detail}>
-            <Text style={[type.strong, isSelected && styles.selected]}>
-              {name}
+    <View role="group" aria-label={name}>
+      <View style={styles.row}>
+        <Touchable style={styles.place} onPress={() => onSelect(place)}>
+          <Icon name={placeIconOf(kind)} color={colors.cautionText} />
+          <View style={styles.words}>
+            <Text numberOfLines={isSelected ? 3 : 1} style={type.detail}>
+              <Text style={[type.strong, isSelected && styles.selected]}>
+                {name}
+              </Text>
+              {address ? `  ${address}` : ""}
             </Text>
-            {address ? `  ${address}` : ""}
-          </Text>
-          <Text style={type.detail}>{whereText(place, arrival)}</Text>
-          {shut ? (
-            <Text numberOfLines={isSelected ? 4 : 1} style={styles.shut}>
-              {dotted("Shut then", hours)}
+            <Text style={type.detail}>
+              {whereText(place, arrival)}
+              {shut === false && <Text style={styles.open}> · Open then</Text>}
             </Text>
+            {shut ? (
+              <Text numberOfLines={isSelected ? 4 : 1} style={styles.shut}>
+                {dotted("Shut then", hours)}
+              </Text>
+            ) : null}
+          </View>
+          {!isSelected && place.phone ? (
+            <Icon name="call-outline" size={16} color={colors.muted} />
           ) : null}
-        </View>
-      </Touchable>
-      <IconButton
-        label={isStop ? "Added" : "Add"}
-        icon={isStop ? "checkmark" : "add"}
-        style={styles.add}
-        disabled={isStop || !canAdd}
-        onPress={() => onAdd(place)}
-      />
+        </Touchable>
+        <IconButton
+          label={isStop ? "Added" : "Add"}
+          icon={isStop ? "checkmark" : "add"}
+          style={styles.add}
+          disabled={isStop || !canAdd}
+          onPress={() => onAdd(place)}
+        />
+      </View>
+      {isSelected && <ContactLinks place={place} />}
     </View>
   );
 }
@@ -74,5 +99,6 @@ const styles = StyleSheet.create({
   add: { borderRadius: radius.control, backgroundColor: colors.tint },
   words: { flex: 1 },
   selected: { color: colors.deep },
+  open: { color: colors.success },
   shut: { ...type.detail, color: colors.dangerText },
 });

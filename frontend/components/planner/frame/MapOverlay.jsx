@@ -4,9 +4,10 @@ import { colors, radius, shadow, space } from "@/constants/theme";
 
 /**
  * What lies over the map: `top`, and `buttons` floating above the `bottom` sheet.
- * `onCover` reports the heights that they hide, as `{top}` or `{bottom}`.
+ * `onCover` reports the heights that they hide, as `{top}` or `{bottom}`. A sheet
+ * `isTall` when it holds a form or a menu, which has less need of the map.
  */
-export default function MapOverlay({ top, buttons, bottom, onCover }) {
+export default function MapOverlay({ top, buttons, bottom, isTall, onCover }) {
   const safe = useSafeAreaInsets();
   const measure = (side) => (event) =>
     onCover({ [side]: Math.round(event.nativeEvent.layout.height) });
@@ -25,6 +26,7 @@ export default function MapOverlay({ top, buttons, bottom, onCover }) {
         style={[
           styles.sheet,
           { paddingBottom: safe.bottom },
+          isTall && styles.tall,
           !bottom && styles.empty,
         ]}
       >
@@ -51,5 +53,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ground,
     ...shadow.raised,
   },
+  tall: { maxHeight: "72%" },
   empty: { opacity: 0 },
 });

@@ -1,14 +1,22 @@
+import { formatMinutes } from "#rules";
 import Row from "@/components/shared/Row";
 import Panel from "../parts/Panel";
 
 /** The rarer actions. One that makes no sense just now is left out. */
-export default function MorePanel({ isEdit, actions, onClose }) {
+export default function MorePanel({ editor: { plan }, actions, onClose }) {
   const reverse = () => {
     actions.reverse();
     onClose();
   };
   const rows = [
-    ["sparkles-outline", "Suggest a loop", actions.openLoops],
+    ["time-outline", "Leaving time and pace", actions.openClock],
+    [
+      "sparkles-outline",
+      `Make it about ${formatMinutes(plan.roomyMinutes)}`,
+      actions.fillIn,
+    ],
+    ["sunny-outline", "Plan the day", actions.openDay],
+    ["sync-outline", "Suggest a loop", actions.openLoops],
     ["repeat-outline", "Back to start", actions.backToStart],
     ["swap-vertical-outline", "Reverse the route", actions.reverse && reverse],
     ["bookmark-outline", "Saved routes", actions.openSaved],
@@ -25,7 +33,7 @@ export default function MorePanel({ isEdit, actions, onClose }) {
       {actions.discard && (
         <Row
           icon="trash-outline"
-          label={isEdit ? "Discard changes" : "Start over"}
+          label={plan.draft.original ? "Discard changes" : "Start over"}
           danger
           onPress={actions.discard}
         />

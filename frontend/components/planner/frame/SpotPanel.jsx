@@ -1,4 +1,5 @@
 import { placeDetailOf } from "#rules";
+import ContactLinks from "../along/ContactLinks";
 import ActionButtons from "../parts/ActionButtons";
 import Panel from "../parts/Panel";
 import { roadText } from "../routeWords";
@@ -29,8 +30,11 @@ function onAvoidedRoad({ spot, plan }, actions) {
   };
 }
 
-function onPlace({ spot, plan }, actions) {
+function onPlace({ spot, plan, isSuggesting }, actions) {
   const fill = (field) => () => actions.fill(field, spot);
+  // Someone who is still choosing A and B is offered nothing more.
+  const mayBeRoad =
+    spot.kind === "pass" || (!spot.kind && (isSuggesting || plan.route));
   return {
     title: spot.name ?? "This spot",
     subtitle:
@@ -39,21 +43,38 @@ function onPlace({ spot, plan }, actions) {
       { label: "Start here", onPress: fill("from") },
       { label: "Add stop", onPress: plan.rows.length > 0 && fill("stop") },
       { label: "End here", onPress: fill("to") },
+      { label: "Ride this road", onPress: mayBeRoad && fill("road") },
     ],
   };
+}
+
+function onRoad({ spot }, actions) {
+  return {
+    title: spot.name ?? "This road",
+    subtitle: "Tap the map again if this is not the one",
+    buttons: [
+      {
+        label: "Ride this road",
+        variant: "primary",
+        onPress: () => actions.fill("road", spot),
+      },
+    ],
+  };
+}
+
+function describerOf({ isOnLine, isRoad, avoided }) {
+  if (isOnLine) return onLine;
+  if (isRoad) return onRoad;
+  return avoided === undefined ? onPlace : onAvoidedRoad;
 }
 
 /** What can be done with the tapped spot: in a phone's sheet, or a wide map's callout. */
 export default function SpotPanel({ editor, actions }) {
   const { spot } = editor;
-  const describe = spot.isOnLine
-    ? onLine
-    : spot.avoided === undefined
-      ? onPlace
-      : onAvoidedRoad;
-  const { buttons, ...words } = describe(editor, actions);
+  const { buttons, ...words } = describerOf(spot)(editor, actions);
   return (
     <Panel {...words} closeLabel={null} onClose={editor.closeSpot}>
+      <ContactLinks place={spot} />
       <ActionButtons actions={buttons} />
     </Panel>
   );

@@ -1,4 +1,5 @@
-import { choiceColorsOf } from "#rules";
+import { choiceColorsOf, decodePolyline } from "#rules";
+import useContact from "@/hooks/planner/useContact";
 import useSavedRoutes from "@/hooks/planner/useSavedRoutes";
 import AlongPanel from "../along/AlongPanel";
 import CautionsPanel from "../summary/CautionsPanel";
@@ -11,7 +12,10 @@ import Panel from "../parts/Panel";
 import PointPanel from "../stops/PointPanel";
 import RoadOptions from "../roads/RoadOptions";
 import StopList from "../stops/StopList";
-import { cautionsOf, progressText } from "../routeWords";
+import ClockPanel from "../clock/ClockPanel";
+import DayPanel from "../suggest/DayPanel";
+import { cautionsOf } from "../summary/cautions";
+import { progressText } from "../routeWords";
 import SavedRoutesPanel from "../saved/SavedRoutesPanel";
 
 // Each tool's panel, joined to step 1's two hooks, `editor` and `actions`.
@@ -22,12 +26,14 @@ function PointTool({ editor: { plan, tool }, actions, onClose }) {
   const { marker } = tool;
   const { index } = marker;
   const row = plan.rows.find((each) => each.index === index);
+  const contact = useContact(row?.point);
   const last = plan.rows.length - 1;
   return (
     <PointPanel
       key={tool.id}
       marker={marker}
       row={row}
+      contact={contact}
       fault={marker.faulty && plan.fault.reason}
       isRenaming={tool.isRenaming}
       onRename={(name) => actions.rename(index, name)}
@@ -84,22 +90,6 @@ function LegTool({ editor, actions, choices, subtitle, onClose }) {
   );
 }
 
-const LoopsTool = ({ editor, actions, choices, onClose }) =>
-  editor.plan.points[0] && (
-    <LoopsPanel
-      start={editor.plan.rows[0]}
-      suggested={editor.loops}
-      colors={choiceColorsOf(choices)}
-      canAdd={editor.plan.isReady}
-      hasRoom={editor.isWide}
-      onPoint={editor.show}
-      onTake={actions.takeLoop}
-      onShowPlace={({ id }) => editor.show(id)}
-      onAddPlace={actions.addPlace}
-      onClose={onClose}
-    />
-  );
-
 const AlongTool = ({ editor, actions, subtitle, onClose }) => (
   <AlongPanel
     along={editor.along}
@@ -114,16 +104,18 @@ const AlongTool = ({ editor, actions, subtitle, onClose }) => (
 
 function CautionsTool({ editor, actions, subtitle, onClose }) {
   const { line } = editor.plan.drawing;
-  const positionsOf = ({ fromIndex, toIndex, lat, lng }) =>
-    fromIndex === undefined
+  function positionsOf({ polyline, fromIndex, toIndex, lat, lng }) {
+    if (polyline) return decodePolyline(polyline);
+    return fromIndex === undefined
       ? [{ lat, lng }]
       : line.slice(fromIndex, toIndex + 1);
+  }
   return (
     <CautionsPanel
       cautions={cautionsOf(editor.plan)}
       subtitle={subtitle}
       onShow={(row, caution) => editor.show(row, positionsOf(caution))}
-      onAvoid={actions.avoidRoad}
+      actions={actions}
       onClose={onClose}
     />
   );
@@ -148,25 +140,19 @@ function SavedTool({ editor, onClose }) {
   return <SavedRoutesPanel {...saved} onClose={onClose} />;
 }
 
-const MoreTool = ({ editor, actions, onClose }) => (
-  <MorePanel
-    isEdit={Boolean(editor.plan.draft.original)}
-    actions={actions}
-    onClose={onClose}
-  />
-);
-
 const TOOLS = {
   point: PointTool,
   stops: StopsTool,
   roads: RoadsTool,
   leg: LegTool,
-  loops: LoopsTool,
+  loops: LoopsPanel,
+  day: DayPanel,
+  clock: ClockPanel,
   along: AlongTool,
   cautions: CautionsTool,
   import: ImportTool,
   saved: SavedTool,
-  more: MoreTool,
+  more: MorePanel,
 };
 
 /** The panel of the open tool. `choices` are the lines on offer, as the map has them. */

@@ -2,12 +2,15 @@ import { StyleSheet, Text, View } from "react-native";
 import Icon from "@/components/shared/Icon";
 import Touchable from "@/components/shared/Touchable";
 import { colors, radius, space, type } from "@/constants/theme";
+import Hint from "./Hint";
 
 /** One of a list to choose from, with the `color` of any line that it has. `onPoint` hears a mouse come and go. */
 export default function ChoiceRow({
   title,
   aside,
   detail,
+  notes = [],
+  isCaution,
   color,
   isTaken,
   disabled,
@@ -27,7 +30,9 @@ export default function ChoiceRow({
       {color && <View style={[styles.swatch, { backgroundColor: color }]} />}
       <View style={styles.words}>
         <View style={styles.titles}>
-          <Text style={styles.title}>{title}</Text>
+          <Text style={[styles.title, isCaution && styles.caution]}>
+            {title}
+          </Text>
           {aside ? <Text style={type.detail}>{aside}</Text> : null}
         </View>
         {detail ? (
@@ -35,6 +40,9 @@ export default function ChoiceRow({
             {detail}
           </Text>
         ) : null}
+        {notes.filter(Boolean).map((note) => (
+          <Hint key={note}>{note}</Hint>
+        ))}
       </View>
       <Icon
         name={isTaken ? "checkmark-circle" : "ellipse-outline"}
@@ -64,5 +72,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   title: { ...type.strong, flexShrink: 1 },
+  caution: { color: colors.cautionText },
   words: { flex: 1 },
 });

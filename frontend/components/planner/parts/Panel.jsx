@@ -4,9 +4,9 @@ import IconButton from "@/components/shared/IconButton";
 import { colors, space, type } from "@/constants/theme";
 
 /**
- * One of the planner's tools. `pinned` stays above what scrolls, which goes back
- * to its top when `scrollKey` changes. With `scroll` off, the children scroll for
- * themselves. With `closeLabel` null, a cross closes it.
+ * One of the planner's tools. `pinned` stays above what scrolls and `footer` below
+ * it. That goes back to its top when `scrollKey` changes. With `scroll` off, the
+ * children scroll for themselves. With `closeLabel` null, a cross closes it.
  */
 export default function Panel({
   title,
@@ -15,6 +15,7 @@ export default function Panel({
   scroll = true,
   scrollKey,
   pinned,
+  footer,
   onClose,
   children,
 }) {
@@ -61,6 +62,7 @@ export default function Panel({
       ) : (
         children
       )}
+      {footer && <View style={[styles.body, styles.footer]}>{footer}</View>}
     </View>
   );
 }
@@ -74,6 +76,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingTop: space.md,
     paddingBottom: space.sm,
+  },
+  footer: {
+    paddingTop: space.sm,
+    paddingBottom: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
   cross: { marginRight: -space.sm },
   titles: { flex: 1 },

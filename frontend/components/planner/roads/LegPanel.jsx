@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { curvinessOf } from "#rules";
 import Banner from "@/components/shared/Banner";
 import Button from "@/components/shared/Button";
 import Awaited from "../parts/Awaited";
@@ -7,7 +6,7 @@ import ChoiceRow from "../parts/ChoiceRow";
 import Panel from "../parts/Panel";
 import StyleSegments from "./StyleSegments";
 import { dotted, lengthText } from "../routeWords";
-import { wayText } from "./wayWords";
+import { extraTurnsText, wayText } from "./wayWords";
 
 const LIST_HEIGHT = 168;
 
@@ -46,10 +45,7 @@ export default function LegPanel({
             <ChoiceRow
               key={index}
               title={wayText(way, ways[0])}
-              detail={dotted(
-                lengthText(way.leg),
-                curvinessOf(way.leg.bendShare).label,
-              )}
+              detail={dotted(lengthText(way.leg), extraTurnsText(way, ways[0]))}
               color={colors[index]}
               isTaken={way === taken}
               onPoint={(isOver) => onPoint(isOver ? index : undefined)}

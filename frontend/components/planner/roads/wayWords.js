@@ -25,6 +25,14 @@ export function extraTimeText(way, first) {
   return `${extra > 0 ? "+" : "−"}${formatMinutes(Math.abs(extra))}`;
 }
 
+/** "4 more turns", against the `first` way, or null when they have as many. */
+export function extraTurnsText(way, first) {
+  const extra = way.character?.turns - first.character?.turns;
+  if (!extra) return null;
+  const count = Math.abs(extra);
+  return `${count} ${extra > 0 ? "more" : "fewer"} ${count === 1 ? "turn" : "turns"}`;
+}
+
 function bendsText(way, first) {
   const [mine, theirs] = [bendMetersOf(way), bendMetersOf(first)];
   if (Math.abs(mine - theirs) < FEW_BENDS_METERS) return null;

@@ -1,19 +1,14 @@
 import { StyleSheet, Text, View } from "react-native";
-import { curvinessOf, formatDistance, formatDuration } from "#rules";
 import IconButton from "@/components/shared/IconButton";
 import Touchable from "@/components/shared/Touchable";
-import { READER } from "@/config/reader";
 import { space, type } from "@/constants/theme";
 import ActionButtons from "../parts/ActionButtons";
+import { dotted, kindText, lengthText } from "../routeWords";
 import RouteSketch from "./RouteSketch";
 
-const figuresText = ({ sketch, distanceMeters, durationSeconds, bendShare }) =>
-  sketch
-    ? [
-        formatDistance(distanceMeters, READER),
-        formatDuration(durationSeconds),
-        curvinessOf(bendShare).label,
-      ].join(" · ")
+const figuresText = (route) =>
+  route.sketch
+    ? dotted(lengthText(route), kindText(route))
     : "No road route yet";
 
 /** `actions` are `{label, variant?, onPress}`, shown while the row is unfolded. */

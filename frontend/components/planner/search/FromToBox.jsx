@@ -4,8 +4,19 @@ import { colors, radius, shadow, space, type } from "@/constants/theme";
 import PlaceField from "./PlaceField";
 import SearchResults from "./SearchResults";
 
-function headingOf({ plan, tool, search }) {
-  if (search && tool?.name === "loops") return "Where does the loop start?";
+/** The fields that show between From and To while they are searched. */
+const BETWEEN_LABELS = { stop: "Stop", lunch: "Lunch", road: "Road" };
+
+const QUESTIONS = {
+  from: "Where does the loop start?",
+  stop: "Where do you stop?",
+  lunch: "Where is lunch?",
+  road: "Which road or pass?",
+  to: "Where does the ride finish?",
+};
+
+function headingOf({ plan, isSuggesting, search }) {
+  if (search && isSuggesting) return QUESTIONS[search.field];
   return plan.draft.original ? "Edit ride" : "Plan ride";
 }
 
@@ -47,7 +58,7 @@ export default function FromToBox({
         <IconButton
           icon="chevron-back"
           label={search ? "Back to the map" : "Back"}
-          onPress={search ? editor.close : onLeave}
+          onPress={search ? editor.back : onLeave}
         />
         <View style={styles.fields}>
           <PlaceField
@@ -56,11 +67,12 @@ export default function FromToBox({
             color={colors.success}
             {...fieldProps("from")}
           />
-          {search?.field === "stop" && (
+          {BETWEEN_LABELS[search?.field] && (
             <PlaceField
-              label="Stop"
+              key={search.field}
+              label={BETWEEN_LABELS[search.field]}
               color={colors.deep}
-              {...fieldProps("stop")}
+              {...fieldProps(search.field)}
             />
           )}
           <PlaceField
@@ -83,6 +95,7 @@ export default function FromToBox({
           recentStarts={recentStarts}
           hasMouse={hasMouse}
           onPick={editor.pick}
+          onRideRoad={(place) => editor.fill("road", place)}
           onBackToStart={actions.backToStart}
         />
       )}

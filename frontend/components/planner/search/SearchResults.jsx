@@ -1,8 +1,17 @@
 import { ScrollView, StyleSheet, Text } from "react-native";
+import Button from "@/components/shared/Button";
 import PlaceSuggestions from "@/components/shared/PlaceSuggestions";
 import Row from "@/components/shared/Row";
 import TapShield from "@/components/shared/TapShield";
 import { space, type } from "@/constants/theme";
+
+/** The kinds of result that each field offers to ride along. A street in To is an address. */
+const RIDEABLE = { stop: ["road", "pass", "street"], to: ["road", "pass"] };
+
+const hintOf = (field, hasMouse) =>
+  field === "road"
+    ? `Type a road's name or number, or a pass, or ${hasMouse ? "click" : "tap"} it on the map.`
+    : `Type a town, address or café, paste a map link, or ${hasMouse ? "click" : "press and hold"} the map.`;
 
 /** What the From/To box offers for a `search`: before anything is typed, and after. */
 export default function SearchResults({
@@ -10,8 +19,20 @@ export default function SearchResults({
   recentStarts,
   hasMouse,
   onPick,
+  onRideRoad,
   onBackToStart,
 }) {
+  const offerRide = (place) =>
+    RIDEABLE[field]?.includes(place.kind) && (
+      <Button
+        label="Ride this road"
+        aria-label={`Ride this road: ${place.name}`}
+        variant="secondary"
+        compact
+        style={styles.ride}
+        onPress={() => onRideRoad(place)}
+      />
+    );
   const isUntyped = !suggestions.results && !query;
   const recents = isUntyped && field === "from" ? recentStarts : [];
   return (
@@ -37,13 +58,12 @@ export default function SearchResults({
           onPress={onBackToStart}
         />
       )}
-      {isUntyped && (
-        <Text style={styles.hint}>
-          Type a town, address or café, paste a map link, or{" "}
-          {hasMouse ? "click" : "press and hold"} the map.
-        </Text>
-      )}
-      <PlaceSuggestions {...suggestions} onPick={onPick} />
+      {isUntyped && <Text style={styles.hint}>{hintOf(field, hasMouse)}</Text>}
+      <PlaceSuggestions
+        {...suggestions}
+        renderExtra={offerRide}
+        onPick={onPick}
+      />
       {isUntyped && <TapShield key={field} />}
     </ScrollView>
   );
@@ -52,5 +72,10 @@ export default function SearchResults({
 const styles = StyleSheet.create({
   results: { flexGrow: 0, marginTop: space.xs },
   body: { paddingHorizontal: space.lg },
+  ride: {
+    alignSelf: "flex-start",
+    marginLeft: space.xxl,
+    marginBottom: space.xs,
+  },
   hint: { ...type.detail, paddingVertical: space.sm },
 });

@@ -4,6 +4,7 @@ import { roleOf } from "@/components/map/canvasLook";
 import Banner from "@/components/shared/Banner";
 import Segments from "@/components/shared/Segments";
 import { type } from "@/constants/theme";
+import ContactLinks from "../along/ContactLinks";
 import ActionButtons from "../parts/ActionButtons";
 import NameField from "./NameField";
 import Panel from "../parts/Panel";
@@ -19,6 +20,7 @@ const PURPOSES = STOP_PURPOSES.map((value) => ({
 export default function PointPanel({
   marker,
   row,
+  contact,
   fault,
   isRenaming,
   onRename,
@@ -52,6 +54,7 @@ export default function PointPanel({
           Drag it onto the road you want. The group does not stop here.
         </Text>
       )}
+      <ContactLinks place={contact} />
       {isStop && (
         <>
           <Segments

@@ -2,12 +2,24 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
-import { legTextsOf } from "#rules";
+import { formatMinutes, legTextsOf, rideClockOf, timetableOf } from "#rules";
 import { READER } from "@/config/reader";
-import { size } from "@/constants/theme";
+import { size, space } from "@/constants/theme";
+import ActionButtons from "../parts/ActionButtons";
 import LegRow from "./LegRow";
 import StopGrip from "./StopGrip";
 import StopRow from "./StopRow";
+
+/** "Leave 11:00", "12:05 to 13:05" and "Back 14:00": one for each place. */
+function timeTextsOf({ timedRide, isLoop }) {
+  const clock = rideClockOf(timedRide, READER);
+  return timetableOf(timedRide).map(({ arriveAt, leaveAt }) => {
+    if (arriveAt === null) return `Leave ${clock(leaveAt)}`;
+    if (leaveAt === null)
+      return `${isLoop ? "Back" : "Arrive"} ${clock(arriveAt)}`;
+    return [...new Set([arriveAt, leaveAt])].map(clock).join(" to ");
+  });
+}
 
 /**
  * The places in order with the legs between them, and then `children`. On a loop,
@@ -18,6 +30,8 @@ export default function StopList({ plan, actions, children }) {
   const [openId, setOpenId] = useState(null);
   const movable = rows.filter(({ role }) => role === "stop" || !endsAreFixed);
   const legTexts = plan.isReady ? legTextsOf(plan.route.legs, READER) : [];
+  const times = plan.isReady && plan.timedRide ? timeTextsOf(plan) : [];
+  const isDayOut = plan.isLoop || rows.length > 2;
 
   function renderRow(row) {
     const { order, point } = row;
@@ -40,6 +54,7 @@ export default function StopList({ plan, actions, children }) {
               ? { ...row, name: `Back to ${row.name}` }
               : row
           }
+          times={times[order]}
           isOpen={point.id === openId}
           grip={at >= 0 ? <StopGrip /> : <View style={styles.noGrip} />}
           onToggle={() => setOpenId(point.id === openId ? null : point.id)}
@@ -72,6 +87,24 @@ export default function StopList({ plan, actions, children }) {
         ListFooterComponent={
           <>
             {renderFixed("finish")}
+            {isDayOut && plan.route && (
+              <View style={styles.day}>
+                <ActionButtons
+                  actions={[
+                    {
+                      label: "Times",
+                      icon: "time-outline",
+                      onPress: actions.openClock,
+                    },
+                    {
+                      label: `Make it about ${formatMinutes(plan.roomyMinutes)}`,
+                      icon: "sparkles-outline",
+                      onPress: actions.fillIn,
+                    },
+                  ]}
+                />
+              </View>
+            )}
             {children}
           </>
         }
@@ -82,5 +115,6 @@ export default function StopList({ plan, actions, children }) {
 
 const styles = StyleSheet.create({
   list: { flexShrink: 1 },
+  day: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   noGrip: { width: size.touch },
 });

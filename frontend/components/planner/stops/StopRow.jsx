@@ -7,12 +7,12 @@ import { colors, size, space, type } from "@/constants/theme";
 import PauseStepper from "./PauseStepper";
 import { dotted, movedText } from "../routeWords";
 
-/** An open row's pause is in its stepper, which must not move under the thumb. */
-function detailOf({ role, point, address }, isOpen) {
+/** The pause is left out where the row's times, or its stepper, already show it. */
+function detailOf({ role, point, address }, hidesPause) {
   const { purpose, pauseMinutes } = role === "stop" ? point : {};
   return dotted(
     PURPOSE_LABELS[purpose],
-    !isOpen && pauseMinutes && `${formatMinutes(pauseMinutes)} pause`,
+    !hidesPause && pauseMinutes && `${formatMinutes(pauseMinutes)} pause`,
     address,
   );
 }
@@ -20,6 +20,7 @@ function detailOf({ role, point, address }, isOpen) {
 /** A place in the list. Opened, it shows its pause and the buttons that move it. */
 export default function StopRow({
   row,
+  times,
   isOpen,
   grip,
   onToggle,
@@ -31,7 +32,8 @@ export default function StopRow({
 }) {
   const { name, marker, role, fault, offMeters, point } = row;
   const detail =
-    fault ?? (offMeters ? movedText(offMeters) : detailOf(row, isOpen));
+    fault ??
+    (offMeters ? movedText(offMeters) : detailOf(row, isOpen || times));
   return (
     <View
       role="group"
@@ -49,7 +51,7 @@ export default function StopRow({
             <Text numberOfLines={1} style={type.strong}>
               {name}
             </Text>
-            {detail ? (
+            {detail || times ? (
               <Text
                 numberOfLines={isOpen || fault || offMeters ? 3 : 1}
                 style={[
@@ -58,6 +60,8 @@ export default function StopRow({
                   fault && styles.fault,
                 ]}
               >
+                {times ? <Text style={styles.times}>{times}</Text> : null}
+                {times && detail ? " · " : ""}
                 {detail}
               </Text>
             ) : null}
@@ -114,6 +118,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   words: { flex: 1 },
+  times: { fontWeight: "600", color: colors.deep },
   moved: { color: colors.cautionText },
   fault: { color: colors.dangerText },
   tools: { flexDirection: "row", flexWrap: "wrap", paddingBottom: space.sm },

@@ -1,65 +1,123 @@
-import { Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import {
   UNREACHABLE,
-  curvinessOf,
+  characterWordsOf,
+  choiceColorsOf,
   formatDistance,
   formatDuration,
+  formatList,
+  rideClockOf,
 } from "#rules";
 import Button from "@/components/shared/Button";
 import { READER } from "@/config/reader";
-import { type } from "@/constants/theme";
+import { space, type } from "@/constants/theme";
+import PlaceRow from "../along/PlaceRow";
 import Awaited from "../parts/Awaited";
 import ChoiceRow from "../parts/ChoiceRow";
-import LoopWish from "./LoopWish";
 import Panel from "../parts/Panel";
-import PlaceRow from "../along/PlaceRow";
-import { dotted } from "../routeWords";
+import { dotted, wishedRoadText } from "../routeWords";
+import LengthStepper from "./LengthStepper";
 
-const LIST_HEIGHT = 220;
+const LIST_HEIGHT = 250;
 
-const titleOf = (loop) =>
-  dotted(
-    formatDuration(loop.durationSeconds),
-    formatDistance(loop.distanceMeters, READER),
-  );
-
-/** A start with no road is told why, and not that "these points" have no route. */
-function explained(error) {
-  const reason = UNREACHABLE[error?.data?.reason];
-  return reason
-    ? { status: error.status, message: `${reason}. Move the start.` }
-    : error;
+/** "From Peel, by Mountain Road and Ramsey": all that the suggestions keep. */
+function keptText({ rows: [start, ...others] }, { rideRoads, isLoop }) {
+  const places = others
+    .filter(({ marker }) => marker !== start.marker)
+    .map(({ name }) => name);
+  const to = isLoop ? "" : ` to ${places.pop()}`;
+  const by = [
+    ...rideRoads.map(wishedRoadText),
+    ...(places.length > 2 ? [`${places.length} stops`] : places),
+  ];
+  return `From ${start.name}${to}${by.length > 0 ? `, by ${formatList(by)}` : ""}`;
 }
 
-/** Three loops from the start. `suggested` is what `useLoops` returns. */
-export default function LoopsPanel({
-  start,
-  suggested,
-  colors,
-  canAdd,
-  hasRoom,
-  onPoint,
-  onTake,
-  onShowPlace,
-  onAddPlace,
-  onClose,
-}) {
-  const { loops, taken, offers, note, error, isCurrent } = suggested;
+/** A refusal names the place or the road at fault, rather than "these points". */
+function explained(error, { rows }, { rideRoads, refusal }) {
+  if (refusal) return { status: 422, message: refusal };
+  const { reason, pointIndex, roadIndex } = error?.data ?? {};
+  if (!UNREACHABLE[reason]) return error;
+  const { name = "The road" } =
+    rideRoads[roadIndex] ?? rows[pointIndex] ?? rows[0];
+  return { status: error.status, message: `${name}: ${UNREACHABLE[reason]}` };
+}
+
+/** A suggestion's row in words. With the clock on, it leads with when the group would finish. */
+function wordsOf(route, { timesOf, wish }) {
+  const times = timesOf(route);
+  const { kind, turns, lanes, via } = characterWordsOf(route, READER) ?? {};
+  const length = times
+    ? `${wish.isLoop ? "Back" : "Arrive"} ${rideClockOf(times, READER)(times.finishAt)}`
+    : formatDuration(route.durationSeconds);
+  return {
+    title: dotted(length, formatDistance(route.distanceMeters, READER)),
+    isCaution: times?.isLate,
+    aside: turns,
+    notes: [dotted(kind, lanes), via],
+  };
+}
+
+/** Rides that keep the plan's places, to compare and take. */
+export default function LoopsPanel({ editor, actions, choices, onClose }) {
+  const { plan, tool, loops: suggested } = editor;
+  const { wish, loops, taken, offers, note, isCurrent, hasOtherStops } =
+    suggested;
+  if (!plan.points[0]) return null;
+  const colors = choiceColorsOf(choices);
+  const noun = wish.isLoop ? "loops" : "rides";
+
+  const renderOffer = (place) => (
+    <PlaceRow
+      key={place.id}
+      place={place}
+      day={plan.timedRide}
+      isOffer
+      isSelected={place.id === tool.shown}
+      canAdd={plan.isReady}
+      onSelect={({ id }) => editor.show(id)}
+      onAdd={actions.addPlace}
+    />
+  );
+  const halt = offers.find(({ kind }) => kind !== "fuel");
+
+  const renderLoop = (loop, index) =>
+    (loop === taken || !hasOtherStops) && (
+      <ChoiceRow
+        key={index}
+        {...wordsOf(
+          loop === taken && plan.isReady ? plan.route : loop,
+          suggested,
+        )}
+        color={colors[index]}
+        isTaken={loop === taken}
+        disabled={!isCurrent}
+        onPoint={(isOver) => editor.show(isOver ? index : undefined)}
+        onPress={() => loop === taken || actions.takeLoop(loop)}
+      />
+    );
+
   return (
     <Panel
-      title="Suggest a loop"
-      subtitle={dotted(`From ${start.name}`, start.address)}
+      title={wish.isLoop ? "Suggest a loop" : "The long way"}
+      subtitle={keptText(plan, wish)}
+      footer={halt && renderOffer(halt)}
       onClose={onClose}
     >
-      <LoopWish
-        wish={suggested.wish}
-        hasRoom={hasRoom}
-        onChange={suggested.setWish}
-      />
+      <View style={styles.wish}>
+        <LengthStepper wish={wish} onChange={actions.changeWish} />
+        <Button
+          label="Plan the day"
+          style={styles.day}
+          variant="secondary"
+          compact
+          onPress={actions.openDay}
+        />
+      </View>
       <Awaited
-        error={explained(error)}
+        error={explained(suggested.error, plan, wish)}
         isLoading={!loops}
-        label="Finding loops"
+        label={`Finding ${noun}`}
         height={LIST_HEIGHT}
         onRetry={suggested.retry}
       />
@@ -69,42 +127,36 @@ export default function LoopsPanel({
         </Text>
       ) : null}
       {loops?.length > 0 && (
-        <View role="radiogroup" aria-label="Loops" aria-busy={!isCurrent}>
-          {loops.map((loop, index) => (
-            <ChoiceRow
-              key={index}
-              title={titleOf(loop)}
-              aside={`${curvinessOf(loop.bendShare).percent}% bends`}
-              detail={loop.via.join(", ")}
-              color={colors[index]}
-              isTaken={loop === taken}
-              disabled={!isCurrent}
-              onPoint={(isOver) => onPoint(isOver ? index : undefined)}
-              onPress={() => loop === taken || onTake(loop)}
-            />
-          ))}
-        </View>
-      )}
-      {offers.length > 0 && <Text style={type.label}>On this loop</Text>}
-      {offers.map((place) => (
-        <PlaceRow
-          key={place.id}
-          place={place}
-          canAdd={canAdd}
-          onSelect={onShowPlace}
-          onAdd={onAddPlace}
-        />
-      ))}
-      {loops?.length > 0 && (
-        <Button
-          label="More loops"
-          icon="refresh-outline"
-          variant="quiet"
-          compact
-          loading={!isCurrent}
-          onPress={suggested.more}
-        />
+        <>
+          <View
+            role="radiogroup"
+            aria-label={wish.isLoop ? "Loops" : "Rides"}
+            aria-busy={!isCurrent}
+          >
+            {loops.map(renderLoop)}
+          </View>
+          {offers.filter((place) => place !== halt).map(renderOffer)}
+          <Button
+            label={
+              hasOtherStops ? `More ${noun} with these stops` : `More ${noun}`
+            }
+            icon="refresh-outline"
+            variant="quiet"
+            compact
+            loading={!isCurrent}
+            onPress={suggested.more}
+          />
+        </>
       )}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  wish: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: space.sm,
+  },
+  day: { flex: 1 },
+});

@@ -3,13 +3,14 @@ import Button from "@/components/shared/Button";
 import Row from "@/components/shared/Row";
 import { space } from "@/constants/theme";
 import Panel from "../parts/Panel";
+import { answerOf } from "./cautions";
 
 /** Every warning of the route. One that has a place can be shown, and a stretch avoided. */
 export default function CautionsPanel({
   cautions,
   subtitle,
   onShow,
-  onAvoid,
+  actions,
   onClose,
 }) {
   return (
@@ -36,12 +37,12 @@ export default function CautionsPanel({
               }
             />
           </View>
-          {caution.isAvoidable && (
+          {answerOf(caution) && (
             <Button
-              label="Avoid"
+              label={answerOf(caution).label}
               variant="secondary"
               compact
-              onPress={() => onAvoid(caution)}
+              onPress={() => actions[answerOf(caution).action](caution)}
             />
           )}
         </View>

@@ -1,9 +1,10 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { STYLE_LABELS } from "#rules";
+import ClockRow from "../clock/ClockRow";
 import RouteNote from "./RouteNote";
 import RouteStatus from "./RouteStatus";
 import ToolBar from "./ToolBar";
-import { cautionsOf } from "../routeWords";
+import { cautionsOf } from "./cautions";
 
 function tipFor(points, hasMouse) {
   if (hasMouse)
@@ -59,7 +60,12 @@ function toolsOf({ rows, style, isReady }, actions, isWide) {
 /** The foot of step 1: the figures beside Next, a warning or a tip, and the tools. */
 export default function PlanSummary({ editor, actions, hasMouse, onNext }) {
   const { plan, isWide } = editor;
-  const { route, status, points, isReady } = plan;
+  const { draft, route, status, points, isReady } = plan;
+  const toolBar = (
+    <ToolBar tools={toolsOf(plan, actions, isWide).filter(Boolean)} />
+  );
+  // Beside suggestions, the figures of the route that they are to replace would mislead.
+  if (editor.isSuggesting && !editor.loops.taken) return toolBar;
   return (
     <>
       <ScrollView alwaysBounceVertical={false} style={styles.status}>
@@ -74,13 +80,15 @@ export default function PlanSummary({ editor, actions, hasMouse, onNext }) {
         {route && (isReady || status === "loading") && (
           <RouteNote
             cautions={cautionsOf(plan)}
-            tip={tipFor(points, hasMouse)}
-            onPress={() => actions.open("cautions")}
-            onAvoid={actions.avoidRoad}
+            tip={!draft.showsClock && tipFor(points, hasMouse)}
+            actions={actions}
           />
         )}
+        {draft.showsClock && plan.timedRide && (
+          <ClockRow plan={plan} onPress={actions.openClock} />
+        )}
       </ScrollView>
-      <ToolBar tools={toolsOf(plan, actions, isWide).filter(Boolean)} />
+      {toolBar}
     </>
   );
 }

@@ -2,32 +2,40 @@ import { StyleSheet, Text, View } from "react-native";
 import Icon from "@/components/shared/Icon";
 import Touchable from "@/components/shared/Touchable";
 import { radius, size, space, tones, type } from "@/constants/theme";
+import { answerOf } from "./cautions";
 import Hint from "../parts/Hint";
 
 /** The line under the figures: the first of the route's warnings, or else a tip. */
-export default function RouteNote({ cautions, tip, onPress, onAvoid }) {
+export default function RouteNote({ cautions, tip, actions }) {
   const [first, ...more] = cautions;
   if (!first) return tip ? <Hint inset>{tip}</Hint> : null;
   const { color, backgroundColor } =
     tones[first.isClosure ? "danger" : "caution"];
-  const offersAvoid = first.isClosure && first.isAvoidable;
+  const answer = first.isClosure || !first.isAvoidable ? answerOf(first) : null;
   return (
     <View style={[styles.note, { backgroundColor }]}>
-      <Touchable onPress={onPress} style={styles.opener}>
+      <Touchable
+        onPress={() => actions.openCautions(first)}
+        style={styles.opener}
+      >
         <Icon name="warning-outline" size={18} color={color} />
-        <Text numberOfLines={2} style={[styles.words, { color }]}>
+        <Text
+          numberOfLines={first.answer ? 4 : 2}
+          style={[styles.words, { color }]}
+        >
           {first.text}
         </Text>
         {more.length > 0 && (
           <Text style={[type.label, { color }]}>+{more.length} more</Text>
         )}
-        {!offersAvoid && (
-          <Icon name="chevron-forward" size={16} color={color} />
-        )}
+        {!answer && <Icon name="chevron-forward" size={16} color={color} />}
       </Touchable>
-      {offersAvoid && (
-        <Touchable onPress={() => onAvoid(first)} style={styles.avoid}>
-          <Text style={[styles.avoidText, { color }]}>Avoid</Text>
+      {answer && (
+        <Touchable
+          onPress={() => actions[answer.action](first)}
+          style={styles.avoid}
+        >
+          <Text style={[styles.avoidText, { color }]}>{answer.label}</Text>
         </Touchable>
       )}
     </View>
@@ -49,7 +57,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.md,
   },
-  words: { ...type.detail, flex: 1 },
+  words: { ...type.detail, flex: 1, paddingVertical: space.xxs },
   avoid: {
     justifyContent: "center",
     paddingRight: space.md,

@@ -1,9 +1,9 @@
 import { StyleSheet, Text, View } from "react-native";
-import { formatDistance, formatDuration } from "#rules";
+import { characterWordsOf, formatDistance, formatDuration } from "#rules";
 import Button from "@/components/shared/Button";
 import { READER } from "@/config/reader";
 import { colors, space, type } from "@/constants/theme";
-import CurvinessMeter from "./CurvinessMeter";
+import { dotted } from "../routeWords";
 
 function wordsOf({ status, points, error, fault }, hasMouse) {
   const how = `Search, or ${hasMouse ? "click" : "hold"} the map`;
@@ -21,6 +21,12 @@ function wordsOf({ status, points, error, fault }, hasMouse) {
   }
 }
 
+/** On two lines, so that no figure is parted from its unit. */
+function characterText(route) {
+  const words = characterWordsOf(route, READER);
+  return words && `${words.kind}\n${dotted(words.turns, words.lanes)}`;
+}
+
 /** The route's figures, or what stands between the rider and them, beside Next or a way on. */
 export default function RouteStatus({
   plan,
@@ -34,7 +40,7 @@ export default function RouteStatus({
   const isLoading = status === "loading";
   const hasFailed = status === "failed";
   const lacksDestination =
-    status === "needsStop" || plan.rows.every(({ role }) => role === "start");
+    status === "needsStop" || plan.rows.every(({ role }) => role !== "finish");
   const [headline, detail] = wordsOf(plan, hasMouse);
 
   return (
@@ -53,7 +59,7 @@ export default function RouteStatus({
                 {formatDuration(route.durationSeconds)}
               </Text>
             </Text>
-            <CurvinessMeter route={route} />
+            <Text style={type.detail}>{characterText(route)}</Text>
           </View>
         ) : (
           <>

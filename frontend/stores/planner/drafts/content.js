@@ -3,11 +3,10 @@ import {
   RIDE_FIELDS,
   check,
   formatList,
-  heldLinesOf,
+  heldPlanOfRide,
   optionsOf,
   ownFieldsOf,
   planOf,
-  planOfRide,
   planSchema,
   roadsKeyOf,
   toLocalText,
@@ -48,18 +47,14 @@ export const editablePlanOf = (plan) => ({
   points: pointsFrom(plan.points),
   ...optionsOf(plan),
   heldLines: plan.heldLines ?? [],
-  rerouted: [],
+  rerouted: undefined,
 });
 
-export function contentOfRide(ride) {
-  const plan = planOfRide(ride);
-  const line = { polyline: ride.routePolyline, marks: ride.marks };
-  return {
-    ...detailsOf(ride),
-    plan: editablePlanOf({ ...plan, heldLines: heldLinesOf(plan, line) }),
-    kickoffLocal: toLocalText(ride.kickoffAt, ride.zone),
-  };
-}
+export const contentOfRide = (ride) => ({
+  ...detailsOf(ride),
+  plan: editablePlanOf(heldPlanOfRide(ride)),
+  kickoffLocal: toLocalText(ride.kickoffAt, ride.zone),
+});
 
 /** The `ContentKeys` of a plan alone. */
 export const planKeysOf = (plan) =>

@@ -1,9 +1,7 @@
 import {
   FIELDS,
-  LIMITS,
   MESSAGES,
   check,
-  clipText,
   fromLocalText,
   isLocalText,
   ownFieldSchemas,
@@ -13,23 +11,11 @@ import {
   whyNotKickoff,
   whyNotMeeting,
 } from "#rules";
-import { hasEnds, isLoop, nameOf } from "../points";
+import { hasEnds } from "../points";
 import { isSameContent, keysOf } from "./content";
+import suggestedTitle from "./suggestedTitle";
 
 const USUAL_KICKOFF = "09:00";
-
-/** "Market Street, Peel" and "Near Peel" are both Peel. */
-const townOf = (point) =>
-  nameOf(point)
-    .split(", ")
-    .pop()
-    .replace(/^Near /, "");
-
-function suggestedTitle(points) {
-  const [from, to] = [points[0], points[points.length - 1]].map(townOf);
-  const title = isLoop(points) ? `Loop from ${from}` : `${from} to ${to}`;
-  return clipText(title, LIMITS.title.max);
-}
 
 /** The title as typed, or until then an imported file's, or one that follows the route. */
 export const titleOf = ({ title, plan }) =>

@@ -4,6 +4,7 @@ import { currentRider } from "@/stores/session";
 import { showToast } from "@/stores/toast";
 import { hasUnsavedChanges, rebaseText, rebased } from "./content";
 import { isAsSent } from "./form";
+import { amended } from "./history";
 import { draftToEdit } from "./shape";
 import {
   currentDraft,
@@ -78,3 +79,10 @@ export async function startOver() {
   dropDraft(draft);
   if (ride) openDraft(draftToEdit(ride));
 }
+
+/** The organizer has read where the route could not keep its roads. That is no step to undo. */
+export const dismissChanges = () =>
+  editDraft((draft) => ({
+    ...amended({ rerouted: undefined })(draft),
+    isRoutedAfresh: false,
+  }));

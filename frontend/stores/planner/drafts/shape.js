@@ -29,6 +29,8 @@ import { NO_HISTORY } from "./history";
  * @property {import("#rules").Plan & {title?: string}} plan Each point has an `id`, and either end may be null.
  * @property {?string} title Null until the rider sets it.
  * @property {?string} kickoffLocal Likewise.
+ * @property {import("../wish").Wish} wish What suggestions are asked for.
+ * @property {boolean} showsClock The rider has asked for the clock in step 1.
  * @property {string} message For an edit, to its riders.
  * @property {?object} original The ride being edited, as `originalOf` gives it.
  * @property {?import("../savedRoutes").RouteLink} savedRoute The one that its plan came from.
@@ -50,6 +52,8 @@ export const emptyDraft = () => ({
   plan: EMPTY_PLAN,
   ...NO_HISTORY,
   ...detailsOf({}),
+  wish: { length: null, rideRoads: [] },
+  showsClock: false,
   message: "",
   original: null,
   savedRoute: null,

@@ -18,7 +18,11 @@ export const DESKTOP = {
 const WAIT_MS = 30_000;
 
 export const launchBrowser = () =>
-  chromium.launch({ executablePath: findBrowser() });
+  chromium.launch({
+    executablePath: findBrowser(),
+    // With no graphics card, every frame would go through an emulated one. Now only the map's do.
+    args: ["--disable-gpu-compositing"],
+  });
 
 /**
  * A fresh browser profile, a phone unless `options` says otherwise. Console

@@ -24,9 +24,10 @@ export function findProgram(name) {
     .find(existsSync);
 }
 
+/** The headless shell, which Playwright itself prefers, builds no window for each profile. */
 export const findBrowser = () =>
   process.env.CHROMIUM ??
-  ["chromium", "chromium-browser", "google-chrome"]
+  ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"]
     .map(findProgram)
     .find(Boolean);
 

@@ -36,6 +36,9 @@ const ways = [
     [0, 70],
   ],
   [road("D2"), [-1, 70], [0, 70], [3, 73], [6, 70], [7, 70]],
+  // A single-track short cut, the way round it, and a farm that only single track reaches.
+  [road("S1", { lanes: "1" }), [0, 90], [6, 90], [7, 90]],
+  [road("S2"), [-1, 90], [0, 90], [3, 98], [6, 90], [6, 89]],
   // A motorway, and the old road.
   [road("A5"), [-1, 60], [0, 60], [0, 61], [9, 61], [9, 60], [10, 60]],
   [road("M1", { highway: "motorway", oneway: "no" }), [0, 60], [9, 60]],
@@ -65,7 +68,23 @@ describe("a plan's options", () => {
     expect(roadsOf(route)).toEqual(["A5", "M1"]);
   });
 
-  describe.each(["fastest", "twisty"])("%s", (style) => {
+  describe.each(["fastest", "twisty", "extraTwisty"])("%s", (style) => {
+    test("single track is kept off when asked, but for what can't be helped", async () => {
+      const by = async (end, avoid) =>
+        roadsOf(await stage.route([km(-0.5, 90), end], { style, avoid }))[0];
+      expect(await by(km(6, 89.5), [])).toContain("S1");
+      expect(await by(km(6, 89.5), ["singleTrack"])).toBe("S2");
+      expect(await by(km(6.9, 90), ["singleTrack"])).toBe("S2");
+    });
+
+    test("two points at one spot of an avoided road are no trouble", async () => {
+      const route = await stage.route([km(3, 0), km(3, 0), east], {
+        style,
+        avoidRoads: [km(6, 0)],
+      });
+      expect(route.legs[0].distanceMeters).toBe(0);
+    });
+
     test("an avoided road is left for a good stretch, in both directions, and is named", async () => {
       const route = await stage.route([west, east, west], {
         style,

@@ -5,7 +5,7 @@
 export const STYLE_PRICES = {
   fastest: { graph: "direct", turnMeters: 250 },
   noMotorways: { graph: "direct", turnMeters: 250 },
-  twisty: { graph: "twisty", turnMeters: 950 },
+  twisty: { graph: "twisty", turnMeters: 1200 },
   extraTwisty: { graph: "twisty", turnMeters: 100 },
 };
 

@@ -1,5 +1,3 @@
-import { decodePolyline } from "#rules";
-
 // Yardsticks for routes, written apart from the product's own so that they can judge it.
 
 const METERS_PER_DEGREE = 111_195;
@@ -130,30 +128,3 @@ export const RUTLAND_TOWNS = [
   "Great Casterton",
   "Edith Weston",
 ];
-
-/**
- * Twisty against fastest, as `{bends, distance}` ratios, summed over the pairs
- * of towns more than 15 km apart by road. `route(points, style)` plans one.
- */
-export async function twistyGainAmong(towns, route) {
-  const totals = [
-    { meters: 0, bends: 0 },
-    { meters: 0, bends: 0 },
-  ];
-  for (const pair of towns.flatMap((a, i) =>
-    towns.slice(i + 1).map((b) => [a, b]),
-  )) {
-    const fastest = await route(pair, "fastest");
-    if (fastest.distanceMeters <= 15_000) continue;
-    [fastest, await route(pair, "twisty")].forEach(
-      ({ distanceMeters, polyline }, i) => {
-        totals[i].meters += distanceMeters;
-        totals[i].bends +=
-          distanceMeters * bendShareOf(decodePolyline(polyline));
-      },
-    );
-  }
-  const [fastest, twisty] = totals;
-  const distance = twisty.meters / fastest.meters;
-  return { distance, bends: twisty.bends / fastest.bends / distance };
-}

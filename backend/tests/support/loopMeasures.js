@@ -1,5 +1,5 @@
 import { decodePolyline } from "#rules";
-import { bendShareOf, keptShareOf, riddenTwiceOf } from "./lineMeasures.js";
+import { keptShareOf, riddenTwiceOf } from "./lineMeasures.js";
 
 /** The most that any of some routes has in common with another. */
 export function mostSharedOf(routes) {
@@ -21,6 +21,5 @@ export function measureLoop(loop, { minutes, distanceMeters }) {
   return {
     off: Math.abs(size - 1),
     twice: riddenTwiceOf(line),
-    bends: bendShareOf(line),
   };
 }

@@ -3,7 +3,9 @@ import {
   NAMED_FROM_ZOOM,
   NUMBERED_FROM_ZOOM,
 } from "../../../src/region/tiles.js";
-import { isUnpaved, roadClassOf, roadOf } from "../roads/roadTags.js";
+import { valuesOf } from "../osm/tagValues.js";
+import { roadClassOf, roadOf } from "../roads/roadTags.js";
+import { isUnpaved } from "../roads/surfaceTags.js";
 
 const DRAWN_AS = {
   unclassified: "minor",
@@ -71,7 +73,7 @@ export function lineStyleOf(tags, road) {
   const isTunnel =
     tags.tunnel === "yes" && FIRST_ZOOM[name] <= FIRST_ZOOM.minor;
   const labels =
-    name === "ferry" ? {} : { name: tags.name, ref: tags.ref?.split(";")[0] };
+    name === "ferry" ? {} : { name: tags.name, ref: valuesOf(tags.ref)[0] };
   return {
     layer: "roads",
     minZoom: Math.max(FIRST_ZOOM[name], link ? 11 : 0),

@@ -12,8 +12,6 @@ import {
 } from "./accessTags.js";
 import { isImpassable, isUnpaved, needsFourWheelDrive } from "./surfaceTags.js";
 
-export { isUnpaved };
-
 /** A group's km/h on each class of road: in the open, and the most a limit can lift it to. */
 const CLASS_SPEEDS = new Map([
   ["motorway", [105, 115]],

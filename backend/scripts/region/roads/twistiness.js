@@ -9,8 +9,8 @@ const SINGLE_TRACK_WORTH = 0.5;
 const GOOD_BEND_SHARE = 0.06;
 const LEAST_PRICE = 0.1;
 /** What multiplies a metre's price on each kind of road, and what is then added. */
-const FACTORS = { lane: 1.2, trunk: 1.3 };
-const SURCHARGES = { lane: 0.1, narrow: 0.1, town: 0.2, street: 3 };
+const FACTORS = { lane: 1.3, trunk: 1.3 };
+const SURCHARGES = { lane: 0.1, narrow: 0.2, town: 0.2, street: 3 };
 
 export const isThroughRoad = (road) =>
   /^(motorway|trunk|primary|secondary|tertiary|unclassified)$/.test(

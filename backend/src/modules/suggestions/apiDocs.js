@@ -1,4 +1,5 @@
 import {
+  character,
   figures,
   listOf,
   number,
@@ -10,7 +11,10 @@ import {
 import { placeAlong } from "../along/services.js";
 
 export const OPERATIONS = {
-  "POST /route/loops": ["Suggest loops from a start", "Loops"],
+  "POST /route/loops": [
+    "Suggest rides of a length, by any stops, finish and roads that are fixed",
+    "Loops",
+  ],
   "POST /route/choices": ["Other ways for one leg of a plan", "Choices"],
 };
 
@@ -23,6 +27,7 @@ export const REPLIES = {
       shape({
         plan,
         ...line,
+        character,
         retracedShare: number.description(
           "On roads ridden twice. Out and back is 1",
         ),
@@ -37,6 +42,7 @@ export const REPLIES = {
       shape({
         plan,
         ...line,
+        character,
         roads: listOf(text).description("That leg's"),
         leg: shape({ ...line, fromIndex: whole, toIndex: whole }),
         by: text

@@ -44,6 +44,23 @@ export const figuresOf = ({
 export const bendShareOf = (line) =>
   paceOf(line, distancesAlong(line), 1).bendShare;
 
+/** Passing the same spots within this much road is one knot. */
+export const ONE_KNOT_METERS = 500;
+/** Meeting the way out this near to the finish is only coming home. */
+export const HOMECOMING_METERS = 1200;
+
+/** How many places a line comes back to, other than on its way home. */
+export function knotsIn({ line, along }) {
+  const seen = new Set();
+  let [knots, last] = [0, -Infinity];
+  line.forEach((point, i) => {
+    if (seen.size < seen.add(keyOfSpot(point)).size) return;
+    if (along[i - 1] - last > ONE_KNOT_METERS) knots++;
+    last = along[i];
+  });
+  return along.at(-1) - last < HOMECOMING_METERS ? knots - 1 : knots;
+}
+
 /** The spots at which a line goes straight back the way that it came. */
 export const turnsRoundIn = (line) =>
   line.filter(

@@ -55,7 +55,7 @@ export default function createSuggestionsService({ region, routing, along }) {
           timezone,
         }),
       previewOf: (traced, plan) =>
-        routing.preview({ ...plan, ...kickoff }, caller),
+        routing.previewOf(traced, { ...plan, ...kickoff }),
       named: routing.named,
       network: region.network,
       lineOf: (link) => (link.line ??= region.network.lineOf(link.id)),
@@ -74,7 +74,7 @@ export default function createSuggestionsService({ region, routing, along }) {
         ...figuresOf(route),
         character: preview.character,
         retracedShare: Math.round(1000 * retraced) / 1000,
-        via: preview.character?.via ?? [],
+        via: preview.character.via,
         offers: await along.offersOn(route, { ...plan, ...tools.kickoff }),
       }),
     );

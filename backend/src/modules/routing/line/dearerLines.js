@@ -109,7 +109,7 @@ export const usesRoad = ({ ways }, { wayIds }) =>
 
 /** The step of a segment that passes an avoided road's spot, or -1. */
 export function indexOfSpot(segment, road) {
-  if (!usesRoad(segment, road)) return -1;
+  if (segment.line.length < 2 || !usesRoad(segment, road)) return -1;
   const { index, offMeters } = nearestOnLine(road.spot, segment.line);
   return offMeters < AT_SPOT_METERS ? index : -1;
 }

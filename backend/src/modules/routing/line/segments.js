@@ -7,7 +7,7 @@ import {
   linesOfSingleTrack,
   usesRoad,
 } from "./dearerLines.js";
-import describe, { onGrid } from "./describe.js";
+import describe, { onGrid, sizeOfSegment } from "./describe.js";
 import createKeptResults from "./keptResults.js";
 import { edgesUnder } from "./matching.js";
 
@@ -22,13 +22,7 @@ const narrowMetersOf = ({ stretches, along }) =>
     .filter(({ kind }) => kind === "narrow")
     .reduce((sum, { from, to }) => sum + along[to] - along[from], 0);
 
-const sizeOf = (segment) =>
-  segment
-    ? 30 +
-      segment.line.length +
-      2 * segment.ways.length +
-      segment.seconds.length / 8
-    : 5;
+const sizeOf = (segment) => (segment ? sizeOfSegment(segment) : 5);
 
 /**
  * Returns `segmentsFor(inTurn, avoidedRoadsOf)`, which finds roads for one caller.

@@ -2,7 +2,7 @@ import { waysOf } from "../../../region/network.js";
 import seededRandom from "../../../utils/seededRandom.js";
 import groundOf from "../loops/ground.js";
 import { planOfTour } from "../loops/riding.js";
-import Judge, { sumOf } from "../loops/scoring.js";
+import Judge from "../loops/scoring.js";
 import wishOf from "../loops/wish.js";
 
 /** Unlike a loop, another way is worth having mostly for how much it differs. */
@@ -35,19 +35,20 @@ export default async function createWayFinder(
     options: { ...options, noRetrace: false },
     minutes: longest / 60,
   });
-  const { graph, places, free } = await groundOf(
-    wish,
-    { random: seededRandom(0) },
-    tools,
-  );
-  const judge = new Judge(graph, { size: seconds });
+  const ground = await groundOf(wish, { random: seededRandom(0) }, tools);
+  const { graph, paths, places, free } = ground;
+  const judge = new Judge(ground, seconds);
+  const isReasonable = (tour) =>
+    !paths.turnsRound(...tour) &&
+    !paths.turnsRound(...tour.slice(-3)) &&
+    paths.sumOf(tour, "size") <= longest &&
+    judge.shapes.of(tour, 0).knots === 0;
   const tours = new Set();
   for (const one of free) {
     await tools.pause();
     for (const other of free) {
       const tour = [places[0], ...new Set([one, other]), places[1]];
-      if (sumOf(tour, "size") <= longest && judge.isUntangled(tour))
-        tours.add(tour);
+      if (isReasonable(tour)) tours.add(tour);
     }
   }
 
@@ -63,7 +64,7 @@ export default async function createWayFinder(
       if (score > least) [best, least] = [tour, score];
     }
     if (!tours.delete(best)) return null;
-    const { plan } = await planOfTour(best, graph, wish, tools);
+    const { plan } = await planOfTour(best, ground, wish, tools);
     return plan.points.slice(1, -1);
   };
 }

@@ -34,7 +34,8 @@ export default class RoadGraph {
       head[2 * i] = numberOf(link.b, link.bLat, link.bLng);
     });
     head.forEach((node, arc) => this.#leaving[node].push(arc ^ 1));
-    Object.assign(this, { links, head, flows, east, north });
+    const lengths = Float64Array.from(links, ({ meters }) => meters);
+    Object.assign(this, { links, lengths, head, flows, east, north });
   }
 
   nodeOf(junction) {
@@ -92,9 +93,8 @@ export default class RoadGraph {
    * metres. That returns `arcsTo(node)`, good until the next search: a way's arcs, or null.
    */
   createSearch(costOf, turnCost) {
-    const { head, links } = this;
+    const { head, links, lengths } = this;
     const costs = Float64Array.from(links, costOf);
-    const lengths = Float64Array.from(links, ({ meters }) => meters);
     // The moves from arc `i` are those from `firsts[i]` to `firsts[i + 1]`.
     const [firsts, nexts, prices] = [[0], [], []];
     for (let arc = 0; arc < head.length; arc++) {

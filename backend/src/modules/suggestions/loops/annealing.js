@@ -1,11 +1,9 @@
-import { sumOf } from "./scoring.js";
-
 // Simulated annealing over tours. Effort is counted in moves and not in time, so
 // the same request always gives the same rides.
 
-const MOVES = 3000;
-const MOVES_A_PAUSE = 500;
-/** The loss that a move may take, and how much the size counts, at a run's start and at its end. */
+const MOVES = 1500;
+const MOVES_A_PAUSE = 150;
+/** The loss that a move may take, and how strictly tours are judged, at a run's start and at its end. */
 const HOT = { loss: 0.03, strictness: 0.4 };
 const COLD = { loss: 0.001 };
 const MOST_FREE = 14;
@@ -25,13 +23,13 @@ const CHANGES = [
   [3, 1],
 ];
 const ORDERS_TRIED = 4;
-const DRAWS = 6;
+const DRAWS = 8;
 
 const isFree = ({ place, road }) => !place && road < 0;
 
 /** Returns what makes and improves tours of some ground. `pause()` is awaited often. */
 export default function createAnnealer(
-  { places, roads, free },
+  { paths, places, roads, free },
   judge,
   { random, pause },
 ) {
@@ -59,17 +57,22 @@ export default function createAnnealer(
     tries = ORDERS_TRIED ** (roads.length - 1) * (places.length - 1),
   ) =>
     Array.from({ length: Math.ceil(tries) }, withRoadsAnywhere).reduce(
-      (a, b) => (sumOf(b, "size") < sumOf(a, "size") ? b : a),
+      (a, b) => (paths.sumOf(b, "size") < paths.sumOf(a, "size") ? b : a),
     );
 
-  /** A free waypoint, and if one is soon drawn, one that carries on from the two before it. */
-  function anyAfter(before, last) {
-    const back = before?.paths[last.index]?.arcs.at(-1) ^ 1;
+  /** A free waypoint to follow some others. If one is soon drawn, it needs no turning round, there or on the way to `next`. */
+  function anyAfter(tour, next) {
+    const last = tour[tour.length - 1];
     for (let draws = 1; ; draws++) {
-      const next = free[below(free.length)];
-      const first = last.paths[next.index]?.arcs[0];
-      if (draws === DRAWS || (first !== undefined && first !== back))
-        return next;
+      const one = free[below(free.length)];
+      const fits =
+        one !== last &&
+        paths.has(last, one) &&
+        !(
+          tour.length > 1 && paths.turnsRound(tour[tour.length - 2], last, one)
+        ) &&
+        !(next && paths.turnsRound(last, one, next));
+      if (fits || draws === DRAWS) return one;
     }
   }
 
@@ -81,7 +84,7 @@ export default function createAnnealer(
     while (end < gap + drops && isFree(tour[end])) end++;
     const next = tour.slice(0, gap);
     for (let i = 0; i < adds; i++)
-      next.push(anyAfter(next.at(-2), next.at(-1)));
+      next.push(anyAfter(next, i === adds - 1 ? tour[end] : null));
     for (let i = end; i < tour.length; i++) next.push(tour[i]);
     return next.length > places.length + 3 * roads.length + MOST_FREE
       ? null

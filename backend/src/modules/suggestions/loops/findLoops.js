@@ -5,10 +5,10 @@ import { sharedShareOf } from "../measures.js";
 import createAnnealer from "./annealing.js";
 import groundOf from "./ground.js";
 import rideOf from "./riding.js";
-import Judge, { linksOf, sumOf } from "./scoring.js";
+import Judge from "./scoring.js";
 
 /** How many fresh runs each ride gets. Later ones also choose among those of the earlier. */
-const RUNS = [12, 6, 6];
+const RUNS = [10, 5, 5];
 /** The best few tours are run again, from this heat. */
 const POLISHED = { count: 2, heat: 0.6 };
 /** A ride that misses its size by this share, and was not meant to, is looked for again. */
@@ -52,7 +52,8 @@ export default async function findLoops(wish, tools) {
   const random = seededRandom(wish.seed);
   const legs = await legsOf(wish, tools.router);
   const ground = await groundOf(wish, { legs, random }, tools);
-  const judge = new Judge(ground.graph, wish);
+  const judge = new Judge(ground, wish.size);
+  const linksOf = (tour) => ground.paths.linksOf(tour);
   const { bareTour, improved } = createAnnealer(ground, judge, {
     random,
     pause: tools.pause,
@@ -97,7 +98,9 @@ export default async function findLoops(wish, tools) {
     if (tours[i] !== tour) rides.push(await ride(tours[i]));
   }
   const best = bestOf(rides.filter(Boolean));
-  const least = Math.min(...met.map(() => sumOf(bareTour(), "size")));
+  const least = Math.min(
+    ...met.map(() => ground.paths.sumOf(bareTour(), "size")),
+  );
   return {
     rides: best,
     isTooMuch: least > wish.size && best.every(({ off }) => off > 0),

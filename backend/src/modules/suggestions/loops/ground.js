@@ -1,12 +1,13 @@
 import { STYLE_PRICES } from "../../../region/prices.js";
 import { linksAround, unwantedAmong } from "./area.js";
 import gateOf from "./gates.js";
+import Paths from "./Paths.js";
 import roadsToRide from "./rideRoads.js";
 import RoadGraph from "./RoadGraph.js";
 import { cutAt } from "./spots.js";
 import waypointsOn from "./waypoints.js";
 import { sizeOf } from "./wish.js";
-import worthsOf, { TASTES } from "./worth.js";
+import worthsOf from "./worth.js";
 
 /**
  * Something that a ride is sent through. A **tour** is a list of them.
@@ -17,23 +18,12 @@ import worthsOf, { TASTES } from "./worth.js";
  * @property {import("#rules").PlanPoint} [place]
  * @property {{meters: number, seconds: number}} lead From its place to its spot.
  * @property {number} road Which of the roads to ride it is on, or -1.
- * @property {(?Path)[]} paths To each waypoint, by its index.
- */
-
-/**
- * The way that the router will take from one waypoint to another.
- *
- * @typedef {object} Path
- * @property {number[]} arcs
- * @property {number} size In the wish's measure.
- * @property {number} meters
- * @property {number} worth
- * @property {number} sweep The area between it and the start, to the left less to the right.
  */
 
 /**
  * @typedef {object} Ground What a search runs on.
  * @property {RoadGraph} graph
+ * @property {Paths} paths
  * @property {Waypoint[]} places
  * @property {Waypoint[][]} roads Three for each road to ride.
  * @property {Waypoint[]} free The rest.
@@ -44,47 +34,6 @@ import worthsOf, { TASTES } from "./worth.js";
 const SHUNNED = { factor: 20, meters: 20_000 };
 /** Of a ride's length, from one free waypoint to the next. */
 const LONGEST_PATH_SHARE = 0.45;
-/** Links are timed alone, and a rider slows for a turn. */
-const TURN_SECONDS = 7;
-
-/** Returns `pathOf(arcs, lead)`. `lead` has the metres and seconds ridden off the network. */
-function createPaths(graph, wish, worths) {
-  const { links, head, east, north } = graph;
-  const turn = {
-    size: sizeOf({ meters: 0, seconds: TURN_SECONDS }, wish),
-    worth: TASTES[wish.options.style].turns,
-  };
-  const sizes = Float64Array.from(
-    links,
-    (link) => sizeOf(link, wish) + link.turns * turn.size,
-  );
-  const lengths = Float64Array.from(links, ({ meters }) => meters);
-  return (arcs, lead) => {
-    let [size, meters, worth, sweep, turns] = [
-      sizeOf(lead, wish),
-      lead.meters,
-      0,
-      0,
-      0,
-    ];
-    for (let i = 0; i < arcs.length; i++) {
-      const arc = arcs[i];
-      const from = head[arc ^ 1];
-      if (i > 0 && graph.isTurn(arcs[i - 1], arc)) turns++;
-      size += sizes[arc >> 1];
-      meters += lengths[arc >> 1];
-      worth += worths[arc >> 1];
-      sweep += east[from] * north[head[arc]] - east[head[arc]] * north[from];
-    }
-    return {
-      arcs,
-      size: size + turns * turn.size,
-      meters,
-      worth: worth + turns * turn.worth,
-      sweep: sweep / 2,
-    };
-  };
-}
 
 /**
  * Chooses waypoints, and finds the way between each two at the router's own
@@ -126,7 +75,6 @@ export default async function groundOf(wish, { legs, random }, tools) {
       place,
       lead,
       road,
-      paths: [],
     }),
   );
   await pause();
@@ -145,7 +93,12 @@ export default async function groundOf(wish, { legs, random }, tools) {
       ? SHUNNED.factor * cost + SHUNNED.meters
       : cost;
   }, turnMeters);
-  const pathOf = createPaths(graph, wish, worthsOf(graph, wish, unwanted));
+  const paths = new Paths(
+    all.length,
+    graph,
+    wish,
+    worthsOf(graph, wish, unwanted),
+  );
   for (const from of all) {
     await pause();
     const isFixed = from.place || from.road >= 0;
@@ -153,30 +106,26 @@ export default async function groundOf(wish, { legs, random }, tools) {
       nodes[from.index],
       isFixed ? Infinity : LONGEST_PATH_SHARE * aboutMeters,
     );
-    from.paths = all.map(({ index, lead }) => {
-      const arcs =
-        from.spot && nodes[index] === nodes[from.index]
-          ? []
-          : arcsTo(nodes[index]);
-      return (
-        arcs &&
-        pathOf(arcs, {
-          meters: from.lead.meters + lead.meters,
-          seconds: from.lead.seconds + lead.seconds,
-        })
-      );
-    });
+    for (const to of all) {
+      const isThere = from.spot && nodes[to.index] === nodes[from.index];
+      const arcs = isThere ? [] : arcsTo(nodes[to.index]);
+      if (!arcs) continue;
+      paths.set(from, to, arcs, {
+        size: sizeOf(from.lead, wish) + sizeOf(to.lead, wish),
+        meters: from.lead.meters + to.lead.meters,
+      });
+    }
   }
   // Places that only a ferry or a back road joins keep the router's own way.
-  legs?.forEach(({ distanceMeters, durationSeconds }, i) => {
-    all[i].paths[i + 1] ??= pathOf([], {
-      meters: distanceMeters,
-      seconds: durationSeconds / wish.timeShare,
-    });
+  legs?.forEach(({ distanceMeters: meters, durationSeconds }, i) => {
+    const size = wish.measure === "seconds" ? durationSeconds : meters;
+    if (!paths.has(all[i], all[i + 1]))
+      paths.set(all[i], all[i + 1], [], { size, meters });
   });
 
   return {
     graph,
+    paths,
     places: all.filter(({ place }) => place),
     roads: roads.map((_, i) => all.filter(({ road }) => road === i)),
     free: all.slice(all.length - free.length),

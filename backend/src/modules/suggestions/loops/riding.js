@@ -1,8 +1,8 @@
 import { RADIANS, bearingBetween, boundsOf, planOf, whyNotPlan } from "#rules";
 import { waysOf } from "../../../region/network.js";
 import { faultsAmong } from "../faults.js";
-import { stepsOf, turnsRoundIn } from "../measures.js";
-import { lossOfShape, lossOfSize, pathsOf, sumOf } from "./scoring.js";
+import { knotsIn, stepsOf } from "../measures.js";
+import { lossOfShape, lossOfSize } from "./scoring.js";
 import { positionOf } from "./spots.js";
 
 /**
@@ -41,10 +41,11 @@ function onCourseOf(line, { places: [start], heading }) {
 }
 
 /** The links that the router must ride from each waypoint of a tour to the next. */
-function linksToRide(tour, { links }) {
+function linksToRide(tour, { graph: { links }, paths }) {
   const leewayOf = ({ lead }) =>
     lead.meters && NEAR_PLACE_METERS + 2 * lead.meters;
-  return pathsOf(tour).map(({ arcs, meters }, i) => {
+  return paths.listOf(tour, "arcs").map((arcs, i) => {
+    const meters = paths.listOf(tour, "meters")[i];
     let ridden = 0;
     return arcs
       .map((arc) => links[arc >> 1])
@@ -64,12 +65,12 @@ function linksToRide(tour, { links }) {
  */
 export async function planOfTour(
   tour,
-  graph,
+  ground,
   { options },
   { router, lineOf, named },
 ) {
   const shapingAt = (spot) => ({ ...positionOf(spot, lineOf), shaping: true });
-  const wanted = linksToRide(tour, graph);
+  const wanted = linksToRide(tour, ground);
   const pinned = wanted.map(() => new Set());
   let found;
   for (let traces = 0; traces < MOST_TRACES; traces++) {
@@ -101,12 +102,11 @@ export async function planOfTour(
 
 /** @returns {Promise<RiddenTour>} */
 export default async function rideOf(tour, { ground, judge, wish }, tools) {
-  const { graph, isUnwanted } = ground;
-  const { plan, route } = await planOfTour(tour, graph, wish, tools);
+  const { graph, paths, isUnwanted } = ground;
+  const { plan, route } = await planOfTour(tour, ground, wish, tools);
   const preview = await tools.previewOf(route, plan);
   const faults = faultsAmong(preview.warnings, wish.options, tools.kickoff);
-  const arcs = pathsOf(tour).flatMap((path) => path.arcs);
-  const links = arcs.map((arc) => graph.links[arc >> 1]);
+  const links = paths.linksOf(tour).map((i) => graph.links[i]);
   const steps = stepsOf(route.line);
   const size =
     wish.measure === "seconds" ? route.durationSeconds : route.distanceMeters;
@@ -118,20 +118,15 @@ export default async function rideOf(tour, { ground, judge, wish }, tools) {
     1,
     (2 * steps.repeated + bothCarriageways) / steps.meters,
   );
-  const turnsRound = arcs.filter((arc, i) => (arc ^ 1) === arcs[i + 1]).length;
-  const spurs = Math.max(
-    0,
-    turnsRoundIn(route.line).length - turnsRound - (wish.places.length - 2),
-  );
-  const knots = judge.shapeOf(tour).knots + spurs;
+  const shape = { ...judge.shapes.of(tour), retraced, knots: knotsIn(route) };
   return {
     ...{ plan, route, preview, steps, faults, off, retraced },
     score:
-      sumOf(tour, "worth") / steps.meters -
+      paths.sumOf(tour, "worth") / steps.meters -
       lossOfSize(off) -
-      lossOfShape({ retraced, knots }),
+      lossOfShape(shape),
     onCourse: onCourseOf(route.line, wish),
-    unforeseen: size - sumOf(tour, "size"),
+    unforeseen: size - paths.sumOf(tour, "size"),
     unwantedMeters: faults.reduce(
       (sum, fault) => sum + FAULT_METERS + fault.distanceMeters,
       metersOf(links.filter(isUnwanted)),

@@ -1,5 +1,4 @@
-import { planOf } from "#rules";
-const PACE_TIME_SHARES = {};
+import { PACE_TIME_SHARES, planOf } from "#rules";
 
 /**
  * What a search is asked for.
@@ -29,7 +28,7 @@ export default function wishOf(asked) {
   const { start, stops = [], end = start, rideRoads = [] } = asked;
   const { options, minutes, distanceMeters, heading, seed = 0 } = asked;
   const places = planOf({ points: [start, ...stops, end] }).points;
-  const timeShare = PACE_TIME_SHARES[options.pace] ?? 1;
+  const timeShare = PACE_TIME_SHARES[options.pace];
   const speed = METERS_A_SECOND[options.style] / timeShare;
   const seconds = minutes ? 60 * minutes : distanceMeters / speed;
   return {

@@ -5,11 +5,11 @@ import seededRandom from "../../../utils/seededRandom.js";
 /** What each of a link's figures adds to a ride in each style, in metres of open bend. */
 const FLOWING = {
   bendMeters: 1,
-  laneMeters: -0.06,
+  laneMeters: -0.07,
   dullMeters: -0.04,
   turns: -170,
 };
-const DIRECT = { ...FLOWING, bendMeters: 0.2, laneMeters: -0.08 };
+const DIRECT = { ...FLOWING, bendMeters: 0.2, laneMeters: -0.1 };
 export const TASTES = {
   fastest: DIRECT,
   noMotorways: DIRECT,
@@ -18,9 +18,9 @@ export const TASTES = {
 };
 
 /** What a metre gains or loses, on top of that. */
-const A_METER = { onCourse: 0.15, favoured: 0.09, dated: -0.05, unwanted: -2 };
-/** However short it is, a road that is shut or avoided takes this much from a ride's score. */
-const UNWANTED_LOSS = 0.1;
+const A_METER = { onCourse: 0.15, favoured: 0.09, dated: -0.05, unwanted: -1 };
+/** However short it is, a link that is shut or avoided loses this much more. */
+const UNWANTED_METERS = 1000;
 
 /** A random liking for some parts of the map over others, from -1 to 1. */
 function favourOf(random, rideMeters) {
@@ -55,8 +55,7 @@ export default function worthsOf(
         A_METER.onCourse * Math.cos(Math.atan2(x, y) - heading * RADIANS);
     if (seed > 0) aMeter += A_METER.favoured * favourAt(x, y);
     if (link.flags & LINK_FLAGS.dated) aMeter += A_METER.dated;
-    let worth =
-      aMeter * link.meters - (isUnwanted ? UNWANTED_LOSS * aboutMeters : 0);
+    let worth = aMeter * link.meters - (isUnwanted ? UNWANTED_METERS : 0);
     for (const name in taste) worth += taste[name] * link[name];
     return worth;
   });

@@ -82,7 +82,9 @@ describeWithPostgres(
 
     test("each notice is mailed once between them", async () => {
       for (let i = 0; i < 30; i++)
-        await (await servers[i % 3].signIn(`Joiner ${i}`)).join(ride);
+        await (
+          await servers[i % 3].signIn(`Joiner ${i}`)
+        ).join(await organizer.postRide());
       clock.advance(MINUTE);
       await Promise.all(
         servers.map((server) => server.services.notices.deliverDue()),

@@ -165,14 +165,17 @@ export default function createNoticeQueue({ sockets, clock }) {
     async riderLeft(trx, ride, userId) {
       await trx("notices").where({ rideId: ride.id, userId }).delete();
       emitSync(trx, [{ id: userId }]);
-      const joins = (await joinsOf(trx, ride)).find(isUntold);
-      const joined = joins ? newsIn(joins).riderIds : [];
-      if (!joined.includes(userId)) return false;
-      const riderIds = joined.filter((id) => id !== userId);
-      await trx("notices")
-        .where({ id: joins.id })
-        .update({ news: JSON.stringify({ riderIds }) });
-      return true;
+      const naming = (await joinsOf(trx, ride)).filter((row) =>
+        newsIn(row).riderIds.includes(userId),
+      );
+      for (const row of naming) {
+        const riderIds = newsIn(row).riderIds.filter((id) => id !== userId);
+        const stored = trx("notices").where({ id: row.id });
+        await (riderIds.length > 0
+          ? stored.update({ news: JSON.stringify({ riderIds }) })
+          : stored.delete());
+      }
+      return naming.some(isUntold);
     },
 
     /** `change` is null for an edit that riders need not be told of. */

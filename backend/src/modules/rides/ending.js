@@ -74,6 +74,7 @@ export default function createEnding(deps) {
       for (const ride of rides) {
         if (ride.organizerId !== userId) {
           await recount(trx, ride.id);
+          await noticeQueue.riderLeft(trx, viewOf(ride), userId);
           emitRideChanged(trx, ride.id);
           continue;
         }

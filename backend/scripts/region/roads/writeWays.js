@@ -129,6 +129,7 @@ export default async function writeWays(mesh, { dir, found, progress }) {
     });
   }
   table.addJunctions(mesh);
+  table.addBars(mesh, found);
   table.close();
   const relations = renumberRestrictions(found.restrictions, store, wayNumbers);
   for (const writer of writers) {

@@ -41,6 +41,28 @@ describeOnBoth("Saved routes", (database) => {
     expect(await list()).toEqual([second, first]);
   });
 
+  test("open with their line, for their owner alone", async () => {
+    const { id } = await save();
+    const whole = await bodyOf(a.get(`/me/routes/${id}`));
+    expect(REPLIES.WholeSavedRoute.validate(whole).error).toBeUndefined();
+    expect(decodePolyline(whole.polyline)).toHaveLength(3);
+    expect(whole.plan.heldLines).toHaveLength(2);
+    expect(JSON.stringify(await list())).not.toContain("heldLines");
+    const other = await server.signIn();
+    expect((await other.get(`/me/routes/${id}`)).status).toBe(404);
+  });
+
+  test("take one of two updates from the same revision, and its repeat", async () => {
+    const { id, revision } = await save();
+    const put = (name) => a.put(`/me/routes/${id}`, { name, revision });
+    const replies = await Promise.all(["Desk", "Phone"].map(put));
+    const [won, lost] = replies.sort((x, y) => x.status - y.status);
+    expect(lost).toMatchObject({ status: 409, body: { code: "staleRoute" } });
+    expect(won.body.revision).toBe(revision + 1);
+    expect(await bodyOf(put(won.body.name))).toEqual(won.body);
+    expect(await list()).toEqual([won.body]);
+  });
+
   test("are renamed, replaced and removed", async () => {
     const { id, distanceMeters } = await save();
     const put = (body) => bodyOf(a.put(`/me/routes/${id}`, body));

@@ -1,5 +1,6 @@
-import { bearingBetween, indexAtMost, pointAlong } from "#rules";
+import { bearingBetween, indexAtMost, metersBetween, pointAlong } from "#rules";
 import { turnBetween } from "../../../region/turns.js";
+import { REACH_METERS } from "../line/matching.js";
 import { isPointOf } from "../line/roadLines.js";
 
 /**
@@ -39,14 +40,15 @@ function edgeFrom({ line, along, isSound }, meters, side) {
 const headingAt = ({ step }, { line }) =>
   Math.floor(bearingBetween(line[step], line[step + 1]));
 
-/** Whether a detour meets the line at an edge facing the wrong way. */
-function facesBack(found, held, edge, side) {
+/** Whether a detour faces the wrong way at an edge, or falls short of it because that road is cut off. */
+function failsToMeet(found, held, edge, side) {
   if (!edge) return false;
   const length = found.along.at(-1);
   if (length === 0) return true;
   const [end, inside] = [0, Math.min(CLEAR_METERS, length)].map((meters) =>
     pointAlong(found.line, side < 0 ? meters : length - meters, found.along),
   );
+  if (metersBetween(end, edge) > REACH_METERS) return true;
   const outward = headingAt(edge, held) + (side < 0 ? 180 : 0);
   return (
     Math.abs(turnBetween(bearingBetween(end, inside), outward)) <
@@ -103,17 +105,17 @@ export default async function* detoursBetween(
   for (let tries = 0; tries < MOST_TRIES; tries++) {
     const found = await find(edges);
     if (!found) return;
-    const isBack = atEdges(facesBack, found);
-    if (!isBack.includes(true)) yield detourOf(found, held, edges);
+    const isApart = atEdges(failsToMeet, found);
+    if (!isApart.includes(true)) yield detourOf(found, held, edges);
     else if (mayRideOn && tries === 0) {
       const onward = await find(edges.map(headed));
-      if (onward && !atEdges(facesBack, onward).includes(true))
+      if (onward && !atEdges(failsToMeet, onward).includes(true))
         yield detourOf(onward, held, edges);
     }
     const doubled = atEdges(doubledMeters, found);
-    if (![...isBack, ...doubled].some(Boolean)) return;
+    if (![...isApart, ...doubled].some(Boolean)) return;
     edges = SIDES.map((side, i) =>
-      isBack[i] || doubled[i]
+      isApart[i] || doubled[i]
         ? edgeFrom(
             held,
             edges[i].meters +

@@ -24,7 +24,7 @@ const STEPS_A_LOOK_UP = 50;
 const TRIAL_METERS = 20;
 /** One ban can span two junctions, as a banned U-turn does, so spots this close are tried as one. */
 const ONE_TRIAL_METERS = 80;
-/** Rounding can turn a step this short in any direction. */
+/** Rounding can turn a step this short in any direction, so alone it proves nothing. */
 const AIMLESS_METERS = 3;
 const AT_GATE_METERS = 2;
 
@@ -41,6 +41,19 @@ async function stepsOf(line, roads, inTurn) {
   }
   while (steps.length < line.length - 1) await inTurn(readOn);
   return steps;
+}
+
+/** Marks the steps that are on no road, or against a one-way one. */
+function markPlainFaults(steps, along) {
+  const isWrongWay = ({ way, forward }) =>
+    way !== NO_WAY && !hasFlag(way, forward ? "forward" : "backward");
+  steps.forEach((step, i) => {
+    const isSure =
+      along[i + 1] - along[i] > AIMLESS_METERS ||
+      [steps[i - 1], steps[i + 1]].filter(Boolean).some(isWrongWay);
+    if (step.way === NO_WAY) step.fault = "gone";
+    else if (isWrongWay(step) && isSure) step.fault = "barred";
+  });
 }
 
 const meetNear = (point, way, other) =>
@@ -144,12 +157,7 @@ export default async function lay(polyline, { roads, inTurn, lineBetween }) {
   );
   const along = distancesAlong(line);
   const steps = await stepsOf(line, roads, inTurn);
-  steps.forEach((step, i) => {
-    const isOpen = hasFlag(step.way, step.forward ? "forward" : "backward");
-    if (step.way === NO_WAY) step.fault = "gone";
-    else if (!isOpen && along[i + 1] - along[i] > AIMLESS_METERS)
-      step.fault = "barred";
-  });
+  markPlainFaults(steps, along);
   for (const doubt of doubtsOn({ line, along }, steps, roads)) {
     const doubted = steps.slice(
       indexAtMost(along, doubt.from - 1),

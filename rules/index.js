@@ -22,6 +22,7 @@ export * from "./progress.js";
 export * from "./reach.js";
 export * from "./reader.js";
 export * from "./ride.js";
+export * from "./rideFields.js";
 export * from "./rideState.js";
 export * from "./rideText.js";
 export * from "./route.js";

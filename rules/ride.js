@@ -1,8 +1,6 @@
 import { isSamePlace } from "./geo.js";
 import { optionsOf, placesOfPlan, planOf } from "./plan.js";
 
-export * from "./rideFields.js";
-
 /**
  * A ride as the API gives it, which is what every describing function takes.
  * It also has each of `RIDE_FIELDS`. A card, in a list, lacks the fields in

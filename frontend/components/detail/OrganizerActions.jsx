@@ -57,6 +57,6 @@ export default function OrganizerActions({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
   cancel: { paddingHorizontal: space.xs },
-  lesser: { flexGrow: 1 },
-  main: { flexGrow: 1.5 },
+  lesser: { flexGrow: 1, paddingHorizontal: space.sm },
+  main: { flexGrow: 1.5, paddingHorizontal: space.sm },
 });

@@ -8,6 +8,7 @@ export default function Tag({ label, tone = "info" }) {
 const styles = StyleSheet.create({
   tag: {
     ...type.caption,
+    flexShrink: 0,
     overflow: "hidden",
     paddingHorizontal: space.sm,
     paddingVertical: space.xxs,

@@ -33,7 +33,7 @@ async function importApart(job, extract) {
   }
 }
 
-/** Imports the extract named, if any, or else builds what is missing. Gives the region's description. */
+/** Imports the extract named, if any, or else builds what is missing. Gives the region's description, with `isNew` if it was built. */
 export default async function prepareRegion(config, wanted) {
   const { dataDir, workDir, importMemoryMb: memoryMb } = config;
   const source =
@@ -45,10 +45,11 @@ export default async function prepareRegion(config, wanted) {
     const heading = why
       ? `${why}\nBuilding maps, search and routing: ${identity.name}`
       : `Building maps, search and routing from ${source}`;
-    return await importApart(
+    const info = await importApart(
       { dataDir, source, memoryMb, heading },
       plan.source,
     );
+    return { ...info, isNew: true };
   } catch (error) {
     if (!(error instanceof ImportError)) throw error;
     if (!source) throw new Error(`Couldn't build the region: ${error.message}`);

@@ -1,6 +1,7 @@
 import path from "node:path";
 import { PRODUCT_NAME } from "#rules";
 import { isDatabaseFault } from "../src/lib/database/faults.js";
+import listAffectedRides from "./listAffectedRides.js";
 import prepareRegion from "./prepareRegion.js";
 
 function bannerOf({ publicUrl, smtpUrl, dataDir }, region) {
@@ -40,4 +41,5 @@ export default async function serve(config, wantedRegion) {
     process.on(signal, () => server.close().then(() => process.exit(0)));
   }
   console.log(bannerOf(server.config, region));
+  if (region.isNew && !region.sample) await listAffectedRides(server.config);
 }

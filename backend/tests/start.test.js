@@ -93,6 +93,9 @@ describe("the start command", () => {
     expect(await get(`/rides/${ride.id}`)).toMatchObject({
       routePolyline: ride.routePolyline,
     });
+    await command.printed(
+      new RegExp(`(coming rides)[^]*"Test ride" .*/r/${ride.shareSlug}`),
+    );
     // The pointer, the region and the one before it: the killed import is gone.
     expect(readdirSync(path.join(cwd, "data/regions"))).toHaveLength(3);
   });

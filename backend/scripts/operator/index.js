@@ -1,5 +1,6 @@
 import path from "node:path";
 import { NIGHTLY_BACKUPS_KEPT } from "../../src/config/limits.js";
+import listAffectedRides from "../listAffectedRides.js";
 import prepareRegion from "../prepareRegion.js";
 import keepingOwner from "./keepingOwner.js";
 
@@ -41,8 +42,11 @@ export const COMMANDS = {
   "import-region": command(
     "import-region FILE_OR_URL",
     "Import an .osm.pbf extract, which the server uses from its next start",
-    async ({ word, config }) =>
-      `${(await prepareRegion(config, word)).name} is imported. Restart the server to serve it.`,
+    async ({ word, config }) => {
+      const region = await prepareRegion(config, word);
+      if (region.isNew) await listAffectedRides(config);
+      return `${region.name} is imported. Restart the server to serve it.`;
+    },
   ),
   backup: command(
     "backup FILE",

@@ -2,6 +2,7 @@ import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import runChecks from "../check/index.js";
 import { waitUntilReached } from "../check/reaching.js";
+import listAffectedRides from "../listAffectedRides.js";
 import { backUpNightly, nightlyBackupsIn } from "../operator/nightlyBackups.js";
 import { hasInstallation } from "../operator/opening.js";
 import keepingOwner from "../operator/keepingOwner.js";
@@ -52,7 +53,9 @@ export default async function install(
 
   await makePrivateDir(layout.dataDir);
   await makePrivateDir(layout.backupDir);
-  await keepingOwner(config, () => prepareRegion(config, region));
+  const { isNew } = await keepingOwner(config, () =>
+    prepareRegion(config, region),
+  );
 
   console.log(`Copying the program to ${layout.programDir}`);
   const program = await stageProgram(layout);
@@ -66,8 +69,8 @@ export default async function install(
   await writeUnits(layout, program);
   await program.putInPlace();
 
-  return {
-    isSound: !system || (await startAndCheck(system, config)),
-    notes: caddyNote ? [caddyNote] : [],
-  };
+  const isSound = !system || (await startAndCheck(system, config));
+  // Opening the ride data migrates it, so this waits until the old release has stopped.
+  if (isNew) await listAffectedRides(config);
+  return { isSound, notes: caddyNote ? [caddyNote] : [] };
 }

@@ -64,6 +64,11 @@ async function withinReach(file, copy) {
 export default async function stageProgram({ programDir }) {
   const at = (...names) => path.join(programDir, ...names);
   const node = await withinReach(process.execPath, at("node"));
+  await runProgram([node, "--version"]).catch((cause) => {
+    throw new Error(
+      `The service can't use ${process.execPath}, which does not run as a copy. Install Node for the whole system, and run setup with that.\n${cause.message}`,
+    );
+  });
   const env = {};
   if (process.env.NODE_EXTRA_CA_CERTS) {
     env.NODE_EXTRA_CA_CERTS = await withinReach(
@@ -79,7 +84,6 @@ export default async function stageProgram({ programDir }) {
   await rm(at("next"), { recursive: true, force: true });
   if (isNew) {
     copyFiles(files, at("next"));
-    await runProgram([node, at("next", ENTRY), "--help"]);
     await writeFile(at("next/digest"), digest);
   }
   return {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { AUDIENCE_TEXTS, LINK_REVEALS } from "#rules";
+import { AUDIENCE_TEXTS, LINK_REVEALS, privateLinkWarning } from "#rules";
 import Address from "@/components/shared/Address";
 import Card from "@/components/shared/Card";
 import Row from "@/components/shared/Row";
@@ -82,7 +82,8 @@ export default function LinkCard({ ride, organizing, onCopy, onShareUpdate }) {
       >
         <QrCode text={ride.shareUrl} label="QR code of the ride's link" />
         <Text style={styles.caption}>
-          Point a phone&apos;s camera here to open the ride.
+          {privateLinkWarning(ride.shareUrl)?.title ??
+            "Point a phone's camera here to open the ride."}
         </Text>
       </Sheet>
     </Card>

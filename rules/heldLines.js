@@ -85,9 +85,16 @@ export const segmentsOfPlan = (plan) =>
     options,
   }));
 
+const filledOptions = new WeakMap();
+
 /** A held line's options, with a default for any that is newer than the line. */
-export const optionsOfLine = ({ options }) =>
-  segmentOptionsOf({ ...options, points: [{}, options] })[0];
+export function optionsOfLine({ options }) {
+  if (!filledOptions.has(options)) {
+    const [filled] = segmentOptionsOf({ ...options, points: [{}, options] });
+    filledOptions.set(options, filled);
+  }
+  return filledOptions.get(options);
+}
 
 export const hasSameEnds = (a, b) =>
   isSamePosition(a.from, b.from) && isSamePosition(a.to, b.to);

@@ -38,6 +38,11 @@ const ENGINE_QUEUE = {
   busyMessage: "The route planner is busy. Try again in a moment",
 };
 
+function onceEach(find) {
+  const found = new Map();
+  return (key) => found.get(key) ?? found.set(key, find(key)).get(key);
+}
+
 /** @returns {(caller?: import("../../middleware/caller.js").Caller) => Router} */
 export function createRouters(region) {
   const turnsOf = createFairQueue(ENGINE_QUEUE);
@@ -48,13 +53,9 @@ export function createRouters(region) {
 
   return function routerFor(caller) {
     const inTurn = turnsOf(caller);
-    // Every segment of a plan asks after the same list.
-    const avoidedByList = new WeakMap();
-    function avoidedRoadsOf(spots = []) {
-      if (!avoidedByList.has(spots))
-        avoidedByList.set(spots, avoidInTurn(spots, inTurn));
-      return avoidedByList.get(spots);
-    }
+    // Every segment of a plan asks after the same avoided roads and held lines.
+    const avoidedRoadsOf = onceEach((spots = []) => avoidInTurn(spots, inTurn));
+    const lay = onceEach((polyline) => laidLines.lay(polyline, { ...router, roads: region.roads }));
 
     const router = {
       ...segmentsFor(inTurn, avoidedRoadsOf),
@@ -64,8 +65,7 @@ export function createRouters(region) {
         return traced;
       },
       snap: (point) => snapInTurn(point, inTurn),
-      lay: (polyline) =>
-        laidLines.lay(polyline, { ...router, roads: region.roads }),
+      lay,
       reachOf: (spot) => inTurn(() => region.graphs.direct.reachOf(spot)),
       avoidedRoadsOf,
       waysAvoided: async (spots) =>

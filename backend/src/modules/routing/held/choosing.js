@@ -10,6 +10,7 @@ import {
   nearestOnLine,
   optionsOfLine,
 } from "#rules";
+import { pauseFor } from "../../../lib/fairQueue.js";
 import { polylineOf } from "../line/describe.js";
 import { withoutVisit } from "./faults.js";
 import { KEEPING_OFF, goesRoundNeedlessly } from "./keepingOff.js";
@@ -125,12 +126,15 @@ async function rejoinedHoldOf(segment, { spare, router }) {
 export default async function holdsOf(plan, segments, router) {
   const { points, heldLines = [] } = plan;
   if (heldLines.length === 0) return segments.map(() => null);
+  const pause = pauseFor();
   const unused = new Set(heldLines);
   const ownerless = heldLines.filter(
     (line) => !segments.some((segment) => hasSameEnds(line, segment)),
   );
   async function borrowedHoldOf(segment, ends) {
     const spare = ownerless.filter((line) => suits(line, segment));
+    if (spare.length === 0) return null;
+    await pause();
     const among = { spare, points, router };
     return (
       (await rejoinedHoldOf(segment, among)) ??

@@ -33,8 +33,9 @@ const WORTH = { riddenTwice: 1, avoided: 8, turningRound: 3000 };
 const FIRM_FACTOR = 100;
 /** A loop can be cut down to nothing by a short cut. One that leaves less than this of a leg is no way round. */
 const LEAST_SHARE_LEFT = 0.2;
-/** A line with more faults than this is not worth keeping to. */
+/** A line with more faults than this, or more of it gone, is not worth keeping to. */
 const MOST_DETOURS = 300;
+const MOST_GONE_SHARE = 0.8;
 /** A detour that stays this close, as round the other side of a roundabout, is on the same road. */
 const SAME_ROAD_METERS = 60;
 
@@ -65,7 +66,7 @@ const turnsRoundIn = (line) =>
 /** How far a detour moves a line: the sound road that it leaves and the new road that it rides, with more for what a group would mind. */
 function costOf({ first, last, roads }, held, isAvoided) {
   const [old, found] = [sliceOf(held, first, last), roads].map(measured);
-  const [shared, known] = [old, held].map((each) => sharingWith([each])(found));
+  const shared = sharingWith([old])(found);
   const sound = metersWhere(old, ({ fault }) => !fault);
   const meters = held.along.at(-1);
   if (
@@ -76,7 +77,7 @@ function costOf({ first, last, roads }, held, isAvoided) {
   return (
     Math.max(0, sound - shared) +
     (found.along.at(-1) - shared) +
-    WORTH.riddenTwice * (known - shared) +
+    WORTH.riddenTwice * (held.sharedMetersOf(found) - shared) +
     WORTH.avoided * metersWhere(found, isAvoided) +
     WORTH.turningRound * turnsRoundIn(found.line)
   );
@@ -181,9 +182,15 @@ function cutsAfter({ first, last, roads: { line } }, cuts, points) {
 export default async function mended(segments, tools) {
   let held = measured(joined(segments));
   const joints = segments.slice(0, -1).map(({ line }) => line.at(-1));
-  let cuts = joints.map(
-    (_, i) => joined(segments.slice(0, i + 1)).line.length - 1,
-  );
+  let end = 0;
+  let cuts = joints.map((_, i) => {
+    const { line } = segments[i];
+    const meets = i === 0 || isSamePosition(joints[i - 1], line[0]);
+    return (end += meets ? line.length - 1 : line.length);
+  });
+  const gone = metersWhere(held, ({ fault }) => fault === "gone");
+  if (gone > MOST_GONE_SHARE * held.along.at(-1)) return null;
+  const sharedMetersOf = sharingWith([held]);
   const lost = [];
   for (let count = 0; count < MOST_DETOURS; count++) {
     const [fault] = faultsOn(held);
@@ -191,7 +198,7 @@ export default async function mended(segments, tools) {
       const cut = (from, i) => segmentOf(sliceOf(held, from, cuts[i]));
       return { segments: [0, ...cuts].map(cut), lost };
     }
-    const detour = await detourRound(fault, held, tools);
+    const detour = await detourRound(fault, { ...held, sharedMetersOf }, tools);
     if (!detour) break;
     const { first, last, roads } = detour;
     if (!isSameRoad(detour, held))

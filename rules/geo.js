@@ -125,14 +125,15 @@ export function projectOnStep(point, a, b) {
 
 /** The spot of a line nearest to a point: `{lat, lng, index, offMeters}`. */
 export function nearestOnLine(point, line) {
-  let best = { index: 0, share: 0, offMeters: Infinity };
-  for (let index = 0; index < line.length - 1; index++) {
-    const found = projectOnStep(point, line[index], line[index + 1]);
-    if (found.offMeters < best.offMeters) best = { ...found, index };
+  let [index, share, offMeters] = [0, 0, Infinity];
+  for (let i = 0; i < line.length - 1; i++) {
+    const found = projectOnStep(point, line[i], line[i + 1]);
+    if (!(found.offMeters < offMeters)) continue;
+    ({ share, offMeters } = found);
+    index = i;
   }
-  const { index, share, offMeters } = best;
-  const spot = pointBetween(line[index], line[index + 1], share);
-  return { ...spot, index, offMeters };
+  const { lat, lng } = pointBetween(line[index], line[index + 1], share);
+  return { lat, lng, index, offMeters };
 }
 
 /** The points needed to draw a line within `toleranceMeters` (Douglas-Peucker). */

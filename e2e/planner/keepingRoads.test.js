@@ -4,7 +4,14 @@ import { decodePolyline, encodePolyline } from "#rules";
 import { field, see, tap } from "../support/screen.js";
 import { setUpStage } from "../support/stage.js";
 import { shareKept } from "./isleOfMan.js";
-import { addStop, finishRide, openPlanner, planRoute, rerouted, routeShown } from "./steps.js";
+import {
+  addStop,
+  finishRide,
+  openPlanner,
+  planRoute,
+  rerouted,
+  routeShown,
+} from "./steps.js";
 
 function legsOf({ polyline, marks: [, { lineIndex }] }) {
   const line = decodePolyline(polyline);
@@ -13,7 +20,8 @@ function legsOf({ polyline, marks: [, { lineIndex }] }) {
 
 needs("browser", "shared")("a route keeps its roads", () => {
   const stage = setUpStage({ region: "isle-of-man" });
-  const rideOf = async (id) => (await stage.server.guest.get(`/rides/${id}`)).body;
+  const rideOf = async (id) =>
+    (await stage.server.guest.get(`/rides/${id}`)).body;
 
   test("through Reverse, a wayside stop whose route fails, a reload and posting", async () => {
     stage.allow(/ERR_FAILED/);
@@ -38,7 +46,10 @@ needs("browser", "shared")("a route keeps its roads", () => {
     expect(shareKept(reversed, stopped)).toBeGreaterThan(0.97);
     await tap(page, "Stops (2)");
     const without = await rerouted(page, () => tap(page, "Remove Laxey"));
-    expect(without).toMatchObject({ polyline: reversed.polyline, points: [{}, {}, {}] });
+    expect(without).toMatchObject({
+      polyline: reversed.polyline,
+      points: [{}, {}, {}],
+    });
     await tap(page, "Done");
     const ride = await rideOf(await finishRide(page));
     expect(ride.routePolyline).toBe(reversed.polyline);
@@ -49,7 +60,9 @@ needs("browser", "shared")("a route keeps its roads", () => {
     const stored = () => stage.server.db("rideDetails").where({ id });
     const route = JSON.parse((await stored().first()).route);
     const line = decodePolyline(route.polyline).map((point, i, { length }) =>
-      Math.abs(i - length / 2) < 12 ? { ...point, lat: point.lat + 0.004 } : point,
+      Math.abs(i - length / 2) < 12
+        ? { ...point, lat: point.lat + 0.004 }
+        : point,
     );
     route.polyline = encodePolyline(line);
     await stored().update({ route: JSON.stringify(route) });
@@ -65,13 +78,20 @@ needs("browser", "shared")("a route keeps its roads", () => {
     await tap(page, "Edit");
     await see(page, /of the A18.* gone from the map$/);
     await finishRide(page, { title: "Renamed" }, "Save");
-    expect(await rideOf(ride.id)).toMatchObject({ title: "Renamed", routePolyline: posted, changes: [] });
+    expect(await rideOf(ride.id)).toMatchObject({
+      title: "Renamed",
+      routePolyline: posted,
+      changes: [],
+    });
 
     await tap(page, "Edit");
     await routeShown(page);
     const round = await rerouted(page, () => tap(page, "Go round"));
     await finishRide(page, {}, "Save");
     expect(round.polyline).not.toBe(posted);
-    expect(await rideOf(ride.id)).toMatchObject({ routePolyline: round.polyline, changes: [{ route: true }] });
+    expect(await rideOf(ride.id)).toMatchObject({
+      routePolyline: round.polyline,
+      changes: [{ route: true }],
+    });
   });
 });

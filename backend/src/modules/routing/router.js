@@ -55,7 +55,9 @@ export function createRouters(region) {
     const inTurn = turnsOf(caller);
     // Every segment of a plan asks after the same avoided roads and held lines.
     const avoidedRoadsOf = onceEach((spots = []) => avoidInTurn(spots, inTurn));
-    const lay = onceEach((polyline) => laidLines.lay(polyline, { ...router, roads: region.roads }));
+    const lay = onceEach((polyline) =>
+      laidLines.lay(polyline, { ...router, roads: region.roads }),
+    );
 
     const router = {
       ...segmentsFor(inTurn, avoidedRoadsOf),

@@ -117,7 +117,7 @@ needs("shared")("edits on the Isle of Man", () => {
       }),
       {
         seed: 1907,
-        numRuns: Number(process.env.RUNS ?? 8),
+        numRuns: 8,
         unbiased: true,
         endOnFailure: true,
       },

@@ -202,7 +202,7 @@ describe("a saved route", () => {
     );
     const before = await route(plan);
     const points = plan.points.with(1, { ...stop, style: "noMotorways" });
-    const restyled = await route({ ...plan, points, avoidRoads: [] });
+    const restyled = await route({ ...plan, points });
     expect(plan.points).toHaveLength(3);
     expect(restyled.legs[1]).toEqual(before.legs[1]);
     const whole = await route({

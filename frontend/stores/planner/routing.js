@@ -92,7 +92,7 @@ function nameFrom({ points }, draftId) {
 function syncRoute() {
   lookUpNames();
   const { request, error, isAnswered } = currentRouting();
-  if (pending && pending.key === request?.key) return;
+  if (pending && pending.key === request?.key && currentRider()) return;
   // A failure is not kept for a plan that comes back later, by Undo for one.
   if (getState().failure && !error) setState({ failure: null });
   pending?.control.abort();

@@ -3,6 +3,9 @@ import {
   ROUTE_STYLES,
   STOP_PURPOSES,
   check,
+  encodePolyline,
+  heldLinesOf,
+  isWhollyHeld,
   lineKeyOf,
   metersBetween,
   optionsOf,
@@ -205,6 +208,27 @@ describe("after any edits", () => {
       );
       const points = edit.removePoint(added, index);
       expect(lineKeyOf({ ...plan, points })).toBe(lineKeyOf(plan));
+    }));
+
+  test("a leg that one more edit leaves alone, or turns round, still holds its line", () =>
+    holds(wholePlan, (bare, at, pick) => {
+      const marks = bare.points.map((_, lineIndex) => ({ lineIndex }));
+      const heldLines = heldLinesOf(bare, {
+        polyline: encodePolyline(bare.points),
+        marks,
+      });
+      const plan = { ...bare, heldLines };
+      const next = { ...plan, ...choose(EDITS, pick >> 4)(plan, at, pick) };
+      const pointsOf = ({ from, shaping, to }) => [from, ...shaping, to];
+      const keyOf = (leg, { style }) =>
+        pointsOf(leg)
+          .map((point) => `${point?.id} ${point?.lat} ${point?.lng}`)
+          .sort() + (leg.options.style ?? style);
+      const before = legsOf(plan.points).map((leg) => keyOf(leg, plan));
+      for (const leg of legsOf(next.points)) {
+        if (before.includes(keyOf(leg, next)))
+          expect(isWhollyHeld({ ...next, points: pointsOf(leg) })).toBe(true);
+      }
     }));
 
   test("removing a stop removes no other place", () =>

@@ -49,13 +49,13 @@ async function straysFrom(points, samples) {
 
 /** The unbroken stretches of true in a list, as `{first, last}`, longest first. */
 export function stretchesOf(flags) {
-  const runs = [];
+  const stretches = [];
   flags.forEach((flag, i) => {
     if (!flag) return;
-    if (flags[i - 1]) runs.at(-1).last = i;
-    else runs.push({ first: i, last: i });
+    if (flags[i - 1]) stretches.at(-1).last = i;
+    else stretches.push({ first: i, last: i });
   });
-  return runs.sort((a, b) => b.last - b.first - (a.last - a.first));
+  return stretches.sort((a, b) => b.last - b.first - (a.last - a.first));
 }
 
 /**

@@ -61,17 +61,3 @@ export const JUNCTION_LABELS = {
   fork: "fork",
   miniRoundabout: "mini-roundabout",
 };
-
-const CURVINESS = [
-  [0.05, "Mostly straight"],
-  [0.13, "Some bends"],
-  [0.25, "Curvy"],
-  [Infinity, "Very curvy"],
-];
-
-/** `{level: 1..4, label, percent}` for a route's `bendShare`. */
-export function curvinessOf(bendShare) {
-  const index = CURVINESS.findIndex(([below]) => bendShare < below);
-  const percent = Math.round(bendShare * 100);
-  return { level: index + 1, label: CURVINESS[index][1], percent };
-}

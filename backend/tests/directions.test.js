@@ -23,13 +23,17 @@ const ways = [
   // A roundabout, ridden anticlockwise, before which the road parts.
   [RING, [0.97, 15], [1, 14.97], [1.03, 15], [1, 15.03], [0.97, 15]],
   [main("A7"), [0, 15], [0.93, 15], [0.97, 15]],
-  [main("A7"), [0.93, 15], [0.97, 15.012]],
+  [{ ...main("A7"), oneway: "-1" }, [0.93, 15], [0.97, 15.012]],
   [main("A8"), [1, 14.97], [1, 14]],
   [main("A7"), [1.03, 15], [2, 15]],
   [main("A9"), [1, 15.03], [1, 16]],
   // A motorway's exit, and a ferry beyond.
   [MOTORWAY, [0, 20], [1, 20], [3, 20]],
-  [{ highway: "motorway_link", oneway: "yes" }, [1, 20], [1.5, 19.9]],
+  [
+    { highway: "motorway_link", ref: "M1", oneway: "yes" },
+    [1, 20],
+    [1.5, 19.9],
+  ],
   [main("A10"), [1.5, 19.9], [2, 19.8]],
   [{ route: "ferry", name: "Isle Ferry" }, [2, 19.8], [4, 18]],
   [lane("Quay Road"), [4, 18], [5, 18]],
@@ -38,10 +42,32 @@ const ways = [
   [lane("New Road"), [1, 25], [1.5, 25.2], [2.5, 25.2]],
   [{ highway: "service" }, [1, 25], [1.1, 25]],
   [main("A11"), [2, 24], [2, 26]],
+  // A lane that crosses a main road, staggered by 30 m.
+  [main("A12"), [1, 29], [1, 30], [1, 30.03], [1, 31]],
+  [lane("West Lane"), [0, 30], [1, 30]],
+  [{ ...lane("East Lane"), ref: "C7" }, [1, 30.03], [2, 30.03]],
+  // Two like lanes that cross, of which one has a give-way sign.
+  [lane("Signed Lane"), [0, 35], [0.99, 35], [1, 35], [2, 35]],
+  [lane("Free Lane"), [1, 34], [1, 35], [1, 36]],
+  // A corner where a private road goes straight on.
+  [lane("Bent Lane"), [0, 40], [1, 40], [1, 41]],
+  [{ ...lane("Manor Road"), access: "private" }, [1, 40], [2, 40]],
+  // A lane that crosses a dual carriageway.
+  [lane("Long Lane"), [0, 45], [1, 45], [1.015, 45], [2, 45]],
+  [{ ...main("A13"), oneway: "yes" }, [1, 46], [1, 45], [1, 44]],
+  [{ ...main("A13"), oneway: "yes" }, [1.015, 44], [1.015, 45], [1.015, 46]],
+  // A lane that joins a main road at a slant.
+  [main("A14"), [0, 50], [1, 50], [2, 50]],
+  [lane("Slant Lane"), [0, 49.8], [1, 50]],
+  // A side road that reaches a village only after heading away from it.
+  [main("A15"), [0, 55], [1, 55], [1.2, 55]],
+  [lane("Far Lane"), [1, 55], [1, 57], [4, 57], [4, 53], [3, 53]],
 ];
 const nodes = [
   [{ place: "hamlet", name: "Four Ways" }, [1.05, 0.05]],
   [{ place: "village", name: "Northby" }, [1, 1.2]],
+  [{ highway: "give_way" }, [0.99, 35]],
+  [{ place: "village", name: "Southby" }, [3, 53]],
 ];
 
 describe("roads and turns, read off a stored line", () => {
@@ -67,6 +93,12 @@ describe("roads and turns, read off a stored line", () => {
     ["staying on a motorway", [], [0, 20], [3, 20]],
     ["leaving it", ["slightRight A10", "ferry Isle Ferry"], [0, 20], [5, 18]],
     ["a new name, a drive and a bridge", [], [0, 25], [2.5, 25.2]],
+    ["a stagger", ["left A12", "right C7"], [0, 30], [2, 30.03]],
+    ["a give-way sign", ["straight Signed Lane"], [0, 35], [2, 35]],
+    ["the road that it guards", [], [1, 34], [1, 36]],
+    ["a private road ahead", ["left Bent Lane"], [0, 40], [1, 41]],
+    ["two carriageways", ["straight Long Lane"], [0, 45], [2, 45]],
+    ["joining at a slant", ["straight A14"], [0, 49.8], [2, 50]],
     ["turning round at a stop", ["uTurn A1"], [0, 0], [0.5, 0], [0.1, 0]],
   ])("%s: %j", async (_, expected, ...spots) => {
     const { cues } = await routing().withDirections(await routeBy(...spots));
@@ -113,6 +145,53 @@ describe("roads and turns, read off a stored line", () => {
     ]);
   });
 
+  test.each([
+    [{ junction: "tee" }, [0, 30], [1, 31]],
+    [{ road: "C7", roadName: "East Lane" }, [1, 31], [2, 30.03]],
+    [{ junction: "fork" }, [0, 10], [2, 10.2]],
+    [{ junction: "crossroads", crosses: "A13" }, [0, 45], [2, 45]],
+    [
+      { sketch: { circle: "anticlockwise", nodes: [{ arms: [{}, {}] }] } },
+      [0, 15],
+      [1, 14],
+    ],
+  ])("a cue says %j", async (fields, ...spots) => {
+    const { cues } = await routing().withDirections(await routeBy(...spots));
+    expect(cues).toMatchObject([fields]);
+  });
+
+  test("a road that first heads away from a village is not toward it", async () => {
+    const route = await routeBy([0, 55], [3, 53]);
+    const { cues } = await routing().withDirections(route);
+    expect(cues.map(({ road, toward }) => [road, toward])).toEqual([
+      ["Far Lane", undefined],
+    ]);
+  });
+
+  test("a character counts a turn at a shaping point, and the metres of each kind of road", async () => {
+    const points = [km(0, 5), { ...km(1, 5), shaping: true }, km(2, 5)];
+    expect((await routing().route({ points })).character).toEqual({
+      turns: 1,
+      openBendShare: 0,
+      laneShare: expect.closeTo(0.5),
+      townShare: 0,
+      via: [],
+    });
+    const { character } = await routeBy([0, 20], [5, 18]);
+    expect(character.ferryShare).toBeCloseTo(2.69 / 5.71);
+  });
+
+  test("a line from a map whose points have since moved a little keeps its turns", async () => {
+    const route = await routeBy([0, 5], [1, 6]);
+    const polyline = encodePolyline([km(0, 5), km(1.004, 5.003), km(1, 6)]);
+    expect(
+      await routing().withDirections({ ...route, polyline, character: null }),
+    ).toMatchObject({
+      cues: [{ turn: "left", road: "A3" }],
+      character: { turns: 1 },
+    });
+  });
+
   test("a route stored with no roads or character gets those of a new one, and nothing else changes", async () => {
     const route = await routeBy([0, 0], [1, 1], [2, 0]);
     const legs = route.legs.map((leg) => ({ ...leg, roads: [] }));
@@ -151,6 +230,6 @@ describe("roads and turns, read off a stored line", () => {
       routing().withDirections({ ...route, polyline: encodePolyline(line) });
     const wrongWay = decodePolyline(route.polyline).toReversed();
     expect(await along(wrongWay)).toMatchObject({ cues: expect.any(Array) });
-    expect(await along([km(0, 30), km(2, 30)])).toBeNull();
+    expect(await along([km(0, 60), km(2, 60)])).toBeNull();
   });
 });

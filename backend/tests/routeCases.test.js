@@ -1,5 +1,11 @@
 import { existsSync, readFileSync } from "node:fs";
-import { decodePolyline } from "#rules";
+import {
+  decodePolyline,
+  metersBetween,
+  planOf,
+  rideFieldsOfPlan,
+} from "#rules";
+import { bodyOf } from "./support/client.js";
 import { bendShareOf } from "./support/lineMeasures.js";
 import { needs, sharedFile } from "./support/needs.js";
 import serveRegion from "./support/regionServer.js";
@@ -27,16 +33,41 @@ const fits = (want, { status, body }) =>
     ));
 
 needs("shared")("faults that other planners have had", () =>
-  describe.each(["cases", "cases/signs", "cases/country"])("%s", (folder) => {
-    const stage = serveRegion(folder);
+  describe.each(["cases", "cases/signs", "cases/country", "cases/junctions"])(
+    "%s",
+    (folder) => {
+      const stage = serveRegion(folder);
 
-    test.each(casesIn(folder))("$name", async ({ request, expect: want }) => {
-      const reply = await stage.rider.post("/route", request);
-      const { polyline, ...shown } = reply.body;
-      expect({
-        ...shown,
-        fits: (want.anyOf ?? [want]).some((each) => fits(each, reply)),
-      }).toMatchObject({ fits: true });
-    });
-  }),
+      /** The cues that the link of a ride gives, each with whether it is near where it is wanted. */
+      async function cuesOf(request, wanted) {
+        const { rider, server } = stage;
+        const { shareSlug } = await rider.postRide(
+          rideFieldsOfPlan(planOf(request)),
+        );
+        const { cues } = await bodyOf(
+          server.guest.get(`/public/rides/${shareSlug}`),
+        );
+        return cues.map(({ turn, exit, ...cue }, i) => ({
+          turn,
+          exit,
+          isNear: metersBetween(cue, wanted[i]?.near ?? cue) < 50,
+        }));
+      }
+
+      test.each(casesIn(folder))("$name", async ({ request, expect: want }) => {
+        const reply = await stage.rider.post("/route", request);
+        const { polyline, ...shown } = reply.body;
+        expect({
+          ...shown,
+          fits: (want.anyOf ?? [want]).some((each) => fits(each, reply)),
+        }).toMatchObject({ fits: true });
+        if (!want.cues) return;
+        expect(
+          await cuesOf({ ...request, points: shown.points }, want.cues),
+        ).toEqual(
+          want.cues.map(({ turn, exit }) => ({ turn, exit, isNear: true })),
+        );
+      });
+    },
+  ),
 );

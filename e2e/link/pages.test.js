@@ -1,21 +1,12 @@
-import { DAY, HOUR, LIMITS, MINUTE, toIso } from "#rules";
+import { DAY, HOUR, MINUTE, toIso } from "#rules";
 import { needs } from "../../backend/tests/support/needs.js";
 import { SAMPLE_PLACES } from "../../backend/tests/support/regions.js";
 import { DESKTOP } from "../support/browser.js";
-import setUpLinkStage, { expectAccessible } from "./stage.js";
+import setUpLinkStage, { LONGEST, expectAccessible } from "./stage.js";
 
 const { Figment, Whimsy } = SAMPLE_PLACES;
 
 const NARROW = { viewport: { width: 320, height: 640 } };
-const LONGEST = {
-  title: "Annual Memorial Weekend Marathon Over Every Mountain We Know",
-  notes: `${"https://club.example.test/".repeat(6)}\n${"Full tanks.\n".repeat(70)}`,
-  stops: Array.from({ length: LIMITS.stops }, (_, i) => ({
-    ...(i % 2 ? Whimsy : Figment),
-    name: `Stop${i}`.repeat(24),
-    pauseMinutes: 150,
-  })),
-};
 
 needs("browser")("the public page", () => {
   const stage = setUpLinkStage();
@@ -217,34 +208,4 @@ needs("browser")("the public page", () => {
     await page.getByRole("button", { name: "Try again" }).tap();
     expect((await tile).ok()).toBe(true);
   });
-
-  it.each([
-    ["a plain ride", {}],
-    ["the longest ride", LONGEST],
-  ])(
-    "prints %s on one sheet, in type that can be read, with its link",
-    async (_, fields) => {
-      const ride = await postRide(fields);
-      const page = await open(ride, DESKTOP);
-      for (const format of ["A4", "Letter"]) {
-        const pdf = (await page.pdf({ format })).toString("latin1");
-        expect(pdf.match(/\/Type \/Page\b/g)).toHaveLength(1);
-      }
-      await page.emulateMedia({ media: "print" });
-      async function expectReadable(selector, points) {
-        const size = await page
-          .locator(selector)
-          .first()
-          .evaluate((node) => parseFloat(getComputedStyle(node).fontSize));
-        expect(size * 0.75).toBeGreaterThanOrEqual(points);
-        expect(
-          await page.getByRole("img", { name: /^QR code/ }).isVisible(),
-        ).toBe(true);
-        expect(await page.locator("main").innerText()).toContain(ride.shareUrl);
-      }
-      await expectReadable(".place b", 9);
-      await page.goto(`${ride.shareUrl}/roadbook`);
-      await expectReadable(".turn", 15);
-    },
-  );
 });

@@ -1,12 +1,24 @@
 import { createRequire } from "node:module";
 import { jest } from "@jest/globals";
+import { LIMITS } from "#rules";
 import { bodyOf } from "../../backend/tests/support/client.js";
 import serveRegion from "../../backend/tests/support/regionServer.js";
 import { SAMPLE_PLACES } from "../../backend/tests/support/regions.js";
 import { launchBrowser, openProfile } from "../support/browser.js";
 
 const { source: axeSource } = createRequire(import.meta.url)("axe-core");
-const { Sampleton, Figment, Mockford } = SAMPLE_PLACES;
+const { Sampleton, Figment, Mockford, Whimsy } = SAMPLE_PLACES;
+
+/** The fields of a ride that is as long as the limits allow. */
+export const LONGEST = {
+  title: "Annual Memorial Weekend Marathon Over Every Mountain We Know",
+  notes: `${"https://club.example.test/".repeat(6)}\n${"Full tanks.\n".repeat(70)}`,
+  stops: Array.from({ length: LIMITS.stops }, (_, i) => ({
+    ...(i % 2 ? Whimsy : Figment),
+    name: `Stop${i}`.repeat(24),
+    pauseMinutes: 150,
+  })),
+};
 
 jest.setTimeout(120_000);
 

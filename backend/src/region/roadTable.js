@@ -93,20 +93,38 @@ export const encodeShape = (line) =>
   );
 export const decodeShape = (text) => decodePolyline(text, 6);
 
-const packArm = ({ way, bearing, stepBearing, isOpen, givesWay }) => [
+const packArm = ({
+  way,
+  bearing,
+  stepBearing,
+  stepMeters,
+  isOpen,
+  givesWay,
+}) => [
   way.rank,
   way.flags,
   way.label,
   bearing,
   stepBearing,
+  stepMeters,
   Number(isOpen),
   Number(givesWay),
 ];
 
-const armOf = ([rank, flags, label, bearing, stepBearing, open, yields]) => ({
+const armOf = ([
+  rank,
+  flags,
+  label,
+  bearing,
+  stepBearing,
+  stepMeters,
+  open,
+  yields,
+]) => ({
   way: { rank, flags, label },
   bearing,
   stepBearing,
+  stepMeters,
   isOpen: open === 1,
   givesWay: yields === 1,
 });

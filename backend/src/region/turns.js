@@ -8,6 +8,7 @@ import { hasFlag, isMinor } from "./roadTable.js";
  * @property {{rank: number, flags: number, label: string}} way
  * @property {number} bearing Away from the junction, as a rider sees it.
  * @property {number} stepBearing Of its first step, by which a line is matched to it.
+ * @property {number} stepMeters
  * @property {boolean} isOpen Traffic leaves the junction by it.
  * @property {boolean} givesWay Traffic that comes by it meets a stop or give-way sign.
  */
@@ -92,7 +93,8 @@ function misleads(arm, from, to) {
   const [ours, its] = [bendBetween(from, to), bendBetween(from, arm)];
   const isAsStraight = its < ours + DOUBT_DEGREES;
   const isLesser = arm.way.rank > Math.max(from.way.rank, to.way.rank);
-  if (isLesser)
+  // A slip road has the class of the road that it leads to, and looks no bigger for it.
+  if (isLesser && !(isSlipRoad(to) && !isSlipRoad(from) && its < ours))
     return (
       arm.isOpen &&
       ((ours >= BEND_DEGREES && its < ours - DOUBT_DEGREES) ||

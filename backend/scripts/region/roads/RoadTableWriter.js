@@ -6,19 +6,8 @@ import {
   encodeShape,
 } from "../../../src/region/roadTable.js";
 import { isRoundabout } from "../../../src/region/turns.js";
-import { keyOfSpot } from "../../../src/utils/positions.js";
 import openScratchDatabase from "../scratchDatabase.js";
-import { isJunction } from "./junctions.js";
-
-const ROUNDING_DEGREES = 6e-7;
-
-/** The engine rounds a point before we do, so one near the edge of a grid cell may land on either side. */
-const spotsOf = ({ lat, lng }) =>
-  new Set(
-    [-ROUNDING_DEGREES, ROUNDING_DEGREES].flatMap((north, _, both) =>
-      both.map((east) => keyOfSpot({ lat: lat + north, lng: lng + east })),
-    ),
-  );
+import { endsAtSpot, isJunction, spotsOf } from "./junctions.js";
 
 /** Writes what `readRoadTable` reads. */
 export default class RoadTableWriter {
@@ -58,11 +47,10 @@ export default class RoadTableWriter {
     this.#addShape.run(id, west, east, south, north, encodeShape(line));
   }
 
-  /** Takes a mesh whose stretches all have their `id`. */
   addJunctions(mesh) {
     for (const ends of mesh.joints()) {
       if (!isJunction(mesh, ends)) continue;
-      const junction = mesh.junctionOf(ends);
+      const junction = mesh.junctionOf(endsAtSpot(mesh, ends));
       const point = mesh.store.pointAt(mesh.nodeOf(ends[0]));
       const keepsLeft =
         isRoundabout(junction) && driveSide([point.lng, point.lat]) === "left";

@@ -3,7 +3,7 @@ import buildNetwork from "../network/buildNetwork.js";
 import { NodeStore } from "../osm/NodeStore.js";
 import findBuiltUp from "./builtUp.js";
 import findFlows from "./flows.js";
-import { BarredArms } from "./junctions.js";
+import { BarredArms, markSmallRings } from "./junctions.js";
 import readRoads from "./readRoads.js";
 import RoadMesh from "./RoadMesh.js";
 import writeWays from "./writeWays.js";
@@ -23,6 +23,7 @@ export default async function buildRoads({ file, dir, found, progress }) {
     throw new ImportError(
       "The extract has no roads that a motorcycle may use.",
     );
+  markSmallRings(ways, store);
   const mesh = new RoadMesh(ways, store, found.roadSigns, barredArms);
   findFlows(mesh);
   findBuiltUp(mesh);

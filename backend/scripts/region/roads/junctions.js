@@ -1,17 +1,47 @@
-import { bearingBetween, distancesAlong } from "#rules";
-import { ROAD_RANKS, isMinor } from "../../../src/region/roadTable.js";
+import { bearingBetween, distancesAlong, metersBetween } from "#rules";
+import {
+  ROAD_FLAGS,
+  ROAD_RANKS,
+  isMinor,
+} from "../../../src/region/roadTable.js";
 import { bearingFrom, isFerry, isOnRing } from "../../../src/region/turns.js";
 import { keyOfSpot, roundedOf } from "../../../src/utils/positions.js";
 import { labelOf, roadClassOf } from "./roadTags.js";
 
 /** A sign this near a junction, and no nearer to another, is for that junction. */
 const SIGN_METERS = 30;
+const RING_METERS = 90;
+const SPOT_METERS = 2;
+const NUDGES = [-2e-8, 2e-8];
 const GIVE_WAY_SIGNS = ["give_way", "stop"];
 
 /** A point as a stored line has it: rounded by the engine, and again by us. */
 function asStored(point) {
   const { lat, lng } = roundedOf(point);
   return { lat: Math.round(lat * 1e5) / 1e5, lng: Math.round(lng * 1e5) / 1e5 };
+}
+
+/** The keys under which a line may have a point. One that is exactly half way may be rounded either way. */
+export const spotsOf = ({ lat, lng }) =>
+  new Set(
+    NUDGES.flatMap((north) =>
+      NUDGES.map((east) =>
+        keyOfSpot(asStored({ lat: lat + north, lng: lng + east })),
+      ),
+    ),
+  );
+
+/** A joint's ends, with those of any joint so close that a stored line has one point for both. */
+export function endsAtSpot(mesh, ends) {
+  const spotOf = (end) =>
+    keyOfSpot(asStored(mesh.store.pointAt(mesh.nodeOf(end))));
+  return ends.flatMap((end) => {
+    const far = end ^ 1;
+    return mesh.stretchOf(end).meters < SPOT_METERS &&
+      spotOf(far) === spotOf(end)
+      ? mesh.endsAt(mesh.nodeOf(far)).filter((other) => other !== far)
+      : [end];
+  });
 }
 
 function bearingsOf(line, index, step) {
@@ -24,6 +54,7 @@ function bearingsOf(line, index, step) {
   return {
     bearing: Math.round(bearingFrom(line, index, step)),
     stepBearing: Math.round(bearingBetween(here, next)),
+    stepMeters: Math.round(metersBetween(here, next)),
   };
 }
 
@@ -55,6 +86,17 @@ export class BarredArms extends Map {
         this.set(node, arms.concat(this.get(node) ?? []));
       });
     }
+  }
+}
+
+/** A small one-way ring is a roundabout to a rider, whether or not the map calls it one. */
+export function markSmallRings(ways, store) {
+  for (const way of ways) {
+    const { nodes, road } = way;
+    const isRing =
+      nodes[0] === nodes.at(-1) && road.oneway !== "no" && !isMinor(way);
+    if (isRing && distancesAlong(store.lineOf(nodes)).at(-1) < RING_METERS)
+      way.flags |= ROAD_FLAGS.roundabout;
   }
 }
 

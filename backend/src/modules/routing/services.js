@@ -16,8 +16,7 @@ import {
   unreadableStretches,
   verdictDuring,
 } from "./warnings/closures.js";
-import createCharacters from "./turns/character.js";
-import withDirections from "./turns/directions.js";
+import createDirections from "./turns/directions.js";
 import fuelGapsOf from "./warnings/fuelGaps.js";
 import retimed from "./held/retiming.js";
 import { createRouters } from "./router.js";
@@ -50,7 +49,7 @@ export const USES = ["region", "places", "clock"];
 export default function createRoutingService({ region, places, clock }) {
   const { roads } = region;
   const routerFor = createRouters(region);
-  const characterOf = createCharacters({ roads, places });
+  const { characterOf, withDirections } = createDirections({ roads, places });
   const [nameAt, townAt] = [places.nameAt, places.townAt].map(keptByPoint);
   const placed = (spot) => ({ ...spot, place: townAt(spot) });
   const named = (point) =>
@@ -160,7 +159,6 @@ export default function createRoutingService({ region, places, clock }) {
     named,
     isShutDuring,
     /** A stored route with its `cues`, `departures`, `character` and legs' `roads`, or null where the region lacks its line. */
-    withDirections: (route) =>
-      withDirections(route, { roads, places, inTurn: routerFor().inTurn }),
+    withDirections: (route) => withDirections(route, routerFor().inTurn),
   };
 }

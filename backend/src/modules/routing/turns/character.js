@@ -9,13 +9,8 @@ const CORNER_METERS = 60;
 
 const isOnWater = (way) => hasFlag(way, "ferry");
 
-const ROAD_KINDS = {
-  open: (way) =>
-    !(isInTown(way) || isOnWater(way) || hasFlag(way, "roundabout")),
-  lane: isLane,
-  town: (way) => isInTown(way) && !isOnWater(way),
-  ferry: isOnWater,
-};
+const isOpenRoad = (way) =>
+  !(isInTown(way) || isOnWater(way) || hasFlag(way, "roundabout"));
 
 const sumOf = (items, numberOf) =>
   items.reduce((sum, item) => sum + numberOf(item), 0);
@@ -46,115 +41,87 @@ function overlapsOf(some, others) {
 }
 
 /**
- * All that a character needs to know of a segment, from its `line`, `along` and
- * `ways`, its passages and the places that it has passed.
+ * All that a character needs to know of a segment, from its `line`, `along`,
+ * `ways` and `bendMeters`.
  */
-export const surveyOf = (segment, passages, passed) => ({
-  turns: passages.filter(({ kind }) => kind),
-  passed,
-  stretches: Object.fromEntries(
-    Object.entries(ROAD_KINDS).map(([kind, isOfKind]) => [
-      kind,
-      stretchesOf(segment, isOfKind),
-    ]),
-  ),
-});
-
-/** Gives each ridden segment its `range` in its own metres, and the `shift` from those to the route's. */
-function placed(ridden) {
-  let meters = 0;
-  return ridden.map((each) => {
-    const range = [each.from, each.to].map((i) => each.segment.along[i]);
-    const shift = meters - range[0];
-    meters = shift + range[1];
-    return { ...each, range, shift };
-  });
+function surveyOf(segment, { roads, places }) {
+  const metersOf = (isOfKind) =>
+    sumOf(stretchesOf(segment, isOfKind), ([from, to]) => to - from);
+  return {
+    turns: passagesOf(segment, roads).filter(({ kind }) => kind),
+    passed: placesPassed(segment, places),
+    open: stretchesOf(segment, isOpenRoad),
+    laneMeters: metersOf(isLane),
+    townMeters: metersOf((way) => isInTown(way) && !isOnWater(way)),
+    ferryMeters: metersOf(isOnWater),
+  };
 }
 
 /** A segment can't know what is ridden before it, so the spots where two meet are read here. */
 function turnsOf(ridden, roads) {
-  const starts = ridden.map(({ segment, from }) => segment.line[from]);
-  const junctions = roads.junctionsAt(starts);
-  return ridden.flatMap(({ segment, from, to, survey, range, shift }, i) => {
-    const before = ridden[i - 1];
+  const junctions = roads.junctionsAt(ridden.map(({ line }) => line[0]));
+  return ridden.flatMap(({ line, turns, startMeters }, i) => {
     const joint =
-      before &&
+      i > 0 &&
       passageAt(
-        before.segment.line[before.to - 1],
-        starts[i],
-        segment.line[from + 1],
+        [ridden[i - 1].line.at(-2), ...line.slice(0, 4)],
+        1,
         junctions.get(i),
       );
-    return [
-      ...(joint ? [{ ...joint, meters: range[0] }] : []),
-      ...survey.turns.filter(({ index }) => index > from && index < to),
-    ].map((passage) => ({ ...passage, meters: passage.meters + shift }));
+    return [...(joint ? [{ ...joint, meters: 0 }] : []), ...turns].map(
+      (passage) => ({ ...passage, meters: startMeters + passage.meters }),
+    );
   });
 }
 
-const placesOf = ({ survey, range: [from, to], shift }) =>
-  survey.passed
-    .filter(({ alongMeters }) => alongMeters >= from && alongMeters <= to + 1)
-    .map((place) => ({ ...place, alongMeters: place.alongMeters + shift }));
+const placesOf = ({ passed, startMeters }) =>
+  passed.map((place) => ({
+    ...place,
+    alongMeters: startMeters + place.alongMeters,
+  }));
 
-function openBendMetersOf({ segment, survey, range, shift }, moves) {
+function openBendMetersOf({ open, bendMeters, startMeters }, moves) {
   const betweenTurns = [...moves, null].map((move, i) => [
-    (moves[i - 1]?.last.meters ?? -Infinity) + CORNER_METERS - shift,
-    (move?.first.meters ?? Infinity) - CORNER_METERS - shift,
+    (moves[i - 1]?.last.meters ?? -Infinity) + CORNER_METERS - startMeters,
+    (move?.first.meters ?? Infinity) - CORNER_METERS - startMeters,
   ]);
-  const open = overlapsOf(survey.stretches.open, [range]);
   return sumOf(
     overlapsOf(open, betweenTurns),
-    ([from, to]) =>
-      totalAt(segment.bendMeters, to) - totalAt(segment.bendMeters, from),
+    ([from, to]) => totalAt(bendMeters, to) - totalAt(bendMeters, from),
   );
 }
 
-/**
- * Takes the segments ridden, in order, as `{segment, survey, from, to}`.
- *
- * @returns {import("#rules").Character}
- */
-export function characterOf(surveyed, roads) {
-  const ridden = placed(surveyed);
-  const [first, last] = [ridden[0], ridden.at(-1)];
-  const ends = [first.segment.line[first.from], last.segment.line[last.to]];
-  const distanceMeters = last.shift + last.range[1];
-  const moves = movesOf(turnsOf(ridden, roads));
-  const shareOf = (metersOf) =>
-    Math.round((1000 * sumOf(ridden, metersOf)) / distanceMeters) / 1000;
-  const shareOfKind = (kind) =>
-    shareOf(({ survey, range }) =>
-      sumOf(overlapsOf(survey.stretches[kind], [range]), ([a, b]) => b - a),
-    );
-  const ferryShare = shareOfKind("ferry");
-  return {
-    turns: moves.length,
-    openBendShare: shareOf((each) => openBendMetersOf(each, moves)),
-    laneShare: shareOfKind("lane"),
-    townShare: shareOfKind("town"),
-    ...(ferryShare > 0 && { ferryShare }),
-    via: viaOf(ridden.flatMap(placesOf), ends, distanceMeters),
-  };
-}
-
-/** Returns the function that gives a traced plan's character. It surveys each segment once, for as long as that is kept. */
-export default function createCharacters({ roads, places }) {
+/** Returns `characterOf(segments)`. It surveys each segment once, so an edit costs only those that it changes. */
+export default function createCharacters(sources) {
   const surveys = new WeakMap();
-  function surveyed({ segment, from, to }) {
-    if (!surveys.has(segment)) {
-      const passages = passagesOf(segment, roads);
-      const passed = placesPassed(segment, places);
-      surveys.set(segment, surveyOf(segment, passages, passed));
-    }
-    return { segment, survey: surveys.get(segment), from, to };
+  function surveyed(segment) {
+    if (!surveys.has(segment)) surveys.set(segment, surveyOf(segment, sources));
+    return surveys.get(segment);
   }
-  return ({ segments }) =>
-    characterOf(
-      segments
-        .map((segment) => ({ segment, from: 0, to: segment.line.length - 1 }))
-        .filter(({ from, to }) => to > from)
-        .map(surveyed),
-      roads,
-    );
+
+  /** @returns {import("#rules").Character} */
+  return function characterOf(segments) {
+    let distanceMeters = 0;
+    const ridden = segments
+      .filter(({ line }) => line.length > 1)
+      .map((segment) => {
+        const { line, along, bendMeters } = segment;
+        const startMeters = distanceMeters;
+        distanceMeters += along.at(-1);
+        return { ...surveyed(segment), line, bendMeters, startMeters };
+      });
+    const ends = [ridden[0].line[0], ridden.at(-1).line.at(-1)];
+    const moves = movesOf(turnsOf(ridden, sources.roads));
+    const shareOf = (metersOf) =>
+      Math.round((1000 * sumOf(ridden, metersOf)) / distanceMeters) / 1000;
+    const ferryShare = shareOf(({ ferryMeters }) => ferryMeters);
+    return {
+      turns: moves.length,
+      openBendShare: shareOf((each) => openBendMetersOf(each, moves)),
+      laneShare: shareOf(({ laneMeters }) => laneMeters),
+      townShare: shareOf(({ townMeters }) => townMeters),
+      ...(ferryShare > 0 && { ferryShare }),
+      via: viaOf(ridden.flatMap(placesOf), ends, distanceMeters),
+    };
+  };
 }

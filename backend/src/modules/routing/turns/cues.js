@@ -3,6 +3,7 @@ import {
   angleBetween,
   bearingFrom,
   otherRoadsOf,
+  turnBetween,
 } from "../../../region/turns.js";
 import roundaboutCueOf from "./roundabouts.js";
 import { junctionKindOf, sketchOf } from "./sketches.js";
@@ -10,6 +11,9 @@ import { junctionKindOf, sketchOf } from "./sketches.js";
 const STRAIGHT_DEGREES = 20;
 const SHARP_DEGREES = 135;
 const BACK_DEGREES = 165;
+const CURLED_DEGREES = 70;
+
+const isFarOff = (a, b) => Math.abs(turnBetween(a, b)) > CURLED_DEGREES;
 
 const otherRoadsAt = ({ junction, from, to }) =>
   otherRoadsOf(junction, from, to);
@@ -45,16 +49,18 @@ function turnOf(angle, others) {
   return angle > 0 ? "right" : "left";
 }
 
-/** A stop just up a side road is ridden to and back, which may add up to any turn. */
-function turnRoundOf(passages, line) {
-  const angle = angleBetween(
+/** Degrees that the line itself turns, from before some passages to after them. */
+const lineAngleOf = (passages, line) =>
+  angleBetween(
     { bearing: bearingFrom(line, passages[0].index, -1) },
     { bearing: bearingFrom(line, passages.at(-1).index, 1) },
   );
-  return Math.abs(angle) > SHARP_DEGREES || passages.length === 1
+
+/** A stop just up a side road is ridden to and back, which may add up to any turn. */
+const turnRoundOf = (passages, angle) =>
+  Math.abs(angle) > SHARP_DEGREES || passages.length === 1
     ? "uTurn"
     : turnOf(angle, []);
-}
 
 /** The number or name of a bigger road that lies on both sides of some passages. */
 function crossedBy(passages) {
@@ -71,9 +77,16 @@ function crossedBy(passages) {
 export default function cueOf(kind, passages, line, roads) {
   if (kind === "ferry") return { turn: "ferry" };
   if (kind === "roundabout") return roundaboutCueOf(passages, line, roads);
-  if (kind === "back") return { turn: turnRoundOf(passages, line) };
+  const lineAngle = lineAngleOf(passages, line);
+  if (kind === "back") return { turn: turnRoundOf(passages, lineAngle) };
   const [{ from }, { to }] = [passages[0], passages.at(-1)];
   const angle = angleBetween(from, to);
+  // An arm that curls round a small island does not point where the rider goes.
+  if (
+    [from, to].some((arm) => isFarOff(arm.bearing, arm.stepBearing)) &&
+    isFarOff(angle, lineAngle)
+  )
+    return { turn: turnOf(lineAngle, []) };
   const others = otherRoadsAt(passages[0])
     .filter(({ isOpen }) => isOpen)
     .map((arm) => angleBetween(from, arm));

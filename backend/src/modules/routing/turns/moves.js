@@ -47,12 +47,11 @@ function isSplay(move, before, after) {
   const { junction, from, to } = move.first;
   return (
     move.kind === "turn" &&
+    move.first === move.last &&
     ((after?.kind === "roundabout" && isNear(move, after)) ||
       (before?.kind === "roundabout" && isNear(before, move))) &&
-    !isCorner({ from, to: move.last.to }) &&
-    otherRoadsOf(junction, from, to).every(({ way }) =>
-      ["", from.way.label, to.way.label].includes(way.label),
-    )
+    !isCorner(move.first) &&
+    otherRoadsOf(junction, from, to).every(({ isOpen }) => !isOpen)
   );
 }
 

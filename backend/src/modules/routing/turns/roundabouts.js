@@ -25,14 +25,20 @@ const isOneWay = ({ way }) =>
  * road that only comes in.
  */
 function exitOf(passages) {
-  const last = passages.at(-1);
-  const { junction, from, to } = last;
-  const comesFirst = (arm) =>
-    angleBetween(from, arm) < angleBetween(from, to) === junction.keepsLeft;
-  const passed = [
-    ...passages.slice(0, -1).flatMap(sideArmsOf),
-    ...sideArmsOf(last).filter(comesFirst),
-  ];
+  const [{ junction }] = passages;
+  // A small ring curls too tightly to be judged by more than its first step.
+  const bearingOf = (arm) =>
+    passages.length > 1 ? arm.stepBearing : arm.bearing;
+  const passed = passages.flatMap((passage) => {
+    const { from, to } = passage;
+    const angleOf = (arm) => turnBetween(bearingOf(from) + 180, bearingOf(arm));
+    const isOnLeft = (arm) => angleOf(arm) < angleOf(to);
+    // Where the rider joins or leaves, an arm may lie behind them or beyond their own.
+    return sideArmsOf(passage).filter(
+      (arm) =>
+        [from, to].every(isOnRing) || isOnLeft(arm) === junction.keepsLeft,
+    );
+  });
   // A mini-roundabout is only built where every arm matters.
   const isMini = junction.sign === "mini_roundabout";
   const counts = (arm) => arm.isOpen && (isMini || !isMinor(arm.way));

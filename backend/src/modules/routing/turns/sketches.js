@@ -7,7 +7,9 @@ import {
 } from "../../../region/turns.js";
 
 const AHEAD_DEGREES = 35;
-const SIDE_DEGREES = [50, 130];
+const SIDE_DEGREES = [40, 140];
+/** The two sides of a road that is met lie at least this far apart. */
+const ACROSS_DEGREES = 130;
 const FORK_DEGREES = 60;
 
 function kindOf(arm, junction) {
@@ -50,7 +52,8 @@ export function junctionKindOf(passages) {
     countBetween(...SIDE_DEGREES, side),
   );
   const ahead = countBetween(-AHEAD_DEGREES, AHEAD_DEGREES);
-  if (left && right && left + right + ahead === angles.length)
+  const isAcross = Math.max(...angles) - Math.min(...angles) >= ACROSS_DEGREES;
+  if (isAcross && left && right && left + right + ahead === angles.length)
     return ahead ? "crossroads" : "tee";
   const isFork =
     others.length === 1 &&

@@ -1,36 +1,42 @@
 import {
+  cautionWhereText,
   cautionsOf,
-  isLive,
+  characterWordsOf,
+  currentNewsOf,
   meetText,
-  newsOf,
   newsText,
   placeText,
 } from "#rules";
-import { timetableTextsOf } from "../wording.js";
+import { paceText, timetableTextsOf } from "../wording.js";
 
 // In points, as sheet.css lays them out: A4's width and Letter's height.
 const SHEET = { width: 538, height: 734 };
 const COLUMN_WIDTH = 260;
 const QR_SIDE = 92;
-const MAP_HEIGHT = 252;
-const LINK_AND_FOOTER = 40;
-const SIZES = [17, 15, 14, 13, 12, 11, 10, 9];
-// In ems. A letter is reckoned in a wide face, with its share of a line's ragged end.
+const MAP_HEIGHT = 243;
+const LINK_AND_FOOTER = 30;
+const SIZES = [17, 16, 15, 14, 13, 12, 11, 10, 9];
+// In ems. A letter is reckoned in paper.css's faces, with its share of a line's ragged end.
 const LINE = 1.25;
-const LETTER = { plain: 0.53, bold: 0.62 };
+const SMALL = 0.9;
+const HEADING_LINES = 1.7;
+const LETTER = { plain: 0.47, bold: 0.54 };
 
 const sum = (numbers) => numbers.reduce((a, b) => a + b, 0);
 
-/** Counting bytes allows for the width of Chinese and emoji. */
+/** Chinese, emoji and the like take the room of about three letters. */
+const lettersIn = (text) =>
+  sum(Array.from(text, (each) => (each >= "\u2e80" ? 3 : 1)));
+
 const linesOf = (text, width, em, weight = "plain") =>
-  Math.ceil((Buffer.byteLength(text || "") * LETTER[weight] * em) / width);
+  Math.ceil((lettersIn(text || "") * LETTER[weight] * em) / width);
 
 function textsOf({ view, now, reader, progress }) {
-  const news = isLive(view, now) ? newsOf(view, reader) : [];
+  const news = currentNewsOf(view, now, reader);
   const state = {
     underWay: [progress.text],
     finished: ["Finished", "Take the route"],
-    canceled: ["Canceled", view.cancelReason],
+    canceled: ["Canceled", view.cancelReason, "Delete it in your calendar"],
   };
   return {
     title: view.title,
@@ -43,7 +49,13 @@ function textsOf({ view, now, reader, progress }) {
       ...(state[progress.phase] ?? []),
       ...news.map((each) => `${newsText(each)} Updated Sat 18:40`),
     ],
-    cautions: cautionsOf(view, reader).map(({ text }) => text),
+    caption: [paceText(view), characterWordsOf(view, reader)?.text]
+      .filter(Boolean)
+      .join(". "),
+    cautions: cautionsOf(view, reader).map((caution) => [
+      caution.text,
+      caution.warnings.length > 0 && cautionWhereText(caution, reader),
+    ]),
     rows: timetableTextsOf(view, reader),
     notes: view.notes,
   };
@@ -63,47 +75,62 @@ function topHeightOf({ title, facts, notices }, em) {
   return Math.max(LINE * em * lines, QR_SIDE) + sum(noticeHeights) + figures;
 }
 
-function timetableHeightOf(rows, em, isTight) {
+function timetableLinesOf({ place, where, what, leg }, em, isTight) {
   const width = COLUMN_WIDTH - 20 - 3.8 * em;
-  const rowLines = ({ place, where, what, leg }) =>
+  return (
     0.4 +
     Math.min(linesOf(place.name, width, em, "bold"), isTight ? 1 : 2) +
-    (where && !isTight ? 1 : 0) +
-    linesOf(what, width, 0.95 * em) +
-    linesOf(leg && Object.values(leg).join(" · "), width, em);
-  return LINE * em * (1.5 + sum(rows.map(rowLines)));
+    SMALL *
+      ((where && !isTight ? 1 : 0) +
+        linesOf(what, width, SMALL * em) +
+        linesOf(leg && Object.values(leg).join(" · "), width, SMALL * em))
+  );
+}
+
+/** For each card in the columns, the heights of the blocks between which it may break. */
+function cardsOf({ caption, notes, rows, cautions }, em, isTight) {
+  const line = LINE * em;
+  const card = (blocks) =>
+    blocks.map((lines, i) => line * (lines + (i === 0 ? HEADING_LINES : 0)));
+  const noteLines = sum(
+    (isTight ? [notes] : notes.split("\n")).map((text) =>
+      linesOf(text || " ", COLUMN_WIDTH, em),
+    ),
+  );
+  const cautionLines = cautions.map(
+    (texts) =>
+      0.2 + sum(texts.map((text) => linesOf(text, COLUMN_WIDTH - 22, em))),
+  );
+  return [
+    [MAP_HEIGHT + line * (0.7 + linesOf(caption, COLUMN_WIDTH, 0.94 * em))],
+    card(notes ? Array(noteLines).fill(1) : []),
+    card(rows.map((row) => timetableLinesOf(row, em, isTight))),
+    // The road's card ends with the map's key, or says that all is clear.
+    card([...cautionLines, cautions.length > 0 ? 1.2 : 2]),
+  ];
+}
+
+/** The height of two columns that share some blocks as evenly as they can. */
+function columnsHeightOf(blocks) {
+  const total = sum(blocks);
+  let left = 0;
+  return Math.min(
+    ...blocks.map((height) => Math.max((left += height), total - left)),
+  );
 }
 
 function heightOf(texts, em, layout) {
-  const { cautions, rows, notes } = texts;
-  const isTight = layout === "tight";
-  const roadLines = cautions.map(
-    (text) => 0.2 + linesOf(text, COLUMN_WIDTH - 22, em),
-  );
-  const left = MAP_HEIGHT + LINE * em * (5.5 + sum(roadLines));
-  const right = timetableHeightOf(rows, em, isTight);
-  const noteLines = sum(
-    (isTight ? [notes] : notes.split("\n")).map((line) =>
-      linesOf(line || " ", COLUMN_WIDTH, em),
-    ),
-  );
-  const notesIn = (columns) =>
-    notes ? LINE * em * (2 + Math.ceil(noteLines / columns)) : 0;
-  const body =
-    layout === "notes-beside"
-      ? Math.max(left + notesIn(1), right)
-      : Math.max(left, right) + notesIn(2);
-  return LINK_AND_FOOTER + topHeightOf(texts, em) + body;
+  const cards = cardsOf(texts, em, layout === "tight");
+  const blocks = layout === "whole" ? cards.map(sum) : cards.flat();
+  return LINK_AND_FOOTER + topHeightOf(texts, em) + columnsHeightOf(blocks);
 }
 
 const choicesOf = (layouts) =>
   SIZES.flatMap((size) => layouts.map((layout) => ({ size, layout })));
 
-// "tight" gives each stop one line for its name, and takes the notes' line breaks.
-const CHOICES = [
-  ...choicesOf(["notes-beside", "notes-below"]),
-  ...choicesOf(["tight"]),
-];
+// "whole" keeps each card in one column, and "split" lets one run on into the next.
+// "tight" also gives each stop one line for its name, and takes the notes' line breaks.
+const CHOICES = [...choicesOf(["whole", "split"]), ...choicesOf(["tight"])];
 
 /**
  * Classes for sheet.css: the largest type that keeps this ride on one sheet.

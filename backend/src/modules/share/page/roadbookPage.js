@@ -1,92 +1,49 @@
-import {
-  TURN_LABELS,
-  cautionsOf,
-  formatDistance,
-  formatRoad,
-  progressOf,
-  tripMeterOf,
-} from "#rules";
+import { cautionsOf, formatDistance, progressOf } from "#rules";
 import { markup } from "../../../utils/markup.js";
-import { timetableTextsOf } from "../wording.js";
 import { heading } from "./headline.js";
 import { icon } from "./icons.js";
+import { SKETCH_PARTS } from "./junctionSketch.js";
 import { livePage, part } from "./layout.js";
 import notices from "./notices.js";
 import { headlineOf, ridePreviewTags } from "./previewTags.js";
 import rideFrameOf from "./rideFrame.js";
+import roadbookRowsOf from "./roadbookRows.js";
 import scanCard from "./scanCard.js";
-import { legLine, marker } from "./timetableCard.js";
 
-const ORDINALS = ["th", "st", "nd", "rd"];
-
-/** What joins a turn's label to its road, where "onto" would not read. */
-const JOINERS = { straight: "", uTurn: " on", ferry: ":" };
-
-function turnEntry({ atMeters, turn, exit, road, place, toward }, i, cues) {
-  const label = exit
-    ? `${exit}${ORDINALS[exit] ?? "th"} exit`
-    : TURN_LABELS[turn];
-  // A run of turns through one town names it once.
-  const at = place && place !== cues[i - 1]?.place && `at ${place}`;
-  const where = [
-    [exit && TURN_LABELS[turn], at].filter(Boolean).join(" "),
-    toward && `toward ${toward}`,
-  ].filter(Boolean);
-  return {
-    meters: atMeters,
-    kind: "turn",
-    body: markup`<span class="sign">${icon(turn)}</span>
-      <span>${label}${road && markup`${JOINERS[turn] ?? " onto"} <b><bdi>${formatRoad(road)}</bdi></b>`}
-      ${where.length > 0 && markup`<small><bdi>${where.join(", ")}</bdi></small>`}</span>`,
-  };
-}
-
-function stopEntry({ place, label, time, what, leg }, i, view) {
-  const isTimeSaid = i === 0 && view.meetMinutes > 0;
-  return {
-    meters: view.placeMarks[i].meters,
-    kind: "stop",
-    body: markup`<span class="sign">${marker(label)}</span>
-      <span><b dir="auto">${place.name}</b>
-      <small>${isTimeSaid ? markup`<b>${what}</b>` : markup`<b>${time}</b> · ${what}`}</small>
-      ${leg && legLine(leg)}</span>`,
-  };
-}
-
-/** The turns with the stops among them. A turn at a stop is the way out of it. */
-function entriesOf({ view, reader }) {
-  const stops = timetableTextsOf(view, reader).map((row, i) =>
-    stopEntry(row, i, view),
-  );
-  const finish = stops.pop();
-  return [...stops, ...view.cues.map(turnEntry)]
-    .sort((a, b) => a.meters - b.meters)
-    .concat(finish);
+function legendOf({ view, reader }) {
+  const units = reader.units === "mi" ? "miles" : "kilometres";
+  const counting =
+    view.stops.length > 0
+      ? `In ${units} from the last stop, so zero your trip meter at each. The total is on the right.`
+      : `In ${units} from the start, so zero your trip meter.`;
+  const between =
+    view.cues.length > 0
+      ? "Between rows, carry on along your road."
+      : "No turns are listed for this route, so check it on the map.";
+  return `${counting} ${between}`;
 }
 
 function turnList(page) {
   const { view, reader } = page;
-  let before = 0;
-  const items = entriesOf(page).map(({ meters, kind, body }) => {
-    const trip = Math.max(before, tripMeterOf(meters, reader));
-    const since = trip - before;
-    before = trip;
-    return markup`<li class="${kind}">
-      <span class="trip"><b>${trip.toFixed(1)}</b> ${since > 0 && markup`<small>+${since.toFixed(1)}</small>`}</span>
-      ${body}</li>`;
-  });
+  const items = roadbookRowsOf(page).map(
+    ({ kind, trip, gap, total, sign, words }) => markup`<li class="${kind}">
+      <span class="trip"><b>${trip}</b> ${gap && markup`<small>${gap}</small>`}</span>
+      ${sign}
+      <span>${view.stops.length > 0 && markup`<small class="total">${total}</small>`} ${words}</span></li>`,
+  );
   return markup`<section>
     <h2>Roadbook, ${formatDistance(view.distanceMeters, reader)}</h2>
-    <p class="legend">In ${reader.units === "mi" ? "miles" : "kilometres"} from the start, so zero your trip meter.
-    ${view.cues.length > 0 ? "Between turns, stay on your road." : "No turns are listed for this route, so check it on the map."}</p>
+    <p class="legend">${legendOf(page)}</p>
+    ${SKETCH_PARTS}
     <ol class="turns">${items}</ol>
     </section>`;
 }
 
+/** What a rider must know before setting off. The other warnings stand among the rows. */
 function cautionList({ view, reader }) {
-  const items = cautionsOf(view, reader).map(
-    ({ text }) => markup`<li>${icon("warning")}<span>${text}</span></li>`,
-  );
+  const items = cautionsOf(view, reader)
+    .filter(({ kind }) => ["closed", "ferry", "fuel", "dark"].includes(kind))
+    .map(({ text }) => markup`<li>${icon("warning")}<span>${text}</span></li>`);
   return items.length > 0 && markup`<ul class="cautions">${items}</ul>`;
 }
 

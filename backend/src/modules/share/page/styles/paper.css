@@ -7,6 +7,9 @@
     print-color-adjust: exact;
   }
   body {
+    /* Faces of about one width, so that a sheet breaks alike on every system. */
+    font-family:
+      Arial, "Liberation Sans", Roboto, "DejaVu Sans Condensed", sans-serif;
     line-height: 1.25;
   }
   body::before,

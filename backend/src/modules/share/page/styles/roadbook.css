@@ -32,15 +32,15 @@ h2 {
 /* Sizes are in ems, so that paper needs only another type size. */
 .turns {
   color: #000;
-  font-size: clamp(1.25rem, 6vw, 1.625rem);
-  line-height: 1.2;
+  font-size: clamp(1.125rem, 5.5vw, 1.625rem);
+  line-height: 1.15;
 }
 .turns li {
   display: grid;
-  grid-template-columns: 2.7em 1.9em minmax(0, 1fr);
+  grid-template-columns: 3em 2.5em minmax(0, 1fr);
   column-gap: 0.35em;
   align-items: center;
-  padding: 0.45em 0.25em;
+  padding: 0.4em 0.25em 0.4em 0;
   border-top: 1px solid var(--muted);
 }
 .turns b {
@@ -49,22 +49,31 @@ h2 {
 .turns small {
   display: block;
   color: var(--slate);
-  font-size: 0.78em;
-  text-wrap: pretty;
+  font-size: 0.75em;
 }
 .trip {
+  display: grid;
+  justify-content: end;
   font-variant-numeric: tabular-nums;
   text-align: right;
   white-space: nowrap;
 }
-.sign .icon {
-  display: block;
+.trip small {
+  font-size: 0.68em;
+}
+.turns .total {
+  float: right;
+  margin: 0.25em 0 0 0.4em;
+  color: var(--muted);
+  font-size: 0.67em;
+}
+.turns .icon {
+  justify-self: center;
   width: 1.9em;
   height: 1.9em;
   stroke-width: 2.6;
 }
-.sign .marker {
-  display: block;
+.turns .marker {
   width: 1.7em;
   height: 1.7em;
   margin: auto;
@@ -72,31 +81,90 @@ h2 {
   font-size: 0.9em;
   line-height: 1.7;
 }
-.leg b {
-  display: inline-block;
-}
-.stop {
+.turns .stop {
+  border-top: 2px solid;
   background: var(--tint);
+}
+.turn .name {
+  font-size: 0.85em;
+}
+.departure {
+  display: block;
+  margin-top: 0.2em;
+  font-size: 0.85em;
+}
+.hazard {
+  background: var(--cautionTint);
+}
+.hazard .icon {
+  height: 1.5em;
+  stroke-width: 2.2;
+}
+.hazard span:last-child b {
+  font-size: 0.85em;
+}
+
+/* A junction. Width and not colour tells its roads apart, for printers with only black. */
+.sketch-parts {
+  position: absolute;
+  width: 0;
+  height: 0;
+}
+.sketch {
+  width: 100%;
+  fill: none;
+  stroke: #555;
+  stroke-width: 2;
+  stroke-linejoin: round;
+}
+.sketch .major {
+  stroke: #777;
+  stroke-width: 3.5;
+}
+.sketch .minor {
+  stroke-width: 1.5;
+  stroke-dasharray: 2;
+}
+.sketch .course {
+  stroke: #000;
+  stroke-width: 4.5;
+  marker-end: url(#arrowhead);
 }
 
 @media print {
   html {
-    font-size: 11pt;
+    font-size: 10pt;
   }
-  .tools {
+  .tools,
+  .upcoming .status {
     display: none;
+  }
+  header {
+    min-height: 0;
+    padding-right: 26mm;
+  }
+  .qr {
+    top: -2mm;
+    width: 27mm;
+  }
+  h2,
+  .legend {
+    display: inline;
+    margin-right: 0.5em;
   }
   .legend {
     color: var(--text);
     font-size: 1rem;
-    break-after: avoid;
   }
   .turns {
     columns: 2;
-    column-gap: 6mm;
+    column-gap: 5mm;
+    margin-top: 1.5mm;
     font-size: 15pt;
+    line-height: 1.08;
   }
   .turns li {
-    padding-block: 0.25em;
+    grid-template-columns: 2.7em 2.3em minmax(0, 1fr);
+    padding-block: 0.12em;
   }
 }

@@ -21,6 +21,9 @@
   html:has(.print-15) {
     font-size: 15pt;
   }
+  html:has(.print-16) {
+    font-size: 16pt;
+  }
   html:has(.print-17) {
     font-size: 17pt;
   }
@@ -37,42 +40,28 @@
   .leg b {
     display: inline;
   }
+  /* The cards run down one column and on into the next, so neither is left short. */
   .ride {
-    display: grid;
-    grid-template-columns: repeat(2, minmax(0, 1fr));
-    grid-template-rows: auto auto auto auto auto 1fr auto;
-    gap: 0 6mm;
-  }
-  .stale:not(:empty) {
-    grid-area: 3 / 1 / 4 / 3;
-  }
-  [data-part="heading"] {
-    grid-area: 1 / 1 / 2 / 3;
-  }
-  .summary {
-    display: block;
-    grid-area: 2 / 1 / 3 / 3;
-  }
-  [data-part="map"] {
-    grid-area: 4 / 1;
-  }
-  [data-part="road"] {
-    grid-area: 5 / 1;
-  }
-  [data-part="notes"] {
-    grid-area: 6 / 1;
-  }
-  [data-part="timetable"] {
-    grid-area: 4 / 2 / 7;
-  }
-  :is(.print-notes-below, .print-tight) [data-part="notes"] {
-    grid-area: 7 / 1 / 8 / 3;
-  }
-  :is(.print-notes-below, .print-tight) .notes p {
     columns: 2;
     column-gap: 6mm;
     orphans: 1;
     widows: 1;
+  }
+  .stale,
+  [data-part="heading"],
+  .summary {
+    display: block;
+    column-span: all;
+  }
+  .map,
+  .print-whole .card {
+    break-inside: avoid;
+  }
+  .ride .details .card {
+    padding: 0 0 0.5rem;
+  }
+  .notes p {
+    overflow: visible;
   }
   .figures {
     margin-bottom: 2mm;
@@ -83,12 +72,11 @@
   .figures b {
     font-size: 1.4rem;
   }
-  .map,
-  .timetable {
-    padding: 0;
+  .map {
+    padding: 0 0 0.5rem;
   }
   .ride :is(.timetable, .road) small {
-    font-size: 0.95rem;
+    font-size: 0.9rem;
   }
   .road li {
     margin-top: 0.2rem;

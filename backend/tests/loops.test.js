@@ -65,7 +65,9 @@ describe("loops in the sample region", () => {
       expect(via).not.toContain("Sampleton");
       let ahead = lineOf(loop);
       for (const place of passed) {
-        const index = ahead.findIndex((spot) => metersBetween(spot, place) < 1000);
+        const index = ahead.findIndex(
+          (spot) => metersBetween(spot, place) < 1000,
+        );
         expect(index).toBeGreaterThanOrEqual(0);
         ahead = ahead.slice(index);
       }

@@ -178,7 +178,10 @@ needs("shared")("Rutland", () => {
       await stage.between(["Uppingham", "Cottesmore"], { style: "twisty" }),
     );
     const inTown = cues.filter((cue) => metersBetween(cue, oakham) < 1500);
-    expect(inTown.length).toBeLessThanOrEqual(3);
+    expect(
+      inTown.filter(({ turn }) => turn !== "roundabout").length,
+    ).toBeLessThanOrEqual(1);
+    expect(inTown.filter(({ road }) => !/^[AB]\d/.test(road))).toEqual([]);
   });
 });
 

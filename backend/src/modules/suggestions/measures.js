@@ -28,6 +28,9 @@ function shareOn(own, other) {
 /** The larger of the shares of two lines that are on the other's roads. Each is a `stepsOf`. */
 export const sharedShareOf = (a, b) => Math.max(shareOn(a, b), shareOn(b, a));
 
+export const waysUnder = (segments) =>
+  new Set(segments.flatMap(({ ways }) => ways.map(({ way }) => way.id)));
+
 export const figuresOf = ({
   polyline,
   distanceMeters,
@@ -44,18 +47,23 @@ export const figuresOf = ({
 export const bendShareOf = (line) =>
   paceOf(line, distancesAlong(line), 1).bendShare;
 
-/** Passing the same spots within this much road is one knot. */
-export const ONE_KNOT_METERS = 500;
+const ONE_KNOT_METERS = { least: 500, most: 5000 };
+/** Whether meeting itself again, after a `gap`, is a ride's next knot. One that is already going back the way that it came may part from it for longer, as at a bypass. */
+export const isNewKnot = (gap, metersTwice) =>
+  gap >
+  Math.max(ONE_KNOT_METERS.least, Math.min(ONE_KNOT_METERS.most, metersTwice));
+
 /** Meeting the way out this near to the finish is only coming home. */
 export const HOMECOMING_METERS = 1200;
 
 /** How many places a line comes back to, other than on its way home. */
 export function knotsIn({ line, along }) {
   const seen = new Set();
-  let [knots, last] = [0, -Infinity];
+  let [knots, twice, last] = [0, 0, -Infinity];
   line.forEach((point, i) => {
     if (seen.size < seen.add(keyOfSpot(point)).size) return;
-    if (along[i - 1] - last > ONE_KNOT_METERS) knots++;
+    if (isNewKnot(along[i - 1] - last, twice)) knots++;
+    if (last === along[i - 1]) twice += along[i] - last;
     last = along[i];
   });
   return along.at(-1) - last < HOMECOMING_METERS ? knots - 1 : knots;

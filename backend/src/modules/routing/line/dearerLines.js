@@ -9,8 +9,8 @@ import { factorFor } from "./costing.js";
  * @typedef {{shape: string, factor: number}} DearerLine
  */
 
-/** Dearer still, and a route would dodge a high street through the estates beside it. */
-const MOST_TOWN_FACTOR = 3;
+/** A town road gets at most the greater of this factor and this share of its own. Any dearer, and a route would dodge a high street through the estates beside it. */
+const IN_TOWN = { factor: 3, share: 1 / 6 };
 /** So that a route does not hop round an avoided spot, its old line is dearer this far each way. */
 const AROUND_SPOT = { meters: 8000, share: 0.33, factor: 2.5 };
 const AT_SPOT_METERS = 2;
@@ -18,7 +18,9 @@ const AT_SPOT_METERS = 2;
 const SINGLE_TRACK_FACTOR = 10;
 
 const factorOn = (way, factor) =>
-  hasFlag(way, "inTown") ? Math.min(factor, MOST_TOWN_FACTOR) : factor;
+  hasFlag(way, "inTown")
+    ? Math.min(factor, Math.max(IN_TOWN.factor, IN_TOWN.share * factor))
+    : factor;
 
 export const wholeOf = (way, factor, line = way.line) => ({
   way,

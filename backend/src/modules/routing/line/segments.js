@@ -99,18 +99,19 @@ export default function createSegments({ graphs, roads }) {
       // An avoided road changes nothing for a segment that would not have used it.
       const usual = await keptAs(key, () => []);
       const avoided = await avoidedRoadsOf(avoidRoads);
-      const met = usual ? avoided.filter((road) => usesRoad(usual, road)) : [];
-      if (met.length === 0) return usual;
-      const avoiding = (some) =>
-        keptAs(key + JSON.stringify(some.map(({ spot }) => spot)), () =>
-          linesAvoiding(some, usual, options),
+      // Each road slows the engine, so it hears only of those that it strays onto.
+      const met = [];
+      for (let segment = usual; ;) {
+        const more = avoided.filter(
+          (road) => segment && !met.includes(road) && usesRoad(segment, road),
         );
-      // Each road slows the engine, so it hears of the others only if it strays onto one.
-      const other = await avoiding(met);
-      const strays = avoided.some(
-        (road) => other && !met.includes(road) && usesRoad(other, road),
-      );
-      return strays ? avoiding(avoided) : other;
+        if (more.length === 0) return segment;
+        met.push(...more);
+        segment = await keptAs(
+          key + JSON.stringify(met.map(({ spot }) => spot)),
+          () => linesAvoiding(met, usual, options),
+        );
+      }
     }
 
     /** Only the `{line, along}` of that segment, which is quicker, and is not kept. */

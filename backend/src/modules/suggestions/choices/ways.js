@@ -4,6 +4,7 @@ import groundOf from "../loops/ground.js";
 import { planOfTour } from "../loops/riding.js";
 import Judge from "../loops/scoring.js";
 import wishOf from "../loops/wish.js";
+import { waysUnder } from "../measures.js";
 
 /** Unlike a loop, another way is worth having mostly for how much it differs. */
 const SHARED_LOSS = 0.4;
@@ -12,9 +13,7 @@ const SECOND_POINT_LOSS = 0.01;
 
 /** The indexes of the links that some segments ride. */
 function linksUnder(segments, { links }) {
-  const ridden = new Set(
-    segments.flatMap(({ ways }) => ways.map(({ way }) => way.id)),
-  );
+  const ridden = waysUnder(segments);
   return [...links.keys()].filter((i) =>
     waysOf(links[i]).every((way) => ridden.has(way)),
   );

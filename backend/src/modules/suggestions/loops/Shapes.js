@@ -1,4 +1,4 @@
-import { HOMECOMING_METERS, ONE_KNOT_METERS } from "../measures.js";
+import { HOMECOMING_METERS, isNewKnot } from "../measures.js";
 
 /**
  * @typedef {object} Shape How a ride meets itself.
@@ -83,11 +83,11 @@ export default class Shapes {
         if (isLap) lapped += again;
         ridden += lengths[link];
         if (isAgain || marks.node[node] === walk) {
-          if (ridden - again - knotAt > ONE_KNOT_METERS) shape.knots++;
+          if (isNewKnot(ridden - again - knotAt, twice - again)) shape.knots++;
           knotAt = ridden;
         } else if (
           shape.knots > mostKnots &&
-          ridden - knotAt > HOMECOMING_METERS
+          isNewKnot(ridden - knotAt - HOMECOMING_METERS, twice)
         )
           return shape;
         if (marks.square[square] !== walk) {

@@ -15,16 +15,18 @@ const POLISHED = { count: 2, heat: 0.6 };
 const MISJUDGED = 0.04;
 /** Beside the best ride, one whose score is this much lower is not worth a look. */
 const FAR_WORSE = 0.14;
-const SAME_UNWANTED_METERS = 200;
+/** Where every ride has some unwanted road, one may have this much more than another. */
+const MORE_UNWANTED_METERS = 1500;
 
 function bestOf(rides) {
   const unavoidable = Math.min(...rides.map((ride) => ride.unwantedMeters));
+  const allowed = unavoidable && unavoidable + MORE_UNWANTED_METERS;
   const best = [];
   for (const ride of rides.toSorted((a, b) => b.score - a.score)) {
     const isLike = ({ steps }) =>
       sharedShareOf(steps, ride.steps) > MARKS.shared;
     const isPoor =
-      ride.unwantedMeters > unavoidable + SAME_UNWANTED_METERS ||
+      ride.unwantedMeters > allowed ||
       (best.some(isGood) && ride.score < best[0].score - FAR_WORSE);
     if (!isPoor && !best.some(isLike)) best.push(ride);
   }

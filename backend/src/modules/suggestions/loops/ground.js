@@ -33,7 +33,7 @@ import worthsOf from "./worth.js";
 /** As in the router, a shunned road is used only to save a very long way round. */
 const SHUNNED = { factor: 20, meters: 20_000 };
 /** Of a ride's length, from one free waypoint to the next. */
-const LONGEST_PATH_SHARE = 0.45;
+const LONGEST_PATH_SHARE = 0.55;
 
 /**
  * Chooses waypoints, and finds the way between each two at the router's own

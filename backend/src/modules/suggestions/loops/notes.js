@@ -75,8 +75,8 @@ function neededNote(loops, { places, rideRoads }) {
 function countNote({ length }) {
   if (length >= WANTED) return null;
   return length === 1
-    ? "Any other ride would use much the same roads."
-    : "A third ride would use much the same roads.";
+    ? "No other good ride was found that differs enough."
+    : "No good third ride was found that differs enough.";
 }
 
 const headingNote = (loops) =>

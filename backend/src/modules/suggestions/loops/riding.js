@@ -1,8 +1,15 @@
-import { RADIANS, bearingBetween, boundsOf, planOf, whyNotPlan } from "#rules";
+import {
+  RADIANS,
+  bearingBetween,
+  boundsOf,
+  heldLinesOf,
+  planOf,
+  whyNotPlan,
+} from "#rules";
 import { waysOf } from "../../../region/network.js";
 import { faultsAmong } from "../faults.js";
-import { knotsIn, stepsOf } from "../measures.js";
-import { lossOfShape, lossOfSize } from "./scoring.js";
+import { knotsIn, stepsOf, waysUnder } from "../measures.js";
+import { lossOfShape, lossOfSize, qualityOf } from "./scoring.js";
 import { positionOf } from "./spots.js";
 
 /**
@@ -27,7 +34,7 @@ const STRAY_METERS = 300;
 /** From a place off the network, it may know a better way to the through roads. */
 const NEAR_PLACE_METERS = 800;
 const SHORTEST_PINNED_METERS = 60;
-const MOST_TRACES = 3;
+const MOST_TRACES = 4;
 /** A ford has no length to speak of. */
 const FAULT_METERS = 500;
 
@@ -59,16 +66,12 @@ function linksToRide(tour, { graph: { links }, paths }) {
 }
 
 /**
- * A tour's plan, and what the router makes of it. The search has the router's
- * prices, so its waypoints are mostly enough. Where two ways cost much the same
- * and the router takes the other, a point is added on the longest link that it missed.
+ * The points that make the router ride a tour, and its `route` through them with
+ * no detours of its own. The search has the router's prices, so its waypoints are
+ * mostly enough. Where the router takes another way, a point is added on the
+ * longest link that it missed.
  */
-export async function planOfTour(
-  tour,
-  ground,
-  { options },
-  { router, lineOf, named },
-) {
+async function pointsOfTour(tour, ground, options, { router, lineOf, named }) {
   const shapingAt = (spot) => ({ ...positionOf(spot, lineOf), shaping: true });
   const wanted = linksToRide(tour, ground);
   const pinned = wanted.map(() => new Set());
@@ -80,12 +83,10 @@ export async function planOfTour(
         .filter((link) => pinned[i].has(link))
         .map((link) => shapingAt({ link, share: 0.5 })),
     ]);
-    const plan = planOf({ ...options, points });
-    if (whyNotPlan(plan) || points.length === found?.plan.points.length) break;
-    found = { plan, route: await router.trace(plan) };
-    const ridden = new Set(
-      found.route.segments.flatMap(({ ways }) => ways.map(({ way }) => way.id)),
-    );
+    if (whyNotPlan({ points }) || points.length === found?.points.length) break;
+    const plain = { ...options, points, avoidRoads: [], noRetrace: false };
+    found = { points, route: await router.trace(plain) };
+    const ridden = waysUnder(found.route.segments);
     wanted.forEach((links, i) => {
       const missed = links.filter(
         (link) =>
@@ -100,6 +101,36 @@ export async function planOfTour(
   return found;
 }
 
+/**
+ * A tour's `plan`, and the `route` that it gives. The search has already weighed
+ * any road that it rides twice or was told to avoid, so the plan must not let the
+ * router dodge those through back streets.
+ */
+export async function planOfTour(tour, ground, { options }, tools) {
+  const { router } = tools;
+  const { points, route } = await pointsOfTour(tour, ground, options, tools);
+  const plan = planOf({ ...options, points });
+  const ridden = waysUnder(route.segments);
+  const avoided = await router.waysAvoided(plan.avoidRoads);
+  if (avoided.some((way) => ridden.has(way))) {
+    plan.heldLines = heldLinesOf(plan, route);
+    return { plan, route: await router.trace(plan) };
+  }
+  if (
+    plan.noRetrace &&
+    metersTwiceOf(tour, ground, stepsOf(route.line)) > STRAY_METERS
+  )
+    plan.noRetrace = (await router.trace(plan)).polyline === route.polyline;
+  return { plan, route };
+}
+
+/** The road that is ridden again, or back along its other carriageway. */
+function metersTwiceOf(tour, { graph, paths }, { repeated }) {
+  const links = paths.linksOf(tour).map((i) => graph.links[i]);
+  const ids = new Set(links.map(({ id }) => id));
+  return repeated + metersOf(links.filter(({ twin }) => ids.has(twin))) / 2;
+}
+
 /** @returns {Promise<RiddenTour>} */
 export default async function rideOf(tour, { ground, judge, wish }, tools) {
   const { graph, paths, isUnwanted } = ground;
@@ -112,17 +143,15 @@ export default async function rideOf(tour, { ground, judge, wish }, tools) {
     wish.measure === "seconds" ? route.durationSeconds : route.distanceMeters;
   const off = size / wish.size - 1;
 
-  const ids = new Set(links.map(({ id }) => id));
-  const bothCarriageways = metersOf(links.filter(({ twin }) => ids.has(twin)));
   const retraced = Math.min(
     1,
-    (2 * steps.repeated + bothCarriageways) / steps.meters,
+    (2 * metersTwiceOf(tour, ground, steps)) / steps.meters,
   );
   const shape = { ...judge.shapes.of(tour), retraced, knots: knotsIn(route) };
   return {
     ...{ plan, route, preview, steps, faults, off, retraced },
     score:
-      paths.sumOf(tour, "worth") / steps.meters -
+      qualityOf(paths.sumOf(tour, "worth"), steps.meters) -
       lossOfSize(off) -
       lossOfShape(shape),
     onCourse: onCourseOf(route.line, wish),

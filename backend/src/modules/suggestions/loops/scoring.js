@@ -7,7 +7,7 @@ import Shapes from "./Shapes.js";
 const LOSSES = {
   // For each share of its length:
   short: 0.25,
-  stunted: 3,
+  stunted: 1.5,
   long: 0.4,
   retraced: 0.2,
   lapped: 2,
@@ -20,14 +20,14 @@ const LOSSES = {
   waypoint: 0.0004,
   knot: 0.14,
   pinch: 0.015,
-  turnAtDeadEnd: 0.01,
-  turnInRoad: 0.12,
+  turnAtDeadEnd: 0.05,
+  turnInRoad: 0.15,
   // For enclosing nothing:
   thin: 0.02,
 };
 
-/** Short by more than this share, it is hardly a ride at all. */
-const STUNTED = 0.8;
+/** Short by more than this share, it is not the day that was asked for. */
+const STUNTED = 0.55;
 const FREE_OFF = 0.015;
 /** A circle has 1, and a loop that goes out and back by roads side by side next to none. */
 const ROUND_ENOUGH = 0.25;
@@ -35,6 +35,14 @@ const ROUND_ENOUGH = 0.25;
 /** From 0 at `from` times a mark to 1 at the mark. */
 const nearness = (value, mark, from) =>
   Math.max(0, Math.min(1, (value / mark - from) / (1 - from)));
+
+/** Past this, a ride is all bends, and more of them make up for little. */
+const PLENTY = { worth: 0.12, beyond: 0.2 };
+
+export function qualityOf(worth, meters) {
+  const beyond = Math.max(0, worth / meters - PLENTY.worth);
+  return worth / meters - (1 - PLENTY.beyond) * beyond;
+}
 
 /** `off` is the share by which a ride is longer than was asked. */
 export function lossOfSize(off) {
@@ -133,7 +141,7 @@ export default class Judge {
     if (meters === 0 || size === Infinity) return -Infinity;
     const roundness = (4 * Math.PI * Math.abs(sweep)) / (meters * meters);
     loss += LOSSES.thin * Math.max(0, 1 - roundness / ROUND_ENOUGH);
-    let score = worth / meters - loss - lossOfSize(size / wanted - 1);
+    let score = qualityOf(worth, meters) - loss - lossOfSize(size / wanted - 1);
     if (score > least) score -= strictness * this.#lossOfSharing(tour, meters);
     if (score <= least) return score;
     const mostKnots = (score - least) / (strictness * LOSSES.knot);

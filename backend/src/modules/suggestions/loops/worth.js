@@ -6,7 +6,7 @@ import seededRandom from "../../../utils/seededRandom.js";
 const FLOWING = {
   bendMeters: 1,
   laneMeters: -0.07,
-  dullMeters: -0.04,
+  dullMeters: -0.12,
   turns: -170,
 };
 const DIRECT = { ...FLOWING, bendMeters: 0.2, laneMeters: -0.1 };

@@ -53,8 +53,8 @@ export const isNewKnot = (gap, metersTwice) =>
   gap >
   Math.max(ONE_KNOT_METERS.least, Math.min(ONE_KNOT_METERS.most, metersTwice));
 
-/** Meeting the way out this near to the finish is only coming home. */
-export const HOMECOMING_METERS = 1200;
+/** Meeting itself this near to its start or finish is only leaving town, or coming home. */
+export const HOME_METERS = 1000;
 
 /** How many places a line comes back to, other than on its way home. */
 export function knotsIn({ line, along }) {
@@ -62,11 +62,15 @@ export function knotsIn({ line, along }) {
   let [knots, twice, last] = [0, 0, -Infinity];
   line.forEach((point, i) => {
     if (seen.size < seen.add(keyOfSpot(point)).size) return;
-    if (isNewKnot(along[i - 1] - last, twice)) knots++;
+    const isAway = Math.min(along[i], along.at(-1) - along[i]) > HOME_METERS;
+    if (isNewKnot(along[i - 1] - last, twice)) {
+      if (!isAway) return;
+      knots++;
+    }
     if (last === along[i - 1]) twice += along[i] - last;
     last = along[i];
   });
-  return along.at(-1) - last < HOMECOMING_METERS ? knots - 1 : knots;
+  return along.at(-1) - last < HOME_METERS ? knots - 1 : knots;
 }
 
 /** The spots at which a line goes straight back the way that it came. */

@@ -1,4 +1,4 @@
-import { HOMECOMING_METERS, isNewKnot } from "../measures.js";
+import { HOME_METERS, isNewKnot } from "../measures.js";
 
 /**
  * @typedef {object} Shape How a ride meets itself.
@@ -53,7 +53,11 @@ export default class Shapes {
    *
    * @returns {Shape}
    */
-  of(tour, mostKnots = Infinity) {
+  of(
+    tour,
+    mostKnots = Infinity,
+    meters = this.#ground.paths.sumOf(tour, "meters"),
+  ) {
     const { graph, paths } = this.#ground;
     const { head, lengths } = graph;
     const marks = this.#marks;
@@ -81,28 +85,32 @@ export default class Shapes {
         const again = isAgain ? lengths[link] : 0;
         twice += again;
         if (isLap) lapped += again;
+        const isAway =
+          ridden + leads > HOME_METERS &&
+          meters - leads - ridden - lengths[link] + again > HOME_METERS;
         ridden += lengths[link];
         if (isAgain || marks.node[node] === walk) {
-          if (isNewKnot(ridden - again - knotAt, twice - again)) shape.knots++;
-          knotAt = ridden;
+          const isNew = isNewKnot(ridden - again - knotAt, twice - again);
+          if (isNew && isAway) shape.knots++;
+          if (isAway || !isNew) knotAt = ridden;
         } else if (
           shape.knots > mostKnots &&
-          isNewKnot(ridden - knotAt - HOMECOMING_METERS, twice)
+          isNewKnot(ridden - knotAt - HOME_METERS, twice)
         )
           return shape;
         if (marks.square[square] !== walk) {
           marks.square[square] = walk;
           marks.squareAt[square] = ridden;
-        } else if (ridden - marks.squareAt[square] > HOMECOMING_METERS) {
-          if (ridden - again - pinchAt > HOMECOMING_METERS) shape.pinches++;
+        } else if (ridden - marks.squareAt[square] > HOME_METERS) {
+          if (ridden - again - pinchAt > HOME_METERS) shape.pinches++;
           pinchAt = ridden;
         }
         marks.arc[arcs[at]] = marks.node[head[arcs[at] ^ 1]] = walk;
         marks.whole[this.#wholes[link]] = walk;
       }
     }
-    if (ridden - knotAt < HOMECOMING_METERS) shape.knots--;
-    if (ridden - pinchAt < HOMECOMING_METERS) shape.pinches--;
+    if (ridden - knotAt < HOME_METERS) shape.knots--;
+    if (ridden - pinchAt < HOME_METERS) shape.pinches--;
     shape.retraced = (2 * twice + leads) / (ridden + leads) || 0;
     shape.lapped = lapped / ridden || 0;
     return shape;

@@ -145,6 +145,8 @@ export default class Judge {
     if (score > least) score -= strictness * this.#lossOfSharing(tour, meters);
     if (score <= least) return score;
     const mostKnots = (score - least) / (strictness * LOSSES.knot);
-    return score - strictness * lossOfShape(this.shapes.of(tour, mostKnots));
+    return (
+      score - strictness * lossOfShape(this.shapes.of(tour, mostKnots, meters))
+    );
   }
 }

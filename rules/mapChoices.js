@@ -33,20 +33,20 @@ function stepsOf(line) {
 }
 
 /** A line cut wherever the value of its steps changes. */
-function runsOf(line, values) {
-  const runs = [];
+function stretchesOf(line, values) {
+  const stretches = [];
   values.forEach((value, i) => {
     if (i === 0 || value !== values[i - 1])
-      runs.push({ value, line: [line[i]] });
-    runs.at(-1).line.push(line[i + 1]);
+      stretches.push({ value, line: [line[i]] });
+    stretches.at(-1).line.push(line[i + 1]);
   });
-  return runs;
+  return stretches;
 }
 
 /** The middle of the longest stretch that the fewest others share. */
 function labelSpotOf({ line, steps }, sharers) {
-  const [{ line: best, along }] = runsOf(line, steps.map(sharers))
-    .map((run) => ({ ...run, along: distancesAlong(run.line) }))
+  const [{ line: best, along }] = stretchesOf(line, steps.map(sharers))
+    .map((stretch) => ({ ...stretch, along: distancesAlong(stretch.line) }))
     .sort((a, b) => a.value - b.value || b.along.at(-1) - a.along.at(-1));
   const { lat, lng } = pointAlong(best, along.at(-1) / 2, along);
   return { lat, lng };
@@ -78,11 +78,11 @@ export function choiceDrawingOf(choices, routeLine) {
         : own,
     );
     steps.forEach((step, i) => widthAbove.set(step, widths[i]));
-    return runsOf(line, widths).map(({ value: width, line: part }) => ({
+    return stretchesOf(line, widths).map(({ value: width, line: stretch }) => ({
       kind: "choice",
       color,
       width,
-      line: part,
+      line: stretch,
     }));
   });
   strokes.reverse();

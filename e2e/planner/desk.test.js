@@ -86,7 +86,7 @@ needs("browser", "shared")("planning at a desk", () => {
     expect(map).toEqual({ x: 420, y: 0, width: 1020, height: 900 });
     const direct = await routeShown(page);
     await button(page, /^\d+ km · \d+ min .*A18 Other ways/).waitFor();
-    await page.getByRole("radio", { name: "Twisty" }).waitFor();
+    await page.getByRole("radio", { name: "Extra twisty" }).waitFor();
     await button(page, "Zoom in").waitFor();
     await see(page, /^Drag the line/);
 
@@ -143,7 +143,7 @@ needs("browser", "shared")("planning at a desk", () => {
     await button(page, "Next").click();
     await field(page, "Title").waitFor();
     await keyboard.press("Control+z");
-    const posted = page.waitForResponse("**/rides");
+    const posted = page.waitForResponse("/rides");
     await button(page, "Post").click();
     const { stops } = await (await posted).json();
     expect(stops.map(({ name }) => name).sort()).toEqual([

@@ -44,7 +44,7 @@ needs("browser")("suggested loops", () => {
     const { minutes } = await routeShown(page);
     expect(Math.abs(minutes - 120)).toBeLessThanOrEqual(12);
     await tap(page, "Next");
-    const posted = page.waitForResponse("**/rides");
+    const posted = page.waitForResponse("/rides");
     await tap(page, "Post");
     expect(await (await posted).json()).toMatchObject({
       title: "Loop from Sampleton",
@@ -91,7 +91,7 @@ needs("browser", "shared")("a whole day", () => {
     await tap(page, "Done");
     await see(page, /^Leave Sun 11:00, back 1[34]:\d\d/);
     await tap(page, "Next");
-    const posted = page.waitForResponse("**/rides");
+    const posted = page.waitForResponse("/rides");
     await tap(page, "Post");
 
     const ride = await (await posted).json();

@@ -1,3 +1,4 @@
+import { HALT_KINDS } from "#rules";
 import { needs } from "../../backend/tests/support/needs.js";
 import { button, field, see, tap } from "../support/screen.js";
 import { setUpStage } from "../support/stage.js";
@@ -34,7 +35,7 @@ needs("browser", "shared")("choosing roads and stops by touch", () => {
     await tap(page, "Done");
 
     await tap(page, "Fuel, café");
-    await tap(page, "Cafés", "radio");
+    await tap(page, "Food and coffee", "radio");
     const cafes = page
       .getByRole("group")
       .filter({ hasText: /\d\d:\d\d · .* off/ });
@@ -46,7 +47,7 @@ needs("browser", "shared")("choosing roads and stops by touch", () => {
     await button(page, "Added").first().waitFor();
     await tap(page, "Done");
     await tap(page, "Stops (1)");
-    await see(page, /^Food · 1 h pause/);
+    await see(page, /^(Food · 1 h|Coffee · 20 min) pause/);
     const without = await rerouted(page, () => tap(page, `Remove ${name}`));
     expect(shareKept(other, without)).toBeGreaterThan(0.97);
     await tap(page, "Done");
@@ -100,13 +101,14 @@ needs("browser", "shared")("choosing roads and stops by touch", () => {
     const listed = page.waitForResponse("**/route/places");
     await tap(page, "Fuel, café");
     const places = await (await listed).json();
-    await tap(page, "Cafés", "radio");
+    await tap(page, "Food and coffee", "radio");
     const rows = await page.getByRole("region").getByRole("group").all();
+    const halts = places.filter(({ kind }) => HALT_KINDS.includes(kind));
+    // The halt that suits the hour may follow the list.
+    const ofList = rows.slice(0, halts.length);
     expect(
-      await Promise.all(rows.map((row) => row.getAttribute("aria-label"))),
-    ).toEqual(
-      places.filter(({ kind }) => kind === "cafe").map(({ name }) => name),
-    );
+      await Promise.all(ofList.map((row) => row.getAttribute("aria-label"))),
+    ).toEqual(halts.map(({ name }) => name));
     await tap(page, "Done");
     expect(await marker(page).count()).toBe(2);
 

@@ -129,7 +129,7 @@ export default function PlanDetailsScreen({ navigation }) {
         {error && (
           <Banner
             tone="caution"
-            text="Couldn't check for roads closed on that date"
+            text="Couldn't check that day's times and closed roads"
             actionLabel="Retry"
             onAction={retryRoute}
           />

@@ -24,6 +24,13 @@ import useRecentStarts from "@/hooks/planner/useRecentStarts";
 import useRouteEditor from "@/hooks/planner/useRouteEditor";
 import useShortcuts from "@/hooks/planner/useShortcuts";
 
+const SHEET_SIZES = {
+  loops: "steady",
+  day: "tall",
+  clock: "tall",
+  more: "tall",
+};
+
 export default function PlanRouteScreen({ navigation }) {
   const editor = useRouteEditor();
   const actions = usePlanActions(editor);
@@ -112,7 +119,7 @@ export default function PlanRouteScreen({ navigation }) {
         top={(search || !tool) && box}
         buttons={!search && buttons}
         bottom={!search && sheet}
-        isTall={["day", "clock", "more"].includes(tool?.name)}
+        size={spot ? undefined : SHEET_SIZES[tool?.name]}
         onCover={cover}
       />
     </>

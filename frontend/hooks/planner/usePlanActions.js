@@ -27,7 +27,6 @@ import {
 import { withoutAvoidedRoad } from "@/stores/planner/planChanges";
 import {
   addStop,
-  backToStart,
   reorderPlaces,
   reverse,
   setPurpose,
@@ -37,8 +36,8 @@ import {
   unshapeLeg,
 } from "@/stores/planner/points";
 import { retryRoute } from "@/stores/planner/routing";
-import { changeWish, showClock } from "@/stores/planner/suggestions";
 import { showFailure, showToast } from "@/stores/toast";
+import useDayActions from "./useDayActions";
 
 const START_OVER = {
   title: "Start over?",
@@ -113,38 +112,14 @@ export default function usePlanActions(editor) {
 
   const open = (name) => editor.openTool({ name });
 
-  const suggest = (next) =>
-    requireSignIn(
-      () => editor.openSuggestions(next),
-      "Sign in to get suggestions",
-    );
-
   /** A stretch that has been lost may be short, so the map goes to it at once. */
   function openCautions({ polyline }) {
     open("cautions");
     if (polyline) camera.showClose(decodePolyline(polyline));
   }
 
-  function fillIn() {
-    suggest({ name: "loops" });
-    changeWish({ length: { minutes: plan.roomyMinutes } });
-  }
-
-  function openDay() {
-    if (tool?.asLoop && plan.request) changePoints(backToStart);
-    showClock();
-    suggest({ name: "day" });
-  }
-
-  function openClock() {
-    showClock();
-    editor.openTool({
-      name: "clock",
-      from: tool?.name === "stops" ? "stops" : undefined,
-    });
-  }
-
   return {
+    ...useDayActions(editor, guard),
     shifts,
     undo: when(draft.past.length > 0, () => editDraft(undo)),
     redo: when(draft.future.length > 0, () => editDraft(redo)),
@@ -169,13 +144,6 @@ export default function usePlanActions(editor) {
     allowRoad: guard((index) => setPlan(withoutAvoidedRoad(draft.plan, index))),
     takeLoop,
     takeDetours,
-    changeWish,
-    dropRoad: guard((dropped) =>
-      changeWish({
-        rideRoads: draft.wish.rideRoads.filter((each) => each !== dropped),
-      }),
-    ),
-    setKickoff: (kickoffLocal) => editDraft({ kickoffLocal }),
     dismissChanges,
     takeWay: (way) => takeWay(way, tool.leg),
     open,
@@ -183,12 +151,7 @@ export default function usePlanActions(editor) {
     openLegAt,
     openPoint: ({ point }) =>
       editor.openTool({ name: "point", id: point.id, isRenaming: true }),
-    openLoops: () => suggest({ name: "loops", asLoop: true }),
-    findRides: () => suggest({ name: "loops" }),
-    fillIn: when(plan.route, fillIn),
-    openDay,
     openCautions,
-    openClock,
     openSaved: () =>
       requireSignIn(() => open("saved"), "Sign in to keep routes"),
     signIn: () => requireSignIn(),

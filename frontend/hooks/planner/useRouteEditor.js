@@ -87,7 +87,7 @@ export default function useRouteEditor() {
     }
   }
 
-  /** Gives a place to "from", "stop", "lunch", "road" or "to", or with no field to the next that needs one. */
+  /** Gives a place to a search's field, or with no field to the next end or stop that needs one. */
   function fill(field, place) {
     if (field === "road") wishRoad(place);
     else changePoints(FIELD_EDITS[field] ?? dropPin, place, plan.road);

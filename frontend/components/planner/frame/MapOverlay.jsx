@@ -2,12 +2,20 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, shadow, space } from "@/constants/theme";
 
+const HALF = "52%";
+const SIZES = {
+  // For a form or a menu, which has less need of the map.
+  tall: { maxHeight: "72%" },
+  // For a list that comes later, and must not move the buttons above it from under a thumb.
+  steady: { height: HALF },
+};
+
 /**
  * What lies over the map: `top`, and `buttons` floating above the `bottom` sheet.
- * `onCover` reports the heights that they hide, as `{top}` or `{bottom}`. A sheet
- * `isTall` when it holds a form or a menu, which has less need of the map.
+ * `onCover` reports the heights that they hide, as `{top}` or `{bottom}`. A sheet fits
+ * what it holds, unless its `size` is one of `SIZES`.
  */
-export default function MapOverlay({ top, buttons, bottom, isTall, onCover }) {
+export default function MapOverlay({ top, buttons, bottom, size, onCover }) {
   const safe = useSafeAreaInsets();
   const measure = (side) => (event) =>
     onCover({ [side]: Math.round(event.nativeEvent.layout.height) });
@@ -26,7 +34,7 @@ export default function MapOverlay({ top, buttons, bottom, isTall, onCover }) {
         style={[
           styles.sheet,
           { paddingBottom: safe.bottom },
-          isTall && styles.tall,
+          SIZES[size],
           !bottom && styles.empty,
         ]}
       >
@@ -47,12 +55,11 @@ const styles = StyleSheet.create({
   gap: { flexGrow: 1, minHeight: space.xxl, pointerEvents: "none" },
   sheet: {
     flexShrink: 1,
-    maxHeight: "52%",
+    maxHeight: HALF,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.ground,
     ...shadow.raised,
   },
-  tall: { maxHeight: "72%" },
   empty: { opacity: 0 },
 });

@@ -109,9 +109,6 @@ export default function PlanRouteScreen({ navigation }) {
       <TapShield key={spot ? "spot" : tool?.name} />
     </>
   );
-  // A menu is soon gone, so the map holds still under it.
-  const cover = (side) =>
-    tool?.name !== "more" && setCovered((sides) => ({ ...sides, ...side }));
   const narrow = () => (
     <>
       {canvas({ insets: { ...covered, buttons: MAP_BUTTONS_HEIGHT } })}
@@ -120,7 +117,7 @@ export default function PlanRouteScreen({ navigation }) {
         buttons={!search && buttons}
         bottom={!search && sheet}
         size={spot ? undefined : SHEET_SIZES[tool?.name]}
-        onCover={cover}
+        onCover={(side) => setCovered((sides) => ({ ...sides, ...side }))}
       />
     </>
   );

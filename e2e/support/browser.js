@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { chromium } from "playwright-core";
 import { findBrowser } from "../../backend/tests/support/needs.js";
 
@@ -17,11 +18,16 @@ export const DESKTOP = {
 
 const WAIT_MS = 30_000;
 
+// Where Mesa is installed, it draws the map in half the time of Chromium's own emulator.
+const MESA_FLAGS = existsSync("/usr/share/glvnd/egl_vendor.d/50_mesa.json")
+  ? ["--use-angle=gl-egl", "--ignore-gpu-blocklist"]
+  : [];
+
 export const launchBrowser = () =>
   chromium.launch({
     executablePath: findBrowser(),
     // With no graphics card, every frame would go through an emulated one. Now only the map's do.
-    args: ["--disable-gpu-compositing"],
+    args: ["--disable-gpu-compositing", ...MESA_FLAGS],
   });
 
 /**

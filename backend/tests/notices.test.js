@@ -150,7 +150,7 @@ describeOnBoth("Notices", (database) => {
       clock.advance(6000);
     }
     expect(await mailedAfter(0, b)).toHaveLength(1);
-    expect(server.mails.at(-1).text).toMatch(
+    expect(server.mails.findLast(({ to }) => to === b.email).text).toMatch(
       /Five[^]*Four[^]*Three[^]*Two[^]*One/,
     );
   });

@@ -3,7 +3,7 @@ import { formatClock, formatDayClock, isSameDay } from "./format.js";
 import { HOUR } from "./limits.js";
 import { isLive } from "./progress.js";
 import { RIDE_FIELDS } from "./rideFields.js";
-import { closingTimeOf } from "./rideState.js";
+import { closingTimeOf, isUpcoming } from "./rideState.js";
 import { clipText, textLength } from "./text.js";
 import {
   finishPartsOf,
@@ -33,28 +33,33 @@ const formerOf = (changes, key, isPresent) =>
     .filter((value) => value !== undefined && !isPresent(value))
     .reverse();
 
+/** After a change and its undoing, "was" would be untrue for a rider who heard of neither. */
+const wasText = (former, isUndone) =>
+  isUndone ? ` after all, not ${former}` : `, was ${former}`;
+
 function kickoffWords({ kickoffAt, zone }, changes, reader) {
-  const former = formerOf(
-    changes,
-    "kickoffWas",
-    (time) => toMillis(time) === toMillis(kickoffAt),
-  );
+  const isPresent = (time) => toMillis(time) === toMillis(kickoffAt);
+  const former = formerOf(changes, "kickoffWas", isPresent);
+  if (former.length === 0) return null;
   const otherDay = former.find((time) => !isSameDay(time, kickoffAt, zone));
   const say = (time) =>
     (otherDay ? formatDayClock : formatClock)(time, zone, reader);
-  return (
-    former.length > 0 && {
-      text: `Now leaves ${say(kickoffAt)}, was ${say(otherDay ?? former[0])}`,
-    }
-  );
+  const was = [...new Set([former[0], otherDay ?? former[0]])].map(say);
+  const isUndone = isPresent(changes.at(-1).kickoffWas);
+  return {
+    text: `Now leaves ${say(kickoffAt)}${wasText(was.join(isUndone ? " or " : ", then "), isUndone)}`,
+  };
 }
 
 function startWords({ startPoint: { name } }, changes) {
   const [was] = formerOf(changes, "startWas", (each) => each === name);
   if (!was) return { text: `The meeting point at ${name} has moved` };
-  return changes.some((change) => change.startMoved)
-    ? { text: `Now starts at ${name}, was ${was}` }
-    : { text: `The meeting point is now called “${name}”, was “${was}”` };
+  const isUndone = changes.at(-1).startWas === name;
+  return {
+    text: changes.some((change) => change.startMoved)
+      ? `Now starts at ${name}${wasText(was, isUndone)}`
+      : `The meeting point is now called “${name}”${wasText(`“${was}”`, isUndone)}`,
+  };
 }
 
 /** The times at which riders were once asked to meet, oldest first. */
@@ -72,9 +77,8 @@ function formerMeetTimes({ meetMinutes }, changes) {
 function meetWords(ride, changes, reader) {
   const clock = (time) => formatClock(time, ride.zone, reader);
   const meet = clock(meetTimeOf(ride));
-  const was = formerMeetTimes(ride, changes)
-    .map(clock)
-    .find((time) => time !== meet);
+  const former = formerMeetTimes(ride, changes).map(clock);
+  const was = former.find((time) => time !== meet);
   if (!ride.meetMinutes) {
     return (
       was && {
@@ -82,7 +86,8 @@ function meetWords(ride, changes, reader) {
       }
     );
   }
-  if (was) return { text: `Now meets at ${meet}, was ${was}` };
+  if (was)
+    return { text: `Now meets at ${meet}${wasText(was, former[0] === meet)}` };
   return (
     changes.some((change) => hasNews(change, "meetMinutesWas")) && {
       text: `Now meets at ${meet}, to leave at ${clock(ride.kickoffAt)}`,
@@ -105,7 +110,8 @@ function finishWords(ride, changes, reader) {
     (time) => toMillis(time) === finish,
   );
   const { label, time } = finishPartsOf(ride, reader);
-  const before = was ? `, was ${rideClockOf(ride, reader)(was)}` : "";
+  const isUndone = toMillis(changes.at(-1).finishWas) === finish;
+  const before = was ? wasText(rideClockOf(ride, reader)(was), isUndone) : "";
   return { text: `Now ${label.toLowerCase()} ${time}${before}` };
 }
 
@@ -213,11 +219,15 @@ export function newsOf(ride, reader, mostMessages = MESSAGES_SHOWN) {
   ];
 }
 
-/** As much of that as is of use at `now`. Past the finish it is only the day's messages, and not for long. */
+/**
+ * As much of that as is of use at `now`. The meeting time goes at kickoff. Past
+ * the finish it is only the day's messages, and not for long.
+ */
 export function currentNewsOf(ride, now, reader, mostMessages) {
   if (ride.canceledAt || now >= closingTimeOf(ride) + HOUR) return [];
   const news = newsOf(ride, reader, mostMessages);
-  if (isLive(ride, now)) return news;
+  if (isUpcoming(ride, now)) return news;
+  if (isLive(ride, now)) return news.filter(({ kind }) => kind !== "meet");
   return news.filter(
     ({ kind, at }) =>
       kind === "message" && toMillis(at) >= toMillis(ride.kickoffAt),

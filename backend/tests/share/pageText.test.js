@@ -252,6 +252,13 @@ describe("changes", () => {
     );
   });
 
+  it("drop the meeting time once the group has left", async () => {
+    const textAt = async (now) =>
+      (await pageOf({ changes: [moved], meetMinutes: 15 }, { now })).text;
+    expect(await textAt(KICKOFF - MINUTE)).toMatch(/Now leaves.*Now meets/);
+    expect(await textAt(KICKOFF)).toMatch(/Now leaves(?!.*Now meets)/);
+  });
+
   it("put the organizer's message above the notes and the timetable", async () => {
     const changes = [{ at: moved.at, message: "Ice: meet at Peel" }];
     const { text } = await pageOf({ changes, notes: "Full tanks" });

@@ -55,12 +55,25 @@ export const EDIT_SEQUENCES = [
   [
     "moves the day, then back with a new time",
     [leaves("16T08:15"), leaves("17T08:30")],
-    ["Now leaves Sun 17 Jan, 08:30, was Sat 16 Jan, 08:15"],
+    [
+      "Now leaves Sun 17 Jan, 08:30, was Sun 17 Jan, 08:15, then Sat 16 Jan, 08:15",
+    ],
   ],
   [
     "moves the time, then back",
     [leaves("17T09:00"), leaves("17T08:15")],
-    ["Now leaves 08:15, was 09:00"],
+    ["Now leaves 08:15 after all, not 09:00"],
+  ],
+  [
+    "lengthens a pause and renames the start, then undoes both",
+    [
+      { ...lunch(160), startPoint: { ...start, name: "Quay" } },
+      { ...lunch(60), startPoint: start },
+    ],
+    [
+      "The meeting point is now called “Grandstand” after all, not “Quay”",
+      "Now arrives about 09:58 after all, not 11:38",
+    ],
   ],
   [
     "moves the time, then fixes a typo",

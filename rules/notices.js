@@ -1,7 +1,7 @@
 import { formatKickoff, formatList } from "./format.js";
 import { HOUR, MINUTE } from "./limits.js";
-import { MESSAGES } from "./messages.js";
 import { currentNewsOf, newsText, quoteOf } from "./news.js";
+import { isErasedRide } from "./ride.js";
 import { isUpcoming } from "./rideState.js";
 import { departureText } from "./rideText.js";
 import { tidyLine } from "./text.js";
@@ -112,10 +112,9 @@ export function changeNotice(ride, { changes, messageCount }, now) {
 }
 
 export function cancelNotice(ride) {
-  const reason =
-    ride.organizer.displayName === MESSAGES.formerRider
-      ? "The organizer deleted their account."
-      : (ride.cancelReason ?? "");
+  const reason = isErasedRide(ride)
+    ? "The organizer deleted their account."
+    : (ride.cancelReason ?? "");
   return {
     title: `Canceled: ${ride.title}`,
     body: `The ride on ${when(ride)} is off. ${reason}`.trim(),

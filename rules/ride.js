@@ -1,4 +1,5 @@
 import { isSamePlace } from "./geo.js";
+import { MESSAGES } from "./messages.js";
 import { optionsOf, placesOfPlan, planOf } from "./plan.js";
 
 /**
@@ -32,8 +33,10 @@ export const placesOfRide = (ride) => [
 
 export const isLoopRide = (ride) => isSamePlace(ride.startPoint, ride.endPoint);
 
-/** Whether only the ride's date, state and figures are left of it. */
-export const isErasedRide = (ride) => ride.routePolyline === "";
+/** Whether only the ride's date, state and figures are left of it. A card has no line to tell by, and a public view no organizer. */
+export const isErasedRide = (ride) =>
+  ride.routePolyline === "" ||
+  ride.organizer?.displayName === MESSAGES.formerRider;
 
 /** The plan that a ride, or a request for one, holds in the spec's fields. */
 export const planOfRide = (ride) =>

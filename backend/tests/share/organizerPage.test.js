@@ -100,6 +100,8 @@ describeOnBoth("An organizer's page", (database) => {
       expect(Number(sequence)).toBeGreaterThan(Number(before[i][1])),
     );
     expect(JSON.stringify(await feed())).not.toMatch(/Planted|Sunday riders/);
+    // Its pauses are erased, so any finish would be a false one.
+    expect(JSON.stringify(await feed())).not.toContain("Back about");
     expect(await statusOf(path)).toBe(404);
     server.clock.advance(5 * DAY);
     expect(await statusOf(`${path}/rides.ics`)).toBe(200);

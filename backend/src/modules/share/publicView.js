@@ -2,6 +2,7 @@ import {
   CHANGE_FIELDS,
   decodePolyline,
   distancesAlong,
+  isErasedRide,
   isPublicField,
   kindsAvoidedBy,
   ownFieldsOf,
@@ -116,6 +117,7 @@ export const publicSummaryOf = (ride) => ({
   })),
   character: ride.character ? publicCharacter(ride.character) : null,
   changes: pickEach(ride.changes, CHANGE_FIELDS),
+  ...(isErasedRide(ride) && { routePolyline: "" }),
 });
 
 /**

@@ -10,17 +10,24 @@ const finder = new LinkifyIt({ fuzzyLink: true, fuzzyEmail: false })
 // scheme must show some other sign of being one.
 const SURE_SIGN = /^www\.|\/|\.(com|org|net|(co|org|gov)\.[a-z]{2})$/;
 
-// Groups of digits, with an area code in brackets. It stops short of a time or a
-// quantity that follows, as in "07624 123456 9.30am".
-const DIGIT_GROUPS =
-  /(?:\+\d{1,3}[ -]?)?(?:\(\+?\d{1,5}\)[ -]?)?\d+(?:[.\u2011-]\d+|[ \u00a0](?!\d+[:.,]\d|\d\d? ?(?:[ap]m|mins?|minutes|mi|miles|km)\b)\d+\b)*/gi;
+const COUNTRY_CODE = /\+\d{1,3}[ -]?/.source;
+const AREA_CODE = /\(\+?\d{1,5}\)[ -]?|0\d{2,4} ?\/ ?/.source;
+// A blank ends the number after a long group, or before a time or a quantity, as
+// in "555 0123 9.30am" and "555 0123 2 bikes".
+const GROUP_AND_BLANK =
+  /(?!\d{4,} \d\d? [a-z])0?\d{1,5}[ \u00a0](?=\d+\b)(?!\d+[:.,]\d|\d\d? ?(?:[ap]m|mins?|minutes|mi|miles|km)\b)/
+    .source;
+const DIGIT_GROUPS = new RegExp(
+  `(?:${COUNTRY_CODE})?(?:${AREA_CODE})?(?:\\d+[.\u2011–-]|${GROUP_AND_BLANK})*\\d+`,
+  "gi",
+);
 const NO_PHONE = [
   // A decimal, or times such as 09.00-17.30. Dots may part all of the groups.
   /^(?!\+?\d+(\.\d{2,}){2,}$).*\./,
   // A date.
   /^(\d{4}([.-]\d\d?){2}|(\d\d?[ .-]){2}(19|20)\d\d)( \d+)?$/,
   // Times or years, such as 0900-1730.
-  /^([0-2]\d[0-5][05]([ -][0-2]\d[0-5][05])+|(19|20)\d\d-20\d\d)$/,
+  /^([0-2]\d[0-5][05]([ /–-]+[0-2]\d[0-5][05])+|(19|20)\d\d[–-]20\d\d)$/,
   // A list, such as of road numbers.
   /^[1-9]\d?([ -]\d\d?){4,}$/,
 ];
@@ -28,7 +35,7 @@ const NO_PHONE = [
 const ASKS_TO_RING =
   /\b(call|ring|phone|tel|text|mob|mobile|cell|whatsapp)\b[^\d\n]{0,25}$/i;
 const NAMES_A_NUMBER =
-  /([\w#£$€]|\d[:,]|\b(ref|reference|account|acct|code|iban|order)\b[ .:]*((no|number)\b[ .:]*)?)$/i;
+  /([\w#£$€]|\d[:,]|\b(ref|reference|account|acct?|code|iban|order)\b[ .:]*((no|number)\b[ .:]*)?)$/i;
 const DIGITS = { fewest: 6, sure: 8, most: 15 };
 
 function webLinksIn(text) {

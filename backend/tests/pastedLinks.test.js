@@ -44,6 +44,7 @@ describe("pasting into the search", () => {
     "N 46° 30.0' E 2° 15.0'",
     "46.5° N, 2.25° E",
     "N46 30.000 E2 15.000",
+    "46 30.000, 2 15.000",
     "N46° 30,000 E002° 15,000",
     "46 30 00.0 N, 2 15 00.0 E",
     "https://waze.com/ul?ll=46.5%2C2.25&z=10",
@@ -91,6 +92,9 @@ describe("pasting into the search", () => {
     expect(await stage.search("S54 13.374 W4 41.742")).toMatchObject([
       { lat: -54.2229, lng: -4.6957 },
     ]);
+    expect(await stage.search("-0° 13.374', -4° 41.742'")).toMatchObject([
+      { lat: -0.2229, lng: -4.6957 },
+    ]);
     for (const q of ["N54 73.374 W4 41.742", "N54.2 13 W4 41"])
       expect(await stage.search(q)).toEqual([]);
   });
@@ -120,6 +124,7 @@ describe("pasting into the search", () => {
     `https://maps.apple.com/directions?source=${pair(A)}&destination=${pair(C)}&waypoint=Figment`,
     `https://www.openstreetmap.org/directions?route=${[A, B, C].map(pair).join("%3B")}`,
     `https://consent.google.com/ml?continue=${encodeURIComponent(`${GOOGLE}/dir/Sampleton,+Frankreich/Figment/Mockford/${VIEW}`)}&gl=DE`,
+    `https://www.google.com/url?q=${encodeURIComponent(`${GOOGLE}/dir/Sampleton/Figment/Mockford`)}&sa=D`,
     `https://kurviger.de/?${[A, B, C].map((each) => `point=${pair(each)}`).join("&")}&vehicle=motorcycle`,
     `https://brouter.de/brouter-web/#map=9/46.1/2.1/standard&lonlats=${[A, B, C].map(({ lat, lng }) => `${lng},${lat}`).join(";")}&profile=car-eco`,
   ])("%s is a plan with its stop", async (q) => {

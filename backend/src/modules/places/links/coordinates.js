@@ -17,6 +17,8 @@ const SIDE_BEFORE = new RegExp(
 );
 // "54°09'00.0"N 4°28'48.0"W" or "54.15° N, 4.48° W"
 const SIDE_AFTER = new RegExp(`^${ANGLE} ?([NS])[,;/ ]*${ANGLE} ?([EW])$`, "i");
+// "54 13.374, -4 41.742", as Google Maps takes it
+const SIGNED = new RegExp(`^(?=.*[.°])(-?)${ANGLE}[,;] (-?)${ANGLE}$`);
 
 const numberOf = (text) => Number(text.replace(",", "."));
 
@@ -28,7 +30,7 @@ function degreesOf(side, ...texts) {
     minutes < 60 &&
     seconds <= 60 &&
     numbers.slice(0, -1).every(Number.isInteger);
-  const sign = /[SW]/i.test(side) ? -1 : 1;
+  const sign = /[SW-]/i.test(side) ? -1 : 1;
   return isAngle ? sign * (degrees + minutes / 60 + seconds / 3600) : NaN;
 }
 
@@ -36,7 +38,7 @@ function readPair(text) {
   const pair =
     PLAIN_PAIR.exec(text) ?? COMMA_PAIR.exec(text) ?? WHOLE_PAIR.exec(text);
   if (pair) return pair.slice(1).map(numberOf);
-  const before = SIDE_BEFORE.exec(text);
+  const before = SIDE_BEFORE.exec(text) ?? SIGNED.exec(text);
   if (before) {
     return [degreesOf(...before.slice(1, 5)), degreesOf(...before.slice(5))];
   }

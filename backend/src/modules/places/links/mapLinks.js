@@ -9,10 +9,13 @@ const LINK =
 const SHORT_LINK =
   /^(maps\.app\.goo\.gl|goo\.gl|g\.co|g\.page|share\.google|maps\.apple(\.com)?\/p|kurv\.gr|bit\.ly|tinyurl\.com)\//;
 
-/** In Europe, Google first shows a page about cookies, whose address holds the one meant. */
+/** Google's page about cookies in Europe, and its redirect around a link in a mail. */
+const WRAPPER = /^(consent\.google\.|(www\.)?google\.[a-z.]+\/url$)/;
+
 function unwrapped(url) {
   const meant =
-    url.host.startsWith("consent.google.") && url.searchParams.get("continue");
+    WRAPPER.test(url.host + url.pathname) &&
+    (url.searchParams.get("continue") ?? url.searchParams.get("q"));
   return meant && URL.canParse(meant) ? unwrapped(new URL(meant)) : url;
 }
 

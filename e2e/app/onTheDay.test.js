@@ -31,12 +31,13 @@ needs("browser")("When plans change", () => {
     await field(organizer, "Message")
       .and(organizer.locator(":focus"))
       .waitFor();
-    await organizer.keyboard.type("Puncture");
+    await organizer.keyboard.type("Puncture, ring 07700900123");
     await tap(organizer, "Send");
     await notice(rider, "Puncture").waitFor();
     expect(await rider.getByTestId("news").allTextContents()).toEqual([
-      "From the organizer: “Puncture”",
+      "From the organizer: “Puncture, ring 07700900123”",
     ]);
+    await rider.locator('a[href="tel:07700900123"]:not([target])').waitFor();
   });
 
   test("a cancel that comes too late is offered as a message", async () => {
@@ -84,6 +85,8 @@ needs("browser")("When plans change", () => {
     );
     await page.goto(`/app/r/${ride.shareSlug}`, { waitUntil: "networkidle" });
     await see(page, CANCELED);
+    // The banner scrolls away, and the foot does not.
+    await see(page, "Canceled");
     expect(await button(page, "Send code").count()).toBe(0);
   });
 

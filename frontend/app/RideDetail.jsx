@@ -142,6 +142,7 @@ export default function RideDetail(props) {
       goingCount={ride.goingCount}
       going={going}
       isClosed={!upcoming}
+      isCanceled={Boolean(ride.canceledAt)}
       isChecking={isLoading || status.refreshing}
       onRsvp={rsvp}
       onCheck={() => ifOnline(status.refresh)}

@@ -8,6 +8,7 @@ export default function RsvpBar({
   goingCount,
   going,
   isClosed,
+  isCanceled,
   isChecking,
   onRsvp,
   onCheck,
@@ -23,8 +24,14 @@ export default function RsvpBar({
   return (
     <View style={styles.row}>
       <View aria-live="polite" style={styles.tally}>
-        <Text style={type.strong}>{goingCount} going</Text>
-        {going && <Text style={styles.included}>Including you</Text>}
+        {isCanceled ? (
+          <Text style={styles.canceled}>Canceled</Text>
+        ) : (
+          <>
+            <Text style={type.strong}>{goingCount} going</Text>
+            {going && <Text style={styles.included}>Including you</Text>}
+          </>
+        )}
       </View>
       <Button
         {...action}
@@ -41,5 +48,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.sm },
   tally: { flex: 1 },
   included: { ...type.detail, color: colors.success },
+  canceled: { ...type.strong, color: colors.dangerText },
   rsvp: { flex: 1.6 },
 });

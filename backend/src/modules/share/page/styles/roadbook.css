@@ -12,6 +12,10 @@
   font-weight: 600;
   text-decoration: none;
 }
+/* A rider may have no signal all day, and it must not cover their next turn. */
+.roadbook .stale:not(:empty) {
+  position: static;
+}
 .cautions li {
   display: flex;
   gap: 8px;

@@ -27,7 +27,7 @@ const MOST_PLACES = 3;
 const MOST_DISTANCES = 8;
 
 /** "Unpaved: 2.0 km near Peel" */
-export function warningText({ kind, distanceMeters, place, rule }, reader) {
+function warningText({ kind, distanceMeters, place, rule }, reader) {
   const near = place ? ` near ${place}` : "";
   if (kind === "ford") return `${WARNING_LABELS.ford}${near}`;
   const stretch = `${formatDistance(distanceMeters, reader)}${near}`;

@@ -73,7 +73,8 @@ export function sendTestMail(config) {
   );
 }
 
-// nodemailer has no call that stops after the sender and the recipient.
+// nodemailer has no call that stops after the sender and the recipient. By its own
+// calls we could only hang up in mid-mail, which SMTP forbids and servers log as a fault.
 class EnvelopeOnlyConnection extends SMTPConnection {
   _sendCommand(command, ...rest) {
     super._sendCommand(command === "DATA" ? "NOOP" : command, ...rest);

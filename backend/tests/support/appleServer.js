@@ -11,7 +11,7 @@ const ISSUER = "https://appleid.apple.com";
 const [TEAM_ID, KEY_ID] = ["TEAM123456", "KEY1234567"];
 const LONGEST_SECRET_SECONDS = 15_777_000;
 
-export const CLIENT_ID = "test.example.rides";
+const CLIENT_ID = "test.example.rides";
 
 const appleKeys = generateKeyPairSync("rsa", { modulusLength: 2048 });
 

@@ -6,7 +6,7 @@ import { icon } from "./icons.js";
 export const marker = (label) =>
   markup`<span class="marker marker-${label}">${label}</span>`;
 
-export const legLine = ({ distance, duration, roads }) =>
+const legLine = ({ distance, duration, roads }) =>
   markup`<small class="leg">${distance} · ${duration}${roads && markup` · <b><bdi>${roads}</bdi></b>`}</small>`;
 
 export default function timetableCard({ view, reader, progress }) {

@@ -23,7 +23,7 @@ export default function RsvpBar({
         };
   return (
     <View style={styles.row}>
-      <View aria-live="polite" style={styles.tally}>
+      <View aria-live="polite" style={!isCanceled && styles.tally}>
         {isCanceled ? (
           <Text style={styles.canceled}>Canceled</Text>
         ) : (

@@ -1,5 +1,4 @@
 import { writeFile } from "node:fs/promises";
-import { totalmem } from "node:os";
 import path from "node:path";
 import { Worker } from "node:worker_threads";
 import { isInBounds, metersBetween } from "#rules";
@@ -14,8 +13,6 @@ const runWorker = (part, job, progress) =>
     new Worker(new URL("buildWorker.js", import.meta.url), {
       workerData: { part, ...job },
       execArgv: [],
-      // A large region's roads outgrow the heap that Node allows by default.
-      resourceLimits: { maxOldGenerationSizeMb: totalmem() / 2 ** 20 },
     })
       .on("message", ({ share, result }) =>
         result ? resolve(result) : progress(share),

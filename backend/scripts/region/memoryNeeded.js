@@ -11,7 +11,7 @@ import readOsm from "./osm/readOsm.js";
 export function megabytesToImport(nodes) {
   const millions = nodes / 1e6;
   const caches = Math.min(300, 90 * millions);
-  return 10 * Math.ceil((200 + caches + 65 * millions) / 10);
+  return 10 * Math.ceil((200 + caches + 75 * millions) / 10);
 }
 
 function freeSwap() {

@@ -4,7 +4,7 @@ import PointGrid from "../../utils/PointGrid.js";
 import { paddedBoundsOf, passOf } from "../../utils/positions.js";
 
 const STEP_METERS = 250;
-const STEPS_PER_LOOK = 60;
+const STEPS_PER_LOOK = 32;
 const SAME_VISIT_METERS = 5000;
 
 function visitOf({ row, step }, number, track) {
@@ -25,8 +25,9 @@ export default function createLandmarks(db) {
     `SELECT id, name, places.kind, address, hours, phone, website, lat, lng
      FROM landmarks CROSS JOIN places USING (id)
      WHERE east >= ? AND north >= ? AND west <= ? AND south <= ? AND instr(?, landmarks.kind || ' ')`,
-  );
-  const within = (bounds, kinds) => rowsIn.all(bounds, `${kinds.join(" ")} `);
+  ).raw();
+  // Rows come as lists, which the driver makes much faster than objects.
+const within = (bounds, kinds) => rowsIn.all(bounds, `${kinds.join(" ")} `).map(([id, name, kind, address, hours, phone, website, lat, lng]) => ({ id, name, kind, address, hours, phone, website, lat, lng }));
 
   return {
     /** The places of some kinds within `meters` of a point, nearest first. */

@@ -23,7 +23,6 @@ import { createRouters } from "./router.js";
 import { keyOfPoint } from "./line/snapping.js";
 import { warningsOf } from "./warnings/warnings.js";
 
-export { factorFor } from "./line/costing.js";
 export { FUEL_RANGE_METERS } from "./warnings/fuelGaps.js";
 export { createRouter } from "./router.js";
 export { isNearRegion } from "./line/snapping.js";

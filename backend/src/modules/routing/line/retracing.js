@@ -1,14 +1,14 @@
 import { boundsAround, isInBounds, pointAlong } from "#rules";
 import { totalAt } from "../../../region/ridingTime.js";
-import { factorFor } from "./costing.js";
+import { factorFor, graphNameOf } from "./costing.js";
 import { otherSidesOf } from "./dearerLines.js";
 
 /** The way into a café and out again is no reason to look for another. */
 const SLIGHT_METERS = 500;
 /** How much dearer ridden roads are made, in the order tried. */
 const FACTORS = [8, 2.5];
-/** Another way is reasonable if each minute not ridden twice costs at most this many more. */
-const MOST_EXTRA_EACH = 1.5;
+/** Another way is reasonable if each minute not ridden twice costs at most this many more. A twisty ride is in less of a hurry. */
+const MOST_EXTRA_EACH = { direct: 1.5, twisty: 3 };
 /** How much earlier road a search keeps off: this many of its own lengths. */
 const KEPT_OFF = { lengths: 3, leastMeters: 60_000 };
 const UNWANTED = ["unpaved", "ford", "ferry"];
@@ -26,7 +26,7 @@ function stretchKeysOf(segment) {
   return stretchKeys.get(segment);
 }
 
-function weigh(segment, ridden) {
+function weigh({ segment, options }, ridden) {
   const { along, ways, stretches } = segment;
   const secondsAt = (index) => totalAt(segment.seconds, along[index]);
   const metersOf = (some) =>
@@ -41,7 +41,9 @@ function weigh(segment, ridden) {
   );
   return {
     metersAgain: metersOf(again),
-    price: secondsAt(along.length - 1) + MOST_EXTRA_EACH * secondsAgain,
+    price:
+      secondsAt(along.length - 1) +
+      MOST_EXTRA_EACH[graphNameOf(options)] * secondsAgain,
     unwanted: metersOf(stretches.filter(({ kind }) => UNWANTED.includes(kind))),
   };
 }
@@ -74,14 +76,14 @@ function mostInTheWay(earlier, segment) {
 }
 
 async function keptOff(routed, earlier, ridden, segmentOf) {
-  const usual = weigh(routed.segment, ridden);
+  const usual = weigh(routed, ridden);
   if (usual.metersAgain <= SLIGHT_METERS) return routed;
   const segments = mostInTheWay(earlier, routed.segment);
   for (const factor of FACTORS) {
     const keepOff = { segments, factor: factorFor(routed.options, factor) };
     const segment = await segmentOf({ ...routed, keepOff });
     if (!segment) continue;
-    const other = weigh(segment, ridden);
+    const other = weigh({ ...routed, segment }, ridden);
     if (other.metersAgain >= usual.metersAgain) break;
     if (other.price <= usual.price && other.unwanted <= usual.unwanted)
       return { ...routed, keepOff, segment };

@@ -1,8 +1,10 @@
+import fc from "fast-check";
 import {
   DAY,
   LIMITS,
   MESSAGES,
   RADIANS,
+  ROUTE_STYLES,
   bearingBetween,
   decodePolyline,
   distancesAlong,
@@ -149,6 +151,34 @@ describe("loops in the sample region", () => {
       }),
     );
     expect(ride.routePolyline).toBe(loops[0].polyline);
+  });
+
+  test("any wish keeps its places, and each of its plans gives the line shown", async () => {
+    const { "Nowhere Isle": _, ...joined } = at;
+    const place = fc.constantFrom(...Object.values(joined));
+    const wishes = fc.record({
+      start: place,
+      stops: fc.array(place, { maxLength: 2 }),
+      end: place,
+      minutes: fc.integer({ min: 30, max: 200 }),
+      style: fc.constantFrom(...ROUTE_STYLES),
+      avoidRoads: fc.array(
+        place.map(({ lat, lng }) => ({ lat, lng })),
+        { maxLength: 1 },
+      ),
+    });
+    for (const asked of fc.sample(wishes, { seed: 21, numRuns: 8 })) {
+      const { loops } = await loopsOn(stage, asked);
+      expect(loops.length).toBeGreaterThan(0);
+      for (const { plan, polyline } of loops) {
+        expect(placesOfPlan(plan)).toMatchObject([
+          asked.start,
+          ...asked.stops,
+          asked.end,
+        ]);
+        expect((await stage.route(plan.points, plan)).polyline).toBe(polyline);
+      }
+    }
   });
 
   test("a refusal says which stop or road is at fault", async () => {

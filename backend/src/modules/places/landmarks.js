@@ -21,13 +21,28 @@ function visitOf({ row, step }, number, track) {
 
 /** Finds places of the `LANDMARK_KINDS` by position. They stay on disk, however many. */
 export default function createLandmarks(db) {
-  const rowsIn = db.prepare(
-    `SELECT id, name, places.kind, address, hours, phone, website, lat, lng
+  const rowsIn = db
+    .prepare(
+      `SELECT id, name, places.kind, address, hours, phone, website, lat, lng
      FROM landmarks CROSS JOIN places USING (id)
      WHERE east >= ? AND north >= ? AND west <= ? AND south <= ? AND instr(?, landmarks.kind || ' ')`,
-  ).raw();
+    )
+    .raw();
   // Rows come as lists, which the driver makes much faster than objects.
-const within = (bounds, kinds) => rowsIn.all(bounds, `${kinds.join(" ")} `).map(([id, name, kind, address, hours, phone, website, lat, lng]) => ({ id, name, kind, address, hours, phone, website, lat, lng }));
+  const within = (bounds, kinds) =>
+    rowsIn
+      .all(bounds, `${kinds.join(" ")} `)
+      .map(([id, name, kind, address, hours, phone, website, lat, lng]) => ({
+        id,
+        name,
+        kind,
+        address,
+        hours,
+        phone,
+        website,
+        lat,
+        lng,
+      }));
 
   return {
     /** The places of some kinds within `meters` of a point, nearest first. */

@@ -40,6 +40,15 @@ const FAULT_METERS = 500;
 
 const metersOf = (links) => links.reduce((sum, link) => sum + link.meters, 0);
 
+const linksOf = (tour, { graph, paths }) =>
+  paths.linksOf(tour).map((i) => graph.links[i]);
+
+/** How much road is ridden back along its other carriageway. */
+function metersAcrossOf(links) {
+  const ids = new Set(links.map(({ id }) => id));
+  return metersOf(links.filter(({ twin }) => ids.has(twin))) / 2;
+}
+
 function onCourseOf(line, { places: [start], heading }) {
   if (heading === undefined) return 1;
   const [west, south, east, north] = boundsOf(line);
@@ -66,8 +75,8 @@ function linksToRide(tour, { graph: { links }, paths }) {
 }
 
 /**
- * The points that make the router ride a tour, and its `route` through them with
- * no detours of its own. The search has the router's prices, so its waypoints are
+ * The points that make the router ride a tour, and its `route` through them.
+ * The search has the router's prices, so its waypoints are
  * mostly enough. Where the router takes another way, a point is added on the
  * longest link that it missed.
  */
@@ -84,8 +93,7 @@ async function pointsOfTour(tour, ground, options, { router, lineOf, named }) {
         .map((link) => shapingAt({ link, share: 0.5 })),
     ]);
     if (whyNotPlan({ points }) || points.length === found?.points.length) break;
-    const plain = { ...options, points, avoidRoads: [], noRetrace: false };
-    found = { points, route: await router.trace(plain) };
+    found = { points, route: await router.trace({ ...options, points }) };
     const ridden = waysUnder(found.route.segments);
     wanted.forEach((links, i) => {
       const missed = links.filter(
@@ -108,36 +116,34 @@ async function pointsOfTour(tour, ground, options, { router, lineOf, named }) {
  */
 export async function planOfTour(tour, ground, { options }, tools) {
   const { router } = tools;
-  const { points, route } = await pointsOfTour(tour, ground, options, tools);
+  const links = linksOf(tour, ground);
+  const twice =
+    metersOf(links) - metersOf([...new Set(links)]) + metersAcrossOf(links);
+  const noRetrace = options.noRetrace && twice < STRAY_METERS;
+  const plain = { ...options, noRetrace, avoidRoads: [] };
+  const { points, route } = await pointsOfTour(tour, ground, plain, tools);
   const plan = planOf({ ...options, points });
+  const isTrue = async () =>
+    (await router.trace(plan)).polyline === route.polyline;
+  if (plan.avoidRoads.length === 0) {
+    plan.noRetrace &&= noRetrace || (await isTrue());
+    return { plan, route };
+  }
   const ridden = waysUnder(route.segments);
   const avoided = await router.waysAvoided(plan.avoidRoads);
-  if (avoided.some((way) => ridden.has(way))) {
-    plan.heldLines = heldLinesOf(plan, route);
-    return { plan, route: await router.trace(plan) };
-  }
-  if (
-    plan.noRetrace &&
-    metersTwiceOf(tour, ground, stepsOf(route.line)) > STRAY_METERS
-  )
-    plan.noRetrace = (await router.trace(plan)).polyline === route.polyline;
-  return { plan, route };
-}
-
-/** The road that is ridden again, or back along its other carriageway. */
-function metersTwiceOf(tour, { graph, paths }, { repeated }) {
-  const links = paths.linksOf(tour).map((i) => graph.links[i]);
-  const ids = new Set(links.map(({ id }) => id));
-  return repeated + metersOf(links.filter(({ twin }) => ids.has(twin))) / 2;
+  if (!avoided.some((way) => ridden.has(way)) && (await isTrue()))
+    return { plan, route };
+  plan.heldLines = heldLinesOf(plan, route);
+  return { plan, route: await router.trace(plan) };
 }
 
 /** @returns {Promise<RiddenTour>} */
 export default async function rideOf(tour, { ground, judge, wish }, tools) {
-  const { graph, paths, isUnwanted } = ground;
+  const { paths, isUnwanted } = ground;
   const { plan, route } = await planOfTour(tour, ground, wish, tools);
   const preview = await tools.previewOf(route, plan);
   const faults = faultsAmong(preview.warnings, wish.options, tools.kickoff);
-  const links = paths.linksOf(tour).map((i) => graph.links[i]);
+  const links = linksOf(tour, ground);
   const steps = stepsOf(route.line);
   const size =
     wish.measure === "seconds" ? route.durationSeconds : route.distanceMeters;
@@ -145,7 +151,7 @@ export default async function rideOf(tour, { ground, judge, wish }, tools) {
 
   const retraced = Math.min(
     1,
-    (2 * metersTwiceOf(tour, ground, steps)) / steps.meters,
+    (2 * (steps.repeated + metersAcrossOf(links))) / steps.meters,
   );
   const shape = { ...judge.shapes.of(tour), retraced, knots: knotsIn(route) };
   return {

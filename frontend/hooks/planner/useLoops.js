@@ -10,6 +10,7 @@ import {
   loopsRequestOf,
   minutesLate,
   pauseMinutesOf,
+  punctualFirst,
   suggestedStyleOf,
   whyNotSuggest,
 } from "@/stores/planner/wish";
@@ -28,10 +29,10 @@ const isTaken = ({ plan: suggested }, { points, style }) =>
     points.some((point) => point?.lat === lat && point.lng === lng),
   );
 
-const find = async (asked, signal) => ({
-  ...(await findLoops(asked, signal)),
-  asked,
-});
+const findFor = (draft) => async (asked, signal) => {
+  const found = await findLoops(asked, signal);
+  return { ...found, loops: punctualFirst(draft, found.loops), asked };
+};
 
 const asLoop = (draft) => ({
   ...draft,
@@ -56,7 +57,7 @@ export default function useLoops(plan, tool) {
   const body = refusal ? null : request;
   const takenOf = ({ loops }) =>
     loops.find((loop) => isTaken(loop, plan.draft.plan));
-  const { value, ...answer } = useAnswer(find, body, {
+  const { value, ...answer } = useAnswer(findFor(draft), body, {
     isOpen,
     delayMs: STEPPING_MS,
     covers: (found) =>

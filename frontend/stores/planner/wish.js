@@ -68,6 +68,13 @@ export const minutesLate = (draft, minutes) =>
     Math.max(0, minutes - lengthOf(draft).minutes)) ||
   0;
 
+/** Suggested rides in their order, but with those that miss "back by" last. */
+export function punctualFirst(draft, rides) {
+  const lateOf = ({ durationSeconds }) =>
+    minutesLate(draft, Math.round(durationSeconds / 60));
+  return [...rides].sort((a, b) => lateOf(a) - lateOf(b));
+}
+
 /** Why no ride can be looked for in the time given, or null. */
 export function whyNotSuggest(draft) {
   const { minutes } = lengthOf(draft);

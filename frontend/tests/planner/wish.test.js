@@ -1,7 +1,12 @@
 import fc from "fast-check";
 import { emptyDraft } from "@/stores/planner/drafts";
 import { pointsFrom } from "@/stores/planner/points";
-import { backByOf, lengthOf, whyNotSuggest } from "@/stores/planner/wish";
+import {
+  backByOf,
+  lengthOf,
+  punctualFirst,
+  whyNotSuggest,
+} from "@/stores/planner/wish";
 import { PEEL, RAMSEY, SEEDED } from "./fixtures";
 
 const dayOf = (leave, length, pauseMinutes) => ({
@@ -32,4 +37,13 @@ test.each([
   ["11:00", "", /^Fill in/],
 ])("leaving at %j and back by %j is refused", (leave, backBy, message) => {
   expect(whyNotSuggest(dayOf(leave, { backBy }, 60))).toMatch(message);
+});
+
+test.each([
+  [{ backBy: "14:00" }, [118, 120, 121, 125]],
+  [{ minutes: 120 }, [125, 118, 121, 120]],
+])("asked for %j, rides come in the order %j", (length, order) => {
+  const rides = [125, 118, 121, 120].map((n) => ({ durationSeconds: 60 * n }));
+  const sorted = punctualFirst(dayOf("11:00", length, 60), rides);
+  expect(sorted.map((ride) => ride.durationSeconds / 60)).toEqual(order);
 });

@@ -76,7 +76,7 @@ export const POINT_OPTIONS = {
 };
 
 /** "start", "stop", "shaping" or "finish". */
-export function roleAt(points, index) {
+function roleAt(points, index) {
   if (index === 0) return "start";
   if (index === points.length - 1) return "finish";
   return points[index].shaping ? "shaping" : "stop";

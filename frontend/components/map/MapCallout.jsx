@@ -9,7 +9,7 @@ const GAP = 18;
 const DOT = 12;
 
 /** Above its spot, or else below or beside it, and always inside `room`. */
-export function calloutCorner({ x, y }, { width, height }, room) {
+function calloutCorner({ x, y }, { width, height }, room) {
   const isAbove = y - GAP - height >= room.top;
   const isBelow = y + GAP + height <= room.bottom;
   const isRight = x + GAP + width <= room.right;

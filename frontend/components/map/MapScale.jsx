@@ -3,7 +3,7 @@ import { METERS_IN, metersPerPixelOf } from "#rules";
 import { READER } from "@/config/reader";
 import { colors } from "@/constants/theme";
 
-export const SCALE_WIDTH = 100;
+const SCALE_WIDTH = 100;
 
 /** The units of a bar, the longest first, with the fewest worth showing. */
 const UNITS = {

@@ -10,6 +10,8 @@ const MARGIN = 32;
 const SIDE_MARGIN = 42;
 const PILL_MARGIN = 4;
 const CONTROLS_MARGIN = 76;
+/** A map with controls has a scale above its credit. */
+const SCALE_HEIGHT = 28;
 /** Margins give way before a route is squeezed into less than this. */
 const LEAST_ROOM = 48;
 
@@ -28,7 +30,8 @@ export function framePadding(size, { insets, controls, choices }) {
     const share = Math.min(1, (room - LEAST_ROOM) / (before + after));
     return share > 0 ? [before * share, after * share] : null;
   };
-  const foot = Math.max(insets.buttons, CREDIT_HEIGHT) + MARGIN;
+  const notes = CREDIT_HEIGHT + (controls ? SCALE_HEIGHT : 0);
+  const foot = Math.max(insets.buttons, notes) + MARGIN;
   const pills = choices.map(choiceShapeOf);
   const side = Math.max(
     SIDE_MARGIN,

@@ -1,4 +1,5 @@
 import {
+  character,
   listOf,
   number,
   plan,
@@ -37,6 +38,7 @@ const savedRoute = shape({
   distanceMeters: whole.optional(),
   durationSeconds: whole.optional(),
   bendShare: number.optional(),
+  character: character.optional(),
   sketch: text
     .optional()
     .description(

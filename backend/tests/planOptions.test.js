@@ -1,4 +1,4 @@
-import { decodePolyline, nearestOnLine } from "#rules";
+import { decodePolyline, heldLinesOf, nearestOnLine } from "#rules";
 import { createRouter } from "../src/modules/routing/services.js";
 import { importMadeUp, km } from "./support/madeUpRegion.js";
 import serveRegion from "./support/regionServer.js";
@@ -141,6 +141,15 @@ describe("a plan's options", () => {
         ),
         roadsOf(await stage.route([west, east, west], { style })),
       ]).toEqual([["A1", "A2"], ["A1 A2"], ["A1", "A1"]]);
+    });
+
+    test("a way out that is routed again keeps off a held way back", async () => {
+      const points = [west, east, west];
+      const plan = { style, noRetrace: true };
+      const route = await stage.route(points, { style });
+      const heldLines = heldLinesOf({ points, ...plan }, route).slice(1);
+      const again = await stage.route(points, { ...plan, heldLines });
+      expect(roadsOf(again)).toEqual(["A2", "A1"]);
     });
 
     test("the other side of a dual carriageway is no different way", async () => {

@@ -82,6 +82,7 @@ export default function PlanDetailsScreen({ navigation }) {
   }
 
   const ride = previewOf(draft, route);
+  const [roadChange, ...more] = roadChangesOf(plan);
   const footer = (
     <>
       {banner && <Banner {...banner} />}
@@ -96,15 +97,14 @@ export default function PlanDetailsScreen({ navigation }) {
 
   return (
     <Screen {...frame} footer={footer}>
-      {roadChangesOf(plan).map(({ text }, index) => (
+      {roadChange && (
         <Banner
-          key={index}
           tone="caution"
-          text={text}
-          actionLabel="Map"
+          text={roadChange.text}
+          actionLabel={more.length > 0 ? `+${more.length} more` : "Map"}
           onAction={toRoute}
         />
-      ))}
+      )}
       <Card>
         <TextField
           label="Title"

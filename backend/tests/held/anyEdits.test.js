@@ -5,7 +5,6 @@ import {
   encodePolyline,
   heldLinesOf,
   pointAlong,
-  reversedLine,
 } from "#rules";
 import { createRouter } from "../../src/modules/routing/services.js";
 import { hasFlag } from "../../src/region/roadTable.js";
@@ -168,6 +167,11 @@ needs("shared")("edits on the Isle of Man", () => {
       holds(async (first, ride) => {
         const avoidRoads = [spotAt(first, ride.share).spot];
         const avoiding = await shown({ ...first.plan, avoidRoads });
+        const { distanceMeters } = first.route;
+        const left = 1 - keptShareOf(first.line, avoiding.line);
+        expect(avoiding.route.displacedMeters ?? 0).toBeLessThan(
+          left * distanceMeters + 500,
+        );
         const allowed = await shown({ ...avoiding.plan, avoidRoads: [] });
         expect(allowed.route.polyline).toBe(first.route.polyline);
       }),
@@ -181,7 +185,6 @@ needs("shared")("edits on the Isle of Man", () => {
         const reversed = await createRouter(stage.region).trace({
           ...plan,
           points: plan.points.toReversed(),
-          heldLines: plan.heldLines.map(reversedLine),
         });
         expect(overlapOf(line, reversed.line)).toBeGreaterThan(0.85);
         const wrongWay = reversed.segments.flatMap(({ ways, along }) =>
@@ -217,6 +220,22 @@ needs("shared")("edits on the Isle of Man", () => {
     }
   });
 
+  test("avoiding a road leaves alone the numbered road that it runs into", async () => {
+    const points = [
+      { lat: 54.24851, lng: -4.56615 },
+      { lat: 54.24486, lng: -4.5228 },
+    ];
+    const plain = await stage.route(points);
+    const avoiding = await stage.route(points, {
+      avoidRoads: [{ lat: 54.2327, lng: -4.52441 }],
+    });
+    expect(plain.legs[0].roads).toEqual(["B10"]);
+    expect(avoiding).toMatchObject({
+      polyline: plain.polyline,
+      avoided: [{ road: "B22", riddenMeters: 0 }],
+    });
+  });
+
   test("another way out leaves the way home, and its total is the one offered", async () => {
     const points = ["Peel", "Ramsey", "Peel"].map(town);
     const first = await shown({ points, noRetrace: true });
@@ -243,4 +262,26 @@ needs("shared")("edits on the Isle of Man", () => {
       }),
     300_000,
   );
+});
+
+needs("shared")("edits in Andorra", () => {
+  const stage = serveRegion("andorra");
+
+  test("a one-way pass can't be reversed, and the reply says how much road goes with it", async () => {
+    const points = [
+      await stage.find("Ordino"),
+      { lat: 42.452846, lng: 1.464369, shaping: true },
+      { lat: 42.460373, lng: 1.449417, shaping: true },
+      await stage.find("Sant Julià de Lòria"),
+    ];
+    const there = await stage.route(points);
+    const back = await stage.route(points.toReversed(), {
+      heldLines: heldLinesOf({ points }, there),
+    });
+    expect(there.displacedMeters).toBeUndefined();
+    expect(back.displacedMeters).toBeGreaterThan(15_000);
+    expect(back.rerouted).toContainEqual(
+      expect.objectContaining({ reason: "barred", road: "CS-142" }),
+    );
+  });
 });

@@ -2,6 +2,7 @@ import { create } from "zustand";
 import { heldLinesOf } from "#rules";
 import { useNetworkStore } from "@/stores/network";
 import { currentRider, useSessionStore } from "@/stores/session";
+import { confirmBigDetour } from "./bigDetours";
 import { amended, currentDraft, editDraft, useDraftStore } from "./drafts";
 import { findRoute } from "./findRoute";
 import { giveName, lookUpNames } from "./pinNames";
@@ -79,6 +80,7 @@ async function ask(request) {
     ? { answer: hold(route, draft.id, request), failure: null }
     : { failure: { key: request.key, error } };
   pending = null;
+  if (route) confirmBigDetour(route, getState().answer);
   setState(outcome);
   syncRoute();
 }

@@ -1,4 +1,5 @@
 import { LIMITS, MESSAGES, encodePolyline, pointBetween } from "#rules";
+import { confirm } from "@/platform/confirm";
 import { useNetworkStore } from "@/stores/network";
 import {
   amended,
@@ -42,6 +43,8 @@ import { useSessionStore } from "@/stores/session";
 import { useToastStore } from "@/stores/toast";
 import { DOUGLAS, LAXEY, PEEL, RAMSEY, RIDE, SULBY } from "./fixtures";
 import { holdServer, settle } from "./heldServer";
+
+jest.mock("@/platform/confirm");
 
 const ROUTE = "POST /route";
 
@@ -301,6 +304,23 @@ describe("a plan's roads", () => {
     avoidRoadAt(pointBetween(LAXEY, RAMSEY, 0.2));
     expect(await sentLines()).toEqual([out, home]);
   });
+
+  test.each([
+    [4000, undefined, true],
+    [9000, true, true],
+    [9000, false, false],
+  ])(
+    "are asked about when a way round leaves much more of them: %i m, answered %s",
+    async (displacedMeters, answer, stands) => {
+      confirm.mockReset().mockResolvedValue(answer);
+      const shown = currentDraft().plan;
+      avoidRoadAt(pointBetween(LAXEY, RAMSEY, 0.2));
+      avoidRoadAt(pointBetween(LAXEY, RAMSEY, 0.8));
+      await answerRoute({ displacedMeters, rerouted: [] });
+      expect(confirm).toHaveBeenCalledTimes(answer === undefined ? 0 : 1);
+      expect(currentDraft().plan !== shown).toBe(stands);
+    },
+  );
 
   test("are turned round by Reverse, though the points read the same", async () => {
     changePoints(reverse);

@@ -51,6 +51,11 @@ export const REPLIES = {
     ).description(
       "The stretches of `heldLines` that can no longer be ridden, and that the line goes round",
     ),
+    displacedMeters: whole
+      .optional()
+      .description(
+        "How much more of `heldLines` is left, to get round those stretches or an avoided road, or to reach a stop. Absent when none is",
+      ),
     kickoffAt: time
       .optional()
       .description("Given back when a kickoff was sent"),

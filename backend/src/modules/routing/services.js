@@ -116,6 +116,7 @@ export default function createRoutingService({ region, places, clock }) {
     const now = clock.now();
     reply.zone = zoneOf(found.timezone, now - DAY, now + PLANNING_DAYS * DAY);
     reply.avoided = traced.avoided;
+    reply.displacedMeters = traced.displacedMeters || undefined;
     reply.rerouted = traced.lost.map(reroutedOf);
     reply.points = request.points.map((point, i) => {
       const { lineIndex } = found.marks[i];

@@ -1,6 +1,6 @@
 import { segmentsOfPlan } from "#rules";
 import holdsOf from "./held/choosing.js";
-import { hasFaults } from "./held/faults.js";
+import { displacedMetersOf, hasFaults } from "./held/faults.js";
 import { ledToEnds, mendedLeg, onHeldRoads, spotOf } from "./held/holding.js";
 import assemble from "./line/assembly.js";
 import { indexOfSpot } from "./line/dearerLines.js";
@@ -29,6 +29,7 @@ import { notConnected, offRoad, tooShort } from "./refusals.js";
  * @property {{road: string, polylines: string[], isRidden: boolean, riddenMeters: number}[]} avoided
  *   One for each of the plan's `avoidRoads`.
  * @property {import("./held/mending.js").LostStretch[]} lost
+ * @property {number} displacedMeters The sound held road that was left, to get round something else.
  */
 
 const SHORTEST_RIDE_METERS = 50;
@@ -126,5 +127,9 @@ export default async function trace(plan, router, region) {
   const avoided = (await router.avoidedRoadsOf(plan.avoidRoads)).map((road) =>
     avoidedReportOf(road, segments),
   );
-  return Object.assign(assembly, { avoided, lost });
+  const displacedMeters = displacedMetersOf(
+    first.map(({ segment }) => segment).filter(hasFaults),
+    segments,
+  );
+  return Object.assign(assembly, { avoided, lost, displacedMeters });
 }

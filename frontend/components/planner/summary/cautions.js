@@ -13,6 +13,9 @@ const LOST_REASONS = {
 const lostText = ({ distanceMeters, road, place, reason }) =>
   `${formatDistance(distanceMeters, READER)} of ${roadText(road)}${place ? ` near ${place}` : ""} ${LOST_REASONS[reason]}`;
 
+const longestFirst = (stretches = []) =>
+  [...stretches].sort((a, b) => b.distanceMeters - a.distanceMeters);
+
 /**
  * Where a route could not keep its roads. A posted ride's line stays until its
  * organizer chooses to go round; any other has gone round already. `answer` is
@@ -21,13 +24,13 @@ const lostText = ({ distanceMeters, road, place, reason }) =>
 export function roadChangesOf({ draft, route }) {
   const understood = { label: "OK", action: "dismissChanges" };
   return [
-    ...(route.detours ?? []).map((stretch) => ({
+    ...longestFirst(route.detours).map((stretch) => ({
       ...stretch,
       text: lostText(stretch),
       isClosure: true,
       answer: { label: "Go round", action: "takeDetours" },
     })),
-    ...(draft.plan.rerouted ?? []).map((stretch) => ({
+    ...longestFirst(draft.plan.rerouted).map((stretch) => ({
       ...stretch,
       text: `Rerouted: ${lostText(stretch)}`,
       answer: understood,

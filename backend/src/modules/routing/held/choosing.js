@@ -9,6 +9,7 @@ import {
   metersBetween,
   nearestOnLine,
   optionsOfLine,
+  reversedLine,
 } from "#rules";
 import { pauseFor } from "../../../lib/fairQueue.js";
 import { polylineOf } from "../line/describe.js";
@@ -117,6 +118,15 @@ async function rejoinedHoldOf(segment, { spare, router }) {
   return holdOf({ ...arriving, to: leaving.to }, roads, segment);
 }
 
+/** Held lines, turned round if the plan's points have been reversed and they have not. */
+function facing(segments, lines) {
+  const isHeld = (segment) => lines.some((line) => hasSameEnds(line, segment));
+  const isReversed =
+    !segments.every(isHeld) &&
+    segments.every(({ from, to }) => isHeld({ from: to, to: from }));
+  return isReversed ? lines.map(reversedLine) : lines;
+}
+
 /**
  * For each of a plan's `segments`, the held roads that it keeps to, or null.
  *
@@ -124,8 +134,9 @@ async function rejoinedHoldOf(segment, { spare, router }) {
  * @returns {Promise<(?Hold)[]>}
  */
 export default async function holdsOf(plan, segments, router) {
-  const { points, heldLines = [] } = plan;
-  if (heldLines.length === 0) return segments.map(() => null);
+  if (!plan.heldLines?.length) return segments.map(() => null);
+  const { points } = plan;
+  const heldLines = facing(segments, plan.heldLines);
   const pause = pauseFor();
   const unused = new Set(heldLines);
   const ownerless = heldLines.filter(

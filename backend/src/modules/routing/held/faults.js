@@ -4,7 +4,7 @@ import {
   metersBetween,
   nearestOnLine,
 } from "#rules";
-import { NO_WAY, joined, sliceOf } from "../line/roadLines.js";
+import { NO_WAY, isPointOf, joined, sliceOf } from "../line/roadLines.js";
 
 // Whatever stops a held line from being ridden as it is becomes a `fault` on
 // some of its stretches, and mending.js then finds a way round each.
@@ -72,4 +72,17 @@ export function withoutVisit(arriving, leaving) {
       along[to] >= along[parting] - VISIT.leastMeters &&
       along[from] <= along[meeting] + VISIT.leastMeters,
   );
+}
+
+/** How much of some `faulty` roads had no fault, and yet is not among the `mended` ones. */
+export function displacedMetersOf(faulty, mended) {
+  if (faulty.length === 0) return 0;
+  const isKept = isPointOf(mended);
+  let meters = 0;
+  for (const { line, ways } of faulty)
+    for (const { from, to } of ways.filter(({ fault }) => !fault))
+      for (let i = from; i < to; i++)
+        if (!isKept(line[i]) || !isKept(line[i + 1]))
+          meters += metersBetween(line[i], line[i + 1]);
+  return Math.round(meters);
 }

@@ -29,7 +29,7 @@ const REACH_METERS = 250;
 const BARRED = { meters: 250, factor: 1000 };
 /** This far, it is used only to save a long way round. */
 const SHUNNED = { meters: 8000, factor: 5 };
-/** This far, the road is followed straight on through a change of name. */
+/** This far, the road is followed straight on through a change of name, though not of number. */
 const RENAMED_METERS = 3000;
 const STRAIGHT_ON_DEGREES = 40;
 const TOWN_METERS = 1000;
@@ -37,6 +37,8 @@ const MOST_WAYS = 400;
 const KEPT_WAYS = 5000;
 
 const lengthOf = (way) => distancesAlong(way.line).at(-1);
+
+const isNumbered = ({ label, name }) => label !== name;
 
 const isDated = ({ hazards }) =>
   hazards &&
@@ -69,6 +71,7 @@ function waysOnFrom({ way, meters }, first, roads) {
     const isStraightOn = (arm) =>
       meters < RENAMED_METERS &&
       end !== before &&
+      !(isNumbered(first) && isNumbered(arm.way)) &&
       arm.way.rank === way.rank &&
       Math.abs(turnBetween(bearingBetween(before, end), arm.bearing)) <
         STRAIGHT_ON_DEGREES;

@@ -9,7 +9,7 @@ const SLIGHT_METERS = 500;
 const FACTORS = [8, 2.5];
 /** Another way is reasonable if each minute not ridden twice costs at most this many more. A twisty ride is in less of a hurry. */
 const MOST_EXTRA_EACH = { direct: 1.5, twisty: 3 };
-/** How much earlier road a search keeps off: this many of its own lengths. */
+/** How much settled road a search keeps off: this many of its own lengths. */
 const KEPT_OFF = { lengths: 3, leastMeters: 60_000 };
 const UNWANTED = ["unpaved", "ford", "ferry"];
 
@@ -49,17 +49,17 @@ function weigh({ segment, options }, ridden) {
 }
 
 /**
- * The earlier segments that another way for this one should keep off: those that
+ * The settled segments that another way for this one should keep off: those that
  * it repeats most, then the latest within its reach. Each slows the search, so a
  * plan that crosses itself endlessly gets only so many.
  */
-function mostInTheWay(earlier, segment) {
+function mostInTheWay(settled, segment) {
   const { line, along } = segment;
   const meters = along.at(-1);
   const reach = boundsAround(pointAlong(line, meters / 2, along), 1.5 * meters);
   const keys = new Set(stretchKeysOf(segment));
   let room = Math.max(KEPT_OFF.leastMeters, KEPT_OFF.lengths * meters);
-  return earlier
+  return settled
     .filter((other) => other.line.some((point) => isInBounds(point, reach)))
     .map((other) => ({
       other,
@@ -75,10 +75,10 @@ function mostInTheWay(earlier, segment) {
     });
 }
 
-async function keptOff(routed, earlier, ridden, segmentOf) {
+async function keptOff(routed, settled, ridden, segmentOf) {
   const usual = weigh(routed, ridden);
   if (usual.metersAgain <= SLIGHT_METERS) return routed;
-  const segments = mostInTheWay(earlier, routed.segment);
+  const segments = mostInTheWay(settled, routed.segment);
   for (const factor of FACTORS) {
     const keepOff = { segments, factor: factorFor(routed.options, factor) };
     const segment = await segmentOf({ ...routed, keepOff });
@@ -92,23 +92,25 @@ async function keptOff(routed, earlier, ridden, segmentOf) {
 }
 
 /**
- * A plan's routed segments, each kept off the roads of those before it where there is a
- * reasonable other way. One that repeats little or nothing stays as it is.
+ * A plan's routed segments, each kept off the roads of those before it, and of
+ * held ones after it, where there is a reasonable other way. One that repeats
+ * little or nothing stays as it is.
  */
 export default async function withoutRetracing(all, segmentOf, roads) {
+  if (all.every(({ isHeld }) => isHeld)) return all;
   const settled = [];
   // The keys of stretches, and the numbers of whole ways.
   const ridden = new Set();
-  for (const routed of all) {
-    const earlier = settled.map(({ segment }) => segment);
-    settled.push(
-      routed.isHeld
-        ? routed
-        : await keptOff(routed, earlier, ridden, segmentOf),
-    );
-    const { segment } = settled.at(-1);
+  function settle(routed) {
+    const { segment } = routed;
+    settled.push(segment);
     for (const key of stretchKeysOf(segment)) ridden.add(key);
     for (const id of otherSidesOf([segment], roads)) ridden.add(id);
+    return routed;
   }
-  return settled;
+
+  const found = all.map((routed) => routed.isHeld && settle(routed));
+  for (const [i, routed] of all.entries())
+    found[i] ||= settle(await keptOff(routed, settled, ridden, segmentOf));
+  return found;
 }

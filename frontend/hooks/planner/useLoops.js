@@ -31,7 +31,7 @@ const isTaken = ({ plan: suggested }, { points, style }) =>
 
 const findFor = (draft) => async (asked, signal) => {
   const found = await findLoops(asked, signal);
-  return { ...found, loops: punctualFirst(draft, found.loops), asked };
+  return { ...found, loops: punctualFirst(draft, found), asked };
 };
 
 const asLoop = (draft) => ({

@@ -68,11 +68,13 @@ export const minutesLate = (draft, minutes) =>
     Math.max(0, minutes - lengthOf(draft).minutes)) ||
   0;
 
-/** Suggested rides in their order, but with those that miss "back by" last. */
-export function punctualFirst(draft, rides) {
+/** An answer's rides in their order, but with those that miss "back by" last. */
+export function punctualFirst(draft, { loops, note }) {
+  // A note may speak of "the first" or "the third".
+  if (note) return loops;
   const lateOf = ({ durationSeconds }) =>
     minutesLate(draft, Math.round(durationSeconds / 60));
-  return [...rides].sort((a, b) => lateOf(a) - lateOf(b));
+  return [...loops].sort((a, b) => lateOf(a) - lateOf(b));
 }
 
 /** Why no ride can be looked for in the time given, or null. */

@@ -43,7 +43,11 @@ test.each([
   [{ backBy: "14:00" }, [118, 120, 121, 125]],
   [{ minutes: 120 }, [125, 118, 121, 120]],
 ])("asked for %j, rides come in the order %j", (length, order) => {
-  const rides = [125, 118, 121, 120].map((n) => ({ durationSeconds: 60 * n }));
-  const sorted = punctualFirst(dayOf("11:00", length, 60), rides);
+  const day = dayOf("11:00", length, 60);
+  const loops = [125, 118, 121, 120].map((n) => ({ durationSeconds: 60 * n }));
+  const sorted = punctualFirst(day, { loops });
+  expect(punctualFirst(day, { loops, note: "The first is longer" })).toEqual(
+    loops,
+  );
   expect(sorted.map((ride) => ride.durationSeconds / 60)).toEqual(order);
 });

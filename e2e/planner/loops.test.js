@@ -105,4 +105,21 @@ needs("browser", "shared")("a whole day", () => {
     expect(metersOff(MOUNTAIN_ROAD, loops[0])).toBeLessThan(50);
     expect(await page.evaluate(() => globalThis.taps)).toBeLessThanOrEqual(15);
   });
+
+  test("a halt keeps the ride that was taken, and shows how late that now is", async () => {
+    const { page } = await openPlanner(stage);
+    await tap(page, "Suggest a loop");
+    await typePlace(page, "From", "Peel");
+    await tap(page, "Plan the day");
+    await page.getByLabel("Leaving time").fill("11:00");
+    await page.getByLabel("Back by").fill("14:00");
+    await tap(page, "Find rides");
+    const rides = page.getByRole("radio", { name: /^Back / });
+    await rides.first().tap();
+    await rerouted(page, () => tap(page, "Add"));
+
+    await see(page, "More loops with these stops");
+    expect(await rides.isChecked()).toBe(true);
+    await see(page, /^Back 1[45]:\d\d · /);
+  });
 });

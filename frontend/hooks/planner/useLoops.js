@@ -31,7 +31,12 @@ const isTaken = ({ plan: suggested }, { points, style }) =>
 
 const findFor = (draft) => async (asked, signal) => {
   const found = await findLoops(asked, signal);
-  return { ...found, loops: punctualFirst(draft, found), asked };
+  return {
+    ...found,
+    loops: punctualFirst(draft, found),
+    asked,
+    length: draft.wish.length,
+  };
 };
 
 const asLoop = (draft) => ({
@@ -60,9 +65,11 @@ export default function useLoops(plan, tool) {
   const { value, ...answer } = useAnswer(findFor(draft), body, {
     isOpen,
     delayMs: STEPPING_MS,
-    covers: (found) =>
-      takenOf(found) &&
-      isSame(found.asked, { ...body, stops: found.asked.stops }),
+    // A halt on the ride that was taken asks for no others, though its pause shortens a "back by".
+    covers: ({ asked, length, loops }) =>
+      takenOf({ loops }) &&
+      isSame(length, draft.wish.length) &&
+      isSame(asked, { ...body, stops: asked.stops, minutes: asked.minutes }),
   });
   const found = body && value;
   const taken = found ? takenOf(found) : undefined;

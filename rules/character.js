@@ -31,7 +31,7 @@ const BENDS = [
   { below: Infinity, roads: "Very winding", lanes: "Very winding" },
 ];
 const MOSTLY = 0.6;
-const MANY_LANES = 0.25;
+const MANY_LANES = 0.18;
 /** Nearly every ride has a little, to leave a car park or reach a café. */
 const FEW_LANE_METERS = 500;
 

@@ -30,7 +30,7 @@ test("a ride's character is worded whole, and in parts", () => {
 test.each([
   ["Mostly straight main roads", { openBendShare: 0.01 }],
   ["Very winding main roads", { openBendShare: 0.2, townShare: 0.5 }],
-  ["Winding roads and lanes", { laneShare: 0.3 }],
+  ["Winding roads and lanes", { laneShare: 0.2 }],
   ["Winding back roads", { laneShare: 0.9 }],
   ["Mostly built-up roads", { openBendShare: 0, townShare: 1 }],
   ["Winding main roads", { ferryShare: 0.5, townShare: 0 }],

@@ -22,7 +22,7 @@ const DEPARTURE_METERS = 60;
 const MOST_DEPARTURES = 20;
 
 /** The style that keeps to the track best with no help, and failing that with even help. */
-async function spansInBestStyle(track, picker, fixed) {
+async function segmentsInBestStyle(track, picker, fixed) {
   const evenly = Array.from({ length: PROBES + 1 }, (_, i) =>
     picker.anchorAt((i * track.meters) / PROBES),
   );
@@ -31,12 +31,12 @@ async function spansInBestStyle(track, picker, fixed) {
   for (const style of STYLES) {
     const through = (anchors) =>
       picker.segmentsThrough(anchors, () => optionsOf({ style }));
-    const spans = await through(fixed);
-    if (totalOf(spans) <= picker.toleranceMeters) return spans;
-    const meters = totalOf(await through(probes)) + totalOf(spans) / 100;
-    if (!best || meters < 0.9 * best.meters) best = { spans, meters };
+    const segments = await through(fixed);
+    if (totalOf(segments) <= picker.toleranceMeters) return segments;
+    const meters = totalOf(await through(probes)) + totalOf(segments) / 100;
+    if (!best || meters < 0.9 * best.meters) best = { segments, meters };
   }
-  return best.spans;
+  return best.segments;
 }
 
 function departuresOf(samples, missed) {
@@ -58,14 +58,14 @@ export default async function planOfLine(course, context) {
   const fixed = await anchorsOf(course, track, context);
   if (!fixed) return null;
   const picker = createPicker(track, router, { shaping: true });
-  const spans = await fittedSegments(
+  const segments = await fittedSegments(
     picker,
-    await spansInBestStyle(track, picker, fixed),
+    await segmentsInBestStyle(track, picker, fixed),
     () => performance.now() > deadline,
   );
   const plan = {
-    points: pointsOfSegments(track, spans),
-    style: spans[0].options.style,
+    points: pointsOfSegments(track, segments),
+    style: segments[0].options.style,
   };
   const { line, along } = await router.trace(plan);
   const difference = await differenceOf(track.samples, samplesOf(line, along));

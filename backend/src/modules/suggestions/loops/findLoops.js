@@ -22,7 +22,8 @@ function bestOf(rides) {
   const unavoidable = Math.min(...rides.map((ride) => ride.unwantedMeters));
   const allowed = unavoidable && unavoidable + MORE_UNWANTED_METERS;
   const best = [];
-  for (const ride of rides.toSorted((a, b) => b.score - a.score)) {
+  const byMerit = (a, b) => isGood(b) - isGood(a) || b.score - a.score;
+  for (const ride of rides.toSorted(byMerit)) {
     const isLike = ({ steps }) =>
       sharedShareOf(steps, ride.steps) > MARKS.shared;
     const isPoor =

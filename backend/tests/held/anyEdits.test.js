@@ -4,6 +4,7 @@ import {
   decodePolyline,
   encodePolyline,
   heldLinesOf,
+  nearestOnLine,
   pointAlong,
 } from "#rules";
 import { createRouter } from "../../src/modules/routing/services.js";
@@ -177,6 +178,35 @@ needs("shared")("edits on the Isle of Man", () => {
       }),
     300_000,
   );
+
+  test("a way round counts all the road that it takes off a loop, past its shaping points too", async () => {
+    const STEP_METERS = 100;
+    const { loops } = await bodyOf(
+      stage.rider.post("/route/loops", { start: town("Peel"), minutes: 75 }),
+    );
+    for (const { plan } of loops) {
+      const first = await shown(plan);
+      const samples = Array.from(
+        { length: first.route.distanceMeters / STEP_METERS },
+        (_, i) => pointAlong(first.line, i * STEP_METERS),
+      );
+      for (const at of [0.1, 0.3, 0.5, 0.7, 0.9]) {
+        const avoidRoads = [spotAt(first, at).spot];
+        const { route, line } = await shown({ ...first.plan, avoidRoads });
+        const avoided = route.avoided[0].polylines.map((each) =>
+          decodePolyline(each),
+        );
+        const left = samples.filter((sample) =>
+          [line, ...avoided].every(
+            (other) => nearestOnLine(sample, other).offMeters > 2,
+          ),
+        );
+        expect(
+          Math.abs((route.displacedMeters ?? 0) - left.length * STEP_METERS),
+        ).toBeLessThan(500);
+      }
+    }
+  }, 300_000);
 
   test(
     "a reversed ride takes the same roads, and none of them the wrong way",

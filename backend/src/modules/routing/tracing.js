@@ -116,6 +116,10 @@ export default async function trace(plan, router, region) {
 
   const first = await firstRoutedOf(plan, router, region);
   const { routed: sound, lost } = await withoutFaults(first, points, router);
+  // A way round may reach past a shaping point, into a segment that had no fault.
+  const replaced = first
+    .filter((each, i) => each.isHeld && each !== sound[i])
+    .map(({ segment }) => segment);
   const routed = plan.noRetrace
     ? await withoutRetracing(sound, segmentFor, region.roads)
     : sound;
@@ -127,9 +131,6 @@ export default async function trace(plan, router, region) {
   const avoided = (await router.avoidedRoadsOf(plan.avoidRoads)).map((road) =>
     avoidedReportOf(road, segments),
   );
-  const displacedMeters = displacedMetersOf(
-    first.map(({ segment }) => segment).filter(hasFaults),
-    segments,
-  );
+  const displacedMeters = displacedMetersOf(replaced, segments);
   return Object.assign(assembly, { avoided, lost, displacedMeters });
 }

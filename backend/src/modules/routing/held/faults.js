@@ -74,12 +74,12 @@ export function withoutVisit(arriving, leaving) {
   );
 }
 
-/** How much of some `faulty` roads had no fault, and yet is not among the `mended` ones. */
-export function displacedMetersOf(faulty, mended) {
-  if (faulty.length === 0) return 0;
+/** How much of some `held` roads had no fault, and yet is not among the `mended` ones. */
+export function displacedMetersOf(held, mended) {
+  if (held.length === 0) return 0;
   const isKept = isPointOf(mended);
   let meters = 0;
-  for (const { line, ways } of faulty)
+  for (const { line, ways } of held)
     for (const { from, to } of ways.filter(({ fault }) => !fault))
       for (let i = from; i < to; i++)
         if (!isKept(line[i]) || !isKept(line[i + 1]))

@@ -87,6 +87,9 @@ const EXTRACT = {
     [ROAD, [12, 0], [12, 0.4], [12, 0.9]],
     [{ ...ROAD, tunnel: "yes" }, [10, 5], [13, 5]],
     [ROAD, [10, 5], [11.5, 5.4], [13, 5]],
+    // A road, and a motorway 500 m from it.
+    [ROAD, [40, 0], [41, 0], [45, 0], [46, 0]],
+    [{ highway: "motorway" }, [41, 0], [41, 0.5], [45, 0.5], [45, 0]],
     // Roads that are the only way.
     ...ONLY_WAYS.flatMap(([tags], i) => [
       [ROAD, [30, 3 * i], [31, 3 * i]],
@@ -270,6 +273,19 @@ describe("choosing roads", () => {
       3.1, 3,
     ]);
   });
+
+  test.each([
+    ["noMotorways", 100, 6],
+    ["twisty", 100, 6],
+    ["twisty", 10, 7],
+    ["fastest", 100, 7],
+  ])(
+    "%s by a stop %i m from a motorway is %i km",
+    async (style, meters, expected) => {
+      const points = [km(40, 0), km(43, 0.5 - meters / 1000), km(46, 0)];
+      expect(kmOf(await stage.route(points, { style }))).toBe(expected);
+    },
+  );
 
   test.each([
     [0, [km(10, 0), km(-1, 0), km(3, 0)]],

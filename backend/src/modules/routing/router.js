@@ -13,7 +13,7 @@ import trace from "./tracing.js";
  * @property {(plan: import("#rules").Plan) => Promise<import("./tracing.js").Traced>} trace
  *   A whole plan's line, on its `heldLines` where it has them.
  * @property {(point: import("#rules").PlanPoint) => Promise<?(Position & {offMeters: number})>} snap
- *   The spot on a road that a pin means.
+ *   The spot on a road that a pin means. `pinOf` makes one that minds its leg's options.
  * @property {(from: Position, to: Position, options: object, keepOff?: object) => Promise<?Segment>} segmentBetween
  *   The router's choice between two such spots, timed at a steady pace.
  * @property {(from: Position, to: Position, options: object) => Promise<?Pick<Segment, "line" | "along">>} lineBetween

@@ -25,7 +25,7 @@ import { warningsOf } from "./warnings/warnings.js";
 
 export { FUEL_RANGE_METERS } from "./warnings/fuelGaps.js";
 export { createRouter } from "./router.js";
-export { isNearRegion } from "./line/snapping.js";
+export { isNearRegion, pinOf } from "./line/snapping.js";
 export { spurBetween } from "./line/spurs.js";
 
 const PLANNING_DAYS = 200;

@@ -7,6 +7,7 @@ import { indexOfSpot } from "./line/dearerLines.js";
 import { closeGaps, endToEnd } from "./line/gaps.js";
 import withoutRetracing from "./line/retracing.js";
 import { metersWhere } from "./line/roadLines.js";
+import { pinOf } from "./line/snapping.js";
 import withoutSpurs from "./line/spurs.js";
 import { lostStretchesOf } from "./held/mending.js";
 import { notConnected, offRoad, tooShort } from "./refusals.js";
@@ -60,7 +61,10 @@ async function firstRoutedOf(plan, router, region) {
   const segments = segmentsOfPlan(plan);
   const holds = await holdsOf(plan, segments, router);
   const spots = await Promise.all(
-    points.map((point, i) => spotOf(point, holds[i - 1], holds[i], router)),
+    points.map((point, i) => {
+      const { options } = segments[i - 1] ?? segments[0];
+      return spotOf(pinOf(point, options), holds[i - 1], holds[i], router);
+    }),
   );
   if (spots.includes(null))
     throw offRoad(points, spots.indexOf(null), region.info.bounds);

@@ -1,6 +1,7 @@
 import { includesPosition } from "#rules";
 import { hasFlag } from "../../../region/roadTable.js";
 import { sharingWith } from "../line/roadLines.js";
+import { pinOf } from "../line/snapping.js";
 
 /**
  * The options that only keep a line off some roads. A change to one of them
@@ -49,7 +50,9 @@ export async function goesRoundNeedlessly(
   router,
 ) {
   if (!allowsMore(options, hold.options)) return false;
-  const spots = await Promise.all(points.map(router.snap));
+  const spots = await Promise.all(
+    points.map((point) => router.snap(pinOf(point, options))),
+  );
   const usual =
     !spots.includes(null) && (await router.segmentBetween(...spots, options));
   if (!usual) return false;

@@ -1,3 +1,4 @@
+import { kindsAvoidedBy } from "#rules";
 import { STYLE_PRICES, TWISTY_GRAPH } from "../../../region/prices.js";
 import { UNLIMITED } from "../../../region/valhallaConfig.js";
 
@@ -40,8 +41,7 @@ export function costingsOf(options) {
     graphNameOf(options) === "twisty"
       ? twistyCostsOf(STYLE_PRICES[options.style])
       : fordPrice(900);
-  const { style, avoid } = options;
-  const shunned = style === "fastest" ? avoid : ["motorways", ...avoid];
+  const shunned = kindsAvoidedBy(options);
   const allowing = (allowed) =>
     Object.assign(
       { use_trails: 0, use_tracks: 0, ...costs },

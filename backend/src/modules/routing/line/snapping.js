@@ -1,4 +1,4 @@
-import { boundsAround, metersBetween } from "#rules";
+import { boundsAround, kindsAvoidedBy, metersBetween } from "#rules";
 import { hasFlag, isMinor } from "../../../region/roadTable.js";
 import createKeptResults from "./keptResults.js";
 
@@ -7,7 +7,6 @@ const REGION_MARGIN_METERS = 5000;
 /** A pin this close to a road was put on it on purpose. */
 const ON_ROAD_METERS = 3;
 const BESIDE_ROAD_METERS = 25;
-/** How much farther a proper road may be than a track or motorway, and still be meant. */
 const PREFER_METERS = 150;
 const KEPT_SPOTS = 3000;
 
@@ -26,6 +25,20 @@ export function isNearRegion(point, [west, south, east, north]) {
   return (
     near[0] <= east && near[2] >= west && near[1] <= north && near[3] >= south
   );
+}
+
+/** A plan's point, to be snapped for a leg with these options. */
+export const pinOf = (point, options) => ({
+  ...point,
+  avoidsMotorways: kindsAvoidedBy(options).includes("motorways"),
+});
+
+/** How much farther than an awkward or minor `way` a proper road may be, and still be meant. */
+function leewayOf(pin, way, offMeters) {
+  if (offMeters <= BESIDE_ROAD_METERS) return BESIDE_ROAD_METERS;
+  if (hasFlag(way, "motorway"))
+    return pin.avoidsMotorways ? REACH_METERS : PREFER_METERS;
+  return hasFlag(way, "unpaved") ? PREFER_METERS : BESIDE_ROAD_METERS;
 }
 
 /** Returns `snap(point, inTurn)`: the spot on a road that a pin means, with `offMeters`, or null. */
@@ -61,17 +74,16 @@ export default function createSnapping({ graphs, roads, info }) {
     const awkward = hasFlag(way, "unpaved") || hasFlag(way, "motorway");
     if (!awkward && !isMinor(way)) return any;
     if (hasFlag(way, "motorway") && point.shaping) return any;
-    const leeway =
-      awkward && any.offMeters > BESIDE_ROAD_METERS
-        ? PREFER_METERS
-        : BESIDE_ROAD_METERS;
+    const leeway = leewayOf(point, way, any.offMeters);
     const [proper] = await nearest(point, [{ search_filter: PROPER_ROAD }]);
     return proper?.offMeters <= any.offMeters + leeway ? proper : any;
   }
 
   const kept = createKeptResults(KEPT_SPOTS);
   return (point, inTurn) =>
-    kept(`${keyOfPoint(point)} ${Boolean(point.shaping)}`, inTurn, () =>
-      choose(point),
+    kept(
+      `${keyOfPoint(point)} ${[point.shaping, point.avoidsMotorways].map(Boolean)}`,
+      inTurn,
+      () => choose(point),
     );
 }

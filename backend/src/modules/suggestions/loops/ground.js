@@ -1,4 +1,5 @@
 import { STYLE_PRICES } from "../../../region/prices.js";
+import { pinOf } from "../../routing/services.js";
 import { linksAround, unwantedAmong } from "./area.js";
 import gateOf from "./gates.js";
 import Paths from "./Paths.js";
@@ -53,7 +54,7 @@ export default async function groundOf(wish, { legs, random }, tools) {
   const gatesByPoint = new Map();
   const gates = [];
   for (const place of wish.places) {
-    const point = await router.snap(place);
+    const point = await router.snap(pinOf(place, options));
     if (!gatesByPoint.has(point))
       gatesByPoint.set(point, await gateOf(point, whole, wish, tools));
     gates.push(gatesByPoint.get(point));

@@ -31,6 +31,15 @@ needs("browser")("posting and saving", () => {
   const stage = setUpStage();
   const postedBy = async (rider) => (await rider.get("/me/rides")).body.posted;
 
+  async function postAndLoseReply() {
+    stage.allow(/ERR_FAILED/);
+    const { page, rider } = await openPlanner(stage);
+    await planRoute(page, PLACES);
+    await tap(page, "Next");
+    await tapAndLoseReply(page, "Post");
+    return { page, rider };
+  }
+
   async function editOnStepTwo(fields) {
     const rider = await stage.server.signIn("Rider A");
     const ride = await postSampleRide(rider, fields);
@@ -41,11 +50,7 @@ needs("browser")("posting and saving", () => {
   }
 
   test("second thoughts after a lost reply can change that ride, with its meeting time and audience", async () => {
-    stage.allow(/ERR_FAILED/);
-    const { page, rider } = await openPlanner(stage);
-    await planRoute(page, PLACES);
-    await tap(page, "Next");
-    await tapAndLoseReply(page, "Post");
+    const { page, rider } = await postAndLoseReply();
 
     await fillDetails(page, { title: "Second thoughts" });
     await tap(page, "15 min", "radio");
@@ -60,11 +65,7 @@ needs("browser")("posting and saving", () => {
   });
 
   test("next week's ride after a lost reply is asked about, and leaves the first with its rider", async () => {
-    stage.allow(/ERR_FAILED/);
-    const { page, rider } = await openPlanner(stage);
-    await planRoute(page, PLACES);
-    await tap(page, "Next");
-    await tapAndLoseReply(page, "Post");
+    const { page, rider } = await postAndLoseReply();
     const [first] = await postedBy(rider);
     await (await stage.server.signIn()).join(first);
 
@@ -84,11 +85,7 @@ needs("browser")("posting and saving", () => {
   });
 
   test("a draft whose Post did arrive is gone later, and the next Post is a second ride", async () => {
-    stage.allow(/ERR_FAILED/);
-    const { page, rider } = await openPlanner(stage);
-    await planRoute(page, PLACES);
-    await tap(page, "Next");
-    await tapAndLoseReply(page, "Post");
+    const { page, rider } = await postAndLoseReply();
     const [first] = await postedBy(rider);
     await (await stage.server.signIn()).join(first);
 

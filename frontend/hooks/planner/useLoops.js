@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { includesPosition } from "#rules";
 import { kickoffOf } from "@/stores/planner/drafts";
 import { backToStart, isStopAt, shapingOf } from "@/stores/planner/points";
 import { findLoops } from "@/stores/planner/suggestions";
@@ -25,8 +26,8 @@ const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const isTaken = ({ plan: suggested }, { points, style }) =>
   suggested.style === style &&
   (shapingOf(suggested.points).length > 0 || shapingOf(points).length === 0) &&
-  suggested.points.every(({ lat, lng }) =>
-    points.some((point) => point?.lat === lat && point.lng === lng),
+  suggested.points.every((point) =>
+    includesPosition(points.filter(Boolean), point),
   );
 
 const findFor = (draft) => async (asked, signal) => {

@@ -1,4 +1,8 @@
-import { cautionsOf as cautionsOfRoute, formatDistance } from "#rules";
+import {
+  cautionsOf as cautionsOfRoute,
+  formatDistance,
+  includesPosition,
+} from "#rules";
 import { READER } from "@/config/reader";
 import { movedText, roadText } from "../routeWords";
 
@@ -85,11 +89,10 @@ const movedOf = (rows) =>
 export function cautionsOf({ route, rows, draft, avoided, isReady }) {
   if (!route) return [];
   const { avoidRoads } = draft.plan;
-  const isAvoided = ({ lat, lng }) =>
-    avoidRoads.some((spot) => spot.lat === lat && spot.lng === lng);
   const stretches = stretchesOf(route).map((stretch) => ({
     ...stretch,
-    isAvoidable: isReady && stretch.isAvoidable && !isAvoided(stretch),
+    isAvoidable:
+      isReady && stretch.isAvoidable && !includesPosition(avoidRoads, stretch),
   }));
   return [
     ...roadChangesOf({ draft, route }),

@@ -1,10 +1,8 @@
 import { metersBetween } from "#rules";
+import { PIN_REACH_METERS } from "../line/snapping.js";
 import { SAME_SPOT_METERS, hasFaults, withEnds, withFault } from "./faults.js";
 import { avoidedOnlyBy } from "./keepingOff.js";
 import mended from "./mending.js";
-
-/** The farthest that a pin can be from its road. */
-const PIN_REACH_METERS = 1000;
 
 const AVOIDING_NOTHING = { avoid: [], avoidRoads: [] };
 

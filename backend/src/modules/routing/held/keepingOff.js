@@ -1,5 +1,6 @@
 import { includesPosition } from "#rules";
 import { hasFlag } from "../../../region/roadTable.js";
+import { SLIGHT_METERS } from "../line/retracing.js";
 import { sharingWith } from "../line/roadLines.js";
 import { pinOf } from "../line/snapping.js";
 
@@ -15,8 +16,6 @@ const FLAGS_AVOIDED = {
   ferries: "ferry",
   singleTrack: "narrow",
 };
-/** Riding this much twice, as into a café and out, has never sent a line another way. */
-const SLIGHT_METERS = 500;
 
 /** Returns a test for the stretches that some options avoid, and `others` do not. */
 export async function avoidedOnlyBy(options, others, router) {

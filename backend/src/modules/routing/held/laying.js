@@ -11,14 +11,13 @@ import {
 import { hasFlag } from "../../../region/roadTable.js";
 import { paddedBoundsOf } from "../../../utils/positions.js";
 import { segmentOf } from "../line/describe.js";
-import { REACH_METERS, matchSteps } from "../line/matching.js";
+import { REACH_METERS, matchInTurns } from "../line/matching.js";
 import { NO_WAY } from "../line/roadLines.js";
 
 // A held line may come from an older map, or be ridden the other way. Its shape
 // says which ways it lies on now. Where that can't tell whether it may still be
 // ridden, as at a junction with a banned turn, the engine rides those few metres.
 
-const STEPS_A_TURN = 250;
 const STEPS_A_LOOK_UP = 50;
 /** The engine is sent this far to each side of a spot in doubt. */
 const TRIAL_METERS = 20;
@@ -27,21 +26,6 @@ const ONE_TRIAL_METERS = 80;
 /** Rounding can turn a step this short in any direction, so alone it proves nothing. */
 const AIMLESS_METERS = 3;
 const AT_GATE_METERS = 2;
-
-/** Each step's `{way, forward}`. A long line is read in turns, so that other requests get theirs. */
-async function stepsOf(line, roads, inTurn) {
-  const steps = [];
-  const matches = matchSteps(line, roads);
-  function readOn() {
-    const end = Math.min(steps.length + STEPS_A_TURN, line.length - 1);
-    while (steps.length < end) {
-      const { way, forward } = matches.next().value;
-      steps.push({ way: way ?? NO_WAY, forward });
-    }
-  }
-  while (steps.length < line.length - 1) await inTurn(readOn);
-  return steps;
-}
 
 /** Marks the steps that are on no road, or against a one-way one. */
 function markPlainFaults(steps, along) {
@@ -156,7 +140,11 @@ export default async function lay(polyline, { roads, inTurn, lineBetween }) {
     (point, i, all) => i === 0 || !isSamePosition(point, all[i - 1]),
   );
   const along = distancesAlong(line);
-  const steps = await stepsOf(line, roads, inTurn);
+  const steps = await matchInTurns(
+    line,
+    { roads, inTurn },
+    ({ way, forward }) => ({ way: way ?? NO_WAY, forward }),
+  );
   markPlainFaults(steps, along);
   for (const doubt of doubtsOn({ line, along }, steps, roads)) {
     const doubted = steps.slice(

@@ -11,6 +11,7 @@ import { paddedBoundsOf } from "../../../utils/positions.js";
 export const REACH_METERS = 15;
 /** How much of a line shares one look-up of the ways around it. */
 const AT_ONCE = { steps: 16, meters: 2000 };
+const STEPS_A_TURN = 250;
 /** A way at right angles counts as this much farther off, or the step's length if that is less. */
 const CROSSWISE_METERS = 10;
 const STAYING_METERS = 0.5;
@@ -75,13 +76,26 @@ function bestMatchOf(from, to, near, lastWay) {
  * are. Yields, for each step, the `way` under it (null for none), whether it runs
  * `forward`, and the steps of all the ways `near`.
  */
-export function* matchSteps(line, roads) {
+function* matchSteps(line, roads) {
   let [near, way, forward] = [];
   for (let i = 0, until = 0; i < line.length - 1; i++) {
     if (i === until) ({ near, until } = surroundingsFrom(line, i, roads));
     ({ way, forward } = bestMatchOf(line[i], line[i + 1], near, way));
     yield { way, forward, near };
   }
+}
+
+/** What `stepOf(match, index)` makes of each step. A long line is read in turns, so that other requests get theirs. */
+export async function matchInTurns(line, { roads, inTurn }, stepOf) {
+  const steps = [];
+  const matches = matchSteps(line, roads);
+  function readOn() {
+    const end = Math.min(steps.length + STEPS_A_TURN, line.length - 1);
+    for (let i = steps.length; i < end; i++)
+      steps.push(stepOf(matches.next().value, i));
+  }
+  while (steps.length < line.length - 1) await inTurn(readOn);
+  return steps;
 }
 
 /** The engine's own line as its `edgesOf` would give it, a step to each edge. */

@@ -4,7 +4,7 @@ import { factorFor, graphNameOf } from "./costing.js";
 import { otherSidesOf } from "./dearerLines.js";
 
 /** The way into a café and out again is no reason to look for another. */
-const SLIGHT_METERS = 500;
+export const SLIGHT_METERS = 500;
 /** How much dearer ridden roads are made, in the order tried. */
 const FACTORS = [8, 2.5];
 /** Another way is reasonable if each minute not ridden twice costs at most this many more. A twisty ride is in less of a hurry. */

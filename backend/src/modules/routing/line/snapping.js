@@ -2,7 +2,8 @@ import { boundsAround, kindsAvoidedBy, metersBetween } from "#rules";
 import { hasFlag, isMinor } from "../../../region/roadTable.js";
 import createKeptResults from "./keptResults.js";
 
-const REACH_METERS = 1000;
+/** The farthest that a pin can be from its road. */
+export const PIN_REACH_METERS = 1000;
 const REGION_MARGIN_METERS = 5000;
 /** A pin this close to a road was put on it on purpose. */
 const ON_ROAD_METERS = 3;
@@ -37,7 +38,7 @@ export const pinOf = (point, options) => ({
 function leewayOf(pin, way, offMeters) {
   if (offMeters <= BESIDE_ROAD_METERS) return BESIDE_ROAD_METERS;
   if (hasFlag(way, "motorway"))
-    return pin.avoidsMotorways ? REACH_METERS : PREFER_METERS;
+    return pin.avoidsMotorways ? PIN_REACH_METERS : PREFER_METERS;
   return hasFlag(way, "unpaved") ? PREFER_METERS : BESIDE_ROAD_METERS;
 }
 
@@ -52,7 +53,7 @@ export default function createSnapping({ graphs, roads, info }) {
       (spots) =>
         spots
           .map((spot) => ({ ...spot, offMeters: metersBetween(point, spot) }))
-          .filter((spot) => spot.offMeters <= REACH_METERS)
+          .filter((spot) => spot.offMeters <= PIN_REACH_METERS)
           .sort((a, b) => a.offMeters - b.offMeters)[0],
     );
   }

@@ -1,5 +1,5 @@
 import { metersBetween } from "#rules";
-import { matchSteps } from "../line/matching.js";
+import { matchInTurns } from "../line/matching.js";
 import { isSameNode } from "./junctions.js";
 
 /**
@@ -10,7 +10,6 @@ import { isSameNode } from "./junctions.js";
  * @property {import("#rules").Position} start As the region's map has it.
  */
 
-const STEPS_AT_ONCE = 250;
 /** A newer map may have moved a road's point this far from where a stored line has it. */
 const MOVED_METERS = 10;
 
@@ -26,24 +25,12 @@ function onMap(point, { way, near }) {
   return nearest ?? point;
 }
 
-/**
- * Finds the roads under a stored line, a little at a time, so that other requests get their turn.
- *
- * @returns {Promise<Step[]>}
- */
-export async function stepsUnder(line, roads, inTurn) {
-  const steps = [];
-  const matches = matchSteps(line, roads);
-  function readOn() {
-    const end = Math.min(steps.length + STEPS_AT_ONCE, line.length - 1);
-    for (let i = steps.length; i < end; i++) {
-      const match = matches.next().value;
-      steps.push({ way: match.way, start: onMap(line[i], match) });
-    }
-  }
-  while (steps.length < line.length - 1) await inTurn(readOn);
-  return steps;
-}
+/** @returns {Promise<Step[]>} Of a stored line, by its shape. */
+export const stepsUnder = (line, roads, inTurn) =>
+  matchInTurns(line, { roads, inTurn }, (match, i) => ({
+    way: match.way,
+    start: onMap(line[i], match),
+  }));
 
 /** @returns {Step[]} Of a segment, which knows its own roads. */
 export function stepsOf({ line, ways }) {

@@ -60,15 +60,16 @@ function onCourseOf(line, { places: [start], heading }) {
 function linksToRide(tour, { graph: { links }, paths }) {
   const leewayOf = ({ lead }) =>
     lead.meters && NEAR_PLACE_METERS + 2 * lead.meters;
+  const lengths = paths.listOf(tour, "meters");
   return paths.listOf(tour, "arcs").map((arcs, i) => {
-    const meters = paths.listOf(tour, "meters")[i];
     let ridden = 0;
     return arcs
       .map((arc) => links[arc >> 1])
       .filter((link) => {
         const middle = (ridden += link.meters) - link.meters / 2;
         return (
-          middle > leewayOf(tour[i]) && meters - middle > leewayOf(tour[i + 1])
+          middle > leewayOf(tour[i]) &&
+          lengths[i] - middle > leewayOf(tour[i + 1])
         );
       });
   });
